@@ -1,0 +1,68 @@
+from datetime import timedelta
+from pathlib import Path
+
+from flask import Flask, Response
+from flask_jwt_extended import JWTManager
+from flask_migrate import Migrate
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from layon.accounts.authentication import authenticate_request
+from layon.core.clock import format_timestamp, get_current_time
+from layon.core.database import db
+from layon.core.error_handlers import register_error_handlers
+from layon.core.gateways import Gateways
+from layon.core.jobs import configure_celery
+from layon.core.openapi import create_api
+from layon.core.rate_limits import limiter
+from layon.core.settings import Settings
+from layon.core.sockets import configure_sockets
+from layon.features import register_features
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+MAX_JSON_BODY_BYTES = 2 * 1024 * 1024
+ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
+# Longer than the closed season, so that a hunter is still signed in on opening day.
+REFRESH_TOKEN_LIFETIME = timedelta(days=730)
+REDIS_TIMEOUT_S = 1
+
+
+def create_app(settings: Settings, gateways: Gateways) -> Flask:
+    app = Flask(__name__, static_folder=None)
+    app.extensions["layon.settings"] = settings
+    app.extensions["layon.gateways"] = gateways
+    app.config.update(
+        SECRET_KEY=settings.secret_key,
+        MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
+        SQLALCHEMY_DATABASE_URI=settings.database_url,
+        # hide_parameters keeps coordinates and user text out of logged exceptions.
+        SQLALCHEMY_ENGINE_OPTIONS={"hide_parameters": True, "pool_size": 10, "max_overflow": 10},
+        JWT_ACCESS_TOKEN_EXPIRES=ACCESS_TOKEN_LIFETIME,
+        JWT_REFRESH_TOKEN_EXPIRES=REFRESH_TOKEN_LIFETIME,
+        RATELIMIT_ENABLED=settings.is_rate_limit_enabled,
+        RATELIMIT_STORAGE_URI=settings.redis_url or "memory://",
+        RATELIMIT_STORAGE_OPTIONS={"socket_connect_timeout": REDIS_TIMEOUT_S, "socket_timeout": REDIS_TIMEOUT_S},
+    )
+
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    JWTManager(app)
+    # Registered before the limiter, whose key is the authenticated user.
+    app.before_request(authenticate_request)
+    limiter.init_app(app)
+    app.after_request(add_common_headers)
+    register_features(app, create_api(app))
+    register_error_handlers(app)
+    configure_celery(app, settings.redis_url)
+    configure_sockets(app, settings)
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]  # Flask's documented way to add middleware.
+        app.wsgi_app, x_for=settings.proxy_count, x_proto=settings.proxy_count
+    )
+    return app
+
+
+def add_common_headers(response: Response) -> Response:
+    # The app corrects the device clock with this header.
+    response.headers["X-Server-Time"] = format_timestamp(get_current_time())
+    response.headers["X-Content-Type-Options"] = "nosniff"
+    response.headers.setdefault("Cache-Control", "no-store")
+    return response

@@ -1,0 +1,39 @@
+from datetime import timedelta
+from typing import Any
+
+from celery import Celery, Task
+from flask import Flask
+
+from layon.core.database import run_after_commit
+
+BROKER_TIMEOUT_S = 1
+
+
+class AppContextTask(Task):  # type: ignore[misc]  # Celery has no annotations.
+    def __call__(self, *args: Any, **kwargs: Any) -> Any:
+        with self.app.flask_app.app_context():
+            return self.run(*args, **kwargs)
+
+
+celery_app = Celery("layon", task_cls=AppContextTask)
+
+
+def configure_celery(app: Flask, redis_url: str | None) -> None:
+    celery_app.flask_app = app
+    celery_app.conf.update(
+        broker_url=redis_url or "memory://",
+        broker_transport_options={"socket_connect_timeout": BROKER_TIMEOUT_S, "max_retries": 0},
+        task_always_eager=redis_url is None,
+        task_ignore_result=True,
+        task_publish_retry=False,
+    )
+
+
+def enqueue_task(task: Task, *args: object) -> None:
+    """Queue task after the commit. The message is lost while Redis is down, so a periodic task must cover it."""
+    run_after_commit(lambda: task.delay(*args))
+
+
+def schedule_task(task: Task, interval: timedelta) -> None:
+    """Make Celery beat run the idempotent task once per interval."""
+    celery_app.conf.beat_schedule[task.name] = {"task": task.name, "schedule": interval}

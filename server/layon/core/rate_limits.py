@@ -1,0 +1,22 @@
+from flask import g, request
+from flask_limiter import Limiter
+from flask_limiter.util import get_remote_address
+
+USER_RATE_LIMIT = "1200/minute"
+SIGN_IN_RATE_LIMIT = "60/minute"
+LIVE_BLUEPRINT_NAMES = {"live", "alerts"}
+
+
+def get_rate_limit_key() -> str:
+    """Count per user, or per address before sign-in. Live traffic has its own counter, so a backlog cannot block it."""
+    caller = g.auth_session.user_id if "auth_session" in g else get_remote_address()
+    traffic_class = "live" if request.blueprint in LIVE_BLUEPRINT_NAMES else "default"
+    return f"{caller}:{traffic_class}"
+
+
+limiter = Limiter(
+    get_rate_limit_key,
+    application_limits=[USER_RATE_LIMIT],
+    headers_enabled=True,
+    in_memory_fallback_enabled=True,
+)

@@ -1,0 +1,26 @@
+"""Idempotent creation of rows whose id the device generates."""
+
+from http import HTTPStatus
+from typing import TypeVar
+from uuid import UUID
+
+from layon.core.database import Base, db, insert_if_absent
+from layon.core.errors import ConflictError
+
+ModelT = TypeVar("ModelT", bound=Base)
+
+
+def create_once(model: type[ModelT], row_id: UUID, owner_field: str, **values: object) -> tuple[ModelT, bool]:
+    """Insert row_id, or load it on a replay. Returns (row, is_created).
+
+    Raises ConflictError if the stored row's owner_field differs from values[owner_field].
+    """
+    is_created = insert_if_absent(model, id=row_id, **values)
+    row = db.session.get(model, row_id)
+    if row is None or getattr(row, owner_field) != values[owner_field]:
+        raise ConflictError("id_conflict", f"{model.__name__} id={row_id} conflicts with another row")
+    return row, is_created
+
+
+def get_creation_status(is_created: bool) -> HTTPStatus:
+    return HTTPStatus.CREATED if is_created else HTTPStatus.OK

@@ -1,0 +1,34 @@
+"""The feature modules that create_app registers."""
+
+from types import ModuleType
+
+from flask import Flask
+from flask_smorest import Api
+
+from layon.accounts import events as accounts_events
+from layon.accounts import routes as accounts_routes
+from layon.health import routes as health_routes
+from layon.media import routes as media_routes
+
+ROUTE_MODULES: list[ModuleType] = [
+    accounts_routes,
+    health_routes,
+    media_routes,
+]
+COMMAND_MODULES: list[ModuleType] = []
+# Importing these modules registers their socket handlers and Celery tasks.
+EVENT_MODULES: list[ModuleType] = [
+    accounts_events,
+]
+TASK_MODULES: list[ModuleType] = []
+
+
+def register_features(app: Flask, api: Api) -> None:
+    for module in ROUTE_MODULES:
+        api.register_blueprint(module.blueprint)
+    for module in COMMAND_MODULES:
+        app.cli.add_command(module.command_group)
+    for module in EVENT_MODULES:
+        for schema in module.PAYLOAD_SCHEMAS:
+            # Resolving a schema publishes it as an OpenAPI component, from which the app's socket types come.
+            api.ma_plugin.converter.resolve_nested_schema(schema)

@@ -1,0 +1,59 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, String
+from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
+
+from layon.accounts.models import User
+from layon.core.database import Base
+from layon.core.search import create_search_index, normalize_search_text
+
+MIN_GROUP_NAME_LENGTH = 3
+MAX_GROUP_NAME_LENGTH = 60
+
+
+class GroupRole(StrEnum):
+    ADMIN = "admin"
+    MEMBER = "member"
+
+
+class MembershipStatus(StrEnum):
+    REQUESTED = "requested"
+    ACTIVE = "active"
+
+
+class Group(Base):
+    __tablename__ = "groups"
+    __table_args__ = (
+        CheckConstraint(f"char_length(name) >= {MIN_GROUP_NAME_LENGTH}", name="name_length"),
+        create_search_index("search_name"),
+    )
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    name: Mapped[str] = mapped_column(String(MAX_GROUP_NAME_LENGTH))
+    search_name: Mapped[str]
+    description: Mapped[str | None]
+    requires_approval: Mapped[bool] = mapped_column(default=True)
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    created_at: Mapped[datetime]
+
+    owner: Mapped[User] = relationship()
+
+    @validates("name")
+    def update_search_name(self, _key: str, name: str) -> str:
+        self.search_name = normalize_search_text(name)
+        return name
+
+
+class GroupMember(Base):
+    __tablename__ = "group_members"
+
+    group_id: Mapped[UUID] = mapped_column(ForeignKey("groups.id", ondelete="CASCADE"), primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True)
+    role: Mapped[GroupRole]
+    status: Mapped[MembershipStatus]
+    created_at: Mapped[datetime]
+
+    group: Mapped[Group] = relationship()
+    user: Mapped[User] = relationship()

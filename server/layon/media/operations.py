@@ -1,0 +1,40 @@
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import select
+
+from layon.accounts.models import User
+from layon.authorization.media import can_view_media
+from layon.core.clock import get_current_time
+from layon.core.database import db
+from layon.core.errors import InvalidFieldError, NotFoundError
+from layon.core.replays import create_once
+from layon.media.images import encode_photo
+from layon.media.models import Media
+from layon.media.storage import write_media_file
+
+
+def create_media(user: User, media_key: UUID, content: bytes) -> tuple[Media, bool]:
+    """Store the image in content under media_key. Returns (media, is_created)."""
+    jpeg_content = encode_photo(content)
+    media, is_created = create_once(Media, media_key, "owner_id", owner_id=user.id, created_at=get_current_time())
+    if is_created:
+        write_media_file(media.id, jpeg_content)
+    return media, is_created
+
+
+def get_visible_media(user: User, media_key: UUID) -> Media:
+    media = db.session.scalar(select(Media).where(Media.id == media_key, can_view_media(user)))
+    if media is None:
+        raise NotFoundError("media_not_found", f"media_key={media_key} does not exist or is not visible")
+    return media
+
+
+def require_own_media(user: User, media_keys: Collection[UUID], field_name: str) -> None:
+    """Raise media_not_found, on which the app uploads again, unless user uploaded every key of media_keys."""
+    # The lock keeps the cleanup of unattached uploads from deleting a row that is being attached.
+    own_keys = db.session.scalars(
+        select(Media.id).where(Media.id.in_(media_keys), Media.owner_id == user.id).with_for_update(read=True)
+    )
+    if unknown_keys := set(media_keys) - set(own_keys):
+        raise InvalidFieldError("media_not_found", field_name, f"Unknown media keys: {sorted(map(str, unknown_keys))}")

@@ -1,0 +1,184 @@
+"""Create tables"""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("google_subject", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.String(length=40), nullable=False),
+        sa.Column("search_name", sa.Text(), nullable=False),
+        sa.Column(
+            "country",
+            sa.Enum("FR", "CH", "BE", name="country", native_enum=False, create_constraint=True, length=32),
+            nullable=True,
+        ),
+        sa.Column("photo_key", sa.Uuid(), nullable=True),
+        sa.Column(
+            "locale",
+            sa.Enum("fr", "en", name="locale", native_enum=False, create_constraint=True, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "role",
+            sa.Enum("member", "moderator", name="userrole", native_enum=False, create_constraint=True, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_mail_enabled", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "country IS NULL OR char_length(display_name) >= 2", name=op.f("ck_users_display_name_length")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("google_subject", name=op.f("uq_users_google_subject")),
+    )
+    op.create_index(op.f("ix_users_photo_key"), "users", ["photo_key"], unique=False)
+    op.create_index(
+        op.f("ix_users_search_name"),
+        "users",
+        ["search_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_blocks_distinct_users")),
+        sa.ForeignKeyConstraint(["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "friendships",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("requester_id", sa.Uuid(), nullable=False),
+        sa.Column("addressee_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "accepted", name="friendshipstatus", native_enum=False, create_constraint=True, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("requester_id <> addressee_id", name=op.f("ck_friendships_distinct_users")),
+        sa.ForeignKeyConstraint(
+            ["addressee_id"], ["users.id"], name=op.f("fk_friendships_addressee_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["requester_id"], ["users.id"], name=op.f("fk_friendships_requester_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_friendships")),
+    )
+    op.create_index(op.f("ix_friendships_addressee_id"), "friendships", ["addressee_id"], unique=False)
+    op.create_index(op.f("ix_friendships_requester_id"), "friendships", ["requester_id"], unique=False)
+    op.create_index(
+        "uq_friendships_user_pair",
+        "friendships",
+        [
+            sa.literal_column("LEAST(requester_id, addressee_id)"),
+            sa.literal_column("GREATEST(requester_id, addressee_id)"),
+        ],
+        unique=True,
+    )
+    op.create_table(
+        "media",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_media_owner_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+    )
+    op.create_index(op.f("ix_media_owner_id"), "media", ["owner_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "hunt_invitation",
+                "hunt_invitation_accepted",
+                "hunt_invitation_declined",
+                "hunt_invitation_removed",
+                "hunt_changed",
+                "hunt_cancelled",
+                "hunt_started",
+                "hunt_request",
+                "hunt_request_accepted",
+                "hunt_request_declined",
+                "hunt_stand_assigned",
+                "friend_request",
+                "friend_request_accepted",
+                "group_request",
+                "group_request_accepted",
+                "territory_shared",
+                "post_commented",
+                name="notificationkind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("subject_name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at"), "notifications", ["user_id", "created_at"], unique=False
+    )
+    # users and media refer to each other, so this key follows both tables.
+    op.create_foreign_key(op.f("fk_users_photo_key"), "users", "media", ["photo_key"], ["id"], ondelete="SET NULL")
+
+
+def downgrade() -> None:
+    op.drop_constraint(op.f("fk_users_photo_key"), "users")
+    op.drop_index(op.f("ix_notifications_user_id_created_at"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_index(op.f("ix_media_owner_id"), table_name="media")
+    op.drop_table("media")
+    op.drop_index("uq_friendships_user_pair", table_name="friendships")
+    op.drop_index(op.f("ix_friendships_requester_id"), table_name="friendships")
+    op.drop_index(op.f("ix_friendships_addressee_id"), table_name="friendships")
+    op.drop_table("friendships")
+    op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
+    op.drop_table("blocks")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_index(
+        op.f("ix_users_search_name"),
+        table_name="users",
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.drop_index(op.f("ix_users_photo_key"), table_name="users")
+    op.drop_table("users")

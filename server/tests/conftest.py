@@ -1,0 +1,70 @@
+from dataclasses import replace
+from datetime import timedelta
+from uuid import uuid4
+
+import pytest
+from flask_migrate import upgrade
+from sqlalchemy import text
+
+from dev.databases import create_database_if_missing, drop_database, get_database_url
+from dev.gateways import AdjustableClock, FakeIdentityProvider, RecordingPushGateway
+from dev.settings import create_dev_settings
+from layon.app import create_app
+from layon.core.database import Base, db
+from layon.core.gateways import Gateways
+from layon.core.rate_limits import limiter
+from tests.support.database import session
+
+
+@pytest.fixture(scope="session")
+def gateways():
+    return Gateways(AdjustableClock(), RecordingPushGateway(), FakeIdentityProvider())
+
+
+@pytest.fixture(scope="session")
+def app(gateways, tmp_path_factory):
+    database_url = get_database_url(f"_test_{uuid4().hex[:8]}")
+    settings = replace(
+        create_dev_settings(), database_url=database_url, media_directory=tmp_path_factory.mktemp("media")
+    )
+    app = create_app(settings, gateways)
+    create_database_if_missing(database_url)
+    try:
+        with app.app_context():
+            upgrade()
+            session.configure(bind=db.engine)
+        yield app
+    finally:
+        drop_database(database_url)
+
+
+@pytest.fixture(autouse=True)
+def reset_state(app, gateways):
+    yield
+    session.rollback()
+    session.execute(text(";".join(f'DELETE FROM "{table.name}"' for table in reversed(Base.metadata.sorted_tables))))
+    session.commit()
+    session.remove()
+    limiter.reset()
+    gateways.clock.offset = timedelta()
+    gateways.push.calls.clear()
+
+
+@pytest.fixture
+def client(app):
+    return app.test_client()
+
+
+@pytest.fixture
+def clock(gateways):
+    return gateways.clock
+
+
+@pytest.fixture
+def push_gateway(gateways):
+    return gateways.push
+
+
+@pytest.fixture
+def identity_provider(gateways):
+    return gateways.google_transport
