@@ -27,7 +27,7 @@ class Settings:
     # None disables SMTP delivery.
     mail: MailSettings | None = None
     # None restricts socket handshakes to the server's own origin.
-    socket_origins: list[str] | None = None
+    socket_origins: str | None = None
     proxy_count: int = 0
     is_rate_limit_enabled: bool = True
 

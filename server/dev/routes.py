@@ -1,0 +1,41 @@
+"""Test logins and controls. Only the development server registers them."""
+
+from dataclasses import asdict
+from datetime import timedelta
+from typing import Any
+
+from flask import Blueprint, request
+
+from dev.demo.accounts import DEMO_ACCOUNTS
+from dev.gateways import AdjustableClock, FakeIdentityProvider, RecordingPushGateway
+from layon.accounts.authentication import allow_anonymous
+
+
+def create_dev_blueprint(
+    clock: AdjustableClock, push_gateway: RecordingPushGateway, identity_provider: FakeIdentityProvider
+) -> Blueprint:
+    blueprint = Blueprint("dev", __name__, url_prefix="/dev")
+
+    @blueprint.get("/accounts")
+    @allow_anonymous
+    def list_demo_accounts() -> list[dict[str, Any]]:
+        return [asdict(account) for account in DEMO_ACCOUNTS]
+
+    @blueprint.post("/id-token")
+    @allow_anonymous
+    def create_id_token() -> dict[str, str]:
+        body = request.get_json()
+        return {"idToken": identity_provider.create_id_token(body["subject"], body["email"], body["name"])}
+
+    @blueprint.put("/clock")
+    @allow_anonymous
+    def set_clock_offset() -> dict[str, str]:
+        clock.offset = timedelta(milliseconds=request.get_json()["offsetMs"])
+        return {}
+
+    @blueprint.get("/push-calls")
+    @allow_anonymous
+    def list_push_calls() -> list[dict[str, object]]:
+        return [{"userIds": list(call.user_ids), "payload": call.payload} for call in push_gateway.calls]
+
+    return blueprint
