@@ -1,0 +1,19 @@
+declare module "*.webp" {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module "*.png" {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module "*.otf" {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module "*.ttf" {
+  const assetId: number;
+  export default assetId;
+}
