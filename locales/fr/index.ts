@@ -1,0 +1,3 @@
+export { accounts } from "./accounts";
+export { common } from "./common";
+export { sync } from "./sync";
