@@ -1,0 +1,52 @@
+import { eq, getTableColumns } from "drizzle-orm";
+
+import type { Database } from "@/services/database/database";
+import {
+  accounts,
+  type Profile,
+  type User,
+  users,
+} from "@/services/database/schema/accounts";
+import { upsertRows } from "@/services/database/upsertRows";
+
+export function findProfile(database: Database): Profile | undefined {
+  return database
+    .select({ ...getTableColumns(accounts), ...getTableColumns(users) })
+    .from(accounts)
+    .innerJoin(users, eq(users.id, accounts.id))
+    .get();
+}
+
+export function getProfile(database: Database): Profile {
+  const profile = findProfile(database);
+  if (!profile) {
+    throw new Error("The accounts table has no row");
+  }
+  return profile;
+}
+
+export function storeProfile(database: Database, profile: Profile): void {
+  upsertRows(database, users, [users.id], [profile]);
+  upsertRows(database, accounts, [accounts.id], [profile]);
+}
+
+export function findUser(database: Database, userId: string): User | undefined {
+  return database.select().from(users).where(eq(users.id, userId)).get();
+}
+
+export function getOtherUsers(database: Database): User[] {
+  const ownId = getProfile(database).id;
+  return database
+    .select()
+    .from(users)
+    .orderBy(users.displayName)
+    .all()
+    .filter((user) => user.id !== ownId);
+}
+
+/** Stores the users embedded in a response. Skips the signed-in user, whose row may have an unsent edit. */
+export function storeUsers(database: Database, receivedUsers: User[]): void {
+  const usersById = new Map(receivedUsers.map((user) => [user.id, user]));
+  usersById.delete(getProfile(database).id);
+  upsertRows(database, users, [users.id], [...usersById.values()]);
+}

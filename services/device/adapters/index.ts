@@ -1,0 +1,34 @@
+import type { AppConfiguration } from "@/services/device/configuration";
+import type { Adapters } from "@/services/device/interfaces";
+
+import { createCrashReporter } from "./crashReporter";
+import { createDeviceMonitor } from "./deviceMonitor";
+import { createFileStore } from "./fileStore";
+import { createHaptics } from "./haptics";
+import { createIdGenerator } from "./idGenerator";
+import { createIdentityProvider } from "./identityProvider";
+import { createPhotoPicker } from "./photoPicker";
+import { createSecureStore } from "./secureStore";
+import { createShareSheet } from "./shareSheet";
+import { createSqliteDriver } from "./sqliteDriver";
+import { createTransport } from "./transport";
+
+/** The adapters over the phone's native modules. */
+export function createDeviceAdapters(
+  configuration: AppConfiguration,
+): Adapters {
+  return {
+    configuration,
+    crashReporter: createCrashReporter(configuration),
+    deviceMonitor: createDeviceMonitor(configuration),
+    fileStore: createFileStore(),
+    haptics: createHaptics(),
+    idGenerator: createIdGenerator(),
+    identityProvider: createIdentityProvider(configuration),
+    photoPicker: createPhotoPicker(),
+    secureStore: createSecureStore(),
+    shareSheet: createShareSheet(),
+    sqliteDriver: createSqliteDriver(),
+    transport: createTransport(configuration),
+  };
+}

@@ -1,0 +1,20 @@
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
+
+import type { ShareSheet } from "@/services/device/interfaces/shareSheet";
+
+export function createShareSheet(): ShareSheet {
+  return {
+    async shareFile({ fileName, mimeType, content }) {
+      const file = new File(Paths.cache, "exports", fileName);
+      file.create({ intermediates: true, overwrite: true });
+      file.write(content);
+      await shareAsync(file.uri, { mimeType });
+    },
+    // expo-sharing accepts local files only.
+    async shareText(message) {
+      await Share.share({ message });
+    },
+  };
+}

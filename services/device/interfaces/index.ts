@@ -1,0 +1,28 @@
+import type { AppConfiguration } from "../configuration";
+import type { CrashReporter } from "./crashReporter";
+import type { DeviceMonitor } from "./deviceMonitor";
+import type { FileStore } from "./fileStore";
+import type { Haptics } from "./haptics";
+import type { IdGenerator } from "./idGenerator";
+import type { IdentityProvider } from "./identityProvider";
+import type { PhotoPicker } from "./photoPicker";
+import type { SecureStore } from "./secureStore";
+import type { ShareSheet } from "./shareSheet";
+import type { SqliteDriver } from "./sqliteDriver";
+import type { Transport } from "./transport";
+
+/** Everything that an entry point hands in. An adapter only translates calls; the rules are in shared code. */
+export interface Adapters {
+  configuration: AppConfiguration;
+  crashReporter: CrashReporter;
+  deviceMonitor: DeviceMonitor;
+  fileStore: FileStore;
+  haptics: Haptics;
+  idGenerator: IdGenerator;
+  identityProvider: IdentityProvider;
+  photoPicker: PhotoPicker;
+  secureStore: SecureStore;
+  shareSheet: ShareSheet;
+  sqliteDriver: SqliteDriver;
+  transport: Transport;
+}

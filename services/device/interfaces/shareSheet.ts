@@ -1,0 +1,10 @@
+export interface SharedFile {
+  fileName: string;
+  mimeType: string;
+  content: string | Uint8Array;
+}
+
+export interface ShareSheet {
+  shareFile(file: SharedFile): Promise<void>;
+  shareText(message: string): Promise<void>;
+}

@@ -1,0 +1,1 @@
+export { accountsSync } from "./accounts";

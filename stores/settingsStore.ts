@@ -1,0 +1,22 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { getLocales } from "expo-localization";
+import { create } from "zustand";
+import { createJSONStorage, persist } from "zustand/middleware";
+
+import type { Locale } from "@/lib/time";
+
+interface Settings {
+  locale: Locale;
+}
+
+function getDefaultSettings(): Settings {
+  return { locale: getLocales()[0].languageCode === "en" ? "en" : "fr" };
+}
+
+export const useSettingsStore = create<Settings>()(
+  persist(getDefaultSettings, {
+    name: "layon.settings",
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);
