@@ -1,0 +1,88 @@
+import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { type ColorName, colors, sizes } from "@/theme";
+
+import { AppText } from "./AppText";
+import { Touchable } from "./Touchable";
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  titleColor?: ColorName;
+  leading?: ReactNode;
+  /** Replaces the caret of a pressable row; null removes it. A string shows as secondary text. */
+  trailing?: ReactNode;
+  /** A control beside the pressable area, so that buttons never nest. */
+  action?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  titleColor,
+  leading,
+  trailing,
+  action,
+  onPress,
+}: ListRowProps): ReactNode {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <AppText variant="bodyMedium" color={titleColor} numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="secondary" color="textSecondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {typeof trailing === "string" ? (
+        <AppText
+          variant="secondary"
+          color="textSecondary"
+          numberOfLines={2}
+          style={styles.value}
+        >
+          {trailing}
+        </AppText>
+      ) : (
+        trailing
+      )}
+      {onPress && trailing === undefined && !action && (
+        <CaretRightIcon size={16} weight="bold" color={colors.text} />
+      )}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable onPress={onPress} style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: 8 },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    minHeight: sizes.row,
+    paddingVertical: 8,
+  },
+  texts: { flex: 1 },
+  value: { maxWidth: "50%", textAlign: "right" },
+});

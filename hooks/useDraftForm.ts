@@ -1,0 +1,85 @@
+import { valibotResolver } from "@hookform/resolvers/valibot";
+import { useEffect, useRef } from "react";
+import {
+  type DefaultValues,
+  type FieldValues,
+  useForm,
+  type UseFormReturn,
+} from "react-hook-form";
+import type { GenericSchema } from "valibot";
+
+import { translateErrorCode } from "@/locales";
+import { reportFailure } from "@/services/api/errors";
+import { deleteDraft, getDraft, saveDraft } from "@/stores/draftStore";
+import { showToast } from "@/stores/toastStore";
+
+import { useSession } from "./useSession";
+
+interface DraftFormOptions<Values extends FieldValues> {
+  draftKey: string;
+  schema: GenericSchema<Values>;
+  defaultValues: DefaultValues<Values>;
+  /** Saves the valid values. If it throws, the user sees the reason and the draft stays. */
+  onSubmit: (values: Values) => void;
+}
+
+interface DraftForm<Values extends FieldValues> {
+  form: UseFormReturn<Values>;
+  /** Validates and saves. A second call does nothing until a field changes. */
+  submitForm: () => void;
+  /** Deletes the draft and restores `defaultValues`. */
+  discardDraft: () => void;
+}
+
+/** A validated form whose values survive leaving the screen and restarting the app. */
+export function useDraftForm<Values extends FieldValues>({
+  draftKey,
+  schema,
+  defaultValues,
+  onSubmit,
+}: DraftFormOptions<Values>): DraftForm<Values> {
+  const { userId, adapters } = useSession();
+  const isSaved = useRef(false);
+  const form = useForm<Values>({
+    resolver: valibotResolver(schema),
+    defaultValues: { ...defaultValues, ...getDraft<Values>(userId, draftKey) },
+  });
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ name, values }) {
+          // `name` is set only when a field changed.
+          if (name) {
+            isSaved.current = false;
+            saveDraft(userId, draftKey, values);
+          }
+        },
+      }),
+    [form, userId, draftKey],
+  );
+
+  function saveValues(values: Values): void {
+    if (isSaved.current) {
+      return;
+    }
+    try {
+      onSubmit(values);
+      isSaved.current = true;
+      deleteDraft(userId, draftKey);
+    } catch (error) {
+      const failure = reportFailure(adapters.crashReporter, error);
+      showToast(translateErrorCode(failure.code));
+    }
+  }
+
+  return {
+    form,
+    submitForm: () => void form.handleSubmit(saveValues)(),
+    discardDraft() {
+      form.reset(defaultValues);
+      deleteDraft(userId, draftKey);
+    },
+  };
+}

@@ -1,0 +1,11 @@
+import { registerRootComponent } from "expo";
+
+import { AppRoot } from "@/components/AppRoot";
+import { createDeviceAdapters } from "@/services/device/adapters";
+import { readAppConfiguration } from "@/services/device/configuration";
+import { createServices } from "@/services/services";
+
+// At module scope, because the system also starts the app without any screen, to deliver positions.
+const services = createServices(createDeviceAdapters(readAppConfiguration()));
+
+registerRootComponent(() => <AppRoot services={services} />);
