@@ -1,0 +1,42 @@
+import { createStore, del, delMany, get, keys, set } from "idb-keyval";
+
+import type { FileStore } from "@/services/device/interfaces/fileStore";
+
+const blobStore = createStore("layon-files", "files");
+
+export function createFileStore(): FileStore {
+  const objectUrls = new Map<string, string>();
+
+  async function storeBlob(path: string, blob: Blob): Promise<void> {
+    await set(path, blob, blobStore);
+    objectUrls.delete(path);
+  }
+
+  return {
+    async findFileUri(path) {
+      const blob = await get<Blob>(path, blobStore);
+      if (!blob) {
+        return null;
+      }
+      const objectUrl = objectUrls.get(path) ?? URL.createObjectURL(blob);
+      objectUrls.set(path, objectUrl);
+      return objectUrl;
+    },
+    writeFile: (path, bytes) => storeBlob(path, new Blob([bytes.slice()])),
+    async importFile(sourceUri, path) {
+      const blob = await (await fetch(sourceUri)).blob();
+      await storeBlob(path, blob);
+      return blob.size;
+    },
+    deleteFile: (path) => del(path, blobStore),
+    async deleteDirectory(path) {
+      const filePaths = await keys<string>(blobStore);
+      await delMany(
+        filePaths.filter((filePath) => filePath.startsWith(`${path}/`)),
+        blobStore,
+      );
+    },
+    createFormPart: async (path, mimeType) =>
+      new Blob([(await get<Blob>(path, blobStore)) ?? ""], { type: mimeType }),
+  };
+}

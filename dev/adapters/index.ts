@@ -1,0 +1,34 @@
+import { createHaptics } from "@/services/device/adapters/haptics";
+import { createIdGenerator } from "@/services/device/adapters/idGenerator";
+import { createPhotoPicker } from "@/services/device/adapters/photoPicker";
+import { createTransport } from "@/services/device/adapters/transport";
+import type { AppConfiguration } from "@/services/device/configuration";
+import type { Adapters } from "@/services/device/interfaces";
+
+import { createCrashReporter } from "./crashReporter";
+import { createDeviceMonitor } from "./deviceMonitor";
+import { createFileStore } from "./fileStore";
+import { createIdentityProvider } from "./identityProvider";
+import { createSecureStore } from "./secureStore";
+import { createShareSheet } from "./shareSheet";
+import { createSqliteDriver } from "./sqliteDriver";
+
+/** Browser stand-ins, and the phone's adapters whose library also runs in a browser. */
+export function createBrowserAdapters(
+  configuration: AppConfiguration,
+): Adapters {
+  return {
+    configuration,
+    crashReporter: createCrashReporter(),
+    deviceMonitor: createDeviceMonitor(),
+    fileStore: createFileStore(),
+    haptics: createHaptics(),
+    idGenerator: createIdGenerator(),
+    identityProvider: createIdentityProvider(configuration),
+    photoPicker: createPhotoPicker(),
+    secureStore: createSecureStore(),
+    shareSheet: createShareSheet(),
+    sqliteDriver: createSqliteDriver(),
+    transport: createTransport(configuration),
+  };
+}

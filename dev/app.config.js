@@ -1,0 +1,18 @@
+const path = require("node:path");
+
+const { getConfig } = require("expo/config");
+
+module.exports = ({ projectRoot }) => {
+  const { name, slug, version, scheme } = getConfig(
+    path.join(projectRoot, ".."),
+    { skipPlugins: true },
+  ).exp;
+  return {
+    name,
+    slug,
+    version,
+    scheme,
+    platforms: ["web"],
+    web: { output: "single", lang: "fr" },
+  };
+};

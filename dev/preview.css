@@ -1,0 +1,10 @@
+/* A phone draws no focus ring and no scroll bar. */
+* {
+  outline: none;
+  scrollbar-width: none;
+}
+
+/* react-native-web ignores thumbColor on a switch that is on. */
+div:has(> input[role="switch"]) > div:nth-child(2) {
+  background-color: white !important;
+}
