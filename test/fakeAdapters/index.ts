@@ -1,0 +1,25 @@
+import { createFakeCrashReporter } from "./crashReporter";
+import { createFakeDeviceMonitor } from "./deviceMonitor";
+import { createFakeFileStore } from "./fileStore";
+import { createFakeHaptics } from "./haptics";
+import { createFakeIdGenerator } from "./idGenerator";
+import { createFakeIdentityProvider } from "./identityProvider";
+import { createFakePhotoPicker } from "./photoPicker";
+import { createFakeSecureStore } from "./secureStore";
+import { createFakeShareSheet } from "./shareSheet";
+import { createFakeSqliteDriver } from "./sqliteDriver";
+
+export function createFakeAdapters() {
+  return {
+    crashReporter: createFakeCrashReporter(),
+    deviceMonitor: createFakeDeviceMonitor(),
+    fileStore: createFakeFileStore(),
+    haptics: createFakeHaptics(),
+    idGenerator: createFakeIdGenerator(),
+    identityProvider: createFakeIdentityProvider(),
+    photoPicker: createFakePhotoPicker(),
+    secureStore: createFakeSecureStore(),
+    shareSheet: createFakeShareSheet(),
+    sqliteDriver: createFakeSqliteDriver(),
+  };
+}

@@ -1,0 +1,2 @@
+export { registerAccountsRoutes } from "./accounts";
+export { registerMediaRoutes } from "./media";

@@ -1,0 +1,84 @@
+import { test } from "@/test/e2e/support/fixtures";
+import {
+  disableAirplaneMode,
+  enableAirplaneMode,
+  getVisibleText,
+  openTab,
+  pickGalleryPhotos,
+  pressButton,
+  restartApp,
+} from "@/test/e2e/support/phone";
+
+import { captureScreen, SMALL_VIEWPORT } from "./support/captureScreen";
+
+test("sign-in and profile setup", async ({ openPhone }) => {
+  const page = await openPhone(null);
+  await getVisibleText(page, "Continuer avec Google").waitFor();
+  await captureScreen(page, "accounts/sign-in");
+  await enableAirplaneMode(page);
+  await captureScreen(page, "accounts/sign-in-offline");
+  await pressButton(page, /Google/);
+  await captureScreen(page, "accounts/sign-in-error");
+  await disableAirplaneMode(page);
+  await pressButton(page, /Google/);
+  await captureScreen(page, "accounts/test-login");
+  await pressButton(page, /Nouveau compte/);
+  await pressButton(page, "Commencer");
+  await captureScreen(page, "accounts/profile-setup-invalid");
+  await page.getByLabel("Nom affiché").fill("Mathieu Roche");
+  await captureScreen(page, "accounts/profile-setup");
+  await pressButton(page, "Choisir une photo de profil");
+  await captureScreen(page, "accounts/photo-sheet");
+  await pickGalleryPhotos(page);
+  await page.locator("img[src^='blob:']").waitFor();
+  await captureScreen(page, "accounts/profile-setup-photo");
+});
+
+test("sign-in and profile setup in English on a small phone", async ({
+  openPhone,
+}) => {
+  const page = await openPhone(null, {
+    locale: "en-GB",
+    viewport: SMALL_VIEWPORT,
+  });
+  await getVisibleText(page, "Continue with Google").waitFor();
+  await captureScreen(page, "accounts/sign-in-en-320");
+  await pressButton(page, /Google/);
+  await pressButton(page, /Nouveau compte/);
+  await page
+    .getByLabel("Display name")
+    .fill("Marie-Hélène de La Rochefoucauld-Doudeau");
+  await captureScreen(page, "accounts/profile-setup-en-320");
+});
+
+test("unsent items", async ({ openPhone, apiUrl }) => {
+  const page = await openPhone(null);
+  await pressButton(page, /Google/);
+  await pressButton(page, /Nouveau compte/);
+  await page.getByLabel("Nom affiché").fill("Mathieu Roche");
+  await enableAirplaneMode(page);
+  await pressButton(page, "Commencer");
+  await openTab(page, "Profil");
+  await pressButton(page, "Se déconnecter");
+  await captureScreen(page, "accounts/sign-out-dialog");
+  await pressButton(page, "Rester connecté");
+  await pressButton(page, /^Hors ligne/);
+  await captureScreen(page, "sync/unsent-items-pending");
+
+  await page.route(`${apiUrl}/me`, (route) =>
+    route.fulfill({ status: 422, json: { code: "invalid_input" } }),
+  );
+  await disableAirplaneMode(page);
+  await getVisibleText(page, "Non envoyé").waitFor();
+  await captureScreen(page, "sync/unsent-items-failed");
+  await pressButton(page, "Abandonner");
+  await captureScreen(page, "sync/discard-dialog");
+  await pressButton(page, "Garder");
+  await page.unroute(`${apiUrl}/me`);
+  await pressButton(page, "Réessayer");
+  await getVisibleText(page, "Tout est envoyé").waitFor();
+  await captureScreen(page, "sync/unsent-items-empty");
+  await restartApp(page, "/unknown-route");
+  await getVisibleText(page, "plus disponible").waitFor();
+  await captureScreen(page, "sync/not-found");
+});

@@ -1,0 +1,23 @@
+import type { Page } from "@playwright/test";
+
+export const SMALL_VIEWPORT = { width: 320, height: 640 };
+
+const MAX_CAPTURE_COUNT = 8;
+const CAPTURE_INTERVAL_MS = 250;
+
+/** Saves screenshots/<name>.png once two consecutive captures are identical. */
+export async function captureScreen(page: Page, name: string) {
+  let previousCapture: Buffer | null = null;
+  for (
+    let captureCount = 0;
+    captureCount < MAX_CAPTURE_COUNT;
+    captureCount += 1
+  ) {
+    await page.waitForTimeout(CAPTURE_INTERVAL_MS);
+    const capture = await page.screenshot({ path: `screenshots/${name}.png` });
+    if (previousCapture?.equals(capture)) {
+      return;
+    }
+    previousCapture = capture;
+  }
+}

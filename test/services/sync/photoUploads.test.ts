@@ -1,0 +1,54 @@
+import { MINUTE_MS } from "@/lib/time";
+import { getUnsentItems } from "@/services/database/queries/outboxItems";
+import { updateProfile } from "@/services/operations/profile";
+import { importPhoto } from "@/services/photos/photoFiles";
+import { discardOutboxItem } from "@/services/sync/discardOutboxItem";
+import { PICKED_PHOTO } from "@/test/fakeAdapters/photoPicker";
+import { advanceTime, createSignedInPhone } from "@/test/support/phone";
+
+async function queueProfilePhoto(phone) {
+  const photoKey = await importPhoto(phone.session, PICKED_PHOTO);
+  updateProfile(phone.session, { photoKey });
+  await advanceTime();
+  return photoKey;
+}
+
+function dropProfileUpdates({ method }, forwardRequest) {
+  return method === "PATCH" ? null : forwardRequest();
+}
+
+test("a retry does not upload a photo again", async () => {
+  const phone = await createSignedInPhone();
+  phone.transport.interceptor = dropProfileUpdates;
+
+  await queueProfilePhoto(phone);
+  await advanceTime(MINUTE_MS);
+
+  expect(phone.getRequests("POST", "/media")).toHaveLength(1);
+});
+
+test("a retry uploads again a photo that the server no longer knows", async () => {
+  const phone = await createSignedInPhone();
+  phone.transport.interceptor = dropProfileUpdates;
+  const photoKey = await queueProfilePhoto(phone);
+
+  phone.server.getTable("media").clear();
+  phone.transport.interceptor = null;
+  await advanceTime(MINUTE_MS);
+
+  expect((await phone.user.api.get("/me")).data.photoKey).toBe(photoKey);
+});
+
+test("discarding an item deletes its unsent photo", async () => {
+  const phone = await createSignedInPhone();
+  await phone.setConnected(false);
+  await queueProfilePhoto(phone);
+
+  discardOutboxItem(
+    phone.session,
+    getUnsentItems(phone.session.database)[0].id,
+  );
+  await advanceTime();
+
+  expect(phone.adapters.fileStore.files.size).toBe(0);
+});
