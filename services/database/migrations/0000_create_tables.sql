@@ -49,4 +49,35 @@ CREATE TABLE `outbox_items` (
 );
 --> statement-breakpoint
 CREATE INDEX `outbox_items_queue_index` ON `outbox_items` (`status`,`queue`,`id`);--> statement-breakpoint
-CREATE INDEX `outbox_items_entity_index` ON `outbox_items` (`entity_key`,`id`);
+CREATE INDEX `outbox_items_entity_index` ON `outbox_items` (`entity_key`,`id`);--> statement-breakpoint
+CREATE TABLE `features` (
+	`id` text PRIMARY KEY NOT NULL,
+	`territory_id` text NOT NULL,
+	`type` text NOT NULL,
+	`name` text NOT NULL,
+	`category` text,
+	`stand_number` integer,
+	`notes` text,
+	`updated_at` text NOT NULL,
+	`deleted` integer NOT NULL,
+	`area_hectares` real NOT NULL,
+	`west` real NOT NULL,
+	`south` real NOT NULL,
+	`east` real NOT NULL,
+	`north` real NOT NULL,
+	`geometry` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `features_territory_index` ON `features` (`territory_id`,`deleted`);--> statement-breakpoint
+CREATE TABLE `territories` (
+	`id` text PRIMARY KEY NOT NULL,
+	`owner_id` text NOT NULL,
+	`name` text NOT NULL,
+	`role` text NOT NULL,
+	`guest_hunt_starts_at` text,
+	`guest_access_ends_at` text,
+	`revision` integer DEFAULT 0 NOT NULL,
+	`pulled_revision` integer DEFAULT 0 NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL
+);
