@@ -1,0 +1,25 @@
+import { area } from "@turf/area";
+import { distance } from "@turf/distance";
+
+import { getPolygons } from "./positions";
+import type { FeatureGeometry } from "./types";
+
+const SQUARE_METRES_PER_HECTARE = 10_000;
+
+/** Returns the geodesic area without the holes; 0 for a point. Rings must be closed. */
+export function getAreaHectares(geometry: FeatureGeometry): number {
+  return area(geometry) / SQUARE_METRES_PER_HECTARE;
+}
+
+/** Returns the total length of the outer rings; 0 for a point. Rings must be closed. */
+export function getPerimeterM(geometry: FeatureGeometry): number {
+  let perimeterM = 0;
+  for (const [outerRing] of getPolygons(geometry)) {
+    for (let index = 1; index < outerRing.length; index++) {
+      perimeterM += distance(outerRing[index - 1], outerRing[index], {
+        units: "meters",
+      });
+    }
+  }
+  return perimeterM;
+}
