@@ -9,11 +9,13 @@ from layon.accounts import events as accounts_events
 from layon.accounts import routes as accounts_routes
 from layon.health import routes as health_routes
 from layon.media import routes as media_routes
+from layon.observations import routes as observations_routes
 
 ROUTE_MODULES: list[ModuleType] = [
     accounts_routes,
     health_routes,
     media_routes,
+    observations_routes,
 ]
 COMMAND_MODULES: list[ModuleType] = []
 # Importing these modules registers their socket handlers and Celery tasks.

@@ -155,12 +155,77 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_notifications_user_id_created_at"), "notifications", ["user_id", "created_at"], unique=False
     )
+    op.create_table(
+        "sentinel_observations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "wildlife_damage",
+                "disease_or_death",
+                "incident",
+                "other",
+                name="observationcategory",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column("accuracy_m", sa.Double(), nullable=True),
+        sa.Column("description", sa.String(length=1000), nullable=False),
+        sa.Column("media_key", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "submitted",
+                "received",
+                "closed",
+                name="observationstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "lat BETWEEN -90 AND 90 AND lon BETWEEN -180 AND 180", name=op.f("ck_sentinel_observations_position_range")
+        ),
+        sa.ForeignKeyConstraint(
+            ["media_key"], ["media.id"], name=op.f("fk_sentinel_observations_media_key"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_sentinel_observations_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sentinel_observations")),
+    )
+    op.create_index(op.f("ix_sentinel_observations_media_key"), "sentinel_observations", ["media_key"], unique=False)
+    op.create_index(
+        op.f("ix_sentinel_observations_status_created_at"),
+        "sentinel_observations",
+        ["status", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_sentinel_observations_user_id_created_at"),
+        "sentinel_observations",
+        ["user_id", "created_at"],
+        unique=False,
+    )
     # users and media refer to each other, so this key follows both tables.
     op.create_foreign_key(op.f("fk_users_photo_key"), "users", "media", ["photo_key"], ["id"], ondelete="SET NULL")
 
 
 def downgrade() -> None:
     op.drop_constraint(op.f("fk_users_photo_key"), "users")
+    op.drop_index(op.f("ix_sentinel_observations_user_id_created_at"), table_name="sentinel_observations")
+    op.drop_index(op.f("ix_sentinel_observations_status_created_at"), table_name="sentinel_observations")
+    op.drop_index(op.f("ix_sentinel_observations_media_key"), table_name="sentinel_observations")
+    op.drop_table("sentinel_observations")
     op.drop_index(op.f("ix_notifications_user_id_created_at"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")

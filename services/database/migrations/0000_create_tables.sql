@@ -14,6 +14,16 @@ CREATE TABLE `users` (
 	`photo_key` text
 );
 --> statement-breakpoint
+CREATE TABLE `notifications` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`actor_id` text,
+	`subject_id` text NOT NULL,
+	`subject_name` text NOT NULL,
+	`is_read` integer NOT NULL,
+	`created_at` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `photos` (
 	`media_key` text PRIMARY KEY NOT NULL,
 	`byte_count` integer NOT NULL,
