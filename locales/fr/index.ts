@@ -1,5 +1,6 @@
 export { accounts } from "./accounts";
 export { common } from "./common";
+export { groups } from "./groups";
 export { notifications } from "./notifications";
 export { observations } from "./observations";
 export { sync } from "./sync";

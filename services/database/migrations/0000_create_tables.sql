@@ -14,6 +14,34 @@ CREATE TABLE `users` (
 	`photo_key` text
 );
 --> statement-breakpoint
+CREATE TABLE `blocks` (
+	`user_id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `friendships` (
+	`user_id` text PRIMARY KEY NOT NULL,
+	`state` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `group_members` (
+	`group_id` text NOT NULL,
+	`user_id` text NOT NULL,
+	`role` text NOT NULL,
+	`status` text NOT NULL,
+	PRIMARY KEY(`group_id`, `user_id`)
+);
+--> statement-breakpoint
+CREATE INDEX `group_members_user_index` ON `group_members` (`user_id`);--> statement-breakpoint
+CREATE TABLE `groups` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`description` text,
+	`requires_approval` integer NOT NULL,
+	`member_count` integer NOT NULL,
+	`territory_share_count` integer DEFAULT 0 NOT NULL,
+	`stored_member_revision` integer
+);
+--> statement-breakpoint
 CREATE TABLE `notifications` (
 	`id` text PRIMARY KEY NOT NULL,
 	`kind` text NOT NULL,
