@@ -7,12 +7,16 @@ from flask_smorest import Api
 
 from layon.accounts import events as accounts_events
 from layon.accounts import routes as accounts_routes
+from layon.friends import routes as friends_routes
+from layon.groups import routes as groups_routes
 from layon.health import routes as health_routes
 from layon.media import routes as media_routes
 from layon.observations import routes as observations_routes
 
 ROUTE_MODULES: list[ModuleType] = [
     accounts_routes,
+    friends_routes,
+    groups_routes,
     health_routes,
     media_routes,
     observations_routes,

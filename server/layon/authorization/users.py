@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, and_, select, union_all
+from sqlalchemy import ColumnElement, CompoundSelect, and_, or_, select, union_all
 
 from layon.accounts.models import User
 from layon.friends.models import Block, Friendship, FriendshipStatus
@@ -24,3 +24,7 @@ def select_blocked_user_ids(user_id: UUID) -> CompoundSelect[UUID]:
 
 def can_view_user(user_id: UUID) -> ColumnElement[bool]:
     return and_(User.country.is_not(None), User.id.not_in(select_blocked_user_ids(user_id)))
+
+
+def can_view_friendship(user_id: UUID) -> ColumnElement[bool]:
+    return or_(Friendship.requester_id == user_id, Friendship.addressee_id == user_id)

@@ -6,11 +6,16 @@ from sqlalchemy import CheckConstraint, ForeignKey, String
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from layon.accounts.models import User
+from layon.core.clock import get_current_time
 from layon.core.database import Base
 from layon.core.search import create_search_index, normalize_search_text
 
 MIN_GROUP_NAME_LENGTH = 3
 MAX_GROUP_NAME_LENGTH = 60
+MAX_GROUP_DESCRIPTION_LENGTH = 500
+# Both include pending requests. They bound the lists that the app fetches whole.
+MAX_GROUPS_PER_USER = 100
+MAX_MEMBERS_PER_GROUP = 2000
 
 
 class GroupRole(StrEnum):
@@ -33,9 +38,13 @@ class Group(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True)
     name: Mapped[str] = mapped_column(String(MAX_GROUP_NAME_LENGTH))
     search_name: Mapped[str]
-    description: Mapped[str | None]
+    description: Mapped[str | None] = mapped_column(String(MAX_GROUP_DESCRIPTION_LENGTH))
     requires_approval: Mapped[bool] = mapped_column(default=True)
+    # The creator, or the admin who succeeded them. It grants nothing beyond the admin role.
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    # Incremented under this row's lock on each membership change. The app fetches the members only when it differs.
+    member_revision: Mapped[int] = mapped_column(default=0)
+    last_joined_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)
     created_at: Mapped[datetime]
 
     owner: Mapped[User] = relationship()

@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0002"
 down_revision = "0001"
@@ -101,6 +102,31 @@ def upgrade() -> None:
         unique=True,
     )
     op.create_table(
+        "groups",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.String(length=60), nullable=False),
+        sa.Column("search_name", sa.Text(), nullable=False),
+        sa.Column("description", sa.String(length=500), nullable=True),
+        sa.Column("requires_approval", sa.Boolean(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("member_revision", sa.Integer(), nullable=False),
+        sa.Column("last_joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("char_length(name) >= 3", name=op.f("ck_groups_name_length")),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_groups_owner_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_groups")),
+    )
+    op.create_index(op.f("ix_groups_last_joined_at"), "groups", ["last_joined_at"], unique=False)
+    op.create_index(op.f("ix_groups_owner_id"), "groups", ["owner_id"], unique=False)
+    op.create_index(
+        op.f("ix_groups_search_name"),
+        "groups",
+        ["search_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.create_table(
         "media",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -155,6 +181,134 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_notifications_user_id_created_at"), "notifications", ["user_id", "created_at"], unique=False
     )
+    op.create_table(
+        "territories",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.String(length=80), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_territories_owner_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_territories")),
+    )
+    op.create_index(op.f("ix_territories_owner_id"), "territories", ["owner_id"], unique=False)
+    op.create_table(
+        "write_receipts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_write_receipts_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_write_receipts")),
+    )
+    op.create_index(op.f("ix_write_receipts_user_id"), "write_receipts", ["user_id"], unique=False)
+    op.create_table(
+        "features",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("territory_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "boundary", "drive", "poi", name="featuretype", native_enum=False, create_constraint=True, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.String(length=80), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "stand",
+                "feeder",
+                "hide",
+                "animal",
+                "habitat",
+                "other",
+                name="featurecategory",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("stand_number", sa.Integer(), nullable=True),
+        sa.Column("geometry", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["territory_id"], ["territories.id"], name=op.f("fk_features_territory_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_features")),
+    )
+    op.create_index(op.f("ix_features_territory_id_revision"), "features", ["territory_id", "revision"], unique=False)
+    op.create_table(
+        "group_members",
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("admin", "member", name="grouprole", native_enum=False, create_constraint=True, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "requested", "active", name="membershipstatus", native_enum=False, create_constraint=True, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_group_members_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_group_members_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("group_id", "user_id", name=op.f("pk_group_members")),
+    )
+    op.create_index(op.f("ix_group_members_user_id"), "group_members", ["user_id"], unique=False)
+    op.create_table(
+        "hunt_days",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("organiser_id", sa.Uuid(), nullable=False),
+        sa.Column("territory_id", sa.Uuid(), nullable=True),
+        sa.Column("group_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.String(length=80), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("is_community_event", sa.Boolean(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "scheduled",
+                "live",
+                "ended",
+                "cancelled",
+                name="huntstate",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("live_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("live_ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("ends_at > starts_at", name=op.f("ck_hunt_days_time_order")),
+        sa.ForeignKeyConstraint(["group_id"], ["groups.id"], name=op.f("fk_hunt_days_group_id"), ondelete="SET NULL"),
+        sa.ForeignKeyConstraint(
+            ["organiser_id"], ["users.id"], name=op.f("fk_hunt_days_organiser_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["territory_id"], ["territories.id"], name=op.f("fk_hunt_days_territory_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_hunt_days")),
+    )
+    op.create_index(op.f("ix_hunt_days_group_id"), "hunt_days", ["group_id"], unique=False)
+    op.create_index(op.f("ix_hunt_days_organiser_id"), "hunt_days", ["organiser_id"], unique=False)
+    op.create_index(op.f("ix_hunt_days_territory_id"), "hunt_days", ["territory_id"], unique=False)
     op.create_table(
         "sentinel_observations",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -216,21 +370,98 @@ def upgrade() -> None:
         ["user_id", "created_at"],
         unique=False,
     )
+    op.create_table(
+        "territory_shares",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("territory_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("group_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum("viewer", "editor", name="sharerole", native_enum=False, create_constraint=True, length=32),
+            nullable=False,
+        ),
+        sa.CheckConstraint("num_nonnulls(user_id, group_id) = 1", name=op.f("ck_territory_shares_one_recipient")),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_territory_shares_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["territory_id"], ["territories.id"], name=op.f("fk_territory_shares_territory_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_territory_shares_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_territory_shares")),
+        sa.UniqueConstraint("territory_id", "group_id", name=op.f("uq_territory_shares_territory_id_group_id")),
+        sa.UniqueConstraint("territory_id", "user_id", name=op.f("uq_territory_shares_territory_id_user_id")),
+    )
+    op.create_index(op.f("ix_territory_shares_group_id"), "territory_shares", ["group_id"], unique=False)
+    op.create_index(op.f("ix_territory_shares_user_id"), "territory_shares", ["user_id"], unique=False)
+    op.create_table(
+        "invitations",
+        sa.Column("hunt_day_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "invited",
+                "accepted",
+                "declined",
+                name="invitationstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["hunt_day_id"], ["hunt_days.id"], name=op.f("fk_invitations_hunt_day_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_invitations_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("hunt_day_id", "user_id", name=op.f("pk_invitations")),
+    )
+    op.create_index(op.f("ix_invitations_user_id"), "invitations", ["user_id"], unique=False)
     # users and media refer to each other, so this key follows both tables.
     op.create_foreign_key(op.f("fk_users_photo_key"), "users", "media", ["photo_key"], ["id"], ondelete="SET NULL")
 
 
 def downgrade() -> None:
     op.drop_constraint(op.f("fk_users_photo_key"), "users")
+    op.drop_index(op.f("ix_invitations_user_id"), table_name="invitations")
+    op.drop_table("invitations")
+    op.drop_index(op.f("ix_territory_shares_user_id"), table_name="territory_shares")
+    op.drop_index(op.f("ix_territory_shares_group_id"), table_name="territory_shares")
+    op.drop_table("territory_shares")
     op.drop_index(op.f("ix_sentinel_observations_user_id_created_at"), table_name="sentinel_observations")
     op.drop_index(op.f("ix_sentinel_observations_status_created_at"), table_name="sentinel_observations")
     op.drop_index(op.f("ix_sentinel_observations_media_key"), table_name="sentinel_observations")
     op.drop_table("sentinel_observations")
+    op.drop_index(op.f("ix_hunt_days_territory_id"), table_name="hunt_days")
+    op.drop_index(op.f("ix_hunt_days_organiser_id"), table_name="hunt_days")
+    op.drop_index(op.f("ix_hunt_days_group_id"), table_name="hunt_days")
+    op.drop_table("hunt_days")
+    op.drop_index(op.f("ix_group_members_user_id"), table_name="group_members")
+    op.drop_table("group_members")
+    op.drop_index(op.f("ix_features_territory_id_revision"), table_name="features")
+    op.drop_table("features")
+    op.drop_index(op.f("ix_write_receipts_user_id"), table_name="write_receipts")
+    op.drop_table("write_receipts")
+    op.drop_index(op.f("ix_territories_owner_id"), table_name="territories")
+    op.drop_table("territories")
     op.drop_index(op.f("ix_notifications_user_id_created_at"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_index(op.f("ix_media_owner_id"), table_name="media")
     op.drop_table("media")
+    op.drop_index(
+        op.f("ix_groups_search_name"),
+        table_name="groups",
+        postgresql_using="gin",
+        postgresql_ops={"search_name": "gin_trgm_ops"},
+    )
+    op.drop_index(op.f("ix_groups_owner_id"), table_name="groups")
+    op.drop_index(op.f("ix_groups_last_joined_at"), table_name="groups")
+    op.drop_table("groups")
     op.drop_index("uq_friendships_user_pair", table_name="friendships")
     op.drop_index(op.f("ix_friendships_requester_id"), table_name="friendships")
     op.drop_index(op.f("ix_friendships_addressee_id"), table_name="friendships")

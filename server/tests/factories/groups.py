@@ -23,5 +23,6 @@ class GroupFactory(BaseFactory):
     id = RANDOM_ID
     name = Sequence(lambda index: f"Group {index}")
     owner = SubFactory(UserFactory)
+    last_joined_at = CURRENT_TIME
     created_at = CURRENT_TIME
     owner_membership = RelatedFactory(GroupMemberFactory, "group", user=SelfAttribute("..owner"), role=GroupRole.ADMIN)

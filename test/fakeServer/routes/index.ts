@@ -1,2 +1,4 @@
 export { registerAccountsRoutes } from "./accounts";
+export { registerFriendsRoutes } from "./friends";
+export { registerGroupsRoutes } from "./groups";
 export { registerMediaRoutes } from "./media";

@@ -1,0 +1,140 @@
+"""Creating, editing and deleting a group. Every change to a group or its members holds the group's row lock."""
+
+from collections.abc import Iterable
+from typing import TypedDict
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, func, select, update
+
+from layon.accounts.models import User
+from layon.authorization.groups import select_admin_ids
+from layon.core.clock import get_current_time
+from layon.core.database import db
+from layon.core.errors import ConflictError, ForbiddenError
+from layon.core.replays import create_once
+from layon.core.search import normalize_search_text
+from layon.groups.models import MAX_GROUPS_PER_USER, Group, GroupMember, GroupRole, MembershipStatus
+from layon.groups.queries import GroupNotFoundError
+from layon.hunts.models import HuntDay
+from layon.notifications.models import NotificationKind
+from layon.notifications.operations import create_notifications, request_pull
+from layon.receipts.operations import record_write
+from layon.territories.models import TerritoryShare
+
+
+class GroupChanges(TypedDict, total=False):
+    name: str
+    description: str | None
+    requires_approval: bool
+
+
+def find_locked_group(group_id: UUID) -> Group | None:
+    return db.session.get(Group, group_id, with_for_update={"key_share": True}, populate_existing=True)
+
+
+def get_locked_group(group_id: UUID) -> Group:
+    group = find_locked_group(group_id)
+    if group is None:
+        raise GroupNotFoundError(group_id)
+    return group
+
+
+def require_group_admin(user: User, group: Group) -> None:
+    if user.id not in db.session.scalars(select_admin_ids(group.id)).all():
+        raise ForbiddenError("not_group_admin", f"user_id={user.id} is not an admin of group_id={group.id}")
+
+
+def count_memberships(condition: ColumnElement[bool]) -> int:
+    return db.session.scalars(select(func.count()).select_from(GroupMember).where(condition)).one()
+
+
+def require_membership_capacity(user: User) -> None:
+    if count_memberships(GroupMember.user_id == user.id) >= MAX_GROUPS_PER_USER:
+        raise ConflictError("too_many_groups", f"user_id={user.id} has {MAX_GROUPS_PER_USER} memberships")
+
+
+def request_member_pulls(group: Group) -> None:
+    request_pull(db.session.scalars(select(GroupMember.user_id).where(GroupMember.group_id == group.id)))
+
+
+def record_member_change(group: Group, changed_user_ids: Iterable[UUID] = ()) -> None:
+    """Increment member_revision. The admins and changed_user_ids pull at once, the other members on their next pull."""
+    group.member_revision += 1
+    request_pull([*db.session.scalars(select_admin_ids(group.id)), *changed_user_ids])
+
+
+def approve_requests(admin: User, group: Group, *conditions: ColumnElement[bool]) -> None:
+    approved_ids = db.session.scalars(
+        update(GroupMember)
+        .where(GroupMember.group_id == group.id, GroupMember.status == MembershipStatus.REQUESTED, *conditions)
+        .values(status=MembershipStatus.ACTIVE)
+        .returning(GroupMember.user_id)
+    ).all()
+    if approved_ids:
+        group.last_joined_at = get_current_time()
+        record_member_change(group)
+        create_notifications(admin, approved_ids, NotificationKind.GROUP_REQUEST_ACCEPTED, group.id, group.name)
+
+
+def create_group(
+    user: User, group_id: UUID, name: str, description: str | None = None, requires_approval: bool = True
+) -> bool:
+    """Create group_id with user as its admin. Returns False on a replay."""
+    if not record_write(user, group_id):
+        return False
+    require_membership_capacity(user)
+    group, is_created = create_once(
+        Group,
+        group_id,
+        "owner_id",
+        owner_id=user.id,
+        name=name,
+        search_name=normalize_search_text(name),
+        description=description,
+        requires_approval=requires_approval,
+        created_at=get_current_time(),
+    )
+    if is_created:
+        db.session.add(
+            GroupMember(
+                group=group,
+                user=user,
+                role=GroupRole.ADMIN,
+                status=MembershipStatus.ACTIVE,
+                created_at=group.created_at,
+            )
+        )
+    return is_created
+
+
+def update_group(user: User, group_id: UUID, changes: GroupChanges) -> None:
+    """Apply changes. A group that anyone can join has neither territory shares nor pending requests."""
+    group = get_locked_group(group_id)
+    require_group_admin(user, group)
+    for field_name, value in changes.items():
+        setattr(group, field_name, value)
+    if not db.session.is_modified(group):
+        return
+
+    request_member_pulls(group)
+    if not group.requires_approval:
+        db.session.execute(delete(TerritoryShare).where(TerritoryShare.group_id == group_id))
+        approve_requests(user, group)
+
+
+def delete_locked_group(group: Group) -> None:
+    """Delete group with its members, posts and territory shares. Its hunt days remain, as private ones."""
+    request_member_pulls(group)
+    db.session.execute(
+        update(HuntDay)
+        .where(HuntDay.group_id == group.id)
+        .values(group_id=None, is_community_event=False, revision=HuntDay.revision + 1)
+    )
+    db.session.execute(delete(Group).where(Group.id == group.id))
+
+
+def delete_group(user: User, group_id: UUID) -> None:
+    """Idempotent; user must be an admin."""
+    if group := find_locked_group(group_id):
+        require_group_admin(user, group)
+        delete_locked_group(group)
