@@ -12,6 +12,7 @@ from layon.core.database import db
 from layon.core.error_handlers import register_error_handlers
 from layon.core.gateways import Gateways
 from layon.core.jobs import configure_celery
+from layon.core.mail import configure_mail
 from layon.core.openapi import create_api
 from layon.core.rate_limits import limiter
 from layon.core.settings import Settings
@@ -53,6 +54,7 @@ def create_app(settings: Settings, gateways: Gateways) -> Flask:
     register_features(app, create_api(app))
     register_error_handlers(app)
     configure_celery(app, settings.redis_url)
+    configure_mail(app, settings.mail)
     configure_sockets(app, settings)
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]  # Flask's documented way to add middleware.
         app.wsgi_app, x_for=settings.proxy_count, x_proto=settings.proxy_count

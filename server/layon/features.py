@@ -11,6 +11,8 @@ from layon.friends import routes as friends_routes
 from layon.groups import routes as groups_routes
 from layon.health import routes as health_routes
 from layon.media import routes as media_routes
+from layon.notifications import routes as notifications_routes
+from layon.notifications import tasks as notifications_tasks
 from layon.observations import routes as observations_routes
 
 ROUTE_MODULES: list[ModuleType] = [
@@ -19,6 +21,7 @@ ROUTE_MODULES: list[ModuleType] = [
     groups_routes,
     health_routes,
     media_routes,
+    notifications_routes,
     observations_routes,
 ]
 COMMAND_MODULES: list[ModuleType] = []
@@ -26,7 +29,9 @@ COMMAND_MODULES: list[ModuleType] = []
 EVENT_MODULES: list[ModuleType] = [
     accounts_events,
 ]
-TASK_MODULES: list[ModuleType] = []
+TASK_MODULES: list[ModuleType] = [
+    notifications_tasks,
+]
 
 
 def register_features(app: Flask, api: Api) -> None:

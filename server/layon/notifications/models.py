@@ -2,11 +2,13 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from layon.accounts.models import User
 from layon.core.database import Base
+
+INBOX_SIZE = 100
 
 
 class NotificationKind(StrEnum):
@@ -33,7 +35,10 @@ class NotificationKind(StrEnum):
 
 class Notification(Base):
     __tablename__ = "notifications"
-    __table_args__ = (Index(None, "user_id", "created_at"),)
+    __table_args__ = (
+        Index(None, "user_id", "created_at"),
+        Index("ix_notifications_pending_mail", "created_at", postgresql_where=text("is_mail_pending")),
+    )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
@@ -44,5 +49,11 @@ class Notification(Base):
     subject_name: Mapped[str]
     created_at: Mapped[datetime]
     read_at: Mapped[datetime | None]
+    is_mail_pending: Mapped[bool] = mapped_column(default=False)
 
+    user: Mapped[User] = relationship(foreign_keys=[user_id])
     actor: Mapped[User | None] = relationship(foreign_keys=[actor_id])
+
+    @property
+    def is_read(self) -> bool:
+        return self.read_at is not None

@@ -5,8 +5,12 @@ from layon.accounts.models import User
 from layon.core.clock import get_current_time
 from layon.core.database import db, run_after_commit
 from layon.core.gateways import get_gateways
+from layon.core.jobs import enqueue_task
+from layon.core.settings import get_settings
+from layon.notifications.mail_content import MAIL_TEXTS
 from layon.notifications.models import Notification, NotificationKind
 from layon.notifications.schemas import PushPayloadSchema
+from layon.notifications.tasks import send_pending_mail
 
 push_payload_schema = PushPayloadSchema()
 
@@ -14,9 +18,10 @@ push_payload_schema = PushPayloadSchema()
 def create_notifications(
     actor: User, user_ids: Iterable[UUID], kind: NotificationKind, subject_id: UUID, subject_name: str
 ) -> None:
-    """Store an inbox entry for each of user_ids except actor, and push it after the commit."""
+    """Store an inbox entry for each of user_ids except actor. Its push, and its mail if any, follow the commit."""
     recipient_ids = set(user_ids) - {actor.id}
     created_at = get_current_time()
+    is_mailed = kind in MAIL_TEXTS and get_settings().mail is not None
     db.session.add_all(
         Notification(
             user_id=recipient_id,
@@ -25,10 +30,13 @@ def create_notifications(
             subject_id=subject_id,
             subject_name=subject_name,
             created_at=created_at,
+            is_mail_pending=is_mailed,
         )
         for recipient_id in recipient_ids
     )
     push_after_commit(recipient_ids, kind, subject_id)
+    if is_mailed and recipient_ids:
+        enqueue_task(send_pending_mail)
 
 
 def request_pull(user_ids: Iterable[UUID]) -> None:

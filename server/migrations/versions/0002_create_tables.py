@@ -171,6 +171,7 @@ def upgrade() -> None:
         sa.Column("subject_name", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_mail_pending", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id"), ondelete="SET NULL"
         ),
@@ -178,6 +179,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
     op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(
+        "ix_notifications_pending_mail",
+        "notifications",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("is_mail_pending"),
+    )
     op.create_index(
         op.f("ix_notifications_user_id_created_at"), "notifications", ["user_id", "created_at"], unique=False
     )
@@ -449,6 +457,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_territories_owner_id"), table_name="territories")
     op.drop_table("territories")
     op.drop_index(op.f("ix_notifications_user_id_created_at"), table_name="notifications")
+    op.drop_index(
+        "ix_notifications_pending_mail", table_name="notifications", postgresql_where=sa.text("is_mail_pending")
+    )
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_index(op.f("ix_media_owner_id"), table_name="media")
