@@ -1,8 +1,8 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, String
+from sqlalchemy import CheckConstraint, ForeignKey, Index, String, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from layon.accounts.models import User
@@ -11,6 +11,11 @@ from layon.groups.models import Group
 from layon.territories.models import Territory
 
 MAX_TITLE_LENGTH = 80
+MAX_NOTES_LENGTH = 2000
+# The organiser included.
+MAX_PARTICIPANT_COUNT = 200
+START_WINDOW_LEAD_TIME = timedelta(hours=2)
+MAX_LIVE_DURATION = timedelta(hours=12)
 
 
 class HuntState(StrEnum):
@@ -24,11 +29,16 @@ class InvitationStatus(StrEnum):
     INVITED = "invited"
     ACCEPTED = "accepted"
     DECLINED = "declined"
+    # The user has asked to take part, and is not an invitee until the organiser agrees.
+    REQUESTED = "requested"
 
 
 class HuntDay(Base):
     __tablename__ = "hunt_days"
-    __table_args__ = (CheckConstraint("ends_at > starts_at", name="time_order"),)
+    __table_args__ = (
+        CheckConstraint("ends_at > starts_at", name="time_order"),
+        Index(None, "starts_at", postgresql_where=text("is_community_event")),
+    )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     organiser_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
@@ -54,6 +64,14 @@ class HuntDay(Base):
         back_populates="hunt_day", cascade="all, delete-orphan", passive_deletes=True
     )
 
+    @property
+    def invitee_ids(self) -> set[UUID]:
+        return self.get_user_ids(InvitationStatus.INVITED, InvitationStatus.ACCEPTED, InvitationStatus.DECLINED)
+
+    def get_user_ids(self, *statuses: InvitationStatus) -> set[UUID]:
+        """Return the users whose invitation has one of statuses."""
+        return {invitation.user_id for invitation in self.invitations if invitation.status in statuses}
+
 
 class Invitation(Base):
     __tablename__ = "invitations"
@@ -64,3 +82,13 @@ class Invitation(Base):
 
     hunt_day: Mapped[HuntDay] = relationship(back_populates="invitations")
     user: Mapped[User] = relationship()
+
+
+class InvitationWrite(Base):
+    """The id of an applied POST /invitations, whose replay must not undo a later answer or a removal."""
+
+    __tablename__ = "invitation_writes"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    hunt_day_id: Mapped[UUID] = mapped_column(ForeignKey("hunt_days.id", ondelete="CASCADE"), index=True)
+    author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)

@@ -1,0 +1,146 @@
+"""Inviting, answering, asking to take part, and removal."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+
+from layon.accounts.models import User
+from layon.accounts.operations import get_visible_user
+from layon.authorization.users import can_view_user
+from layon.core.database import db
+from layon.core.errors import ConflictError, ForbiddenError, InvalidFieldError
+from layon.core.replays import create_once
+from layon.hunts.models import MAX_PARTICIPANT_COUNT, HuntDay, Invitation, InvitationStatus, InvitationWrite
+from layon.hunts.notifications import create_hunt_notifications
+from layon.hunts.queries import lock_visible_hunt_day, require_organiser
+from layon.hunts.transitions import require_open_hunt
+from layon.live.changes import record_hunt_change
+from layon.notifications.models import NotificationKind
+from layon.notifications.operations import request_pull
+
+MAX_REQUEST_COUNT = 200
+ANSWER_NOTIFICATION_KINDS = {
+    InvitationStatus.ACCEPTED: NotificationKind.HUNT_INVITATION_ACCEPTED,
+    InvitationStatus.DECLINED: NotificationKind.HUNT_INVITATION_DECLINED,
+}
+
+
+def find_invitation(hunt_day: HuntDay, user_id: UUID) -> Invitation | None:
+    return next((invitation for invitation in hunt_day.invitations if invitation.user_id == user_id), None)
+
+
+def validate_participant_count(hunt_day: HuntDay, new_invitee_ids: set[UUID], field_name: str) -> None:
+    """Invitees who have declined count too, since they may change their answer."""
+    participant_count = len({hunt_day.organiser_id} | hunt_day.invitee_ids | new_invitee_ids)
+    if participant_count > MAX_PARTICIPANT_COUNT:
+        message = f"participant_count={participant_count} exceeds the limit of {MAX_PARTICIPANT_COUNT}"
+        raise InvalidFieldError("too_many_participants", field_name, message)
+
+
+def add_invitees(user: User, hunt_day: HuntDay, invitee_ids: set[UUID]) -> None:
+    hunt_day.invitations.extend(
+        Invitation(user_id=invitee_id, status=InvitationStatus.INVITED) for invitee_id in invitee_ids
+    )
+    create_hunt_notifications(user, invitee_ids, NotificationKind.HUNT_INVITATION, hunt_day)
+
+
+def invite_visible_users(user: User, hunt_day: HuntDay, invitee_ids: set[UUID]) -> None:
+    """Invite invitee_ids to the new hunt_day. Deleted and blocked users are skipped, so that the creation succeeds."""
+    validate_participant_count(hunt_day, invitee_ids, "inviteeIds")
+    visible_ids = db.session.scalars(select(User.id).where(User.id.in_(invitee_ids), can_view_user(user.id)))
+    add_invitees(user, hunt_day, set(visible_ids))
+
+
+def invite_user(user: User, hunt_day: HuntDay, invitee_id: UUID) -> None:
+    """Invite invitee_id, or accept their request to take part. An existing invitee keeps their answer."""
+    if invitee_id in hunt_day.invitee_ids:
+        return
+    require_open_hunt(hunt_day)
+    validate_participant_count(hunt_day, {invitee_id}, "userId")
+
+    if participation_request := find_invitation(hunt_day, invitee_id):
+        participation_request.status = InvitationStatus.ACCEPTED
+        create_hunt_notifications(user, [invitee_id], NotificationKind.HUNT_REQUEST_ACCEPTED, hunt_day)
+    else:
+        add_invitees(user, hunt_day, {get_visible_user(user, invitee_id).id})
+    record_hunt_change(hunt_day)
+
+
+def request_participation(user: User, hunt_day: HuntDay) -> None:
+    if find_invitation(hunt_day, user.id):
+        return
+    require_open_hunt(hunt_day)
+    if len(hunt_day.get_user_ids(InvitationStatus.REQUESTED)) >= MAX_REQUEST_COUNT:
+        raise ConflictError("too_many_hunt_requests", f"hunt_day_id={hunt_day.id} has {MAX_REQUEST_COUNT} requests")
+
+    hunt_day.invitations.append(Invitation(user_id=user.id, status=InvitationStatus.REQUESTED))
+    record_hunt_change(hunt_day)
+    create_hunt_notifications(user, [hunt_day.organiser_id], NotificationKind.HUNT_REQUEST, hunt_day)
+
+
+def answer_invitation(user: User, hunt_day: HuntDay, status: InvitationStatus, answered_at: datetime | None) -> None:
+    invitation = find_invitation(hunt_day, user.id)
+    if invitation is None or invitation.status is InvitationStatus.REQUESTED:
+        raise ForbiddenError("not_invited", f"user_id={user.id} is not invited to hunt_day_id={hunt_day.id}")
+    if invitation.status is status:
+        return
+    # An invitee who accepted offline needs that answer for the reports that they queued after it.
+    is_queued_before_end = answered_at and hunt_day.live_ended_at and answered_at <= hunt_day.live_ended_at
+    if not is_queued_before_end:
+        require_open_hunt(hunt_day)
+
+    invitation.status = status
+    record_hunt_change(hunt_day)
+    create_hunt_notifications(user, [hunt_day.organiser_id], ANSWER_NOTIFICATION_KINDS[status], hunt_day)
+
+
+def write_invitation(
+    user: User,
+    write_id: UUID,
+    hunt_day_id: UUID,
+    invitee_id: UUID,
+    status: InvitationStatus,
+    answered_at: datetime | None,
+) -> tuple[Invitation | None, bool]:
+    """Invite, request or answer, according to status. Returns (invitee_id's current invitation, is_created)."""
+    hunt_day = lock_visible_hunt_day(user, hunt_day_id)
+    if status is InvitationStatus.INVITED:
+        require_organiser(user, hunt_day)
+    elif invitee_id != user.id:
+        raise ForbiddenError("not_invited", f"Only userId={invitee_id} may set status={status}")
+    if invitee_id == hunt_day.organiser_id:
+        raise InvalidFieldError("invalid_input", "userId", f"userId={invitee_id} is the organiser")
+
+    previous_invitation = find_invitation(hunt_day, invitee_id)
+    _, is_new_write = create_once(InvitationWrite, write_id, "author_id", author_id=user.id, hunt_day_id=hunt_day.id)
+    if not is_new_write:
+        return previous_invitation, False
+
+    if status is InvitationStatus.INVITED:
+        invite_user(user, hunt_day, invitee_id)
+    elif status is InvitationStatus.REQUESTED:
+        request_participation(user, hunt_day)
+    else:
+        answer_invitation(user, hunt_day, status, answered_at)
+    return find_invitation(hunt_day, invitee_id), previous_invitation is None
+
+
+def delete_invitation(user: User, hunt_day_id: UUID, invitee_id: UUID) -> None:
+    """Remove an invitee or decline a request as the organiser, or withdraw user's own request. Idempotent."""
+    hunt_day = lock_visible_hunt_day(user, hunt_day_id)
+    is_invitee = invitee_id in hunt_day.invitee_ids
+    is_withdrawal = invitee_id == user.id and not is_invitee
+    if not is_withdrawal:
+        require_organiser(user, hunt_day)
+    invitation = find_invitation(hunt_day, invitee_id)
+    if invitation is None:
+        return
+
+    hunt_day.invitations.remove(invitation)
+    record_hunt_change(hunt_day)
+    if is_withdrawal:
+        request_pull([hunt_day.organiser_id])
+    else:
+        kind = NotificationKind.HUNT_INVITATION_REMOVED if is_invitee else NotificationKind.HUNT_REQUEST_DECLINED
+        create_hunt_notifications(user, [invitee_id], kind, hunt_day)
