@@ -1,6 +1,7 @@
 export { accounts } from "./accounts";
 export { common } from "./common";
 export { groups } from "./groups";
+export { hunts } from "./hunts";
 export { notifications } from "./notifications";
 export { observations } from "./observations";
 export { sync } from "./sync";

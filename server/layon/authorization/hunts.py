@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, and_, exists, or_, select, union_all
+from sqlalchemy import ColumnElement, CompoundSelect, SQLColumnExpression, and_, exists, or_, select, union_all
 from sqlalchemy.orm import aliased
 
 from layon.authorization.groups import select_active_group_ids
@@ -9,11 +9,21 @@ from layon.groups.models import GroupMember, MembershipStatus
 from layon.hunts.models import HuntDay, Invitation, InvitationStatus
 
 
-def is_hunt_participant(user_id: UUID) -> ColumnElement[bool]:
+def is_hunt_participant(user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
     """Match the hunt days that user_id organises or has accepted."""
     return or_(
         HuntDay.organiser_id == user_id,
         HuntDay.invitations.any(user_id=user_id, status=InvitationStatus.ACCEPTED),
+    )
+
+
+def select_participant_ids(hunt_day_id: UUID) -> CompoundSelect[UUID]:
+    """Select hunt_day_id's organiser and the invitees who have accepted."""
+    return union_all(
+        select(HuntDay.organiser_id.label("user_id")).where(HuntDay.id == hunt_day_id).correlate(None),
+        select(Invitation.user_id).where(
+            Invitation.hunt_day_id == hunt_day_id, Invitation.status == InvitationStatus.ACCEPTED
+        ),
     )
 
 

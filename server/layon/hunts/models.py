@@ -38,6 +38,7 @@ class HuntDay(Base):
     __table_args__ = (
         CheckConstraint("ends_at > starts_at", name="time_order"),
         Index(None, "starts_at", postgresql_where=text("is_community_event")),
+        Index(None, "live_started_at", postgresql_where=text("state = 'live'")),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)

@@ -75,7 +75,9 @@ def build_hunt_day_view(hunt_day: HuntDay, has_detail_access: bool) -> View:
         "revision": hunt_day.revision,
     }
     if has_detail_access:
-        view.update(notes=hunt_day.notes, live_started_at=hunt_day.live_started_at, live_ended_at=hunt_day.live_ended_at)
+        view.update(
+            notes=hunt_day.notes, live_started_at=hunt_day.live_started_at, live_ended_at=hunt_day.live_ended_at
+        )
         if hunt_day.territory and hunt_day.territory.deleted_at is None:
             view.update(territory_id=hunt_day.territory.id, territory_name=hunt_day.territory.name)
     return view

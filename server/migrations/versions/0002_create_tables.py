@@ -315,7 +315,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_hunt_days")),
     )
     op.create_index(op.f("ix_hunt_days_group_id"), "hunt_days", ["group_id"], unique=False)
+    op.create_index(
+        op.f("ix_hunt_days_live_started_at"),
+        "hunt_days",
+        ["live_started_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'live'"),
+    )
     op.create_index(op.f("ix_hunt_days_organiser_id"), "hunt_days", ["organiser_id"], unique=False)
+    op.create_index(
+        op.f("ix_hunt_days_starts_at"),
+        "hunt_days",
+        ["starts_at"],
+        unique=False,
+        postgresql_where=sa.text("is_community_event"),
+    )
     op.create_index(op.f("ix_hunt_days_territory_id"), "hunt_days", ["territory_id"], unique=False)
     op.create_table(
         "sentinel_observations",
@@ -406,6 +420,21 @@ def upgrade() -> None:
     op.create_index(op.f("ix_territory_shares_group_id"), "territory_shares", ["group_id"], unique=False)
     op.create_index(op.f("ix_territory_shares_user_id"), "territory_shares", ["user_id"], unique=False)
     op.create_table(
+        "invitation_writes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("hunt_day_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_invitation_writes_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["hunt_day_id"], ["hunt_days.id"], name=op.f("fk_invitation_writes_hunt_day_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invitation_writes")),
+    )
+    op.create_index(op.f("ix_invitation_writes_author_id"), "invitation_writes", ["author_id"], unique=False)
+    op.create_index(op.f("ix_invitation_writes_hunt_day_id"), "invitation_writes", ["hunt_day_id"], unique=False)
+    op.create_table(
         "invitations",
         sa.Column("hunt_day_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -415,6 +444,7 @@ def upgrade() -> None:
                 "invited",
                 "accepted",
                 "declined",
+                "requested",
                 name="invitationstatus",
                 native_enum=False,
                 create_constraint=True,
@@ -437,6 +467,9 @@ def downgrade() -> None:
     op.drop_constraint(op.f("fk_users_photo_key"), "users")
     op.drop_index(op.f("ix_invitations_user_id"), table_name="invitations")
     op.drop_table("invitations")
+    op.drop_index(op.f("ix_invitation_writes_hunt_day_id"), table_name="invitation_writes")
+    op.drop_index(op.f("ix_invitation_writes_author_id"), table_name="invitation_writes")
+    op.drop_table("invitation_writes")
     op.drop_index(op.f("ix_territory_shares_user_id"), table_name="territory_shares")
     op.drop_index(op.f("ix_territory_shares_group_id"), table_name="territory_shares")
     op.drop_table("territory_shares")
@@ -445,7 +478,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sentinel_observations_media_key"), table_name="sentinel_observations")
     op.drop_table("sentinel_observations")
     op.drop_index(op.f("ix_hunt_days_territory_id"), table_name="hunt_days")
+    op.drop_index(
+        op.f("ix_hunt_days_starts_at"), table_name="hunt_days", postgresql_where=sa.text("is_community_event")
+    )
     op.drop_index(op.f("ix_hunt_days_organiser_id"), table_name="hunt_days")
+    op.drop_index(
+        op.f("ix_hunt_days_live_started_at"), table_name="hunt_days", postgresql_where=sa.text("state = 'live'")
+    )
     op.drop_index(op.f("ix_hunt_days_group_id"), table_name="hunt_days")
     op.drop_table("hunt_days")
     op.drop_index(op.f("ix_group_members_user_id"), table_name="group_members")

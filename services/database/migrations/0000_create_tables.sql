@@ -42,6 +42,36 @@ CREATE TABLE `groups` (
 	`stored_member_revision` integer
 );
 --> statement-breakpoint
+CREATE TABLE `hunt_days` (
+	`id` text PRIMARY KEY NOT NULL,
+	`organiser_id` text NOT NULL,
+	`territory_id` text,
+	`territory_name` text,
+	`group_id` text,
+	`group_name` text,
+	`title` text NOT NULL,
+	`notes` text,
+	`starts_at` text NOT NULL,
+	`ends_at` text NOT NULL,
+	`time_zone` text NOT NULL,
+	`is_community_event` integer NOT NULL,
+	`state` text NOT NULL,
+	`live_started_at` text,
+	`live_ended_at` text,
+	`revision` integer DEFAULT 0 NOT NULL,
+	`invitations_revision` integer
+);
+--> statement-breakpoint
+CREATE INDEX `hunt_days_start_index` ON `hunt_days` (`starts_at`);--> statement-breakpoint
+CREATE INDEX `hunt_days_group_index` ON `hunt_days` (`group_id`);--> statement-breakpoint
+CREATE TABLE `invitations` (
+	`hunt_day_id` text NOT NULL,
+	`user_id` text NOT NULL,
+	`status` text NOT NULL,
+	PRIMARY KEY(`hunt_day_id`, `user_id`)
+);
+--> statement-breakpoint
+CREATE INDEX `invitations_user_index` ON `invitations` (`user_id`);--> statement-breakpoint
 CREATE TABLE `notifications` (
 	`id` text PRIMARY KEY NOT NULL,
 	`kind` text NOT NULL,

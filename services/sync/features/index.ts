@@ -1,1 +1,2 @@
 export { accountsSync } from "./accounts";
+export { huntsSync } from "./hunts";

@@ -1,0 +1,65 @@
+import type { ApiClient, ApiSchemas } from "./types";
+
+type HuntDayDetail = ApiSchemas["HuntDayDetail"];
+
+/** Lists the user's hunt days, or those of `groupId`. */
+export async function fetchHuntDays(
+  api: ApiClient,
+  groupId?: string,
+): Promise<ApiSchemas["HuntDay"][]> {
+  return (await api.get("/hunt-days", { params: { groupId } })).data;
+}
+
+export async function fetchCommunityEvents(
+  api: ApiClient,
+  startsFrom: string,
+  startsBefore: string,
+): Promise<ApiSchemas["HuntDay"][]> {
+  const params = { startsFrom, startsBefore };
+  return (await api.get("/community-events", { params })).data;
+}
+
+export async function fetchHuntDay(
+  api: ApiClient,
+  huntDayId: string,
+): Promise<HuntDayDetail> {
+  return (await api.get(`/hunt-days/${huntDayId}`)).data;
+}
+
+export async function postHuntDay(
+  api: ApiClient,
+  huntDay: ApiSchemas["HuntDayCreation"],
+): Promise<HuntDayDetail> {
+  return (await api.post("/hunt-days", huntDay)).data;
+}
+
+export async function patchHuntDay(
+  api: ApiClient,
+  huntDayId: string,
+  changes: ApiSchemas["HuntDayUpdate"],
+): Promise<HuntDayDetail> {
+  return (await api.patch(`/hunt-days/${huntDayId}`, changes)).data;
+}
+
+export async function postHuntStart(
+  api: ApiClient,
+  huntDayId: string,
+  startedAt: string,
+): Promise<HuntDayDetail> {
+  return (await api.post(`/hunt-days/${huntDayId}/start`, { startedAt })).data;
+}
+
+export async function postHuntEnd(
+  api: ApiClient,
+  huntDayId: string,
+  endedAt: string,
+): Promise<HuntDayDetail> {
+  return (await api.post(`/hunt-days/${huntDayId}/end`, { endedAt })).data;
+}
+
+export async function postHuntCancellation(
+  api: ApiClient,
+  huntDayId: string,
+): Promise<HuntDayDetail> {
+  return (await api.post(`/hunt-days/${huntDayId}/cancel`)).data;
+}
