@@ -1,5 +1,6 @@
 export { accounts } from "./accounts";
 export { common } from "./common";
+export { friends } from "./friends";
 export { groups } from "./groups";
 export { hunts } from "./hunts";
 export { notifications } from "./notifications";

@@ -1,4 +1,11 @@
-import { and, eq, getTableColumns, isNotNull, type SQL } from "drizzle-orm";
+import {
+  and,
+  eq,
+  getTableColumns,
+  isNotNull,
+  type SQL,
+  sql,
+} from "drizzle-orm";
 
 import { compareNames, sortByDisplayName } from "@/lib/sorting";
 import type { Database } from "@/services/database/database";
@@ -9,8 +16,11 @@ import {
   type GroupRole,
   groups,
   type MembershipStatus,
+  type NewGroup,
 } from "@/services/database/schema/groups";
+import { upsertRows } from "@/services/database/upsertRows";
 
+import { deleteMemberRows } from "./groupMembers";
 import { getProfile } from "./users";
 
 /** `role` and `status` are the signed-in user's, and null for a non-member. */
@@ -81,4 +91,34 @@ export function getGroupMembers(
       )
       .all(),
   );
+}
+
+export function storeGroup(database: Database, group: NewGroup): void {
+  upsertRows(database, groups, [groups.id], [group]);
+}
+
+export function updateGroupRow(
+  database: Database,
+  groupId: string,
+  changes: Partial<Group>,
+): void {
+  database.update(groups).set(changes).where(eq(groups.id, groupId)).run();
+}
+
+export function addToMemberCount(
+  database: Database,
+  groupId: string,
+  increment: number,
+): void {
+  database
+    .update(groups)
+    .set({ memberCount: sql`${groups.memberCount} + ${increment}` })
+    .where(eq(groups.id, groupId))
+    .run();
+}
+
+/** Also deletes the group's members. */
+export function deleteGroupRow(database: Database, groupId: string): void {
+  deleteMemberRows(database, groupId);
+  database.delete(groups).where(eq(groups.id, groupId)).run();
 }

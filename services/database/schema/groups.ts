@@ -34,6 +34,7 @@ export const groupMembers = sqliteTable(
 );
 
 export type Group = typeof groups.$inferSelect;
+export type NewGroup = typeof groups.$inferInsert;
 export type GroupMember = typeof groupMembers.$inferSelect;
 export type GroupRole = GroupMember["role"];
 export type MembershipStatus = GroupMember["status"];

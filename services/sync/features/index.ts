@@ -1,2 +1,4 @@
 export { accountsSync } from "./accounts";
+export { friendsSync } from "./friends";
+export { groupsSync } from "./groups";
 export { huntsSync } from "./hunts";

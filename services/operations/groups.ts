@@ -1,0 +1,87 @@
+import {
+  type GroupFormValues,
+  MAX_GROUPS_PER_USER,
+} from "@/lib/validation/groups";
+import { CodedError } from "@/services/api/errors";
+import type { Database } from "@/services/database/database";
+import { storeMembers } from "@/services/database/queries/groupMembers";
+import {
+  deleteGroupRow,
+  getGroupKey,
+  getOwnGroups,
+  storeGroup,
+  updateGroupRow,
+} from "@/services/database/queries/groups";
+import type { Group } from "@/services/database/schema/groups";
+import type { Session } from "@/services/session";
+import {
+  createGroupHandler,
+  deleteGroupHandler,
+  updateGroupHandler,
+} from "@/services/sync/features/groups/handlers";
+import { enqueueWrite } from "@/services/sync/outbox";
+
+export function requireMembershipCapacity(database: Database): void {
+  if (getOwnGroups(database).length >= MAX_GROUPS_PER_USER) {
+    throw new CodedError(
+      "too_many_groups",
+      `The user has ${MAX_GROUPS_PER_USER} memberships`,
+    );
+  }
+}
+
+/** Returns the id of the new group, whose admin is the user. */
+export function createGroup(session: Session, values: GroupFormValues): string {
+  const { database, adapters, userId } = session;
+  const group = {
+    ...values,
+    id: adapters.idGenerator.createId(),
+    description: values.description || null,
+  };
+
+  requireMembershipCapacity(database);
+  database.runTransaction(() => {
+    storeGroup(database, { ...group, memberCount: 1 });
+    storeMembers(database, [
+      { groupId: group.id, userId, role: "admin", status: "active" },
+    ]);
+    enqueueWrite(session, createGroupHandler, {
+      entityKey: getGroupKey(group.id),
+      isCreation: true,
+      payload: group,
+      summary: group.name,
+    });
+  });
+  return group.id;
+}
+
+export function updateGroup(
+  session: Session,
+  groupId: string,
+  values: GroupFormValues,
+): void {
+  const group = {
+    ...values,
+    id: groupId,
+    description: values.description || null,
+  };
+  session.database.runTransaction(() => {
+    updateGroupRow(session.database, groupId, group);
+    enqueueWrite(session, updateGroupHandler, {
+      entityKey: getGroupKey(groupId),
+      payload: group,
+      summary: group.name,
+    });
+  });
+}
+
+export function deleteGroup(session: Session, group: Group): void {
+  session.database.runTransaction(() => {
+    deleteGroupRow(session.database, group.id);
+    enqueueWrite(session, deleteGroupHandler, {
+      entityKey: getGroupKey(group.id),
+      payload: { groupId: group.id },
+      summary: group.name,
+    });
+  });
+}
