@@ -12,8 +12,10 @@ from layon.core.rate_limits import limiter
 
 ARTWORK_DIRECTORY = Path(__file__).parent / "artwork"
 PICTURE_ZOOM = 12
+# Further out, tiles repeat this zoom's pattern, since smaller copies of the picture would be a flat colour.
+MIN_PATTERN_ZOOM = 11
 TILE_SIZE_PX = 512
-TILE_RULE = "/dev/tiles/<any(satellite, cadastre, topographic, relief):layer>/<int(min=7, max=20):zoom>/<int:x>/<int:y>"
+TILE_RULE = "/dev/tiles/<any(satellite, cadastre, topographic, relief):layer>/<int(max=20):zoom>/<int:x>/<int:y>"
 
 
 @cache
@@ -29,7 +31,7 @@ def crop_terrain(terrain: Image.Image, zoom: int, x: int, y: int) -> Image.Image
 
 
 def repeat_terrain(terrain: Image.Image, zoom: int) -> Image.Image:
-    side_px = TILE_SIZE_PX // 2 ** (PICTURE_ZOOM - zoom)
+    side_px = TILE_SIZE_PX // 2 ** (PICTURE_ZOOM - max(zoom, MIN_PATTERN_ZOOM))
     pattern = terrain.resize((side_px, side_px), reducing_gap=2)
     tile = Image.new("RGB", (TILE_SIZE_PX, TILE_SIZE_PX))
     for left in range(0, TILE_SIZE_PX, side_px):

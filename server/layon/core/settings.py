@@ -28,6 +28,8 @@ class Settings:
     mail: MailSettings | None = None
     # None restricts socket handshakes to the server's own origin.
     socket_origins: str | None = None
+    # None serves no raster layers, and so no cadastre.
+    map_rasters_file: Path | None = None
     proxy_count: int = 0
     is_rate_limit_enabled: bool = True
 
@@ -42,6 +44,7 @@ def load_settings() -> Settings:
         media_directory=env.path("MEDIA_DIRECTORY").resolve(),
         redis_url=env.str("REDIS_URL"),
         mail=load_mail_settings(env) if env.str("MAIL_HOST", "") else None,
+        map_rasters_file=env.path("MAP_RASTERS_FILE") if env.str("MAP_RASTERS_FILE", "") else None,
         proxy_count=env.int("PROXY_COUNT", 0),
     )
 
