@@ -2,3 +2,7 @@
 export function readPreviewSetting<Value>(name: string): Value | null {
   return JSON.parse(localStorage.getItem(`layon.preview.${name}`) ?? "null");
 }
+
+export function writePreviewSetting(name: string, value: unknown): void {
+  localStorage.setItem(`layon.preview.${name}`, JSON.stringify(value));
+}

@@ -3,14 +3,19 @@ import { getLocales } from "expo-localization";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
+import type { BaseLayer } from "@/lib/maps/baseLayers";
 import type { Locale } from "@/lib/time";
 
 interface Settings {
   locale: Locale;
+  baseLayer: BaseLayer;
 }
 
 function getDefaultSettings(): Settings {
-  return { locale: getLocales()[0].languageCode === "en" ? "en" : "fr" };
+  return {
+    locale: getLocales()[0].languageCode === "en" ? "en" : "fr",
+    baseLayer: "satellite",
+  };
 }
 
 export const useSettingsStore = create<Settings>()(

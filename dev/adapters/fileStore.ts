@@ -2,7 +2,18 @@ import { createStore, del, delMany, get, keys, set } from "idb-keyval";
 
 import type { FileStore } from "@/services/device/interfaces/fileStore";
 
+/** Stands in for file://, which a page cannot load. */
+export const FILE_SCHEME = "layon-file";
+
 const blobStore = createStore("layon-files", "files");
+
+export async function readFileAtUri(uri: string): Promise<ArrayBuffer> {
+  const blob = await get<Blob>(uri.replace(`${FILE_SCHEME}://`, ""), blobStore);
+  if (!blob) {
+    throw new Error(`No file at uri=${uri}`);
+  }
+  return blob.arrayBuffer();
+}
 
 export function createFileStore(): FileStore {
   const objectUrls = new Map<string, string>();
@@ -22,6 +33,9 @@ export function createFileStore(): FileStore {
       objectUrls.set(path, objectUrl);
       return objectUrl;
     },
+    getDirectoryUri: (path) => `${FILE_SCHEME}://${path}/`,
+    findFileSize: async (path) =>
+      (await get<Blob>(path, blobStore))?.size ?? null,
     writeFile: (path, bytes) => storeBlob(path, new Blob([bytes.slice()])),
     async importFile(sourceUri, path) {
       const blob = await (await fetch(sourceUri)).blob();

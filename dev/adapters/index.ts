@@ -9,6 +9,8 @@ import { createCrashReporter } from "./crashReporter";
 import { createDeviceMonitor } from "./deviceMonitor";
 import { createFileStore } from "./fileStore";
 import { createIdentityProvider } from "./identityProvider";
+import { createMapEngine } from "./mapEngine";
+import { createPositionProvider } from "./positionProvider";
 import { createSecureStore } from "./secureStore";
 import { createShareSheet } from "./shareSheet";
 import { createSqliteDriver } from "./sqliteDriver";
@@ -25,7 +27,9 @@ export function createBrowserAdapters(
     haptics: createHaptics(),
     idGenerator: createIdGenerator(),
     identityProvider: createIdentityProvider(configuration),
+    mapEngine: createMapEngine(),
     photoPicker: createPhotoPicker(),
+    positionProvider: createPositionProvider(),
     secureStore: createSecureStore(),
     shareSheet: createShareSheet(),
     sqliteDriver: createSqliteDriver(),

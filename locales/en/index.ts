@@ -3,6 +3,7 @@ export { common } from "./common";
 export { friends } from "./friends";
 export { groups } from "./groups";
 export { hunts } from "./hunts";
+export { maps } from "./maps";
 export { notifications } from "./notifications";
 export { observations } from "./observations";
 export { sync } from "./sync";

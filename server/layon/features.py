@@ -11,6 +11,7 @@ from layon.friends import routes as friends_routes
 from layon.groups import routes as groups_routes
 from layon.health import routes as health_routes
 from layon.hunts import routes as hunts_routes
+from layon.maps import routes as maps_routes
 from layon.media import routes as media_routes
 from layon.notifications import routes as notifications_routes
 from layon.notifications import tasks as notifications_tasks
@@ -22,6 +23,7 @@ ROUTE_MODULES: list[ModuleType] = [
     groups_routes,
     health_routes,
     hunts_routes,
+    maps_routes,
     media_routes,
     notifications_routes,
     observations_routes,

@@ -4,6 +4,8 @@ export function createFakeFileStore() {
     files,
     findFileUri: async (path: string) =>
       files.has(path) ? `file:///documents/${path}` : null,
+    getDirectoryUri: (path: string) => `file:///documents/${path}/`,
+    findFileSize: async (path: string) => files.get(path)?.length ?? null,
     writeFile: async (path: string, bytes: Uint8Array) =>
       void files.set(path, bytes),
     async importFile(sourceUri: string, path: string) {

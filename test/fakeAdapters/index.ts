@@ -4,7 +4,9 @@ import { createFakeFileStore } from "./fileStore";
 import { createFakeHaptics } from "./haptics";
 import { createFakeIdGenerator } from "./idGenerator";
 import { createFakeIdentityProvider } from "./identityProvider";
+import { createFakeMapEngine } from "./mapEngine";
 import { createFakePhotoPicker } from "./photoPicker";
+import { createFakePositionProvider } from "./positionProvider";
 import { createFakeSecureStore } from "./secureStore";
 import { createFakeShareSheet } from "./shareSheet";
 import { createFakeSqliteDriver } from "./sqliteDriver";
@@ -17,7 +19,9 @@ export function createFakeAdapters() {
     haptics: createFakeHaptics(),
     idGenerator: createFakeIdGenerator(),
     identityProvider: createFakeIdentityProvider(),
+    mapEngine: createFakeMapEngine(),
     photoPicker: createFakePhotoPicker(),
+    positionProvider: createFakePositionProvider(),
     secureStore: createFakeSecureStore(),
     shareSheet: createFakeShareSheet(),
     sqliteDriver: createFakeSqliteDriver(),

@@ -72,6 +72,19 @@ CREATE TABLE `invitations` (
 );
 --> statement-breakpoint
 CREATE INDEX `invitations_user_index` ON `invitations` (`user_id`);--> statement-breakpoint
+CREATE TABLE `map_rasters` (
+	`id` text PRIMARY KEY NOT NULL,
+	`layer` text NOT NULL,
+	`url_template` text NOT NULL,
+	`bounds` text NOT NULL,
+	`min_zoom` integer NOT NULL,
+	`max_zoom` integer NOT NULL,
+	`tile_size_px` integer NOT NULL,
+	`attribution` text NOT NULL,
+	`is_transparent` integer NOT NULL,
+	`is_downloadable` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `notifications` (
 	`id` text PRIMARY KEY NOT NULL,
 	`kind` text NOT NULL,

@@ -21,6 +21,11 @@ export function createFileStore(): FileStore {
       const file = new File(Paths.document, path);
       return file.exists ? file.uri : null;
     },
+    getDirectoryUri: (path) => new Directory(Paths.document, path).uri,
+    async findFileSize(path) {
+      const file = new File(Paths.document, path);
+      return file.exists ? file.size : null;
+    },
     async writeFile(path, bytes) {
       const partialFile = new File(Paths.document, `${path}.partial`);
       partialFile.create({ intermediates: true, overwrite: true });

@@ -7,7 +7,9 @@ import { createFileStore } from "./fileStore";
 import { createHaptics } from "./haptics";
 import { createIdGenerator } from "./idGenerator";
 import { createIdentityProvider } from "./identityProvider";
+import { createMapEngine } from "./mapEngine";
 import { createPhotoPicker } from "./photoPicker";
+import { createPositionProvider } from "./positionProvider";
 import { createSecureStore } from "./secureStore";
 import { createShareSheet } from "./shareSheet";
 import { createSqliteDriver } from "./sqliteDriver";
@@ -25,7 +27,9 @@ export function createDeviceAdapters(
     haptics: createHaptics(),
     idGenerator: createIdGenerator(),
     identityProvider: createIdentityProvider(configuration),
+    mapEngine: createMapEngine(configuration),
     photoPicker: createPhotoPicker(),
+    positionProvider: createPositionProvider(),
     secureStore: createSecureStore(),
     shareSheet: createShareSheet(),
     sqliteDriver: createSqliteDriver(),

@@ -2,6 +2,10 @@
 export interface FileStore {
   /** Resolves to a URI that an image or a map can load, or to null if the file is absent. */
   findFileUri(path: string): Promise<string | null>;
+  /** Returns a URI, ending with a slash, under which a map can load the directory's files. */
+  getDirectoryUri(path: string): string;
+  /** Resolves to the size in bytes, or to null if the file is absent. */
+  findFileSize(path: string): Promise<number | null>;
   /** Writes atomically, creating the parent directories. */
   writeFile(path: string, bytes: Uint8Array): Promise<void>;
   /** Moves a temporary file to `path`. Resolves to its size in bytes. */

@@ -2,3 +2,4 @@ export { accountsSync } from "./accounts";
 export { friendsSync } from "./friends";
 export { groupsSync } from "./groups";
 export { huntsSync } from "./hunts";
+export { mapsSync } from "./maps";

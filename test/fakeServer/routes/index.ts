@@ -2,4 +2,5 @@ export { registerAccountsRoutes } from "./accounts";
 export { registerFriendsRoutes } from "./friends";
 export { registerGroupsRoutes } from "./groups";
 export { registerHuntsRoutes } from "./hunts";
+export { registerMapsRoutes } from "./maps";
 export { registerMediaRoutes } from "./media";

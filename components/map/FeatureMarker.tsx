@@ -1,0 +1,75 @@
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useLocale } from "@/hooks/useLocale";
+import { formatHectares, joinDetails } from "@/lib/formatting";
+import { getLabelCoordinate } from "@/lib/geometry/bounds";
+import type { Feature } from "@/services/database/schema/territories";
+import { sizes } from "@/theme";
+
+import { FeatureIcon } from "./FeatureIcon";
+import { MapLabel } from "./MapLabel";
+import { MapMarker } from "./MapMarker";
+
+const STAND_SIZE = 26;
+const POINT_SIZE = 34;
+
+interface Props {
+  feature: Feature;
+  onPress: ((featureId: string) => void) | undefined;
+}
+
+/** The label of a drive, or the icon of a point of interest. */
+export const FeatureMarker = memo(function FeatureMarker({
+  feature,
+  onPress,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const isDrive = feature.type === "drive";
+  const kindName = t(
+    `maps.featureKinds.${isDrive ? "drive" : (feature.category ?? "other")}`,
+  );
+
+  return (
+    <MapMarker
+      coordinate={getLabelCoordinate(feature.geometry)}
+      label={joinDetails(
+        feature.standNumber === null
+          ? kindName
+          : `${kindName} ${feature.standNumber}`,
+        feature.name,
+      )}
+      onPress={onPress && (() => onPress(feature.id))}
+    >
+      <View style={styles.touchTarget}>
+        {isDrive ? (
+          <MapLabel
+            title={feature.name || kindName}
+            detail={formatHectares(
+              feature.areaHectares,
+              locale,
+              feature.areaHectares < 10 ? 1 : 0,
+            )}
+          />
+        ) : (
+          <FeatureIcon
+            feature={feature}
+            isFloating
+            size={feature.category === "stand" ? STAND_SIZE : POINT_SIZE}
+          />
+        )}
+      </View>
+    </MapMarker>
+  );
+});
+
+const styles = StyleSheet.create({
+  touchTarget: {
+    minWidth: sizes.roundButton,
+    minHeight: sizes.roundButton,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});

@@ -1,0 +1,48 @@
+import { StackIcon } from "phosphor-react-native/src/icons/Stack";
+import { type ReactNode, type RefObject, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+
+import { RoundButton } from "@/components/common/RoundButton";
+import type { MapHandle } from "@/hooks/map/useMapCamera";
+import { sizes, spacing } from "@/theme";
+
+import { LayerSheet } from "./LayerSheet";
+import { LocateButton } from "./LocateButton";
+
+interface Props {
+  mapRef: RefObject<MapHandle | null>;
+  /** The territory that the layer sheet offers to download. */
+  territoryId: string | null;
+  /** Positions the column over the map. */
+  style?: StyleProp<ViewStyle>;
+}
+
+export function MapControls({ mapRef, territoryId, style }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  return (
+    <>
+      <View style={[styles.column, style]}>
+        <RoundButton
+          icon={StackIcon}
+          label={t("maps.baseLayer")}
+          size={sizes.touchTarget}
+          isFloating
+          onPress={() => setIsSheetVisible(true)}
+        />
+        <LocateButton mapRef={mapRef} />
+      </View>
+      <LayerSheet
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        territoryId={territoryId}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: spacing.gap },
+});

@@ -1,0 +1,43 @@
+import { type ReactNode, useEffect, useEffectEvent } from "react";
+
+import { MAX_MAP_ZOOM } from "@/lib/maps/camera";
+import type { RasterSource } from "@/services/device/interfaces/mapEngine";
+
+import { useMaplibre } from "./maplibreContext";
+
+export function MaplibreRaster({
+  raster,
+}: {
+  raster: RasterSource;
+}): ReactNode {
+  const { map } = useMaplibre();
+  const { id, bounds } = raster;
+
+  const addRaster = useEffectEvent(() => {
+    map.addSource(id, {
+      type: "raster",
+      tiles: [raster.urlTemplate],
+      tileSize: raster.tileSizePx,
+      minzoom: raster.minTileZoom,
+      maxzoom: raster.maxTileZoom,
+      bounds: [bounds.west, bounds.south, bounds.east, bounds.north],
+    });
+    map.addLayer(
+      {
+        id,
+        type: "raster",
+        source: id,
+        maxzoom: raster.maxMapZoom ?? MAX_MAP_ZOOM + 1,
+        paint: { "raster-fade-duration": 0 },
+      },
+      raster.slot,
+    );
+  });
+
+  useEffect(() => {
+    addRaster();
+    return () => void map.removeLayer(id).removeSource(id);
+  }, [map, id]);
+
+  return null;
+}
