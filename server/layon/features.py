@@ -13,9 +13,13 @@ from layon.health import routes as health_routes
 from layon.hunts import routes as hunts_routes
 from layon.maps import routes as maps_routes
 from layon.media import routes as media_routes
+from layon.media import tasks as media_tasks
+from layon.moderation import commands as moderation_commands
+from layon.moderation import routes as moderation_routes
 from layon.notifications import routes as notifications_routes
 from layon.notifications import tasks as notifications_tasks
 from layon.observations import routes as observations_routes
+from layon.posts import routes as posts_routes
 
 ROUTE_MODULES: list[ModuleType] = [
     accounts_routes,
@@ -25,15 +29,20 @@ ROUTE_MODULES: list[ModuleType] = [
     hunts_routes,
     maps_routes,
     media_routes,
+    moderation_routes,
     notifications_routes,
     observations_routes,
+    posts_routes,
 ]
-COMMAND_MODULES: list[ModuleType] = []
+COMMAND_MODULES: list[ModuleType] = [
+    moderation_commands,
+]
 # Importing these modules registers their socket handlers and Celery tasks.
 EVENT_MODULES: list[ModuleType] = [
     accounts_events,
 ]
 TASK_MODULES: list[ModuleType] = [
+    media_tasks,
     notifications_tasks,
 ]
 

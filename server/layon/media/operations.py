@@ -1,17 +1,22 @@
 from collections.abc import Collection
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from layon.accounts.models import User
-from layon.authorization.media import can_view_media
+from layon.authorization.media import HAS_PARENT, can_view_media
 from layon.core.clock import get_current_time
-from layon.core.database import db
+from layon.core.database import db, run_after_commit
 from layon.core.errors import InvalidFieldError, NotFoundError
 from layon.core.replays import create_once
 from layon.media.images import encode_photo
 from layon.media.models import Media
-from layon.media.storage import write_media_file
+from layon.media.storage import delete_media_files, write_media_file
+
+UNATTACHED_MEDIA_LIFETIME = timedelta(days=30)
+# Below PostgreSQL's limit of 65,535 parameters.
+MAX_DELETED_MEDIA_COUNT = 50_000
 
 
 def create_media(user: User, media_key: UUID, content: bytes) -> tuple[Media, bool]:
@@ -38,3 +43,18 @@ def require_own_media(user: User, media_keys: Collection[UUID], field_name: str)
     )
     if unknown_keys := set(media_keys) - set(own_keys):
         raise InvalidFieldError("media_not_found", field_name, f"Unknown media keys: {sorted(map(str, unknown_keys))}")
+
+
+def delete_unattached_media() -> None:
+    """Delete the uploads older than UNATTACHED_MEDIA_LIFETIME that nothing refers to, and their files."""
+    candidate_keys = db.session.scalars(
+        select(Media.id)
+        .where(Media.created_at < get_current_time() - UNATTACHED_MEDIA_LIFETIME, ~HAS_PARENT)
+        .limit(MAX_DELETED_MEDIA_COUNT)
+        .with_for_update(skip_locked=True)
+    ).all()
+    # A second statement sees the parents that were committed while the first was taking its locks.
+    deleted_keys = db.session.scalars(
+        delete(Media).where(Media.id.in_(candidate_keys), ~HAS_PARENT).returning(Media.id)
+    ).all()
+    run_after_commit(lambda: delete_media_files(deleted_keys))

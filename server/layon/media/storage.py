@@ -1,4 +1,5 @@
 import os
+from collections.abc import Iterable
 from pathlib import Path
 from uuid import UUID
 
@@ -17,3 +18,8 @@ def write_media_file(media_key: UUID, content: bytes) -> None:
         file.write(content)
         file.flush()
         os.fsync(file.fileno())
+
+
+def delete_media_files(media_keys: Iterable[UUID]) -> None:
+    for media_key in media_keys:
+        get_media_path(media_key).unlink(missing_ok=True)

@@ -190,6 +190,15 @@ def upgrade() -> None:
         op.f("ix_notifications_user_id_created_at"), "notifications", ["user_id", "created_at"], unique=False
     )
     op.create_table(
+        "posting_suspensions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_posting_suspensions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_posting_suspensions")),
+    )
+    op.create_table(
         "territories",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -332,6 +341,77 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_hunt_days_territory_id"), "hunt_days", ["territory_id"], unique=False)
     op.create_table(
+        "posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.String(length=2000), nullable=False),
+        sa.Column(
+            "audience",
+            sa.Enum(
+                "friends", "group", "public", name="audience", native_enum=False, create_constraint=True, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("group_id", sa.Uuid(), nullable=True),
+        sa.Column("media_keys", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "published",
+                "under_review",
+                "deleted",
+                name="poststate",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(audience = 'group') = (group_id IS NOT NULL)", name=op.f("ck_posts_group_matches_audience")
+        ),
+        sa.CheckConstraint("cardinality(media_keys) <= 4", name=op.f("ck_posts_photo_count")),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_posts_author_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["group_id"], ["groups.id"], name=op.f("fk_posts_group_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
+    )
+    op.create_index(
+        op.f("ix_posts_author_id_received_at_id"), "posts", ["author_id", "received_at", "id"], unique=False
+    )
+    op.create_index(
+        "ix_posts_friends_feed",
+        "posts",
+        ["author_id", "received_at", "id"],
+        unique=False,
+        postgresql_where="state = 'published' AND audience <> 'group'",
+    )
+    op.create_index(
+        "ix_posts_group_feed",
+        "posts",
+        ["group_id", "received_at", "id"],
+        unique=False,
+        postgresql_where="state = 'published' AND audience = 'group'",
+    )
+    op.create_index(op.f("ix_posts_group_id"), "posts", ["group_id"], unique=False)
+    op.create_index(
+        op.f("ix_posts_media_keys"),
+        "posts",
+        ["media_keys"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(
+        "ix_posts_public_feed",
+        "posts",
+        ["received_at", "id"],
+        unique=False,
+        postgresql_where="state = 'published' AND audience = 'public'",
+    )
+    op.create_table(
         "sentinel_observations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -420,6 +500,20 @@ def upgrade() -> None:
     op.create_index(op.f("ix_territory_shares_group_id"), "territory_shares", ["group_id"], unique=False)
     op.create_index(op.f("ix_territory_shares_user_id"), "territory_shares", ["user_id"], unique=False)
     op.create_table(
+        "comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.String(length=500), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_comments_author_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_comments_post_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+    )
+    op.create_index(op.f("ix_comments_author_id"), "comments", ["author_id"], unique=False)
+    op.create_index(op.f("ix_comments_post_id"), "comments", ["post_id"], unique=False)
+    op.create_table(
         "invitation_writes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("hunt_day_id", sa.Uuid(), nullable=False),
@@ -459,17 +553,82 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("hunt_day_id", "user_id", name=op.f("pk_invitations")),
     )
     op.create_index(op.f("ix_invitations_user_id"), "invitations", ["user_id"], unique=False)
+    op.create_table(
+        "likes",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_likes_post_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_likes_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("post_id", "user_id", name=op.f("pk_likes")),
+    )
+    op.create_index(op.f("ix_likes_user_id"), "likes", ["user_id"], unique=False)
+    op.create_table(
+        "content_flags",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=True),
+        sa.Column("post_id", sa.Uuid(), nullable=True),
+        sa.Column("comment_id", sa.Uuid(), nullable=True),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "harassment",
+                "shocking",
+                "illegal",
+                "spam",
+                "other",
+                name="flagreason",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.String(length=500), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("num_nonnulls(post_id, comment_id, user_id) = 1", name=op.f("ck_content_flags_one_subject")),
+        sa.ForeignKeyConstraint(
+            ["comment_id"], ["comments.id"], name=op.f("fk_content_flags_comment_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_content_flags_post_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_content_flags_reporter_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_content_flags_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_content_flags")),
+        sa.UniqueConstraint("comment_id", "reporter_id", name=op.f("uq_content_flags_comment_id_reporter_id")),
+        sa.UniqueConstraint("post_id", "reporter_id", name=op.f("uq_content_flags_post_id_reporter_id")),
+    )
+    op.create_index(op.f("ix_content_flags_reporter_id"), "content_flags", ["reporter_id"], unique=False)
+    op.create_index(op.f("ix_content_flags_user_id"), "content_flags", ["user_id"], unique=False)
+    op.create_index(
+        "uq_content_flags_open_user",
+        "content_flags",
+        ["user_id", "reporter_id"],
+        unique=True,
+        postgresql_where="resolved_at IS NULL",
+    )
     # users and media refer to each other, so this key follows both tables.
     op.create_foreign_key(op.f("fk_users_photo_key"), "users", "media", ["photo_key"], ["id"], ondelete="SET NULL")
 
 
 def downgrade() -> None:
     op.drop_constraint(op.f("fk_users_photo_key"), "users")
+    op.drop_index("uq_content_flags_open_user", table_name="content_flags", postgresql_where="resolved_at IS NULL")
+    op.drop_index(op.f("ix_content_flags_user_id"), table_name="content_flags")
+    op.drop_index(op.f("ix_content_flags_reporter_id"), table_name="content_flags")
+    op.drop_table("content_flags")
+    op.drop_index(op.f("ix_likes_user_id"), table_name="likes")
+    op.drop_table("likes")
     op.drop_index(op.f("ix_invitations_user_id"), table_name="invitations")
     op.drop_table("invitations")
     op.drop_index(op.f("ix_invitation_writes_hunt_day_id"), table_name="invitation_writes")
     op.drop_index(op.f("ix_invitation_writes_author_id"), table_name="invitation_writes")
     op.drop_table("invitation_writes")
+    op.drop_index(op.f("ix_comments_post_id"), table_name="comments")
+    op.drop_index(op.f("ix_comments_author_id"), table_name="comments")
+    op.drop_table("comments")
     op.drop_index(op.f("ix_territory_shares_user_id"), table_name="territory_shares")
     op.drop_index(op.f("ix_territory_shares_group_id"), table_name="territory_shares")
     op.drop_table("territory_shares")
@@ -477,6 +636,21 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sentinel_observations_status_created_at"), table_name="sentinel_observations")
     op.drop_index(op.f("ix_sentinel_observations_media_key"), table_name="sentinel_observations")
     op.drop_table("sentinel_observations")
+    op.drop_index(
+        "ix_posts_public_feed", table_name="posts", postgresql_where="state = 'published' AND audience = 'public'"
+    )
+    op.drop_index(
+        op.f("ix_posts_media_keys"), table_name="posts", postgresql_using="gin", postgresql_with={"fastupdate": "off"}
+    )
+    op.drop_index(op.f("ix_posts_group_id"), table_name="posts")
+    op.drop_index(
+        "ix_posts_group_feed", table_name="posts", postgresql_where="state = 'published' AND audience = 'group'"
+    )
+    op.drop_index(
+        "ix_posts_friends_feed", table_name="posts", postgresql_where="state = 'published' AND audience <> 'group'"
+    )
+    op.drop_index(op.f("ix_posts_author_id_received_at_id"), table_name="posts")
+    op.drop_table("posts")
     op.drop_index(op.f("ix_hunt_days_territory_id"), table_name="hunt_days")
     op.drop_index(
         op.f("ix_hunt_days_starts_at"), table_name="hunt_days", postgresql_where=sa.text("is_community_event")
@@ -495,6 +669,7 @@ def downgrade() -> None:
     op.drop_table("write_receipts")
     op.drop_index(op.f("ix_territories_owner_id"), table_name="territories")
     op.drop_table("territories")
+    op.drop_table("posting_suspensions")
     op.drop_index(op.f("ix_notifications_user_id_created_at"), table_name="notifications")
     op.drop_index(
         "ix_notifications_pending_mail", table_name="notifications", postgresql_where=sa.text("is_mail_pending")
