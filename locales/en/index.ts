@@ -7,3 +7,4 @@ export { maps } from "./maps";
 export { notifications } from "./notifications";
 export { observations } from "./observations";
 export { sync } from "./sync";
+export { territories } from "./territories";

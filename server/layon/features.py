@@ -20,6 +20,7 @@ from layon.notifications import routes as notifications_routes
 from layon.notifications import tasks as notifications_tasks
 from layon.observations import routes as observations_routes
 from layon.posts import routes as posts_routes
+from layon.territories import routes as territories_routes
 
 ROUTE_MODULES: list[ModuleType] = [
     accounts_routes,
@@ -33,6 +34,7 @@ ROUTE_MODULES: list[ModuleType] = [
     notifications_routes,
     observations_routes,
     posts_routes,
+    territories_routes,
 ]
 COMMAND_MODULES: list[ModuleType] = [
     moderation_commands,

@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, String, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
@@ -12,6 +12,17 @@ from layon.core.database import Base
 from layon.groups.models import Group
 
 MAX_NAME_LENGTH = 80
+MAX_NOTES_LENGTH = 1000
+MAX_STAND_NUMBER = 999
+
+
+class TerritoryRole(StrEnum):
+    """Highest first."""
+
+    OWNER = "owner"
+    EDITOR = "editor"
+    VIEWER = "viewer"
+    GUEST = "guest"
 
 
 class ShareRole(StrEnum):
@@ -58,7 +69,7 @@ class TerritoryShare(Base):
         UniqueConstraint("territory_id", "group_id"),
     )
 
-    id: Mapped[UUID] = mapped_column(primary_key=True)
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     territory_id: Mapped[UUID] = mapped_column(ForeignKey("territories.id", ondelete="CASCADE"))
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     group_id: Mapped[UUID | None] = mapped_column(ForeignKey("groups.id", ondelete="CASCADE"), index=True)
@@ -67,6 +78,22 @@ class TerritoryShare(Base):
     territory: Mapped[Territory] = relationship()
     user: Mapped[User | None] = relationship()
     group: Mapped[Group | None] = relationship()
+
+    @property
+    def recipient_id(self) -> UUID | None:
+        return self.user_id or self.group_id
+
+
+class TerritoryLink(Base):
+    __tablename__ = "territory_links"
+
+    # The secret in the link's URL.
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    territory_id: Mapped[UUID] = mapped_column(ForeignKey("territories.id", ondelete="CASCADE"), index=True)
+    expires_at: Mapped[datetime]
+    is_revoked: Mapped[bool] = mapped_column(default=False)
+
+    territory: Mapped[Territory] = relationship()
 
 
 class Feature(Base):
@@ -80,6 +107,8 @@ class Feature(Base):
     category: Mapped[FeatureCategory | None]
     stand_number: Mapped[int | None]
     geometry: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    # Bounds the size of a page without reading geometry.
+    vertex_count: Mapped[int] = mapped_column(default=1)
     notes: Mapped[str | None]
     updated_at: Mapped[datetime]
     deleted: Mapped[bool] = mapped_column(default=False)

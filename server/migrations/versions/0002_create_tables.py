@@ -249,6 +249,7 @@ def upgrade() -> None:
         ),
         sa.Column("stand_number", sa.Integer(), nullable=True),
         sa.Column("geometry", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("vertex_count", sa.Integer(), nullable=False),
         sa.Column("notes", sa.Text(), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deleted", sa.Boolean(), nullable=False),
@@ -473,6 +474,18 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "territory_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("territory_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_revoked", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["territory_id"], ["territories.id"], name=op.f("fk_territory_links_territory_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_territory_links")),
+    )
+    op.create_index(op.f("ix_territory_links_territory_id"), "territory_links", ["territory_id"], unique=False)
+    op.create_table(
         "territory_shares",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("territory_id", sa.Uuid(), nullable=False),
@@ -632,6 +645,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_territory_shares_user_id"), table_name="territory_shares")
     op.drop_index(op.f("ix_territory_shares_group_id"), table_name="territory_shares")
     op.drop_table("territory_shares")
+    op.drop_index(op.f("ix_territory_links_territory_id"), table_name="territory_links")
+    op.drop_table("territory_links")
     op.drop_index(op.f("ix_sentinel_observations_user_id_created_at"), table_name="sentinel_observations")
     op.drop_index(op.f("ix_sentinel_observations_status_created_at"), table_name="sentinel_observations")
     op.drop_index(op.f("ix_sentinel_observations_media_key"), table_name="sentinel_observations")

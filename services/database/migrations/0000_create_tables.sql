@@ -141,6 +141,7 @@ CREATE TABLE `features` (
 	`notes` text,
 	`updated_at` text NOT NULL,
 	`deleted` integer NOT NULL,
+	`is_on_server` integer DEFAULT false NOT NULL,
 	`area_hectares` real NOT NULL,
 	`west` real NOT NULL,
 	`south` real NOT NULL,
@@ -157,8 +158,23 @@ CREATE TABLE `territories` (
 	`role` text NOT NULL,
 	`guest_hunt_starts_at` text,
 	`guest_access_ends_at` text,
-	`revision` integer DEFAULT 0 NOT NULL,
 	`pulled_revision` integer DEFAULT 0 NOT NULL,
+	`is_selected` integer DEFAULT false NOT NULL,
 	`created_at` text NOT NULL,
 	`updated_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `territory_links` (
+	`territory_id` text PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`expires_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `territory_shares` (
+	`territory_id` text NOT NULL,
+	`recipient_id` text NOT NULL,
+	`group_name` text,
+	`role` text NOT NULL,
+	`is_active` integer NOT NULL,
+	PRIMARY KEY(`territory_id`, `recipient_id`)
 );

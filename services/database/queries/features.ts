@@ -1,9 +1,37 @@
-import { and, eq } from "drizzle-orm";
+import {
+  and,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  type SQL,
+  sum,
+} from "drizzle-orm";
 
+import { getAreaHectares } from "@/lib/geometry/area";
+import { getGeometryBounds } from "@/lib/geometry/bounds";
+import type { ApiSchemas } from "@/services/api/types";
 import type { Database } from "@/services/database/database";
 import { type Feature, features } from "@/services/database/schema/territories";
+import { upsertRows } from "@/services/database/upsertRows";
 
-/** Excludes tombstones. */
+export type FeatureSummary = Omit<Feature, "geometry">;
+
+export interface FeatureTotals {
+  /** The sum of the boundaries' areas. */
+  areaHectares: number;
+  driveCount: number;
+  pointCount: number;
+}
+
+function isInTerritory(territoryId: string): SQL | undefined {
+  return and(
+    eq(features.territoryId, territoryId),
+    eq(features.deleted, false),
+  );
+}
+
+/** Excludes tombstones, as do the other queries by territory. */
 export function getFeatures(
   database: Database,
   territoryId: string,
@@ -11,9 +39,118 @@ export function getFeatures(
   return database
     .select()
     .from(features)
-    .where(
-      and(eq(features.territoryId, territoryId), eq(features.deleted, false)),
-    )
+    .where(isInTerritory(territoryId))
     .orderBy(features.id)
     .all();
+}
+
+/** Boundaries, drives, stands by number, then the other points. */
+export function getFeatureSummaries(
+  database: Database,
+  territoryId: string,
+): FeatureSummary[] {
+  const { geometry, ...columns } = getTableColumns(features);
+  return database
+    .select(columns)
+    .from(features)
+    .where(isInTerritory(territoryId))
+    .orderBy(
+      features.type,
+      desc(features.category),
+      features.standNumber,
+      features.name,
+    )
+    .all();
+}
+
+export function getLargestFeatures(
+  database: Database,
+  territoryId: string,
+  maxCount: number,
+): Feature[] {
+  return database
+    .select()
+    .from(features)
+    .where(isInTerritory(territoryId))
+    .orderBy(desc(features.areaHectares))
+    .limit(maxCount)
+    .all();
+}
+
+export function getFeatureTotals(
+  database: Database,
+  territoryId: string,
+): FeatureTotals {
+  const rows = database
+    .select({
+      type: features.type,
+      featureCount: count(),
+      areaHectares: sum(features.areaHectares).mapWith(Number),
+    })
+    .from(features)
+    .where(isInTerritory(territoryId))
+    .groupBy(features.type)
+    .all();
+  const rowsByType = new Map(rows.map((row) => [row.type, row]));
+  return {
+    areaHectares: rowsByType.get("boundary")?.areaHectares ?? 0,
+    driveCount: rowsByType.get("drive")?.featureCount ?? 0,
+    pointCount: rowsByType.get("poi")?.featureCount ?? 0,
+  };
+}
+
+/** May return a tombstone. */
+export function findFeature(
+  database: Database,
+  featureId: string,
+): Feature | undefined {
+  return database
+    .select()
+    .from(features)
+    .where(eq(features.id, featureId))
+    .get();
+}
+
+/** Stores `versions` with their area and bounds. */
+export function storeFeatures(
+  database: Database,
+  versions: (ApiSchemas["Feature"] & { isOnServer?: true })[],
+): void {
+  const rows = versions.map((version) => ({
+    ...version,
+    ...getGeometryBounds(version.geometry),
+    areaHectares: getAreaHectares(version.geometry),
+  }));
+  upsertRows(database, features, [features.id], rows);
+}
+
+export function storeServerFeatures(
+  database: Database,
+  versions: ApiSchemas["Feature"][],
+): void {
+  storeFeatures(
+    database,
+    versions.map((version) => ({ ...version, isOnServer: true })),
+  );
+}
+
+/** Does nothing if the server has a version of `featureId`. */
+export function deleteUnsentFeature(
+  database: Database,
+  featureId: string,
+): void {
+  database
+    .delete(features)
+    .where(and(eq(features.id, featureId), eq(features.isOnServer, false)))
+    .run();
+}
+
+export function countFeatures(database: Database, territoryId: string): number {
+  return (
+    database
+      .select({ featureCount: count() })
+      .from(features)
+      .where(isInTerritory(territoryId))
+      .get()?.featureCount ?? 0
+  );
 }

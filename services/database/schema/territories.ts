@@ -1,23 +1,15 @@
 import {
   index,
   integer,
+  primaryKey,
   real,
   sqliteTable,
   text,
 } from "drizzle-orm/sqlite-core";
-import type { MultiPolygon, Point, Polygon } from "geojson";
 
-export const FEATURE_TYPES = ["boundary", "drive", "poi"] as const;
-export const FEATURE_CATEGORIES = [
-  "stand",
-  "feeder",
-  "hide",
-  "animal",
-  "habitat",
-  "other",
-] as const;
-
-export type FeatureGeometry = Point | Polygon | MultiPolygon;
+import type { FeatureGeometry } from "@/lib/geometry/types";
+import type { FeatureCategory, FeatureType } from "@/lib/territories";
+import type { ApiSchemas } from "@/services/api/types";
 
 export const territories = sqliteTable("territories", {
   id: text().primaryKey(),
@@ -28,12 +20,33 @@ export const territories = sqliteTable("territories", {
   /** For a guest, the start of the next hunt that gives access. */
   guestHuntStartsAt: text(),
   guestAccessEndsAt: text(),
-  /** The server's revision at the last pull of the list. */
-  revision: integer().notNull().default(0),
-  /** The cursor of the features pull. The stored features are complete once it reaches `revision`. */
+  /** The server revision up to which the features are stored. */
   pulledRevision: integer().notNull().default(0),
+  /** Whether the Map tab shows this territory. */
+  isSelected: integer({ mode: "boolean" }).notNull().default(false),
   createdAt: text().notNull(),
   updatedAt: text().notNull(),
+});
+
+/** Every share of an owned territory; only the user's own share of another. */
+export const territoryShares = sqliteTable(
+  "territory_shares",
+  {
+    territoryId: text().notNull(),
+    /** A group's id if groupName is set, otherwise a user's. */
+    recipientId: text().notNull(),
+    groupName: text(),
+    role: text().$type<ShareRole>().notNull(),
+    /** False while the group is open to anyone. */
+    isActive: integer({ mode: "boolean" }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.territoryId, table.recipientId] })],
+);
+
+export const territoryLinks = sqliteTable("territory_links", {
+  territoryId: text().primaryKey(),
+  id: text().notNull(),
+  expiresAt: text().notNull(),
 });
 
 export const features = sqliteTable(
@@ -41,14 +54,16 @@ export const features = sqliteTable(
   {
     id: text().primaryKey(),
     territoryId: text().notNull(),
-    type: text({ enum: FEATURE_TYPES }).notNull(),
+    type: text().$type<FeatureType>().notNull(),
     /** May be empty. */
     name: text().notNull(),
-    category: text({ enum: FEATURE_CATEGORIES }),
+    category: text().$type<FeatureCategory>(),
     standNumber: integer(),
     notes: text(),
     updatedAt: text().notNull(),
     deleted: integer({ mode: "boolean" }).notNull(),
+    /** Whether the server has any version of this row. */
+    isOnServer: integer({ mode: "boolean" }).notNull().default(false),
     // Derived from geometry, so that lists do not parse it.
     areaHectares: real().notNull(),
     west: real().notNull(),
@@ -65,5 +80,7 @@ export const features = sqliteTable(
 export type Territory = typeof territories.$inferSelect;
 export type TerritoryRole = Territory["role"];
 export type Feature = typeof features.$inferSelect;
-export type FeatureType = (typeof FEATURE_TYPES)[number];
-export type FeatureCategory = (typeof FEATURE_CATEGORIES)[number];
+export type ShareRole = ApiSchemas["TerritoryShare"]["role"];
+export type TerritoryShare = typeof territoryShares.$inferSelect;
+export type TerritoryLink = typeof territoryLinks.$inferSelect;
+export type { FeatureCategory, FeatureType };

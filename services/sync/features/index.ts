@@ -3,3 +3,4 @@ export { friendsSync } from "./friends";
 export { groupsSync } from "./groups";
 export { huntsSync } from "./hunts";
 export { mapsSync } from "./maps";
+export { territoriesSync } from "./territories";

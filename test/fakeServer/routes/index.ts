@@ -4,3 +4,4 @@ export { registerGroupsRoutes } from "./groups";
 export { registerHuntsRoutes } from "./hunts";
 export { registerMapsRoutes } from "./maps";
 export { registerMediaRoutes } from "./media";
+export { registerTerritoriesRoutes } from "./territories";

@@ -1,0 +1,20 @@
+export const FEATURE_TYPES = ["boundary", "drive", "poi"] as const;
+export const FEATURE_CATEGORIES = [
+  "stand",
+  "feeder",
+  "hide",
+  "animal",
+  "habitat",
+  "other",
+] as const;
+
+/** Of a territory or a feature. */
+export const MAX_NAME_LENGTH = 80;
+export const MAX_NOTES_LENGTH = 1000;
+export const MAX_STAND_NUMBER = 999;
+export const MAX_FEATURE_COUNT = 5000;
+export const MAX_SHARE_COUNT = 200;
+export const MAX_OWNED_TERRITORY_COUNT = 100;
+
+export type FeatureType = (typeof FEATURE_TYPES)[number];
+export type FeatureCategory = (typeof FEATURE_CATEGORIES)[number];

@@ -1,0 +1,75 @@
+"""A grant is one reason why a user has a role on a territory. The highest of a user's grants wins."""
+
+from uuid import UUID
+
+from sqlalchemy import Select, Subquery, Text, and_, case, cast, exists, null, or_, select, union_all
+
+from layon.core.clock import get_current_time
+from layon.groups.models import Group, GroupMember, MembershipStatus
+from layon.hunts.models import MAX_LIVE_DURATION, HuntDay, HuntState, Invitation, InvitationStatus
+from layon.territories.models import Territory, TerritoryRole, TerritoryShare
+
+EDITING_ROLES = (TerritoryRole.OWNER, TerritoryRole.EDITOR)
+
+
+def select_permanent_grants() -> Subquery:
+    """Select (territory_id, user_id, role) from ownership and shares. A share with an open group grants nothing."""
+    share_role = cast(TerritoryShare.role, Text)
+    return union_all(
+        select(
+            Territory.id.label("territory_id"),
+            Territory.owner_id.label("user_id"),
+            cast(TerritoryRole.OWNER.value, Text).label("role"),
+        ),
+        select(TerritoryShare.territory_id, TerritoryShare.user_id, share_role).where(
+            TerritoryShare.user_id.is_not(None)
+        ),
+        select(TerritoryShare.territory_id, GroupMember.user_id, share_role)
+        .join(TerritoryShare.group)
+        .join(GroupMember, GroupMember.group_id == Group.id)
+        .where(Group.requires_approval, GroupMember.status == MembershipStatus.ACTIVE),
+    ).subquery()
+
+
+def select_guest_grants() -> Subquery:
+    """Select (territory_id, user_id, role, hunt_starts_at, expires_at) for the participants of unfinished hunts.
+
+    A scheduled hunt stops granting access if its organiser loses the editor role. A live hunt keeps its map.
+    """
+    participants = union_all(
+        select(HuntDay.id.label("hunt_day_id"), HuntDay.organiser_id.label("user_id")),
+        select(Invitation.hunt_day_id, Invitation.user_id).where(Invitation.status == InvitationStatus.ACCEPTED),
+    ).subquery()
+    grants = select_permanent_grants()
+    can_organiser_edit = exists().where(
+        grants.c.territory_id == HuntDay.territory_id,
+        grants.c.user_id == HuntDay.organiser_id,
+        grants.c.role.in_(EDITING_ROLES),
+    )
+    is_live = HuntDay.state == HuntState.LIVE
+    expires_at = case((is_live, HuntDay.live_started_at + MAX_LIVE_DURATION), else_=HuntDay.ends_at)
+    return (
+        select(
+            HuntDay.territory_id,
+            participants.c.user_id,
+            cast(TerritoryRole.GUEST.value, Text).label("role"),
+            HuntDay.starts_at.label("hunt_starts_at"),
+            expires_at.label("expires_at"),
+        )
+        .join(participants, participants.c.hunt_day_id == HuntDay.id)
+        .where(
+            or_(is_live, and_(HuntDay.state == HuntState.SCHEDULED, can_organiser_edit)),
+            expires_at > get_current_time(),
+        )
+        .subquery()
+    )
+
+
+def select_grants() -> Subquery:
+    """Select every grant, with the columns of select_guest_grants."""
+    return union_all(select(select_guest_grants()), select(select_permanent_grants(), null(), null())).subquery()
+
+
+def select_territory_user_ids(territory_id: UUID) -> Select[UUID]:
+    grants = select_grants()
+    return select(grants.c.user_id).where(grants.c.territory_id == territory_id)

@@ -1,0 +1,84 @@
+"""Loads territories together with the acting user's role."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, select
+
+from layon.accounts.models import User
+from layon.authorization.territories import EDITING_ROLES, select_grants, select_territory_user_ids
+from layon.core.database import db
+from layon.core.errors import ForbiddenError, NotFoundError
+from layon.notifications.operations import request_pull
+from layon.territories.models import Territory, TerritoryRole
+
+MAX_LISTED_TERRITORY_COUNT = 500
+
+
+@dataclass(frozen=True)
+class TerritoryAccess:
+    territory: Territory
+    role: TerritoryRole
+    guest_hunt_starts_at: datetime | None
+    guest_access_ends_at: datetime | None
+
+
+def get_highest_role(role_names: Sequence[str]) -> TerritoryRole:
+    return next(role for role in TerritoryRole if role in role_names)
+
+
+def get_territory_accesses(user: User, *conditions: ColumnElement[bool]) -> list[TerritoryAccess]:
+    """Return user's own territories, then those of their hunts, then the others."""
+    grants = select_grants()
+    hunt_starts_at = func.min(grants.c.hunt_starts_at)
+    rows = db.session.execute(
+        select(Territory, func.array_agg(grants.c.role), hunt_starts_at, func.max(grants.c.expires_at))
+        .join(grants, grants.c.territory_id == Territory.id)
+        .where(grants.c.user_id == user.id, Territory.deleted_at.is_(None), *conditions)
+        .group_by(Territory.id)
+        .order_by(Territory.owner_id != user.id, hunt_starts_at, Territory.created_at, Territory.id)
+        .limit(MAX_LISTED_TERRITORY_COUNT)
+    )
+    return [
+        TerritoryAccess(territory, get_highest_role(role_names), starts_at, ends_at)
+        for territory, role_names, starts_at, ends_at in rows
+    ]
+
+
+def find_territory_access(user: User, territory_id: UUID) -> TerritoryAccess | None:
+    return next(iter(get_territory_accesses(user, Territory.id == territory_id)), None)
+
+
+def get_territory_access(user: User, territory_id: UUID) -> TerritoryAccess:
+    access = find_territory_access(user, territory_id)
+    if access is None:
+        raise NotFoundError("territory_not_found", f"territory_id={territory_id} does not exist or is not visible")
+    return access
+
+
+def get_editable_territory(user: User, territory_id: UUID) -> Territory:
+    access = get_territory_access(user, territory_id)
+    if access.role not in EDITING_ROLES:
+        raise ForbiddenError("territory_read_only", f"role={access.role} cannot edit territory_id={territory_id}")
+    return access.territory
+
+
+def get_owned_territory(user: User, territory_id: UUID) -> Territory:
+    access = get_territory_access(user, territory_id)
+    if access.role is not TerritoryRole.OWNER:
+        raise ForbiddenError("territory_not_owned", f"role={access.role} cannot manage territory_id={territory_id}")
+    return access.territory
+
+
+def lock_territory(territory: Territory) -> None:
+    """Reload territory and hold its row lock until the commit."""
+    db.session.refresh(territory, with_for_update={"key_share": True})
+    if territory.deleted_at is not None:
+        raise NotFoundError("territory_not_found", f"territory_id={territory.id} was deleted")
+
+
+def announce_territory_change(actor: User, territory_id: UUID) -> None:
+    """Make the other users who have access to territory_id at the time of this call pull after the commit."""
+    request_pull(set(db.session.scalars(select_territory_user_ids(territory_id))) - {actor.id})

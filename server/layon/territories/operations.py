@@ -1,0 +1,111 @@
+from collections import defaultdict
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import delete, func, or_, select, update
+from sqlalchemy.orm import joinedload
+
+from layon.accounts.models import User
+from layon.core.clock import cap_at_current_time, get_current_time
+from layon.core.database import db
+from layon.core.errors import ConflictError
+from layon.core.replays import create_once
+from layon.hunts.models import HuntDay
+from layon.territories.access import (
+    TerritoryAccess,
+    announce_territory_change,
+    find_territory_access,
+    get_owned_territory,
+    get_territory_accesses,
+)
+from layon.territories.models import Feature, Territory, TerritoryLink, TerritoryRole, TerritoryShare
+
+MAX_OWNED_TERRITORY_COUNT = 100
+
+
+@dataclass(frozen=True)
+class TerritoryListing(TerritoryAccess):
+    owner: User
+    shares: list[TerritoryShare]
+    link: TerritoryLink | None
+
+
+def get_visible_shares(user: User, owned_ids: list[UUID]) -> defaultdict[UUID, list[TerritoryShare]]:
+    """Return, by territory id, every share of owned_ids and user's own shares of other territories."""
+    shares_by_territory_id = defaultdict(list)
+    for share in db.session.scalars(
+        select(TerritoryShare)
+        .where(or_(TerritoryShare.territory_id.in_(owned_ids), TerritoryShare.user_id == user.id))
+        .options(joinedload(TerritoryShare.user), joinedload(TerritoryShare.group))
+    ):
+        shares_by_territory_id[share.territory_id].append(share)
+    return shares_by_territory_id
+
+
+def get_active_links(territory_ids: list[UUID]) -> dict[UUID, TerritoryLink]:
+    links = db.session.scalars(
+        select(TerritoryLink).where(
+            TerritoryLink.territory_id.in_(territory_ids),
+            ~TerritoryLink.is_revoked,
+            TerritoryLink.expires_at > get_current_time(),
+        )
+    )
+    return {link.territory_id: link for link in links}
+
+
+def get_territory_listings(user: User) -> list[TerritoryListing]:
+    accesses = get_territory_accesses(user)
+    owned_ids = [access.territory.id for access in accesses if access.role is TerritoryRole.OWNER]
+    owner_ids = {access.territory.owner_id for access in accesses}
+    owners = {owner.id: owner for owner in db.session.scalars(select(User).where(User.id.in_(owner_ids)))}
+    shares = get_visible_shares(user, owned_ids)
+    links = get_active_links(owned_ids)
+    return [
+        TerritoryListing(
+            **vars(access),
+            owner=owners[access.territory.owner_id],
+            shares=shares[access.territory.id],
+            link=links.get(access.territory.id),
+        )
+        for access in accesses
+    ]
+
+
+def count_owned_territories(user: User) -> int:
+    return db.session.scalars(
+        select(func.count()).where(Territory.owner_id == user.id, Territory.deleted_at.is_(None))
+    ).one()
+
+
+def create_territory(user: User, territory_id: UUID, name: str, created_at: datetime | None) -> tuple[Territory, bool]:
+    """Return (territory, is_created)."""
+    created_at = cap_at_current_time(created_at)
+    territory, is_created = create_once(
+        Territory, territory_id, "owner_id", owner_id=user.id, name=name, created_at=created_at, updated_at=created_at
+    )
+    if is_created and count_owned_territories(user) > MAX_OWNED_TERRITORY_COUNT:
+        raise ConflictError("too_many_territories", f"A user owns at most {MAX_OWNED_TERRITORY_COUNT} territories")
+    return territory, is_created
+
+
+def rename_territory(user: User, territory_id: UUID, name: str) -> Territory:
+    territory = get_owned_territory(user, territory_id)
+    if territory.name != name:
+        territory.name = name
+        territory.updated_at = get_current_time()
+        announce_territory_change(user, territory_id)
+    return territory
+
+
+def delete_territory(user: User, territory_id: UUID) -> None:
+    """Delete territory_id's contents and detach it from its hunts. Does nothing if user cannot see it."""
+    if find_territory_access(user, territory_id) is None:
+        return
+    territory = get_owned_territory(user, territory_id)
+    announce_territory_change(user, territory_id)
+
+    territory.deleted_at = get_current_time()
+    db.session.execute(update(HuntDay).where(HuntDay.territory_id == territory_id).values(territory_id=None))
+    for model in (Feature, TerritoryShare, TerritoryLink):
+        db.session.execute(delete(model).where(model.territory_id == territory_id))
