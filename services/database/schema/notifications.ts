@@ -2,7 +2,7 @@ import { integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
 import type { ApiSchemas } from "@/services/api/types";
 
-export type NotificationKind = NonNullable<ApiSchemas["PushPayload"]["kind"]>;
+export type NotificationKind = ApiSchemas["Notification"]["kind"];
 
 /** The inbox: at most the 100 entries that the server lists. */
 export const notifications = sqliteTable("notifications", {
