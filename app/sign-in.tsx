@@ -1,21 +1,23 @@
 import { Image } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import landscape from "@/assets/images/landscape-dawn.webp";
+import { AppIcon } from "@/components/accounts/AppIcon";
 import { GoogleButton } from "@/components/accounts/GoogleButton";
 import { AppText } from "@/components/common/AppText";
-import { Logo } from "@/components/common/Logo";
 import { Notice } from "@/components/common/Notice";
 import { PinnedFooter } from "@/components/common/PinnedFooter";
 import { Screen } from "@/components/common/Screen";
+import { Touchable } from "@/components/common/Touchable";
 import { OfflineNotice } from "@/components/sync/OfflineNotice";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useServices } from "@/hooks/useServices";
-import { colors, spacing } from "@/theme";
+import { colors, sizes, spacing } from "@/theme";
 
 export default function SignInScreen(): ReactNode {
   const { t } = useTranslation();
@@ -45,9 +47,7 @@ export default function SignInScreen(): ReactNode {
         />
       </View>
       <View style={styles.brand}>
-        <View style={styles.appIcon}>
-          <Logo size={68} color="surface" />
-        </View>
+        <AppIcon />
         <AppText role="heading" variant="numeral">
           {t("common.appName")}
         </AppText>
@@ -64,6 +64,12 @@ export default function SignInScreen(): ReactNode {
             <OfflineNotice message={t("accounts.signIn.offline")} />
           )}
           <GoogleButton isLoading={isRunning} onPress={signIn} />
+          <Touchable role="link" onPress={() => router.push("/community-rules")} style={styles.rulesLink}>
+            <AppText variant="label" color="surface" isCentered>
+              {t("accounts.signIn.acceptance")}{"\n"}
+              <AppText variant="secondaryStrong" color="surface" style={styles.rulesName}>{t("accounts.signIn.rules")}</AppText>
+            </AppText>
+          </Touchable>
         </PinnedFooter>
       </View>
     </Screen>
@@ -86,14 +92,8 @@ const styles = StyleSheet.create({
     gap: 14,
     paddingHorizontal: spacing.textMargin,
   },
-  appIcon: {
-    width: 96,
-    height: 96,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: 28,
-    backgroundColor: colors.primary,
-  },
   tagline: { maxWidth: 272, fontSize: 18, lineHeight: 25 },
-  actions: { flex: 9, justifyContent: "flex-end", paddingBottom: 14 },
+  actions: { flex: 9, justifyContent: "flex-end" },
+  rulesLink: { minHeight: sizes.touchTarget, justifyContent: "center" },
+  rulesName: { textDecorationLine: "underline" },
 });

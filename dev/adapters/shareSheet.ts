@@ -14,5 +14,6 @@ export function createShareSheet(): ShareSheet {
       downloadFile(new File([content.slice()], fileName, { type: mimeType })),
     shareText: async (message) =>
       downloadFile(new File([message], "message.txt", { type: "text/plain" })),
+    deleteSharedFiles: async () => undefined,
   };
 }

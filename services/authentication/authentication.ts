@@ -18,6 +18,7 @@ import {
   readCredentials,
   writeCredentials,
 } from "./credentials";
+import { deleteLocalData } from "./deleteLocalData";
 import { createTokenManager } from "./tokenManager";
 import { openUserDatabase } from "./userStorage";
 
@@ -49,9 +50,14 @@ export function createAuthentication(
   let stopSessionSync: (() => void) | null = null;
 
   function openSession(credentials: Credentials, database: Database): void {
-    const tokens = createTokenManager(adapters, credentials, () =>
-      closeSession("expired"),
-    );
+    const tokens = createTokenManager(adapters, credentials, {
+      onExpired: () => closeSession("expired"),
+      onAccountDeleted() {
+        // Closing first unmounts the screens, which read the database.
+        closeSession("signedOut");
+        void deleteLocalData(session);
+      },
+    });
     const session = createSession({
       userId: credentials.userId,
       adapters,

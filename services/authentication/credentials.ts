@@ -6,6 +6,8 @@ export interface Credentials {
   userId: string;
   accessToken: string;
   refreshToken: string;
+  /** Set from a request to delete the account until a token refresh shows that the account still exists. */
+  isDeletionRequested?: boolean;
 }
 
 export async function readCredentials(

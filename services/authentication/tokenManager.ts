@@ -19,34 +19,52 @@ export interface TokenManager {
   expireSignIn(): void;
   /** Deletes the tokens from the device, and revokes them if the server is reachable. */
   revokeTokens(): Promise<void>;
+  /** Makes a refusal of the tokens count as the account's deletion, whose response may be lost. */
+  recordDeletionRequest(): Promise<void>;
+  /** Ends the sign-in of an account that the server has deleted. */
+  confirmDeletion(): void;
+}
+
+interface SignInObserver {
+  onExpired(): void;
+  onAccountDeleted(): void;
 }
 
 export function createTokenManager(
   adapters: Adapters,
-  credentials: Credentials,
-  onExpired: () => void,
+  initialCredentials: Credentials,
+  observer: SignInObserver,
 ): TokenManager {
   const client = createAnonymousClient(adapters);
-  let { accessToken } = credentials;
+  let credentials = initialCredentials;
   let pendingRefresh: Promise<void> | null = null;
   let isSignedIn = true;
 
-  function expireSignIn(): void {
+  function endSignIn(onEnded: () => void): void {
     if (isSignedIn) {
       isSignedIn = false;
       deleteCredentials(adapters.secureStore).catch(
         adapters.crashReporter.reportError,
       );
-      onExpired();
+      onEnded();
+    }
+  }
+
+  function expireSignIn(): void {
+    endSignIn(credentials.isDeletionRequested ? observer.onAccountDeleted : observer.onExpired);
+  }
+
+  async function updateCredentials(changes: Partial<Credentials>): Promise<void> {
+    credentials = { ...credentials, ...changes };
+    if (isSignedIn) {
+      await writeCredentials(adapters.secureStore, credentials);
     }
   }
 
   async function requestAccessToken(): Promise<void> {
     try {
-      ({ accessToken } = await postTokenRefresh(
-        client,
-        credentials.refreshToken,
-      ));
+      const { accessToken } = await postTokenRefresh(client, credentials.refreshToken);
+      await updateCredentials({ accessToken, isDeletionRequested: false });
     } catch (error) {
       if (classifyFailure(error).status === HttpStatusCode.Unauthorized) {
         expireSignIn();
@@ -55,18 +73,14 @@ export function createTokenManager(
     } finally {
       pendingRefresh = null;
     }
-    if (isSignedIn) {
-      await writeCredentials(adapters.secureStore, {
-        ...credentials,
-        accessToken,
-      });
-    }
   }
 
   return {
-    getAccessToken: () => accessToken,
+    getAccessToken: () => credentials.accessToken,
     refreshAccessToken: () => (pendingRefresh ??= requestAccessToken()),
     expireSignIn,
+    recordDeletionRequest: () => updateCredentials({ isDeletionRequested: true }),
+    confirmDeletion: () => endSignIn(observer.onAccountDeleted),
     async revokeTokens() {
       isSignedIn = false;
       await deleteCredentials(adapters.secureStore);

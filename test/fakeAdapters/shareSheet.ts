@@ -8,5 +8,6 @@ export function createFakeShareSheet() {
     sharedTexts,
     shareFile: async (file: SharedFile) => void sharedFiles.push(file),
     shareText: async (message: string) => void sharedTexts.push(message),
+    deleteSharedFiles: async () => void sharedFiles.splice(0),
   };
 }

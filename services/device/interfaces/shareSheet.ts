@@ -7,4 +7,6 @@ export interface SharedFile {
 export interface ShareSheet {
   shareFile(file: SharedFile): Promise<void>;
   shareText(message: string): Promise<void>;
+  /** Deletes the temporary copies that shareFile wrote. */
+  deleteSharedFiles(): Promise<void>;
 }

@@ -1,0 +1,46 @@
+import { BabyIcon } from "phosphor-react-native/src/icons/Baby";
+import { FlagIcon } from "phosphor-react-native/src/icons/Flag";
+import { HandshakeIcon } from "phosphor-react-native/src/icons/Handshake";
+import { PawPrintIcon } from "phosphor-react-native/src/icons/PawPrint";
+import { ScalesIcon } from "phosphor-react-native/src/icons/Scales";
+import { ShieldCheckIcon } from "phosphor-react-native/src/icons/ShieldCheck";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ContactRow } from "@/components/accounts/ContactRow";
+import { CardStack } from "@/components/common/CardStack";
+import { IconTile } from "@/components/common/IconTile";
+import { ListRow } from "@/components/common/ListRow";
+import { RowGroup } from "@/components/common/RowGroup";
+import { Screen } from "@/components/common/Screen";
+import { ScreenHeader } from "@/components/common/ScreenHeader";
+import { useServices } from "@/hooks/useServices";
+
+const RULES = [
+  { name: "safety", icon: ShieldCheckIcon },
+  { name: "people", icon: HandshakeIcon },
+  { name: "animals", icon: PawPrintIcon },
+  { name: "law", icon: ScalesIcon },
+  { name: "children", icon: BabyIcon },
+  { name: "moderation", icon: FlagIcon },
+] as const;
+
+/** Outside (app), because the sign-in screen opens it too. */
+export default function CommunityRulesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { contactEmail } = useServices().adapters.configuration;
+
+  return (
+    <Screen>
+      <ScreenHeader title={t("about.rules.title")} hasOfflineBanner={false} />
+      <CardStack>
+        <RowGroup>
+          {RULES.map(({ name, icon }) => (
+            <ListRow key={name} title={t(`about.rules.${name}.title`)} subtitle={t(`about.rules.${name}.message`)} leading={<IconTile icon={icon} />} />
+          ))}
+          {contactEmail !== "" && <ContactRow email={contactEmail} />}
+        </RowGroup>
+      </CardStack>
+    </Screen>
+  );
+}
