@@ -10,11 +10,15 @@ import { Logo } from "@/components/common/Logo";
 import { NumeralRow } from "@/components/common/NumeralRow";
 import { RoundButton } from "@/components/common/RoundButton";
 import { SyncBadge } from "@/components/sync/SyncBadge";
+import { useCurrentTimeMs } from "@/hooks/useCurrentTimeMs";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
 import { useProfile } from "@/hooks/useProfile";
 import { useSyncStatus } from "@/hooks/useSyncStatus";
 import { joinDetails } from "@/lib/formatting";
-import { getProfileCounts } from "@/services/database/queries/profileCounts";
+import { MINUTE_MS } from "@/lib/time";
+import { countFriendships } from "@/services/database/queries/friendships";
+import { countPastOutings } from "@/services/database/queries/huntDays";
+import { getTerritories } from "@/services/database/queries/territories";
 import { PROFILE_ENTITY_KEY } from "@/services/sync/features/accounts";
 import { colors, radii, spacing } from "@/theme";
 
@@ -23,7 +27,12 @@ const COUNT_NAMES = ["outingCount", "territoryCount", "friendCount"] as const;
 export function ProfileHero(): ReactNode {
   const { t } = useTranslation();
   const profile = useProfile();
-  const counts = useDatabaseQuery(getProfileCounts);
+  const currentTimeMs = useCurrentTimeMs(MINUTE_MS);
+  const counts = {
+    outingCount: useDatabaseQuery(countPastOutings, currentTimeMs),
+    territoryCount: useDatabaseQuery(getTerritories).length,
+    friendCount: useDatabaseQuery(countFriendships, "accepted"),
+  };
   const syncStatus = useSyncStatus(PROFILE_ENTITY_KEY);
 
   return (
