@@ -8,9 +8,11 @@ import { ListRow } from "@/components/common/ListRow";
 import { SelectableRow } from "@/components/common/SelectableRow";
 import { Sheet } from "@/components/common/Sheet";
 import { useLocale } from "@/hooks/useLocale";
+import { useProfile } from "@/hooks/useProfile";
 import { useSession } from "@/hooks/useSession";
 import type { Locale } from "@/lib/time";
-import { changeLocale } from "@/services/operations/account";
+import { updateProfile } from "@/services/operations/profile";
+import { useSettingsStore } from "@/stores/settingsStore";
 
 const LOCALES = ["fr", "en"] as const;
 // Each name is in its own language, so that a user can leave a language that they cannot read.
@@ -19,11 +21,16 @@ const LANGUAGE_NAMES: Record<Locale, string> = { fr: "Français", en: "English" 
 export function LanguageRow(): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
+  const profile = useProfile();
   const currentLocale = useLocale();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function selectLocale(locale: Locale): void {
-    changeLocale(session, locale);
+    useSettingsStore.setState({ locale });
+    // The account's locale is the language of its mail.
+    if (locale !== profile.locale) {
+      updateProfile(session, { locale });
+    }
     setIsSheetVisible(false);
   }
 

@@ -9,6 +9,7 @@ import { IconTile } from "@/components/common/IconTile";
 import { ListRow } from "@/components/common/ListRow";
 import { LocationDeniedDialog } from "@/components/map/LocationDeniedDialog";
 import { useLocationPermission } from "@/hooks/map/useLocationPermission";
+import { isLocationPermitted } from "@/services/device/interfaces/positionProvider";
 import { spacing } from "@/theme";
 
 /** Says why the observation has no position, and offers the permission or a manual pin. */
@@ -20,7 +21,7 @@ export function MissingPosition({ onPlacePin }: { onPlacePin: () => void }): Rea
   const reason = isSearching ? "searching" : "notPermitted";
 
   async function requestLocation(): Promise<void> {
-    setIsDeniedDialogVisible(!(await requestPermission()));
+    setIsDeniedDialogVisible(!isLocationPermitted(await requestPermission()));
   }
 
   return (

@@ -1,9 +1,10 @@
 import { circle } from "@turf/circle";
+import { ArrowsOutCardinalIcon } from "phosphor-react-native/src/icons/ArrowsOutCardinal";
 import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Button } from "@/components/common/Button";
+import { RoundButton } from "@/components/common/RoundButton";
 import { BaseMap } from "@/components/map/BaseMap";
 import { MapShapes } from "@/components/map/MapShapes";
 import { PinMarker } from "@/components/map/PinMarker";
@@ -39,11 +40,7 @@ export function PositionPreview({ position, onMove }: Props): ReactNode {
         {radiusM > 0 && <MapShapes id="observation-accuracy" shape={accuracyCircle} layers={ACCURACY_LAYERS} />}
         <PinMarker coordinate={position} label={t("observations.position.pin")} />
       </BaseMap>
-      <Button
-        label={t("observations.position.moveShort")}
-        accessibilityLabel={t("observations.position.move")}
-        variant="secondary"
-        size="small"
+      <RoundButton icon={ArrowsOutCardinalIcon} label={t("observations.position.move")} isFloating
         onPress={onMove}
         style={styles.moveButton}
       />

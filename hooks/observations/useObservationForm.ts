@@ -1,17 +1,21 @@
 import { useEffect, useState } from "react";
-import { type UseFormReturn, useWatch } from "react-hook-form";
+import { type Control, useWatch } from "react-hook-form";
 
 import { useOwnPosition } from "@/hooks/map/useOwnPosition";
 import { useDraftForm } from "@/hooks/useDraftForm";
 import { useSession } from "@/hooks/useSession";
+import { MINUTE_MS } from "@/lib/time";
 import { hasUserInput, observationFormSchema, type ObservationFormValues, type ObservationPosition } from "@/lib/validation/observation";
+import type { DevicePosition } from "@/services/device/interfaces/positionProvider";
 import { createObservation } from "@/services/operations/observations";
 import { deleteUnsentPhotos } from "@/services/photos/photoFiles";
 
+// The first fix can come from the system's cache.
+const MAX_FIX_AGE_MS = 2 * MINUTE_MS;
 const DEFAULT_VALUES: ObservationFormValues = { category: null, position: null, description: "", mediaKey: null };
 
 interface ObservationForm {
-  control: UseFormReturn<ObservationFormValues>["control"];
+  control: Control<ObservationFormValues>;
   values: ObservationFormValues;
   isFollowingGps: boolean;
   followGps: () => void;
@@ -21,7 +25,18 @@ interface ObservationForm {
   discardDraft: () => void;
 }
 
-/** The position follows the GPS until the user confirms or places the pin. */
+function isLocatedDraft(values: ObservationFormValues): boolean {
+  return values.position !== null && hasUserInput(values);
+}
+
+function convertRecentFix(fix: DevicePosition | null): ObservationPosition | null {
+  if (fix === null || Date.now() - fix.timestampMs > MAX_FIX_AGE_MS) {
+    return null;
+  }
+  return { lat: fix.lat, lon: fix.lon, accuracyM: fix.accuracyM, isConfirmed: false };
+}
+
+/** The position follows the GPS until the user confirms the pin or leaves the draft, which they may finish elsewhere. */
 export function useObservationForm(onSaved: () => void): ObservationForm {
   const session = useSession();
   const { position: gpsPosition } = useOwnPosition();
@@ -32,12 +47,20 @@ export function useObservationForm(onSaved: () => void): ObservationForm {
     onSubmit: saveObservation,
   });
   const values = useWatch({ control: form.control, compute: (formValues) => formValues });
-  // A restored draft keeps its position, since the user may have left the site.
-  const [isFollowingGps, setIsFollowingGps] = useState(values.position === null || !hasUserInput(values));
+  const [isFollowingGps, setIsFollowingGps] = useState(!isLocatedDraft(values));
+
+  useEffect(
+    () => session.connectivity.subscribe(({ isForeground }) => {
+      if (!isForeground && isLocatedDraft(form.getValues())) {
+        setIsFollowingGps(false);
+      }
+    }),
+    [form, session],
+  );
 
   useEffect(() => {
     if (isFollowingGps) {
-      form.setValue("position", gpsPosition && { ...gpsPosition, isConfirmed: false });
+      form.setValue("position", convertRecentFix(gpsPosition));
     }
   }, [form, gpsPosition, isFollowingGps]);
 

@@ -48,7 +48,7 @@ export const observations: typeof french = {
     },
     accurate: { title: "Your position", message: "Accurate to {{accuracy}}." },
     inaccurate: { title: "Weak GPS ({{accuracy}}).", message: "Check the pin." },
-    restored: { title: "Position of the draft", message: "Recorded when you wrote it." },
+    restored: { title: "Saved position", message: "Recorded when you started this." },
     confirmed: { title: "Pin confirmed", message: "You can still move it." },
   },
   discard: {

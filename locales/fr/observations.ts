@@ -46,7 +46,7 @@ export const observations = {
     },
     accurate: { title: "Votre position", message: "Précise à {{accuracy}}." },
     inaccurate: { title: "GPS imprécis ({{accuracy}}).", message: "Vérifiez le repère." },
-    restored: { title: "Position du brouillon", message: "Relevée lors de sa saisie." },
+    restored: { title: "Position enregistrée", message: "Relevée au début de votre saisie." },
     confirmed: { title: "Repère confirmé", message: "Vous pouvez encore le déplacer." },
   },
   discard: {

@@ -1,18 +1,6 @@
-import { type Locale, moment } from "@/lib/time";
+import { moment } from "@/lib/time";
 import { deleteProfile, fetchDataExport } from "@/services/api/personalData";
-import { getProfile } from "@/services/database/queries/users";
 import type { Session } from "@/services/session";
-import { useSettingsStore } from "@/stores/settingsStore";
-
-import { updateProfile } from "./profile";
-
-/** Sets the language of this phone's screens and of the account's mail. */
-export function changeLocale(session: Session, locale: Locale): void {
-  useSettingsStore.setState({ locale });
-  if (getProfile(session.database).locale !== locale) {
-    updateProfile(session, { locale });
-  }
-}
 
 export async function exportAccountData({ adapters, api, clock }: Session): Promise<void> {
   await adapters.shareSheet.shareFile({
