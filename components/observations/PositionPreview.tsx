@@ -15,8 +15,8 @@ import { colors, radii, spacing } from "@/theme";
 
 const MIN_VISIBLE_RADIUS_M = 120;
 const ACCURACY_LAYERS: ShapeLayer[] = [
-  { id: "observation-accuracy-fill", type: "fill", paint: { "fill-color": colors.ownPosition, "fill-opacity": 0.22 } },
-  { id: "observation-accuracy-line", type: "line", paint: { "line-color": colors.surface, "line-width": 1.5 } },
+  { id: "fill", type: "fill", paint: { "fill-color": colors.surface, "fill-opacity": 0.25 } },
+  { id: "outline", type: "line", paint: { "line-color": colors.surface, "line-width": 1.5 } },
 ];
 
 interface Props {

@@ -1,4 +1,3 @@
-import { deleteAllOfflineMaps } from "@/services/operations/offlineMaps";
 import type { Session } from "@/services/session";
 import { deleteUserDrafts } from "@/stores/draftStore";
 
@@ -11,6 +10,5 @@ export async function deleteLocalData(session: Session): Promise<void> {
 
   deleteUserDrafts(userId);
   await adapters.shareSheet.deleteSharedFiles().catch(reportError);
-  await deleteAllOfflineMaps(session).catch(reportError);
   await deleteUserStorage(adapters, userId).catch(reportError);
 }
