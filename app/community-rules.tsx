@@ -36,7 +36,12 @@ export default function CommunityRulesScreen(): ReactNode {
       <CardStack>
         <RowGroup>
           {RULES.map(({ name, icon }) => (
-            <ListRow key={name} title={t(`about.rules.${name}.title`)} subtitle={t(`about.rules.${name}.message`)} leading={<IconTile icon={icon} />} />
+            <ListRow
+              key={name}
+              title={t(`about.rules.${name}.title`)}
+              subtitle={t(`about.rules.${name}.message`)}
+              leading={<IconTile icon={icon} />}
+            />
           ))}
           {contactEmail !== "" && <ContactRow email={contactEmail} />}
         </RowGroup>

@@ -64,10 +64,21 @@ export default function SignInScreen(): ReactNode {
             <OfflineNotice message={t("accounts.signIn.offline")} />
           )}
           <GoogleButton isLoading={isRunning} onPress={signIn} />
-          <Touchable role="link" onPress={() => router.push("/community-rules")} style={styles.rulesLink}>
+          <Touchable
+            role="link"
+            onPress={() => router.push("/community-rules")}
+            style={styles.rulesLink}
+          >
             <AppText variant="label" color="surface" isCentered>
-              {t("accounts.signIn.acceptance")}{"\n"}
-              <AppText variant="secondaryStrong" color="surface" style={styles.rulesName}>{t("accounts.signIn.rules")}</AppText>
+              {t("accounts.signIn.acceptance")}
+              {"\n"}
+              <AppText
+                variant="secondaryStrong"
+                color="surface"
+                style={styles.rulesName}
+              >
+                {t("accounts.signIn.rules")}
+              </AppText>
             </AppText>
           </Touchable>
         </PinnedFooter>

@@ -31,16 +31,26 @@ export default function AboutScreen(): ReactNode {
         <View style={styles.brand}>
           <AppIcon />
           <AppText variant="screenTitle">{t("common.appName")}</AppText>
-          <AppText color="textSecondary">{t("about.version", { version: Constants.expoConfig?.version })}</AppText>
+          <AppText color="textSecondary">
+            {t("about.version", { version: Constants.expoConfig?.version })}
+          </AppText>
         </View>
         <RowGroup>
-          <ListRow title={t("about.rules.title")} leading={<IconTile icon={HandshakeIcon} />} onPress={() => router.push("/community-rules")} />
+          <ListRow
+            title={t("about.rules.title")}
+            leading={<IconTile icon={HandshakeIcon} />}
+            onPress={() => router.push("/community-rules")}
+          />
           {contactEmail !== "" && <ContactRow email={contactEmail} />}
         </RowGroup>
         <SectionTitle title={t("about.credits.title")} />
         <RowGroup>
           {CREDITS.map((name) => (
-            <ListRow key={name} title={t(`about.credits.${name}.title`)} subtitle={t(`about.credits.${name}.message`)} />
+            <ListRow
+              key={name}
+              title={t(`about.credits.${name}.title`)}
+              subtitle={t(`about.credits.${name}.message`)}
+            />
           ))}
         </RowGroup>
       </CardStack>
@@ -49,5 +59,9 @@ export default function AboutScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  brand: { alignItems: "center", gap: spacing.gap, paddingVertical: spacing.cardPadding },
+  brand: {
+    alignItems: "center",
+    gap: spacing.gap,
+    paddingVertical: spacing.cardPadding,
+  },
 });

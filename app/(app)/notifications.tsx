@@ -28,15 +28,23 @@ export default function NotificationsScreen(): ReactNode {
   const notifications = useDatabaseQuery(getNotifications);
   const loadState = usePull(notificationsPull);
   const paddingBottom = useBottomPadding();
-  const unreadIds = notifications.filter(({ isRead }) => !isRead).map(({ id }) => id);
+  const unreadIds = notifications
+    .filter(({ isRead }) => !isRead)
+    .map(({ id }) => id);
 
   return (
     <Screen>
       <ScreenHeader
         title={t("notifications.title")}
-        action={unreadIds.length > 0 && (
-          <RoundButton icon={ChecksIcon} label={t("notifications.markAllRead")} onPress={() => markNotificationsRead(session, unreadIds)} />
-        )}
+        action={
+          unreadIds.length > 0 && (
+            <RoundButton
+              icon={ChecksIcon}
+              label={t("notifications.markAllRead")}
+              onPress={() => markNotificationsRead(session, unreadIds)}
+            />
+          )
+        }
       />
       {notifications.length > 0 ? (
         <FlashList
@@ -50,13 +58,23 @@ export default function NotificationsScreen(): ReactNode {
           refreshing={loadState.isRefreshing}
           onRefresh={loadState.refresh}
           maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingHorizontal: spacing.cardMargin, paddingBottom }}
+          contentContainerStyle={{
+            paddingHorizontal: spacing.cardMargin,
+            paddingBottom,
+          }}
         />
       ) : (
         <CardStack loadState={loadState}>
           <LoadFallback loadState={loadState}>
-            <EmptyState title={t("notifications.empty.title")} message={t("notifications.empty.message")}>
-              <Button label={t("notifications.empty.action")} variant="secondary" onPress={() => router.push("/hunters")} />
+            <EmptyState
+              title={t("notifications.empty.title")}
+              message={t("notifications.empty.message")}
+            >
+              <Button
+                label={t("notifications.empty.action")}
+                variant="secondary"
+                onPress={() => router.push("/hunters")}
+              />
             </EmptyState>
           </LoadFallback>
         </CardStack>

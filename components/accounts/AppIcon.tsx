@@ -13,5 +13,12 @@ export function AppIcon(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  icon: { width: 96, height: 96, alignItems: "center", justifyContent: "center", borderRadius: 28, backgroundColor: colors.primary },
+  icon: {
+    width: 96,
+    height: 96,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 28,
+    backgroundColor: colors.primary,
+  },
 });

@@ -11,8 +11,17 @@ export function ContactRow({ email }: { email: string }): ReactNode {
   const { t } = useTranslation();
 
   function openMailApp(): void {
-    Linking.openURL(`mailto:${email}`).catch(() => showToast(t("about.noMailApp", { email })));
+    Linking.openURL(`mailto:${email}`).catch(() =>
+      showToast(t("about.noMailApp", { email })),
+    );
   }
 
-  return <ListRow title={t("about.contact")} subtitle={email} leading={<IconTile icon={EnvelopeSimpleIcon} />} onPress={openMailApp} />;
+  return (
+    <ListRow
+      title={t("about.contact")}
+      subtitle={email}
+      leading={<IconTile icon={EnvelopeSimpleIcon} />}
+      onPress={openMailApp}
+    />
+  );
 }

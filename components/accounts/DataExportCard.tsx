@@ -14,14 +14,29 @@ import { exportAccountData } from "@/services/operations/account";
 export function DataExportCard(): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
-  const { runAction, isRunning, errorMessage } = useAsyncAction(() => exportAccountData(session));
+  const { runAction, isRunning, errorMessage } = useAsyncAction(() =>
+    exportAccountData(session),
+  );
 
   return (
     <Card>
-      <AppText role="heading" variant="header">{t("accounts.export.title")}</AppText>
+      <AppText role="heading" variant="header">
+        {t("accounts.export.title")}
+      </AppText>
       <AppText color="textSecondary">{t("accounts.export.message")}</AppText>
-      {errorMessage ? <Notice tone="danger" message={errorMessage} /> : <OfflineNotice message={t("accounts.export.offline")} />}
-      <Button label={t("accounts.export.action")} variant="secondary" size="small" icon={ExportIcon} isLoading={isRunning} onPress={runAction} />
+      {errorMessage ? (
+        <Notice tone="danger" message={errorMessage} />
+      ) : (
+        <OfflineNotice message={t("accounts.export.offline")} />
+      )}
+      <Button
+        label={t("accounts.export.action")}
+        variant="secondary"
+        size="small"
+        icon={ExportIcon}
+        isLoading={isRunning}
+        onPress={runAction}
+      />
     </Card>
   );
 }

@@ -16,7 +16,10 @@ import { useSettingsStore } from "@/stores/settingsStore";
 
 const LOCALES = ["fr", "en"] as const;
 // Each name is in its own language, so that a user can leave a language that they cannot read.
-const LANGUAGE_NAMES: Record<Locale, string> = { fr: "Français", en: "English" };
+const LANGUAGE_NAMES: Record<Locale, string> = {
+  fr: "Français",
+  en: "English",
+};
 
 export function LanguageRow(): ReactNode {
   const { t } = useTranslation();
@@ -42,10 +45,20 @@ export function LanguageRow(): ReactNode {
         trailing={LANGUAGE_NAMES[currentLocale]}
         onPress={() => setIsSheetVisible(true)}
       />
-      <Sheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} title={t("accounts.profile.language")}>
+      <Sheet
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        title={t("accounts.profile.language")}
+      >
         <View role="radiogroup">
           {LOCALES.map((locale) => (
-            <SelectableRow key={locale} role="radio" title={LANGUAGE_NAMES[locale]} isSelected={locale === currentLocale} onPress={() => selectLocale(locale)} />
+            <SelectableRow
+              key={locale}
+              role="radio"
+              title={LANGUAGE_NAMES[locale]}
+              isSelected={locale === currentLocale}
+              onPress={() => selectLocale(locale)}
+            />
           ))}
         </View>
       </Sheet>

@@ -45,29 +45,53 @@ export function ProfileHero(): ReactNode {
           <Avatar user={profile} size={68} />
         </View>
         <View style={styles.texts}>
-          <AppText role="heading" variant="cardTitle">{profile.displayName}</AppText>
+          <AppText role="heading" variant="cardTitle">
+            {profile.displayName}
+          </AppText>
           <AppText variant="secondary" color="textSecondary">
             {joinDetails(
               profile.country && t(`common.countries.${profile.country}`),
-              t("accounts.profile.memberSince", { year: new Date(profile.createdAt).getFullYear() }),
+              t("accounts.profile.memberSince", {
+                year: new Date(profile.createdAt).getFullYear(),
+              }),
             )}
           </AppText>
           <View style={styles.syncBadge}>
             <SyncBadge state={syncStatus.state} />
           </View>
         </View>
-        <RoundButton icon={PencilSimpleIcon} label={t("accounts.profile.edit")} onPress={() => router.push("/account/edit")} />
+        <RoundButton
+          icon={PencilSimpleIcon}
+          label={t("accounts.profile.edit")}
+          onPress={() => router.push("/account/edit")}
+        />
       </View>
-      <NumeralRow figures={COUNT_NAMES.map((name) => ({ value: counts[name], label: t(`accounts.profile.${name}`, { count: counts[name] }) }))} />
+      <NumeralRow
+        figures={COUNT_NAMES.map((name) => ({
+          value: counts[name],
+          label: t(`accounts.profile.${name}`, { count: counts[name] }),
+        }))}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { gap: 14, overflow: "hidden", marginHorizontal: -spacing.cardMargin, paddingHorizontal: spacing.textMargin, paddingTop: 22, paddingBottom: 10 },
+  hero: {
+    gap: 14,
+    overflow: "hidden",
+    marginHorizontal: -spacing.cardMargin,
+    paddingHorizontal: spacing.textMargin,
+    paddingTop: 22,
+    paddingBottom: 10,
+  },
   motif: { position: "absolute", right: -50, bottom: -32 },
   identity: { flexDirection: "row", alignItems: "center", gap: 12 },
-  avatar: { padding: 3, borderRadius: radii.round, backgroundColor: colors.surface },
+  avatar: {
+    padding: 3,
+    borderRadius: radii.round,
+    backgroundColor: colors.surface,
+  },
   texts: { flex: 1, gap: 2 },
   syncBadge: { flexDirection: "row" },
 });

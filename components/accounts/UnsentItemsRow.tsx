@@ -15,8 +15,19 @@ export function UnsentItemsRow(): ReactNode {
   return (
     <ListRow
       title={t("sync.title")}
-      leading={<IconTile icon={unsentCount > 0 ? CloudArrowUpIcon : CloudCheckIcon} />}
-      trailing={unsentCount > 0 ? <Badge tone={hasFailedItem ? "danger" : "accent"} label={t("accounts.profile.unsentCount", { count: unsentCount })} /> : t("sync.empty.title")}
+      leading={
+        <IconTile icon={unsentCount > 0 ? CloudArrowUpIcon : CloudCheckIcon} />
+      }
+      trailing={
+        unsentCount > 0 ? (
+          <Badge
+            tone={hasFailedItem ? "danger" : "accent"}
+            label={t("accounts.profile.unsentCount", { count: unsentCount })}
+          />
+        ) : (
+          t("sync.empty.title")
+        )
+      }
       onPress={() => router.push("/unsent-items")}
     />
   );

@@ -17,7 +17,11 @@ import { NOTIFICATION_KINDS } from "./notificationKinds";
 
 const AVATAR_SIZE = 44;
 
-export function NotificationRow({ notification }: { notification: ApiSchemas["Notification"] }): ReactNode {
+export function NotificationRow({
+  notification,
+}: {
+  notification: ApiSchemas["Notification"];
+}): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
   const age = useRelativeTime(notification.createdAt);
@@ -35,7 +39,15 @@ export function NotificationRow({ notification }: { notification: ApiSchemas["No
   }
 
   return (
-    <Touchable aria-label={joinDetails(!isRead && t("notifications.unread"), `${actorName} ${action}`, age)} onPress={openNotification} style={styles.row}>
+    <Touchable
+      aria-label={joinDetails(
+        !isRead && t("notifications.unread"),
+        `${actorName} ${action}`,
+        age,
+      )}
+      onPress={openNotification}
+      style={styles.row}
+    >
       {actor ? (
         <View>
           <Avatar user={actor} size={AVATAR_SIZE} />
@@ -48,9 +60,14 @@ export function NotificationRow({ notification }: { notification: ApiSchemas["No
       )}
       <View style={styles.texts}>
         <AppText color={textColor}>
-          <AppText variant="bodyStrong" color={textColor}>{actorName}</AppText> {action}
+          <AppText variant="bodyStrong" color={textColor}>
+            {actorName}
+          </AppText>{" "}
+          {action}
         </AppText>
-        <AppText variant="secondary" color="textSecondary">{age}</AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {age}
+        </AppText>
       </View>
       <View style={[styles.mark, !isRead && styles.unreadMark]} />
     </Touchable>
@@ -59,8 +76,21 @@ export function NotificationRow({ notification }: { notification: ApiSchemas["No
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "flex-start", paddingVertical: 14 },
-  kindIcon: { position: "absolute", right: -9, bottom: -8, overflow: "hidden", borderRadius: radii.round, borderWidth: 2, borderColor: colors.surface },
+  kindIcon: {
+    position: "absolute",
+    right: -9,
+    bottom: -8,
+    overflow: "hidden",
+    borderRadius: radii.round,
+    borderWidth: 2,
+    borderColor: colors.surface,
+  },
   texts: { flex: 1, gap: 2, marginLeft: 16, marginRight: 8 },
-  mark: { alignSelf: "center", width: 10, height: 10, borderRadius: radii.round },
+  mark: {
+    alignSelf: "center",
+    width: 10,
+    height: 10,
+    borderRadius: radii.round,
+  },
   unreadMark: { backgroundColor: colors.accent },
 });

@@ -13,9 +13,14 @@ import { isLocationPermitted } from "@/services/device/interfaces/positionProvid
 import { spacing } from "@/theme";
 
 /** Says why the observation has no position, and offers the permission or a manual pin. */
-export function MissingPosition({ onPlacePin }: { onPlacePin: () => void }): ReactNode {
+export function MissingPosition({
+  onPlacePin,
+}: {
+  onPlacePin: () => void;
+}): ReactNode {
   const { t } = useTranslation();
-  const { permission, isPermitted, requestPermission } = useLocationPermission();
+  const { permission, isPermitted, requestPermission } =
+    useLocationPermission();
   const [isDeniedDialogVisible, setIsDeniedDialogVisible] = useState(false);
   const isSearching = permission === null || isPermitted;
   const reason = isSearching ? "searching" : "notPermitted";
@@ -29,15 +34,39 @@ export function MissingPosition({ onPlacePin }: { onPlacePin: () => void }): Rea
       <ListRow
         title={t(`observations.position.${reason}.title`)}
         subtitle={t(`observations.position.${reason}.message`)}
-        leading={isSearching ? <IconTile icon={GpsIcon} weight="bold" /> : <IconTile icon={GpsSlashIcon} tone="accent" weight="bold" />}
+        leading={
+          isSearching ? (
+            <IconTile icon={GpsIcon} weight="bold" />
+          ) : (
+            <IconTile icon={GpsSlashIcon} tone="accent" weight="bold" />
+          )
+        }
       />
-      {!isSearching && <Button label={t("observations.position.allow")} size="small" onPress={requestLocation} />}
-      <Button label={t("observations.position.place")} variant="secondary" size="small" onPress={onPlacePin} />
-      <LocationDeniedDialog isVisible={isDeniedDialogVisible} onClose={() => setIsDeniedDialogVisible(false)} />
+      {!isSearching && (
+        <Button
+          label={t("observations.position.allow")}
+          size="small"
+          onPress={requestLocation}
+        />
+      )}
+      <Button
+        label={t("observations.position.place")}
+        variant="secondary"
+        size="small"
+        onPress={onPlacePin}
+      />
+      <LocationDeniedDialog
+        isVisible={isDeniedDialogVisible}
+        onClose={() => setIsDeniedDialogVisible(false)}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.gap, paddingHorizontal: spacing.gap, paddingBottom: spacing.gap },
+  content: {
+    gap: spacing.gap,
+    paddingHorizontal: spacing.gap,
+    paddingBottom: spacing.gap,
+  },
 });

@@ -5,13 +5,23 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/common/Notice";
 import { OptionGrid } from "@/components/common/OptionGrid";
 import { OptionTile } from "@/components/common/OptionTile";
-import { OBSERVATION_CATEGORIES, type ObservationFormValues } from "@/lib/validation/observation";
+import {
+  OBSERVATION_CATEGORIES,
+  type ObservationFormValues,
+} from "@/lib/validation/observation";
 
 import { CATEGORY_ICONS } from "./categoryIcons";
 
-export function ObservationCategoryField({ control }: { control: Control<ObservationFormValues> }): ReactNode {
+export function ObservationCategoryField({
+  control,
+}: {
+  control: Control<ObservationFormValues>;
+}): ReactNode {
   const { t } = useTranslation();
-  const { value, onChange } = useController({ control, name: "category" }).field;
+  const { value, onChange } = useController({
+    control,
+    name: "category",
+  }).field;
 
   return (
     <>
@@ -26,7 +36,9 @@ export function ObservationCategoryField({ control }: { control: Control<Observa
           />
         ))}
       </OptionGrid>
-      {(value === "disease_or_death" || value === "incident") && <Notice message={t(`observations.form.advice.${value}`)} />}
+      {(value === "disease_or_death" || value === "incident") && (
+        <Notice message={t(`observations.form.advice.${value}`)} />
+      )}
     </>
   );
 }

@@ -13,15 +13,28 @@ interface Props {
   onChange: (mediaKey: string | null) => void;
 }
 
-export function ObservationPhotoField({ mediaKey, onChange }: Props): ReactNode {
+export function ObservationPhotoField({
+  mediaKey,
+  onChange,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   return (
     <>
-      <Touchable aria-label={t(mediaKey ? "observations.form.changePhoto" : "common.photo.add")} onPress={() => setIsSheetVisible(true)} style={styles.tile}>
+      <Touchable
+        aria-label={t(
+          mediaKey ? "observations.form.changePhoto" : "common.photo.add",
+        )}
+        onPress={() => setIsSheetVisible(true)}
+        style={styles.tile}
+      >
         {mediaKey ? (
-          <Photo mediaKey={mediaKey} label={t("observations.photo")} style={StyleSheet.absoluteFill} />
+          <Photo
+            mediaKey={mediaKey}
+            label={t("observations.photo")}
+            style={StyleSheet.absoluteFill}
+          />
         ) : (
           <CameraPlusIcon size={28} color={colors.textSecondary} />
         )}
@@ -38,5 +51,12 @@ export function ObservationPhotoField({ mediaKey, onChange }: Props): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignItems: "center", justifyContent: "center", overflow: "hidden", borderRadius: radii.field, backgroundColor: colors.background },
+  tile: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    borderRadius: radii.field,
+    backgroundColor: colors.background,
+  },
 });

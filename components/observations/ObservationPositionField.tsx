@@ -17,7 +17,12 @@ interface Props {
   onFollowGps: () => void;
 }
 
-export function ObservationPositionField({ position, isFollowingGps, onConfirm, onFollowGps }: Props): ReactNode {
+export function ObservationPositionField({
+  position,
+  isFollowingGps,
+  onConfirm,
+  onFollowGps,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
 
@@ -25,8 +30,16 @@ export function ObservationPositionField({ position, isFollowingGps, onConfirm, 
     <View style={styles.frame}>
       {position ? (
         <>
-          <PositionPreview position={position} onMove={() => setIsPickerVisible(true)} />
-          <PositionStatus position={position} isFollowingGps={isFollowingGps} onConfirm={() => onConfirm(position)} onFollowGps={onFollowGps} />
+          <PositionPreview
+            position={position}
+            onMove={() => setIsPickerVisible(true)}
+          />
+          <PositionStatus
+            position={position}
+            isFollowingGps={isFollowingGps}
+            onConfirm={() => onConfirm(position)}
+            onFollowGps={onFollowGps}
+          />
         </>
       ) : (
         <MissingPosition onPlacePin={() => setIsPickerVisible(true)} />
@@ -36,7 +49,9 @@ export function ObservationPositionField({ position, isFollowingGps, onConfirm, 
         title={t("observations.position.pin")}
         territoryId={null}
         initialPosition={position}
-        onConfirm={(coordinate) => onConfirm({ ...coordinate, accuracyM: null })}
+        onConfirm={(coordinate) =>
+          onConfirm({ ...coordinate, accuracyM: null })
+        }
         onClose={() => setIsPickerVisible(false)}
       />
     </View>
@@ -44,5 +59,10 @@ export function ObservationPositionField({ position, isFollowingGps, onConfirm, 
 }
 
 const styles = StyleSheet.create({
-  frame: { padding: spacing.gap, borderRadius: radii.card, borderWidth: 1, borderColor: colors.border },
+  frame: {
+    padding: spacing.gap,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
 });

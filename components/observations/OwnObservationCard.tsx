@@ -9,12 +9,18 @@ import { spacing } from "@/theme";
 
 import { ObservationCard } from "./ObservationCard";
 
-export function OwnObservationCard({ observation }: { observation: Observation }): ReactNode {
+export function OwnObservationCard({
+  observation,
+}: {
+  observation: Observation;
+}): ReactNode {
   const syncStatus = useSyncStatus(getObservationKey(observation.id));
   return (
     <View style={styles.item}>
       <ObservationCard observation={observation} syncState={syncStatus.state}>
-        {syncStatus.state === "failed" && <SyncFailure item={syncStatus.failedItem} />}
+        {syncStatus.state === "failed" && (
+          <SyncFailure item={syncStatus.failedItem} />
+        )}
       </ObservationCard>
     </View>
   );

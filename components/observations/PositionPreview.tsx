@@ -15,8 +15,16 @@ import { colors, radii, spacing } from "@/theme";
 
 const MIN_VISIBLE_RADIUS_M = 120;
 const ACCURACY_LAYERS: ShapeLayer[] = [
-  { id: "fill", type: "fill", paint: { "fill-color": colors.surface, "fill-opacity": 0.25 } },
-  { id: "outline", type: "line", paint: { "line-color": colors.surface, "line-width": 1.5 } },
+  {
+    id: "fill",
+    type: "fill",
+    paint: { "fill-color": colors.surface, "fill-opacity": 0.25 },
+  },
+  {
+    id: "outline",
+    type: "line",
+    paint: { "line-color": colors.surface, "line-width": 1.5 },
+  },
 ];
 
 interface Props {
@@ -28,19 +36,38 @@ export function PositionPreview({ position, onMove }: Props): ReactNode {
   const { t } = useTranslation();
   const { lat, lon } = position;
   const radiusM = position.accuracyM ?? 0;
-  const accuracyCircle = useMemo(() => circle([lon, lat], radiusM, { units: "meters" }), [lat, lon, radiusM]);
+  const accuracyCircle = useMemo(
+    () => circle([lon, lat], radiusM, { units: "meters" }),
+    [lat, lon, radiusM],
+  );
   const bounds = useMemo(
-    () => padBounds({ west: lon, south: lat, east: lon, north: lat }, Math.max(radiusM, MIN_VISIBLE_RADIUS_M)),
+    () =>
+      padBounds(
+        { west: lon, south: lat, east: lon, north: lat },
+        Math.max(radiusM, MIN_VISIBLE_RADIUS_M),
+      ),
     [lat, lon, radiusM],
   );
 
   return (
     <View style={styles.map}>
       <BaseMap bounds={bounds} isInteractive={false}>
-        {radiusM > 0 && <MapShapes id="observation-accuracy" shape={accuracyCircle} layers={ACCURACY_LAYERS} />}
-        <PinMarker coordinate={position} label={t("observations.position.pin")} />
+        {radiusM > 0 && (
+          <MapShapes
+            id="observation-accuracy"
+            shape={accuracyCircle}
+            layers={ACCURACY_LAYERS}
+          />
+        )}
+        <PinMarker
+          coordinate={position}
+          label={t("observations.position.pin")}
+        />
       </BaseMap>
-      <RoundButton icon={ArrowsOutCardinalIcon} label={t("observations.position.move")} isFloating
+      <RoundButton
+        icon={ArrowsOutCardinalIcon}
+        label={t("observations.position.move")}
+        isFloating
         onPress={onMove}
         style={styles.moveButton}
       />

@@ -3,7 +3,12 @@ import * as v from "valibot";
 import { createTextSchema } from "./text";
 
 export const MAX_DESCRIPTION_LENGTH = 1000;
-export const OBSERVATION_CATEGORIES = ["wildlife_damage", "disease_or_death", "incident", "other"] as const;
+export const OBSERVATION_CATEGORIES = [
+  "wildlife_damage",
+  "disease_or_death",
+  "incident",
+  "other",
+] as const;
 const MAX_UNCONFIRMED_ACCURACY_M = 100;
 
 const positionSchema = v.object({
@@ -25,11 +30,20 @@ export const observationFormSchema = v.object({
 export type ObservationPosition = v.InferOutput<typeof positionSchema>;
 export type ObservationFormValues = v.InferOutput<typeof observationFormSchema>;
 
-export function isConfirmationRequired({ accuracyM, isConfirmed }: ObservationPosition): boolean {
-  return !isConfirmed && (accuracyM === null || accuracyM > MAX_UNCONFIRMED_ACCURACY_M);
+export function isConfirmationRequired({
+  accuracyM,
+  isConfirmed,
+}: ObservationPosition): boolean {
+  return (
+    !isConfirmed &&
+    (accuracyM === null || accuracyM > MAX_UNCONFIRMED_ACCURACY_M)
+  );
 }
 
-export function findMissingInput({ category, position }: ObservationFormValues): "category" | "position" | "confirmation" | null {
+export function findMissingInput({
+  category,
+  position,
+}: ObservationFormValues): "category" | "position" | "confirmation" | null {
   if (category === null) {
     return "category";
   }
@@ -40,6 +54,16 @@ export function findMissingInput({ category, position }: ObservationFormValues):
 }
 
 /** False for a form that holds only its automatic position. */
-export function hasUserInput({ category, position, description, mediaKey }: ObservationFormValues): boolean {
-  return category !== null || description !== "" || mediaKey !== null || position?.isConfirmed === true;
+export function hasUserInput({
+  category,
+  position,
+  description,
+  mediaKey,
+}: ObservationFormValues): boolean {
+  return (
+    category !== null ||
+    description !== "" ||
+    mediaKey !== null ||
+    position?.isConfirmed === true
+  );
 }

@@ -45,11 +45,13 @@ export const accounts: typeof french = {
     mailDetail: "Invitations and cancellations",
     blockedHunters: "Blocked hunters",
     privacyTitle: "Who sees what",
-    privacyMessage: "Other hunters see your name, country and photo, never your email address. Only a hunt’s participants see your live position, and it is erased 30\u00a0days later.",
+    privacyMessage:
+      "Other hunters see your name, country and photo, never your email address. Only a hunt’s participants see your live position, and it is erased 30\u00a0days later.",
   },
   export: {
     title: "Your data",
-    message: "A ZIP file with your profile, posts, territories, hunts, observations and photos.",
+    message:
+      "A ZIP file with your profile, posts, territories, hunts, observations and photos.",
     action: "Export my data",
     offline: "No network: you need one to export.",
   },
@@ -62,11 +64,30 @@ export const accounts: typeof french = {
     confirmMessage: "Deletion is immediate. Nothing can be recovered.",
     done: "Your account has been deleted.",
     consequences: {
-      content: { title: "Your content is erased", message: "Profile, posts, comments, photos, messages, reports, positions and observations." },
-      hunts: { title: "Your coming hunts are cancelled", message: "The invitees are told. They keep past hunts, without your name." },
-      territories: { title: "Your territories are handed over or erased", message: "Each goes to a hunter who can edit it. If there is none, it is erased." },
-      groups: { title: "Your groups are handed over", message: "Another member becomes their admin. A group with no other member is erased." },
-      phone: { title: "Layon is emptied on this phone", message: "Drafts, unsent items, photos and offline maps." },
+      content: {
+        title: "Your content is erased",
+        message:
+          "Profile, posts, comments, photos, messages, reports, positions and observations.",
+      },
+      hunts: {
+        title: "Your coming hunts are cancelled",
+        message:
+          "The invitees are told. They keep past hunts, without your name.",
+      },
+      territories: {
+        title: "Your territories are handed over or erased",
+        message:
+          "Each goes to a hunter who can edit it. If there is none, it is erased.",
+      },
+      groups: {
+        title: "Your groups are handed over",
+        message:
+          "Another member becomes their admin. A group with no other member is erased.",
+      },
+      phone: {
+        title: "Layon is emptied on this phone",
+        message: "Drafts, unsent items, photos and offline maps.",
+      },
     },
   },
   picker: {
@@ -102,7 +123,8 @@ export const accounts: typeof french = {
     google_unavailable: "Google cannot be reached. Try again in a moment.",
     google_not_configured:
       "This build of Layon has no Google client ID, so signing in is not possible.",
-    live_hunt_in_progress: "A hunt that you organise is live. End it, then delete your account.",
+    live_hunt_in_progress:
+      "A hunt that you organise is live. End it, then delete your account.",
     user_not_found: "This hunter cannot be found.",
   },
 };

@@ -1,3 +1,4 @@
+export { about } from "./about";
 export { accounts } from "./accounts";
 export { common } from "./common";
 export { friends } from "./friends";

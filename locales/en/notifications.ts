@@ -22,8 +22,10 @@ export const notifications: typeof french = {
     hunt_cancelled: "cancelled “{{subjectName}}”.",
     hunt_started: "started live mode for “{{subjectName}}”.",
     hunt_request: "asks to take part in “{{subjectName}}”.",
-    hunt_request_accepted: "accepted your request to take part in “{{subjectName}}”.",
-    hunt_request_declined: "declined your request to take part in “{{subjectName}}”.",
+    hunt_request_accepted:
+      "accepted your request to take part in “{{subjectName}}”.",
+    hunt_request_declined:
+      "declined your request to take part in “{{subjectName}}”.",
     hunt_stand_assigned: "gave you a stand for “{{subjectName}}”.",
     friend_request: "sent you a friend request.",
     friend_request_accepted: "accepted your friend request.",

@@ -43,11 +43,13 @@ export const accounts = {
     mailDetail: "Invitations et annulations",
     blockedHunters: "Chasseurs bloqués",
     privacyTitle: "Qui voit quoi",
-    privacyMessage: "Les autres chasseurs voient votre nom, votre pays et votre photo, jamais votre e-mail. Votre position en direct n’est visible que des participants de la chasse, et elle est effacée 30\u00a0jours après.",
+    privacyMessage:
+      "Les autres chasseurs voient votre nom, votre pays et votre photo, jamais votre e-mail. Votre position en direct n’est visible que des participants de la chasse, et elle est effacée 30\u00a0jours après.",
   },
   export: {
     title: "Vos données",
-    message: "Un fichier ZIP avec votre profil, vos publications, vos territoires, vos chasses, vos observations et vos photos.",
+    message:
+      "Un fichier ZIP avec votre profil, vos publications, vos territoires, vos chasses, vos observations et vos photos.",
     action: "Exporter mes données",
     offline: "Pas de réseau : il en faut pour exporter.",
   },
@@ -57,14 +59,34 @@ export const accounts = {
     submit: "Supprimer définitivement",
     offline: "Pas de réseau : il en faut pour supprimer votre compte.",
     confirmTitle: "Supprimer votre compte ?",
-    confirmMessage: "La suppression est immédiate. Rien ne pourra être récupéré.",
+    confirmMessage:
+      "La suppression est immédiate. Rien ne pourra être récupéré.",
     done: "Votre compte a été supprimé.",
     consequences: {
-      content: { title: "Vos contenus sont effacés", message: "Profil, publications, commentaires, photos, messages, annonces, positions et observations." },
-      hunts: { title: "Vos chasses à venir sont annulées", message: "Les invités sont prévenus. Ils gardent les chasses passées, sans votre nom." },
-      territories: { title: "Vos territoires sont transmis ou effacés", message: "Chacun passe à un chasseur qui peut le modifier. S’il n’y en a pas, il est effacé." },
-      groups: { title: "Vos groupes sont transmis", message: "Un autre membre les administre. Un groupe sans autre membre est effacé." },
-      phone: { title: "Layon est vidé sur ce téléphone", message: "Brouillons, envois en attente, photos et cartes hors ligne." },
+      content: {
+        title: "Vos contenus sont effacés",
+        message:
+          "Profil, publications, commentaires, photos, messages, annonces, positions et observations.",
+      },
+      hunts: {
+        title: "Vos chasses à venir sont annulées",
+        message:
+          "Les invités sont prévenus. Ils gardent les chasses passées, sans votre nom.",
+      },
+      territories: {
+        title: "Vos territoires sont transmis ou effacés",
+        message:
+          "Chacun passe à un chasseur qui peut le modifier. S’il n’y en a pas, il est effacé.",
+      },
+      groups: {
+        title: "Vos groupes sont transmis",
+        message:
+          "Un autre membre les administre. Un groupe sans autre membre est effacé.",
+      },
+      phone: {
+        title: "Layon est vidé sur ce téléphone",
+        message: "Brouillons, envois en attente, photos et cartes hors ligne.",
+      },
     },
   },
   picker: {
@@ -100,7 +122,8 @@ export const accounts = {
     google_unavailable: "Google est injoignable. Réessayez dans un instant.",
     google_not_configured:
       "Cette version de Layon n’a pas d’identifiant Google : la connexion est impossible.",
-    live_hunt_in_progress: "Une chasse que vous organisez est en direct. Terminez-la, puis supprimez votre compte.",
+    live_hunt_in_progress:
+      "Une chasse que vous organisez est en direct. Terminez-la, puis supprimez votre compte.",
     user_not_found: "Ce chasseur est introuvable.",
   },
 };

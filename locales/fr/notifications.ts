@@ -8,7 +8,8 @@ export const notifications = {
   deletedActor: "Un chasseur",
   empty: {
     title: "Rien de nouveau",
-    message: "Vos invitations, les demandes et les commentaires arriveront ici.",
+    message:
+      "Vos invitations, les demandes et les commentaires arriveront ici.",
     action: "Trouver des chasseurs",
   },
   // Each text follows the actor's name.
@@ -21,13 +22,16 @@ export const notifications = {
     hunt_cancelled: "a annulé « {{subjectName}} ».",
     hunt_started: "a lancé le direct de « {{subjectName}} ».",
     hunt_request: "demande à participer à « {{subjectName}} ».",
-    hunt_request_accepted: "a accepté votre participation à « {{subjectName}} ».",
-    hunt_request_declined: "a décliné votre participation à « {{subjectName}} ».",
+    hunt_request_accepted:
+      "a accepté votre participation à « {{subjectName}} ».",
+    hunt_request_declined:
+      "a décliné votre participation à « {{subjectName}} ».",
     hunt_stand_assigned: "vous a attribué un poste pour « {{subjectName}} ».",
     friend_request: "vous envoie une demande d’ami.",
     friend_request_accepted: "a accepté votre demande d’ami.",
     group_request: "demande à rejoindre « {{subjectName}} ».",
-    group_request_accepted: "a accepté votre demande pour rejoindre « {{subjectName}} ».",
+    group_request_accepted:
+      "a accepté votre demande pour rejoindre « {{subjectName}} ».",
     territory_shared: "partage le territoire « {{subjectName}} » avec vous.",
     post_commented: "a commenté votre publication.",
   },

@@ -1,17 +1,23 @@
 export const observations = {
   title: "Mes observations",
   photo: "Photo de l’observation",
-  recipients: "Vos observations sont lues par les modérateurs de Layon. Elles ne sont transmises à aucune autorité.",
+  recipients:
+    "Vos observations sont lues par les modérateurs de Layon. Elles ne sont transmises à aucune autorité.",
   categories: {
     wildlife_damage: "Dégâts de gibier",
     disease_or_death: "Animal malade ou mort",
     incident: "Incident",
     other: "Autre",
   },
-  statuses: { submitted: "Envoyée", received: "Prise en compte", closed: "Clôturée" },
+  statuses: {
+    submitted: "Envoyée",
+    received: "Prise en compte",
+    closed: "Clôturée",
+  },
   empty: {
     title: "Devenez sentinelle",
-    message: "Dégâts de gibier, animal malade, incident : notez ce que vous voyez sur le terrain, même sans réseau.",
+    message:
+      "Dégâts de gibier, animal malade, incident : notez ce que vous voyez sur le terrain, même sans réseau.",
   },
   form: {
     title: "Nouvelle observation",
@@ -20,8 +26,10 @@ export const observations = {
     descriptionHint: "Qu’avez-vous observé ?",
     changePhoto: "Changer ou retirer la photo",
     advice: {
-      disease_or_death: "Ne touchez pas l’animal. Prévenez vous-même votre fédération ou le service de la faune.",
-      incident: "Layon ne prévient pas les secours. En cas d’urgence, appelez le 112.",
+      disease_or_death:
+        "Ne touchez pas l’animal. Prévenez vous-même votre fédération ou le service de la faune.",
+      incident:
+        "Layon ne prévient pas les secours. En cas d’urgence, appelez le 112.",
     },
     missing: {
       category: "Choisissez une catégorie pour envoyer.",
@@ -38,16 +46,26 @@ export const observations = {
     allow: "Autoriser la localisation",
     notPermitted: {
       title: "Localisation non autorisée",
-      message: "Autorisez-la pour situer cette observation, ou placez le repère sur la carte.",
+      message:
+        "Autorisez-la pour situer cette observation, ou placez le repère sur la carte.",
     },
     searching: {
       title: "Recherche de votre position…",
       message: "Vérifiez que la localisation du téléphone est activée.",
     },
     accurate: { title: "Votre position", message: "Précise à {{accuracy}}." },
-    inaccurate: { title: "GPS imprécis ({{accuracy}}).", message: "Vérifiez le repère." },
-    restored: { title: "Position enregistrée", message: "Relevée au début de votre saisie." },
-    confirmed: { title: "Repère confirmé", message: "Vous pouvez encore le déplacer." },
+    inaccurate: {
+      title: "GPS imprécis ({{accuracy}}).",
+      message: "Vérifiez le repère.",
+    },
+    restored: {
+      title: "Position enregistrée",
+      message: "Relevée au début de votre saisie.",
+    },
+    confirmed: {
+      title: "Repère confirmé",
+      message: "Vous pouvez encore le déplacer.",
+    },
   },
   discard: {
     action: "Supprimer le brouillon",

@@ -6,7 +6,10 @@ import type { ApiClient } from "./types";
 const EXPORT_TIMEOUT_MS = 10 * MINUTE_MS;
 
 export async function fetchDataExport(api: ApiClient): Promise<Uint8Array> {
-  const response = await api.get<ArrayBuffer>("/me/export", { responseType: "arraybuffer", timeout: EXPORT_TIMEOUT_MS });
+  const response = await api.get<ArrayBuffer>("/me/export", {
+    responseType: "arraybuffer",
+    timeout: EXPORT_TIMEOUT_MS,
+  });
   return new Uint8Array(response.data);
 }
 

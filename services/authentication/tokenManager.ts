@@ -51,10 +51,16 @@ export function createTokenManager(
   }
 
   function expireSignIn(): void {
-    endSignIn(credentials.isDeletionRequested ? observer.onAccountDeleted : observer.onExpired);
+    endSignIn(
+      credentials.isDeletionRequested
+        ? observer.onAccountDeleted
+        : observer.onExpired,
+    );
   }
 
-  async function updateCredentials(changes: Partial<Credentials>): Promise<void> {
+  async function updateCredentials(
+    changes: Partial<Credentials>,
+  ): Promise<void> {
     credentials = { ...credentials, ...changes };
     if (isSignedIn) {
       await writeCredentials(adapters.secureStore, credentials);
@@ -63,7 +69,10 @@ export function createTokenManager(
 
   async function requestAccessToken(): Promise<void> {
     try {
-      const { accessToken } = await postTokenRefresh(client, credentials.refreshToken);
+      const { accessToken } = await postTokenRefresh(
+        client,
+        credentials.refreshToken,
+      );
       await updateCredentials({ accessToken, isDeletionRequested: false });
     } catch (error) {
       if (classifyFailure(error).status === HttpStatusCode.Unauthorized) {
@@ -79,7 +88,8 @@ export function createTokenManager(
     getAccessToken: () => credentials.accessToken,
     refreshAccessToken: () => (pendingRefresh ??= requestAccessToken()),
     expireSignIn,
-    recordDeletionRequest: () => updateCredentials({ isDeletionRequested: true }),
+    recordDeletionRequest: () =>
+      updateCredentials({ isDeletionRequested: true }),
     confirmDeletion: () => endSignIn(observer.onAccountDeleted),
     async revokeTokens() {
       isSignedIn = false;

@@ -2,7 +2,11 @@ import { moment } from "@/lib/time";
 import { deleteProfile, fetchDataExport } from "@/services/api/personalData";
 import type { Session } from "@/services/session";
 
-export async function exportAccountData({ adapters, api, clock }: Session): Promise<void> {
+export async function exportAccountData({
+  adapters,
+  api,
+  clock,
+}: Session): Promise<void> {
   await adapters.shareSheet.shareFile({
     fileName: `layon-${moment(clock.getTimeMs()).format("YYYY-MM-DD")}.zip`,
     mimeType: "application/zip",

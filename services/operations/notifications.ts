@@ -1,9 +1,18 @@
-import { getReadNotificationIds, setNotificationsRead } from "@/services/database/queries/notifications";
+import {
+  getReadNotificationIds,
+  setNotificationsRead,
+} from "@/services/database/queries/notifications";
 import type { Session } from "@/services/session";
-import { INBOX_ENTITY_KEY, markNotificationsReadHandler } from "@/services/sync/features/notifications";
+import {
+  INBOX_ENTITY_KEY,
+  markNotificationsReadHandler,
+} from "@/services/sync/features/notifications";
 import { enqueueWrite } from "@/services/sync/outbox";
 
-export function markNotificationsRead(session: Session, notificationIds: string[]): void {
+export function markNotificationsRead(
+  session: Session,
+  notificationIds: string[],
+): void {
   const { database } = session;
   database.runTransaction(() => {
     setNotificationsRead(database, notificationIds);

@@ -1,4 +1,7 @@
-import { fetchOwnObservations, submitObservation } from "@/test/support/api/observations";
+import {
+  fetchOwnObservations,
+  submitObservation,
+} from "@/test/support/api/observations";
 
 import { BACKENDS } from "./support/backends";
 
@@ -9,7 +12,18 @@ describe.each(BACKENDS)("$name", ({ createUser }) => {
     await submitObservation(user);
 
     expect(await fetchOwnObservations(user)).toEqual([
-      { id: expect.any(String), userId: user.id, category: "wildlife_damage", lat: 46.005, lon: 5.005, accuracyM: null, description: "", mediaKey: null, status: "submitted", createdAt: expect.any(String) },
+      {
+        id: expect.any(String),
+        userId: user.id,
+        category: "wildlife_damage",
+        lat: 46.005,
+        lon: 5.005,
+        accuracyM: null,
+        description: "",
+        mediaKey: null,
+        status: "submitted",
+        createdAt: expect.any(String),
+      },
     ]);
   });
 
@@ -17,7 +31,9 @@ describe.each(BACKENDS)("$name", ({ createUser }) => {
     const user = await createUser();
     const { data } = await submitObservation(user);
 
-    expect(await submitObservation(user, { id: data.id, category: "other" })).toMatchObject({ status: 200, data });
+    expect(
+      await submitObservation(user, { id: data.id, category: "other" }),
+    ).toMatchObject({ status: 200, data });
   });
 
   test("DELETE /me revokes the access token", async () => {

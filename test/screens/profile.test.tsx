@@ -4,8 +4,17 @@ import { getDraft, saveDraft } from "@/stores/draftStore";
 import { createErrorResponse } from "@/test/fakeServer/fakeServer";
 import { addNotification } from "@/test/fakeServer/routes/notifications";
 import { fetchOwnObservations } from "@/test/support/api/observations";
-import { createPhone, createSignedInPhone, type Phone } from "@/test/support/phone";
-import { advanceAppTime, pressButton, pressElement, renderApp } from "@/test/support/renderApp";
+import {
+  createPhone,
+  createSignedInPhone,
+  type Phone,
+} from "@/test/support/phone";
+import {
+  advanceAppTime,
+  pressButton,
+  pressElement,
+  renderApp,
+} from "@/test/support/renderApp";
 
 const GPS_POSITION = { lat: 46.005, lon: 5.005, accuracyM: 8 };
 
@@ -21,7 +30,10 @@ async function fillObservationForm(phone: Phone, position = GPS_POSITION) {
 }
 
 test("an accuracy above 100 m blocks submission until the pin is confirmed", async () => {
-  await fillObservationForm(await createSignedInPhone(), { ...GPS_POSITION, accuracyM: 140 });
+  await fillObservationForm(await createSignedInPhone(), {
+    ...GPS_POSITION,
+    accuracyM: 140,
+  });
   expect(screen.getByRole("button", { name: "Envoyer" })).toBeDisabled();
 
   await pressButton("Confirmer");
@@ -37,17 +49,24 @@ test("a later fix does not move a confirmed pin", async () => {
   await setGpsPosition(phone, GPS_POSITION);
   await pressButton("Envoyer");
 
-  expect(await fetchOwnObservations(phone.user)).toMatchObject([{ lat: 47, lon: 6 }]);
+  expect(await fetchOwnObservations(phone.user)).toMatchObject([
+    { lat: 47, lon: 6 },
+  ]);
 });
 
 test("a restored observation draft keeps its position", async () => {
   const phone = await createSignedInPhone();
-  saveDraft(phone.user.id, "observation", { description: "Clôture cassée", position: { lat: 47, lon: 6, accuracyM: 5, isConfirmed: false } });
+  saveDraft(phone.user.id, "observation", {
+    description: "Clôture cassée",
+    position: { lat: 47, lon: 6, accuracyM: 5, isConfirmed: false },
+  });
   await fillObservationForm(phone);
 
   await pressButton("Envoyer");
 
-  expect(await fetchOwnObservations(phone.user)).toMatchObject([{ lat: 47, lon: 6 }]);
+  expect(await fetchOwnObservations(phone.user)).toMatchObject([
+    { lat: 47, lon: 6 },
+  ]);
 });
 
 test("a fix after submission stores no new draft", async () => {
@@ -67,7 +86,9 @@ test("marking all notifications as read removes the unread marks", async () => {
 
   await pressButton("Tout marquer comme lu");
 
-  expect(screen.getByRole("button", { name: /^Claire Martin vous invite/ })).toBeVisible();
+  expect(
+    screen.getByRole("button", { name: /^Claire Martin vous invite/ }),
+  ).toBeVisible();
   expect(screen.queryByRole("button", { name: /^Non lue/ })).toBeNull();
 });
 
@@ -78,7 +99,10 @@ test.each([
   { kind: "territory_shared", expectedUrl: "/map?territoryId=subject-id" },
 ])("a $kind notification opens $expectedUrl", async ({ kind, expectedUrl }) => {
   const phone = await createSignedInPhone();
-  addNotification(phone.server, phone.user.id, { kind, subjectId: "subject-id" });
+  addNotification(phone.server, phone.user.id, {
+    kind,
+    subjectId: "subject-id",
+  });
   await renderApp(phone, "/notifications");
 
   await pressButton(/Claire Martin/);
@@ -100,7 +124,8 @@ test("choosing English changes the screens and the account's locale", async () =
 test("a refused deletion shows its reason", async () => {
   const phone = await createSignedInPhone();
   await renderApp(phone, "/account/delete");
-  phone.transport.interceptor = () => createErrorResponse(409, "live_hunt_in_progress");
+  phone.transport.interceptor = () =>
+    createErrorResponse(409, "live_hunt_in_progress");
 
   await pressButton("Supprimer définitivement");
   await pressButton("Supprimer");
@@ -111,7 +136,9 @@ test("a refused deletion shows its reason", async () => {
 test("the community rules open before sign-in", async () => {
   await renderApp(createPhone());
 
-  await pressElement(screen.getByRole("link", { name: /règles de la communauté/ }));
+  await pressElement(
+    screen.getByRole("link", { name: /règles de la communauté/ }),
+  );
 
   expect(screen.getByText("Respectez l’animal")).toBeVisible();
 });

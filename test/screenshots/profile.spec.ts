@@ -4,8 +4,20 @@ import type { Page } from "@playwright/test";
 
 import { test } from "@/test/e2e/support/fixtures";
 import { expectTilesDrawn } from "@/test/e2e/support/map";
-import { disableAirplaneMode, enableAirplaneMode, getVisibleText, openTab, pickGalleryPhotos, pressButton, restartApp, setPreviewSetting } from "@/test/e2e/support/phone";
-import { createFriendship, requestFriendship } from "@/test/support/api/friends";
+import {
+  disableAirplaneMode,
+  enableAirplaneMode,
+  getVisibleText,
+  openTab,
+  pickGalleryPhotos,
+  pressButton,
+  restartApp,
+  setPreviewSetting,
+} from "@/test/e2e/support/phone";
+import {
+  createFriendship,
+  requestFriendship,
+} from "@/test/support/api/friends";
 import { submitObservation } from "@/test/support/api/observations";
 
 import { captureScreen, SMALL_VIEWPORT } from "./support/captureScreen";
@@ -16,15 +28,28 @@ const NOTIFICATIONS = [
   ["hunt_started", "Claire Martin", "Battue du Bois Joli"],
   ["friend_request", "Yves Bonnet", ""],
   ["hunt_cancelled", null, "Battue aux sangliers"],
-  ["hunt_invitation", LONG_NAME, "Grande battue de clôture de la saison, suivie du repas des sociétaires"],
+  [
+    "hunt_invitation",
+    LONG_NAME,
+    "Grande battue de clôture de la saison, suivie du repas des sociétaires",
+  ],
   ["territory_shared", "Luc Perrin", "Combe Noire"],
-  ["post_commented", "Hélène Dubois", "Beaucoup de pieds frais à la coulée du ruisseau."],
+  [
+    "post_commented",
+    "Hélène Dubois",
+    "Beaucoup de pieds frais à la coulée du ruisseau.",
+  ],
   ["group_request", "Paul Girod", "ACCA du Val"],
   ["hunt_invitation_declined", "Anne Favre", "Battue du Bois Joli"],
 ].map(([kind, displayName, subjectName], index) => ({
   id: randomUUID(),
   kind,
-  actor: displayName && { id: randomUUID(), displayName, country: "FR", photoKey: null },
+  actor: displayName && {
+    id: randomUUID(),
+    displayName,
+    country: "FR",
+    photoKey: null,
+  },
   subjectId: randomUUID(),
   subjectName,
   isRead: index > 2,
@@ -37,7 +62,11 @@ async function openAndCapture(page: Page, path: string, name: string) {
   await captureScreen(page, `profile/${name}`);
 }
 
-test("profile, account and About", async ({ openPhone, createUser, apiUrl }) => {
+test("profile, account and About", async ({
+  openPhone,
+  createUser,
+  apiUrl,
+}) => {
   const user = await createUser();
   await createFriendship(user, await createUser("Claire Martin"));
   await createFriendship(user, await createUser("Luc Perrin"));
@@ -55,7 +84,9 @@ test("profile, account and About", async ({ openPhone, createUser, apiUrl }) => 
   await captureScreen(page, "profile/deletion");
   await pressButton(page, "Supprimer définitivement");
   await captureScreen(page, "profile/deletion-dialog");
-  await page.route(`${apiUrl}/me`, (route) => route.fulfill({ status: 409, json: { code: "live_hunt_in_progress" } }));
+  await page.route(`${apiUrl}/me`, (route) =>
+    route.fulfill({ status: 409, json: { code: "live_hunt_in_progress" } }),
+  );
   await pressButton(page.getByRole("dialog"), "Supprimer");
   await captureScreen(page, "profile/deletion-refused");
   await pressButton(page, "Retour");
@@ -69,10 +100,16 @@ test("observations", async ({ openPhone, createUser, apiUrl }) => {
   const user = await createUser();
   await submitObservation(user, {
     category: "disease_or_death",
-    description: "Chevrette trouvée morte près de la mare, sans blessure visible.",
+    description:
+      "Chevrette trouvée morte près de la mare, sans blessure visible.",
     createdAt: new Date(Date.now() - 72 * HOUR_MS).toISOString(),
   });
-  const page = await openPhone(user, { previewSettings: { locationPermission: "denied", position: { lat: 46.7119, lon: 5.6702, accuracyM: 140 } } });
+  const page = await openPhone(user, {
+    previewSettings: {
+      locationPermission: "denied",
+      position: { lat: 46.7119, lon: 5.6702, accuracyM: 140 },
+    },
+  });
   await restartApp(page, "/observations/new");
   await page.getByRole("radio", { name: "Incident" }).click();
   await captureScreen(page, "profile/observation-denied");
@@ -81,7 +118,9 @@ test("observations", async ({ openPhone, createUser, apiUrl }) => {
   await setPreviewSetting(page, "locationPermission", "granted");
   await restartApp(page, "/observations/new");
   await page.getByRole("radio", { name: "Dégâts de gibier" }).click();
-  await page.getByLabel("Description").fill("Prairie retournée sur 30 m le long du bois.");
+  await page
+    .getByLabel("Description")
+    .fill("Prairie retournée sur 30 m le long du bois.");
   await expectTilesDrawn(page);
   await captureScreen(page, "profile/observation-inaccurate");
   await pressButton(page, "Confirmer");
@@ -95,15 +134,23 @@ test("observations", async ({ openPhone, createUser, apiUrl }) => {
   await captureScreen(page, "profile/observation-offline");
   await pressButton(page, "Envoyer");
   await captureScreen(page, "profile/observations-pending");
-  await page.route(`${apiUrl}/media`, (route) => route.fulfill({ status: 422, json: { code: "invalid_image" } }));
+  await page.route(`${apiUrl}/media`, (route) =>
+    route.fulfill({ status: 422, json: { code: "invalid_image" } }),
+  );
   await disableAirplaneMode(page);
   await getVisibleText(page, "Non envoyé").waitFor();
   await captureScreen(page, "profile/observations-failed");
 });
 
 for (const resource of ["observations", "notifications"]) {
-  test(`${resource} without stored rows`, async ({ openPhone, createUser, apiUrl }) => {
-    const page = await openPhone(null, { previewSettings: { account: (await createUser()).account } });
+  test(`${resource} without stored rows`, async ({
+    openPhone,
+    createUser,
+    apiUrl,
+  }) => {
+    const page = await openPhone(null, {
+      previewSettings: { account: (await createUser()).account },
+    });
     const url = `${apiUrl}/${resource}`;
     await page.route(url, () => undefined);
     await pressButton(page, /Google/);
@@ -116,22 +163,38 @@ for (const resource of ["observations", "notifications"]) {
     await pressButton(page, "Réessayer");
     await captureScreen(page, `profile/${resource}-offline`);
     await disableAirplaneMode(page);
-    await page.getByRole("button", { name: "Réessayer" }).waitFor({ state: "hidden" });
+    await page
+      .getByRole("button", { name: "Réessayer" })
+      .waitFor({ state: "hidden" });
     await captureScreen(page, `profile/${resource}-empty`);
   });
 }
 
 test("notifications", async ({ openPhone, createUser, apiUrl }) => {
   const page = await openPhone(await createUser());
-  await page.route(`${apiUrl}/notifications`, (route) => route.fulfill({ json: NOTIFICATIONS }));
+  await page.route(`${apiUrl}/notifications`, (route) =>
+    route.fulfill({ json: NOTIFICATIONS }),
+  );
   await openAndCapture(page, "/notifications", "notifications");
 });
 
-test("in English on a small phone", async ({ openPhone, createUser, apiUrl }) => {
+test("in English on a small phone", async ({
+  openPhone,
+  createUser,
+  apiUrl,
+}) => {
   const user = await createUser(LONG_NAME, "CH");
-  await submitObservation(user, { category: "disease_or_death", accuracyM: 1400 });
-  const page = await openPhone(user, { locale: "en-GB", viewport: SMALL_VIEWPORT });
-  await page.route(`${apiUrl}/notifications`, (route) => route.fulfill({ json: NOTIFICATIONS }));
+  await submitObservation(user, {
+    category: "disease_or_death",
+    accuracyM: 1400,
+  });
+  const page = await openPhone(user, {
+    locale: "en-GB",
+    viewport: SMALL_VIEWPORT,
+  });
+  await page.route(`${apiUrl}/notifications`, (route) =>
+    route.fulfill({ json: NOTIFICATIONS }),
+  );
   await openAndCapture(page, "/profile", "profile-en-320");
   await openAndCapture(page, "/account", "account-en-320");
   await openAndCapture(page, "/account/delete", "deletion-en-320");

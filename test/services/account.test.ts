@@ -4,9 +4,22 @@ import { importPhoto } from "@/services/photos/photoFiles";
 import { profilePull } from "@/services/sync/features/accounts";
 import { getDraft, saveDraft } from "@/stores/draftStore";
 import { PICKED_PHOTO } from "@/test/fakeAdapters/photoPicker";
-import { advanceTime, createSignedInPhone, type Phone } from "@/test/support/phone";
+import {
+  advanceTime,
+  createSignedInPhone,
+  type Phone,
+} from "@/test/support/phone";
 
-async function failDeletion(phone: Phone, { isDelivered }: { isDelivered: boolean }) {
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual(
+    "@react-native-async-storage/async-storage/jest/async-storage-mock",
+  ),
+);
+
+async function failDeletion(
+  phone: Phone,
+  { isDelivered }: { isDelivered: boolean },
+) {
   phone.transport.interceptor = (_request, forwardRequest) => {
     if (isDelivered) {
       forwardRequest();

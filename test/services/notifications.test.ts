@@ -1,11 +1,18 @@
-import { countUnreadNotifications, getNotifications } from "@/services/database/queries/notifications";
+import {
+  countUnreadNotifications,
+  getNotifications,
+} from "@/services/database/queries/notifications";
 import { markNotificationsRead } from "@/services/operations/notifications";
 import { notificationsPull } from "@/services/sync/features/notifications";
 import { addNotification } from "@/test/fakeServer/routes/notifications";
 import { createSignedInPhone, type Phone } from "@/test/support/phone";
 
 async function receiveNotification(phone: Phone, values = {}) {
-  const notification = addNotification(phone.server, phone.session.userId, values);
+  const notification = addNotification(
+    phone.server,
+    phone.session.userId,
+    values,
+  );
   await phone.session.pulls.runPull(notificationsPull);
   return notification;
 }
@@ -18,12 +25,15 @@ test("a notification read offline is marked on the server after reconnection", a
   markNotificationsRead(phone.session, [id]);
   await phone.setConnected(true);
 
-  expect((await phone.user.api.get("/notifications")).data).toMatchObject([{ isRead: true }]);
+  expect((await phone.user.api.get("/notifications")).data).toMatchObject([
+    { isRead: true },
+  ]);
 });
 
 test("a pull adds a notification without undoing an unsent read mark", async () => {
   const phone = await createSignedInPhone();
-  phone.transport.interceptor = ({ method }, forwardRequest) => (method === "POST" ? null : forwardRequest());
+  phone.transport.interceptor = ({ method }, forwardRequest) =>
+    method === "POST" ? null : forwardRequest();
   markNotificationsRead(phone.session, [(await receiveNotification(phone)).id]);
 
   await receiveNotification(phone);
@@ -36,7 +46,9 @@ test("a notification whose actor is deleted is listed", async () => {
 
   await receiveNotification(phone, { actor: null });
 
-  expect(getNotifications(phone.session.database)).toMatchObject([{ actor: null }]);
+  expect(getNotifications(phone.session.database)).toMatchObject([
+    { actor: null },
+  ]);
 });
 
 test("a pull skips an unknown kind", async () => {

@@ -10,14 +10,23 @@ import { PICKED_PHOTO } from "@/test/fakeAdapters/photoPicker";
 import { fetchOwnObservations } from "@/test/support/api/observations";
 import { advanceTime, createSignedInPhone } from "@/test/support/phone";
 
-const VALUES = { category: "incident", lat: 46, lon: 5, accuracyM: 8, description: "", mediaKey: null } as const;
+const VALUES = {
+  category: "incident",
+  lat: 46,
+  lon: 5,
+  accuracyM: 8,
+  description: "",
+  mediaKey: null,
+} as const;
 
 test("a lost response leaves one observation, one photo and no unsent item", async () => {
   const phone = await createSignedInPhone();
   const mediaKey = await importPhoto(phone.session, PICKED_PHOTO);
   phone.transport.interceptor = ({ path }, forwardRequest) => {
     const response = forwardRequest();
-    return path === "/observations" && response.status === 201 ? null : response;
+    return path === "/observations" && response.status === 201
+      ? null
+      : response;
   };
 
   createObservation(phone.session, { ...VALUES, mediaKey });
@@ -31,7 +40,8 @@ test("a lost response leaves one observation, one photo and no unsent item", asy
 
 test("a pull keeps an unsent observation", async () => {
   const phone = await createSignedInPhone();
-  phone.transport.interceptor = ({ method }, forwardRequest) => (method === "POST" ? null : forwardRequest());
+  phone.transport.interceptor = ({ method }, forwardRequest) =>
+    method === "POST" ? null : forwardRequest();
   createObservation(phone.session, VALUES);
 
   await phone.session.pulls.runPull(observationsPull);
@@ -48,7 +58,9 @@ test("a pull stores the status that a moderator set", async () => {
 
   await phone.session.pulls.runPull(observationsPull);
 
-  expect(getObservations(phone.session.database)).toMatchObject([{ status: "received" }]);
+  expect(getObservations(phone.session.database)).toMatchObject([
+    { status: "received" },
+  ]);
 });
 
 test("discarding an unsent observation deletes its row", async () => {
@@ -56,7 +68,10 @@ test("discarding an unsent observation deletes its row", async () => {
   await phone.setConnected(false);
   createObservation(phone.session, VALUES);
 
-  discardOutboxItem(phone.session, getUnsentItems(phone.session.database)[0].id);
+  discardOutboxItem(
+    phone.session,
+    getUnsentItems(phone.session.database)[0].id,
+  );
 
   expect(getObservations(phone.session.database)).toEqual([]);
 });
@@ -64,6 +79,16 @@ test("discarding an unsent observation deletes its row", async () => {
 test.each([
   { accuracyM: 100, expected: false },
   { accuracyM: 100.1, expected: true },
-])("isConfirmationRequired returns $expected for accuracyM $accuracyM", ({ accuracyM, expected }) => {
-  expect(isConfirmationRequired({ lat: 46, lon: 5, accuracyM, isConfirmed: false })).toBe(expected);
-});
+])(
+  "isConfirmationRequired returns $expected for accuracyM $accuracyM",
+  ({ accuracyM, expected }) => {
+    expect(
+      isConfirmationRequired({
+        lat: 46,
+        lon: 5,
+        accuracyM,
+        isConfirmed: false,
+      }),
+    ).toBe(expected);
+  },
+);

@@ -41,25 +41,54 @@ export default function ProfileScreen(): ReactNode {
           <ListRow
             title={t("accounts.profile.friends")}
             leading={<IconTile icon={UsersIcon} />}
-            trailing={requestCount > 0 ? <Badge tone="accent" label={t("accounts.profile.requestCount", { count: requestCount })} /> : undefined}
+            trailing={
+              requestCount > 0 ? (
+                <Badge
+                  tone="accent"
+                  label={t("accounts.profile.requestCount", {
+                    count: requestCount,
+                  })}
+                />
+              ) : undefined
+            }
             onPress={() => router.push("/friends")}
           />
-          <ListRow title={t("observations.title")} leading={<IconTile icon={BinocularsIcon} />} onPress={() => router.push("/observations")} />
+          <ListRow
+            title={t("observations.title")}
+            leading={<IconTile icon={BinocularsIcon} />}
+            onPress={() => router.push("/observations")}
+          />
           {role === "moderator" && (
-            <ListRow title={t("accounts.profile.moderation")} leading={<IconTile icon={FlagIcon} />} onPress={() => router.push("/moderation")} />
+            <ListRow
+              title={t("accounts.profile.moderation")}
+              leading={<IconTile icon={FlagIcon} />}
+              onPress={() => router.push("/moderation")}
+            />
           )}
         </RowGroup>
         <RowGroup>
           <ListRow
             title={t("accounts.profile.offlineMaps")}
             leading={<IconTile icon={MapTrifoldIcon} />}
-            trailing={offlineMapByteCount > 0 ? formatMegabytes(offlineMapByteCount, locale) : undefined}
+            trailing={
+              offlineMapByteCount > 0
+                ? formatMegabytes(offlineMapByteCount, locale)
+                : undefined
+            }
             onPress={() => router.push("/offline-maps")}
           />
           <UnsentItemsRow />
           <LanguageRow />
-          <ListRow title={t("accounts.account.title")} leading={<IconTile icon={ShieldCheckIcon} />} onPress={() => router.push("/account")} />
-          <ListRow title={t("about.title")} leading={<IconTile icon={InfoIcon} />} onPress={() => router.push("/about")} />
+          <ListRow
+            title={t("accounts.account.title")}
+            leading={<IconTile icon={ShieldCheckIcon} />}
+            onPress={() => router.push("/account")}
+          />
+          <ListRow
+            title={t("about.title")}
+            leading={<IconTile icon={InfoIcon} />}
+            onPress={() => router.push("/about")}
+          />
           <SignOutRow />
         </RowGroup>
       </CardStack>

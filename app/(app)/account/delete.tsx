@@ -42,7 +42,10 @@ export default function DeleteAccountScreen(): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader title={t("accounts.deletion.title")} hasOfflineBanner={false} />
+      <ScreenHeader
+        title={t("accounts.deletion.title")}
+        hasOfflineBanner={false}
+      />
       <CardStack>
         <RowGroup>
           {CONSEQUENCES.map(({ name, icon }) => (
@@ -57,8 +60,17 @@ export default function DeleteAccountScreen(): ReactNode {
         <DataExportCard />
       </CardStack>
       <PinnedFooter>
-        {errorMessage ? <Notice tone="danger" message={errorMessage} /> : <OfflineNotice message={t("accounts.deletion.offline")} />}
-        <Button label={t("accounts.deletion.submit")} variant="destructive" isLoading={isRunning} onPress={() => setIsDialogVisible(true)} />
+        {errorMessage ? (
+          <Notice tone="danger" message={errorMessage} />
+        ) : (
+          <OfflineNotice message={t("accounts.deletion.offline")} />
+        )}
+        <Button
+          label={t("accounts.deletion.submit")}
+          variant="destructive"
+          isLoading={isRunning}
+          onPress={() => setIsDialogVisible(true)}
+        />
       </PinnedFooter>
       <ConfirmDialog
         isVisible={isDialogVisible}

@@ -11,8 +11,16 @@ export default function EditProfileScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen backgroundColor="surface">
-      <ScreenHeader title={t("accounts.profile.edit")} backKind="close" hasOfflineBanner={false} />
-      <ProfileForm header={<OfflineNotice />} submitLabel={t("common.actions.save")} onSaved={navigateBack} />
+      <ScreenHeader
+        title={t("accounts.profile.edit")}
+        backKind="close"
+        hasOfflineBanner={false}
+      />
+      <ProfileForm
+        header={<OfflineNotice />}
+        submitLabel={t("common.actions.save")}
+        onSaved={navigateBack}
+      />
     </Screen>
   );
 }

@@ -30,23 +30,42 @@ export default function AccountScreen(): ReactNode {
       <ScreenHeader title={t("accounts.account.title")} />
       <CardStack>
         <RowGroup>
-          <ListRow title={t("accounts.account.googleAccount")} subtitle={profile.email} leading={<IconTile icon={UserCircleIcon} />} />
+          <ListRow
+            title={t("accounts.account.googleAccount")}
+            subtitle={profile.email}
+            leading={<IconTile icon={UserCircleIcon} />}
+          />
           <SwitchRow
             title={t("accounts.account.mail")}
             subtitle={t("accounts.account.mailDetail")}
             leading={<IconTile icon={EnvelopeSimpleIcon} />}
             value={profile.isMailEnabled}
-            onChange={(isMailEnabled) => updateProfile(session, { isMailEnabled })}
+            onChange={(isMailEnabled) =>
+              updateProfile(session, { isMailEnabled })
+            }
           />
-          <ListRow title={t("accounts.account.blockedHunters")} leading={<IconTile icon={ProhibitIcon} weight="bold" />} onPress={() => router.push("/blocked-hunters")} />
+          <ListRow
+            title={t("accounts.account.blockedHunters")}
+            leading={<IconTile icon={ProhibitIcon} weight="bold" />}
+            onPress={() => router.push("/blocked-hunters")}
+          />
         </RowGroup>
         <Card>
-          <AppText role="heading" variant="header">{t("accounts.account.privacyTitle")}</AppText>
-          <AppText color="textSecondary">{t("accounts.account.privacyMessage")}</AppText>
+          <AppText role="heading" variant="header">
+            {t("accounts.account.privacyTitle")}
+          </AppText>
+          <AppText color="textSecondary">
+            {t("accounts.account.privacyMessage")}
+          </AppText>
         </Card>
         <DataExportCard />
         <RowGroup>
-          <ListRow title={t("accounts.deletion.action")} titleColor="danger" leading={<IconTile icon={TrashIcon} tone="danger" />} onPress={() => router.push("/account/delete")} />
+          <ListRow
+            title={t("accounts.deletion.action")}
+            titleColor="danger"
+            leading={<IconTile icon={TrashIcon} tone="danger" />}
+            onPress={() => router.push("/account/delete")}
+          />
         </RowGroup>
       </CardStack>
     </Screen>

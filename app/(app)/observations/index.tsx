@@ -37,18 +37,31 @@ export default function ObservationsScreen(): ReactNode {
           onRefresh={loadState.refresh}
           maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={
-            <AppText variant="secondary" color="textSecondary" style={styles.recipients}>{t("observations.recipients")}</AppText>
+            <AppText
+              variant="secondary"
+              color="textSecondary"
+              style={styles.recipients}
+            >
+              {t("observations.recipients")}
+            </AppText>
           }
         />
       ) : (
         <CardStack loadState={loadState}>
           <LoadFallback loadState={loadState}>
-            <EmptyState title={t("observations.empty.title")} message={t("observations.empty.message")} />
+            <EmptyState
+              title={t("observations.empty.title")}
+              message={t("observations.empty.message")}
+            />
           </LoadFallback>
         </CardStack>
       )}
       <PinnedFooter>
-        <Button label={t("observations.form.title")} icon={PlusIcon} onPress={() => router.push("/observations/new")} />
+        <Button
+          label={t("observations.form.title")}
+          icon={PlusIcon}
+          onPress={() => router.push("/observations/new")}
+        />
       </PinnedFooter>
     </Screen>
   );

@@ -19,7 +19,11 @@ import { ObservationPositionField } from "@/components/observations/ObservationP
 import { OfflineNotice } from "@/components/sync/OfflineNotice";
 import { useObservationForm } from "@/hooks/observations/useObservationForm";
 import { navigateBack } from "@/lib/navigation";
-import { findMissingInput, hasUserInput, MAX_DESCRIPTION_LENGTH } from "@/lib/validation/observation";
+import {
+  findMissingInput,
+  hasUserInput,
+  MAX_DESCRIPTION_LENGTH,
+} from "@/lib/validation/observation";
 import { spacing } from "@/theme";
 
 export default function NewObservationScreen(): ReactNode {
@@ -36,11 +40,20 @@ export default function NewObservationScreen(): ReactNode {
   const footer = (
     <>
       {missingInput && (
-        <AppText variant="secondary" color="textSecondary" isCentered aria-live="polite">
+        <AppText
+          variant="secondary"
+          color="textSecondary"
+          isCentered
+          aria-live="polite"
+        >
           {t(`observations.form.missing.${missingInput}`)}
         </AppText>
       )}
-      <Button label={t("common.actions.send")} isDisabled={missingInput !== null} onPress={form.submitForm} />
+      <Button
+        label={t("common.actions.send")}
+        isDisabled={missingInput !== null}
+        onPress={form.submitForm}
+      />
     </>
   );
 
@@ -50,9 +63,15 @@ export default function NewObservationScreen(): ReactNode {
         title={t("observations.form.title")}
         backKind="close"
         hasOfflineBanner={false}
-        action={hasUserInput(form.values) && (
-          <RoundButton icon={TrashIcon} label={t("observations.discard.action")} onPress={() => setIsDiscardDialogVisible(true)} />
-        )}
+        action={
+          hasUserInput(form.values) && (
+            <RoundButton
+              icon={TrashIcon}
+              label={t("observations.discard.action")}
+              onPress={() => setIsDiscardDialogVisible(true)}
+            />
+          )
+        }
       />
       <FormBody footer={footer}>
         <OfflineNotice />
@@ -77,11 +96,16 @@ export default function NewObservationScreen(): ReactNode {
               />
             </View>
             <View style={styles.photo}>
-              <ObservationPhotoField mediaKey={form.values.mediaKey} onChange={form.replacePhoto} />
+              <ObservationPhotoField
+                mediaKey={form.values.mediaKey}
+                onChange={form.replacePhoto}
+              />
             </View>
           </View>
         </Field>
-        <AppText variant="secondary" color="textSecondary">{t("observations.recipients")}</AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {t("observations.recipients")}
+        </AppText>
       </FormBody>
       <ConfirmDialog
         isVisible={isDiscardDialogVisible}

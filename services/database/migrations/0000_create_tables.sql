@@ -95,6 +95,19 @@ CREATE TABLE `notifications` (
 	`created_at` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `observations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`user_id` text NOT NULL,
+	`category` text NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`accuracy_m` real,
+	`description` text NOT NULL,
+	`media_key` text,
+	`status` text NOT NULL,
+	`created_at` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `photos` (
 	`media_key` text PRIMARY KEY NOT NULL,
 	`byte_count` integer NOT NULL,

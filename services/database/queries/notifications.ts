@@ -9,7 +9,9 @@ import { upsertRows } from "@/services/database/upsertRows";
 import { storeUsers } from "./users";
 
 /** Newest first. */
-export function getNotifications(database: Database): ApiSchemas["Notification"][] {
+export function getNotifications(
+  database: Database,
+): ApiSchemas["Notification"][] {
   return database
     .select({ ...getTableColumns(notifications), actor: users })
     .from(notifications)
@@ -19,19 +21,48 @@ export function getNotifications(database: Database): ApiSchemas["Notification"]
 }
 
 export function countUnreadNotifications(database: Database): number {
-  return database.select({ rowCount: count() }).from(notifications).where(eq(notifications.isRead, false)).get()?.rowCount ?? 0;
+  return (
+    database
+      .select({ rowCount: count() })
+      .from(notifications)
+      .where(eq(notifications.isRead, false))
+      .get()?.rowCount ?? 0
+  );
 }
 
 export function getReadNotificationIds(database: Database): string[] {
-  return database.select({ id: notifications.id }).from(notifications).where(eq(notifications.isRead, true)).all().map(({ id }) => id);
+  return database
+    .select({ id: notifications.id })
+    .from(notifications)
+    .where(eq(notifications.isRead, true))
+    .all()
+    .map(({ id }) => id);
 }
 
-export function replaceNotifications(database: Database, entries: ApiSchemas["Notification"][]): void {
-  storeUsers(database, entries.flatMap(({ actor }) => actor ?? []));
+export function replaceNotifications(
+  database: Database,
+  entries: ApiSchemas["Notification"][],
+): void {
+  storeUsers(
+    database,
+    entries.flatMap(({ actor }) => actor ?? []),
+  );
   database.delete(notifications).run();
-  upsertRows(database, notifications, [notifications.id], entries.map((entry) => ({ ...entry, actorId: entry.actor?.id ?? null })));
+  upsertRows(
+    database,
+    notifications,
+    [notifications.id],
+    entries.map((entry) => ({ ...entry, actorId: entry.actor?.id ?? null })),
+  );
 }
 
-export function setNotificationsRead(database: Database, notificationIds: string[]): void {
-  database.update(notifications).set({ isRead: true }).where(inArray(notifications.id, notificationIds)).run();
+export function setNotificationsRead(
+  database: Database,
+  notificationIds: string[],
+): void {
+  database
+    .update(notifications)
+    .set({ isRead: true })
+    .where(inArray(notifications.id, notificationIds))
+    .run();
 }

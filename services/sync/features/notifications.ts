@@ -1,12 +1,21 @@
 import { i18next } from "@/locales";
-import { fetchNotifications, postReadNotifications } from "@/services/api/notifications";
+import {
+  fetchNotifications,
+  postReadNotifications,
+} from "@/services/api/notifications";
 import type { ApiSchemas } from "@/services/api/types";
-import { getReadNotificationIds, replaceNotifications, setNotificationsRead } from "@/services/database/queries/notifications";
+import {
+  getReadNotificationIds,
+  replaceNotifications,
+  setNotificationsRead,
+} from "@/services/database/queries/notifications";
 import type { FeatureSync, OutboxHandler, Pull } from "@/services/sync/types";
 
 export const INBOX_ENTITY_KEY = "inbox";
 
-export const markNotificationsReadHandler: OutboxHandler<ApiSchemas["ReadNotifications"]> = {
+export const markNotificationsReadHandler: OutboxHandler<
+  ApiSchemas["ReadNotifications"]
+> = {
   kind: "markNotificationsRead",
   queue: "default",
   labelKey: "notifications.outbox.markNotificationsRead",
@@ -22,7 +31,9 @@ export const notificationsPull: Pull<ApiSchemas["Notification"][]> = {
   key: "notifications",
   fetchData: ({ api }) => fetchNotifications(api),
   storeData({ database }, entries, guard) {
-    const protectedReadIds = guard.canOverwrite(INBOX_ENTITY_KEY) ? [] : getReadNotificationIds(database);
+    const protectedReadIds = guard.canOverwrite(INBOX_ENTITY_KEY)
+      ? []
+      : getReadNotificationIds(database);
     replaceNotifications(database, entries.filter(hasKnownKind));
     setNotificationsRead(database, protectedReadIds);
   },

@@ -4,4 +4,7 @@ export { registerGroupsRoutes } from "./groups";
 export { registerHuntsRoutes } from "./hunts";
 export { registerMapsRoutes } from "./maps";
 export { registerMediaRoutes } from "./media";
+export { registerNotificationsRoutes } from "./notifications";
+export { registerObservationsRoutes } from "./observations";
+export { registerPersonalDataRoutes } from "./personalData";
 export { registerTerritoriesRoutes } from "./territories";
