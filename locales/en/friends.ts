@@ -3,24 +3,19 @@ import type { friends as french } from "@/locales/fr/friends";
 export const friends: typeof french = {
   title: "Friends",
   findHunters: "Find hunters",
-  search: "Search my friends",
   sections: {
     incoming: "Requests received",
     outgoing: "My requests",
     accepted: "My friends",
   },
   states: {
-    incoming: "Wants to be friends",
-    outgoing: "Requested",
-    accepted: "Friend",
+    incoming: "wants to be friends",
+    outgoing: "requested",
+    accepted: "friend",
   },
   empty: {
     title: "No friends yet",
     message: "Find your hunting partners to follow their posts.",
-  },
-  noMatch: {
-    title: "No friend by that name",
-    message: "Check the name, or search among all hunters.",
   },
   request: {
     send: "Add friend",

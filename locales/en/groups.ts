@@ -18,7 +18,7 @@ export const groups: typeof french = {
   },
   roles: { admin: "Admin", member: "Member" },
   tabs: { wall: "Wall", members: "Members", hunts: "Hunts" },
-  compose: "Post to the group",
+  menu: "Group options",
   join: {
     open: "Join",
     openLabel: "Join {{name}}",
@@ -108,14 +108,16 @@ export const groups: typeof french = {
   },
   members: {
     requests: "Requests to join",
+    showRequests_one: "{{count}} request to join",
+    showRequests_other: "{{count}} requests to join",
     you: "you",
     manage: "Manage {{name}}",
     promote: "Make admin",
     promoteDescription: "Can manage the group, its members and its wall.",
-    demote: "Remove admin role",
-    stepDown: {
-      title: "Stop being an admin?",
-      message: "Only another admin can give you the role back.",
+    demote: {
+      action: "Remove admin role",
+      title: "Remove the admin role?",
+      message: "{{name}} will stay a member, but cannot manage the group.",
     },
     remove: {
       action: "Remove from group",
@@ -124,7 +126,6 @@ export const groups: typeof french = {
         "This hunter will no longer see the group’s wall, hunts or territories.",
       confirm: "Remove",
     },
-    incomplete: "The full list of members will appear once you have a network.",
   },
   picker: {
     title: "Choose a group",
@@ -149,6 +150,7 @@ export const groups: typeof french = {
     group_not_found: "This group no longer exists.",
     group_member_not_found:
       "This hunter left the group or cancelled their request.",
+    not_group_member: "You are no longer a member of this group.",
     not_group_admin: "You are no longer an admin of this group.",
     last_group_admin: "A group must keep an admin. Appoint another one first.",
     too_many_groups: "You cannot be in more than 100 groups. Leave one first.",

@@ -1,25 +1,20 @@
 export const friends = {
   title: "Amis",
   findHunters: "Trouver des chasseurs",
-  search: "Chercher parmi mes amis",
   sections: {
     incoming: "Demandes reçues",
     outgoing: "Mes demandes",
     accepted: "Mes amis",
   },
   states: {
-    incoming: "Vous demande en ami",
-    outgoing: "Demande en cours",
-    accepted: "Ami",
+    incoming: "vous demande en ami",
+    outgoing: "demande en cours",
+    accepted: "ami",
   },
   empty: {
     title: "Pas encore d’amis",
     message:
       "Retrouvez vos partenaires de chasse pour suivre leurs publications.",
-  },
-  noMatch: {
-    title: "Aucun ami à ce nom",
-    message: "Vérifiez le nom, ou cherchez parmi tous les chasseurs.",
   },
   request: {
     send: "Ajouter en ami",

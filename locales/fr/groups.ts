@@ -16,7 +16,7 @@ export const groups = {
   },
   roles: { admin: "Admin", member: "Membre" },
   tabs: { wall: "Mur", members: "Membres", hunts: "Chasses" },
-  compose: "Publier dans le groupe",
+  menu: "Options du groupe",
   join: {
     open: "Rejoindre",
     openLabel: "Rejoindre {{name}}",
@@ -108,14 +108,16 @@ export const groups = {
   },
   members: {
     requests: "Demandes d’adhésion",
+    showRequests_one: "{{count}} demande d’adhésion",
+    showRequests_other: "{{count}} demandes d’adhésion",
     you: "vous",
     manage: "Gérer {{name}}",
     promote: "Nommer admin",
     promoteDescription: "Pourra gérer le groupe, ses membres et son mur.",
-    demote: "Retirer le rôle d’admin",
-    stepDown: {
-      title: "Ne plus être admin ?",
-      message: "Seul un autre admin pourra vous rendre ce rôle.",
+    demote: {
+      action: "Retirer le rôle d’admin",
+      title: "Retirer le rôle d’admin ?",
+      message: "{{name}} restera membre, sans pouvoir gérer le groupe.",
     },
     remove: {
       action: "Retirer du groupe",
@@ -124,7 +126,6 @@ export const groups = {
         "Ce chasseur ne verra plus le mur, les chasses ni les territoires du groupe.",
       confirm: "Retirer",
     },
-    incomplete: "La liste complète des membres s’affichera avec le réseau.",
   },
   picker: {
     title: "Choisir un groupe",
@@ -149,6 +150,7 @@ export const groups = {
     group_not_found: "Ce groupe n’existe plus.",
     group_member_not_found:
       "Ce chasseur a quitté le groupe ou annulé sa demande.",
+    not_group_member: "Vous ne faites plus partie de ce groupe.",
     not_group_admin: "Vous n’êtes plus admin de ce groupe.",
     last_group_admin:
       "Un groupe doit garder un admin. Nommez-en un autre d’abord.",

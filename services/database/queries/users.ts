@@ -1,4 +1,4 @@
-import { eq, getTableColumns } from "drizzle-orm";
+import { eq, getTableColumns, notInArray } from "drizzle-orm";
 
 import type { Database } from "@/services/database/database";
 import {
@@ -7,6 +7,7 @@ import {
   type User,
   users,
 } from "@/services/database/schema/accounts";
+import { blocks } from "@/services/database/schema/friends";
 import { upsertRows } from "@/services/database/upsertRows";
 
 export function findProfile(database: Database): Profile | undefined {
@@ -34,11 +35,13 @@ export function findUser(database: Database, userId: string): User | undefined {
   return database.select().from(users).where(eq(users.id, userId)).get();
 }
 
+/** Omits the hunters whom the user blocks. */
 export function getOtherUsers(database: Database): User[] {
   const ownId = getProfile(database).id;
   return database
     .select()
     .from(users)
+    .where(notInArray(users.id, database.select().from(blocks)))
     .orderBy(users.displayName)
     .all()
     .filter((user) => user.id !== ownId);

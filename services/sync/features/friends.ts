@@ -13,6 +13,7 @@ import {
   deleteBlockRow,
   getBlockedUsers,
   getBlockKey,
+  isUserBlocked,
   storeBlock,
 } from "@/services/database/queries/blocks";
 import {
@@ -21,6 +22,7 @@ import {
   getFriendships,
   storeFriendships,
 } from "@/services/database/queries/friendships";
+import { getEntityItems } from "@/services/database/queries/outboxItems";
 import { storeUsers } from "@/services/database/queries/users";
 import type { Friendship } from "@/services/database/schema/friends";
 import { pullAfterAccessChange } from "@/services/sync/pullAfterAccessChange";
@@ -131,11 +133,17 @@ export const blocksPull: Pull<ApiSchemas["UserSummary"][]> = {
 
 export function createHunterPull(
   userId: string,
-): Pull<ApiSchemas["UserSummary"]> {
+): Pull<ApiSchemas["UserSummary"][]> {
   return {
     key: `hunter:${userId}`,
-    fetchData: ({ api }) => fetchHunter(api, userId),
-    storeData: ({ database }, hunter) => storeUsers(database, [hunter]),
+    async fetchData({ api, database }) {
+      // The server answers 404 while the user's own block stands, which is until their unblock has been sent.
+      const isBlocked =
+        isUserBlocked(database, userId) ||
+        getEntityItems(database, getBlockKey(userId)).length > 0;
+      return isBlocked ? [] : [await fetchHunter(api, userId)];
+    },
+    storeData: ({ database }, hunters) => storeUsers(database, hunters),
   };
 }
 

@@ -69,29 +69,36 @@ function clearMembers(
   }
 }
 
+/** False while the group, or the user's own membership of it, has an unsent write. */
+function canOverwriteGroup(
+  groupId: string,
+  userId: string,
+  guard: PullGuard,
+): boolean {
+  return (
+    guard.canOverwrite(getGroupKey(groupId)) &&
+    guard.canOverwrite(getMemberKey({ groupId, userId }))
+  );
+}
+
 function storeOwnGroup(
   { database, userId }: Session,
   group: ApiSchemas["Group"],
   guard: PullGuard,
 ): void {
   const { id: groupId, role, status } = group;
-  if (
-    role &&
-    status &&
-    guard.canOverwrite(getGroupKey(groupId)) &&
-    guard.canOverwrite(getMemberKey({ groupId, userId }))
-  ) {
+  if (role && status && canOverwriteGroup(groupId, userId, guard)) {
     storeGroup(database, group);
     storeMembers(database, [{ groupId, userId, role, status }]);
   }
 }
 
 function storeGroupDetail(
-  { database }: Session,
+  { database, userId }: Session,
   group: ApiSchemas["GroupDetail"],
   guard: PullGuard,
 ): void {
-  if (!guard.canOverwrite(getGroupKey(group.id))) {
+  if (!canOverwriteGroup(group.id, userId, guard)) {
     return;
   }
   storeGroup(database, group);

@@ -1,0 +1,127 @@
+from uuid import uuid4
+
+import pytest
+
+from layon.groups.models import Group, GroupMember, MembershipStatus
+from layon.territories.models import TerritoryShare
+from tests.factories.accounts import UserFactory
+from tests.factories.groups import GroupFactory, GroupMemberFactory
+from tests.factories.hunts import HuntDayFactory
+from tests.factories.territories import TerritoryShareFactory
+from tests.support.authentication import create_auth_headers
+from tests.support.concurrency import run_concurrently
+from tests.support.database import count_rows, reload_row
+
+
+def create_group(client, user, **fields):
+    return client.post(
+        "/groups", json={"id": uuid4(), "name": "ACCA du Val", **fields}, headers=create_auth_headers(user)
+    )
+
+
+def update_group(client, group, **changes):
+    return client.patch(f"/groups/{group.id}", json=changes, headers=create_auth_headers(group.owner))
+
+
+def delete_group(client, user, group_id):
+    return client.delete(f"/groups/{group_id}", headers=create_auth_headers(user))
+
+
+def test_creator_is_active_admin(client):
+    response = create_group(client, UserFactory())
+
+    assert (response.status_code, response.json["role"], response.json["status"]) == (201, "admin", "active")
+
+
+def test_approval_is_on_by_default(client):
+    assert create_group(client, UserFactory()).json["requiresApproval"] is True
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_status"),
+    [({"name": " ab "}, 422), ({"name": "🐗" * 60}, 201), ({"name": "a" * 61}, 422), ({"description": "a" * 501}, 422)],
+)
+def test_creation_checks_text_lengths(client, fields, expected_status):
+    assert create_group(client, UserFactory(), **fields).status_code == expected_status
+
+
+def test_text_is_stored_as_typed(client):
+    text = '🐗 L\'Étoile "100%" <b>a_b</b> \\'
+
+    group = create_group(client, UserFactory(), name=text, description=text).json
+
+    assert (group["name"], group["description"]) == (text, text)
+
+
+def test_concurrent_replays_create_one_group(app):
+    headers, body = create_auth_headers(UserFactory()), {"id": uuid4(), "name": "ACCA du Val"}
+
+    def post_group():
+        return app.test_client().post("/groups", json=body, headers=headers)
+
+    responses = run_concurrently(post_group, post_group)
+
+    assert sorted(response.status_code for response in responses) == [200, 201]
+
+
+def test_creation_with_another_users_id_returns_409(client):
+    assert create_group(client, UserFactory(), id=GroupFactory().id).status_code == 409
+
+
+def test_replayed_creation_does_not_restore_deleted_group(client):
+    user, group_id = UserFactory(), uuid4()
+    create_group(client, user, id=group_id)
+    delete_group(client, user, group_id)
+
+    create_group(client, user, id=group_id)
+
+    assert count_rows(Group) == 0
+
+
+def test_replayed_edit_requests_no_second_pull(client, push_gateway):
+    group = GroupFactory()
+
+    update_group(client, group, name="Renamed")
+    update_group(client, group, name="Renamed")
+
+    assert len(push_gateway.calls) == 1
+
+
+def test_renaming_keeps_territory_shares(client):
+    group = TerritoryShareFactory(user=None, group=GroupFactory()).group
+
+    assert update_group(client, group, name="Renamed").json["territoryShareCount"] == 1
+
+
+def test_turning_approval_off_deletes_territory_shares(client):
+    group = TerritoryShareFactory(user=None, group=GroupFactory()).group
+
+    update_group(client, group, requiresApproval=False)
+
+    assert count_rows(TerritoryShare) == 0
+
+
+def test_turning_approval_off_accepts_requests(client):
+    member = GroupMemberFactory(status=MembershipStatus.REQUESTED)
+
+    update_group(client, member.group, requiresApproval=False)
+
+    assert reload_row(member).status is MembershipStatus.ACTIVE
+
+
+def test_deleting_twice_succeeds(client):
+    group = GroupMemberFactory().group
+    delete_group(client, group.owner, group.id)
+
+    response = delete_group(client, group.owner, group.id)
+
+    assert (response.status_code, count_rows(GroupMember)) == (204, 0)
+
+
+def test_deletion_makes_community_event_private(client):
+    group = GroupFactory()
+    hunt_day = HuntDayFactory(group=group, organiser=group.owner, is_community_event=True)
+
+    delete_group(client, group.owner, group.id)
+
+    assert (reload_row(hunt_day).group_id, hunt_day.is_community_event) == (None, False)
