@@ -20,7 +20,7 @@ def is_hunt_participant(user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElem
 def select_participant_ids(hunt_day_id: UUID) -> CompoundSelect[UUID]:
     """Select hunt_day_id's organiser and the invitees who have accepted."""
     return union_all(
-        select(HuntDay.organiser_id.label("user_id")).where(HuntDay.id == hunt_day_id).correlate(None),
+        select(HuntDay.organiser_id.label("user_id")).where(HuntDay.id == hunt_day_id),
         select(Invitation.user_id).where(
             Invitation.hunt_day_id == hunt_day_id, Invitation.status == InvitationStatus.ACCEPTED
         ),
@@ -30,7 +30,7 @@ def select_participant_ids(hunt_day_id: UUID) -> CompoundSelect[UUID]:
 def select_own_hunt_day_ids(user_id: UUID) -> CompoundSelect[UUID]:
     """Select the hunt days that user_id organises, is invited to or has asked to take part in."""
     return union_all(
-        select(HuntDay.id).where(HuntDay.organiser_id == user_id).correlate(None),
+        select(HuntDay.id).where(HuntDay.organiser_id == user_id),
         select(Invitation.hunt_day_id).where(Invitation.user_id == user_id),
     )
 

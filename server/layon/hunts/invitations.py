@@ -13,7 +13,7 @@ from layon.core.errors import ConflictError, ForbiddenError, InvalidFieldError
 from layon.core.replays import create_once
 from layon.hunts.models import MAX_PARTICIPANT_COUNT, HuntDay, Invitation, InvitationStatus, InvitationWrite
 from layon.hunts.notifications import create_hunt_notifications
-from layon.hunts.queries import lock_visible_hunt_day, require_organiser
+from layon.hunts.queries import HuntDayNotFoundError, lock_visible_hunt_day, require_organiser
 from layon.hunts.transitions import require_open_hunt
 from layon.live.changes import record_hunt_change
 from layon.notifications.models import NotificationKind
@@ -128,7 +128,13 @@ def write_invitation(
 
 def delete_invitation(user: User, hunt_day_id: UUID, invitee_id: UUID) -> None:
     """Remove an invitee or decline a request as the organiser, or withdraw user's own request. Idempotent."""
-    hunt_day = lock_visible_hunt_day(user, hunt_day_id)
+    try:
+        hunt_day = lock_visible_hunt_day(user, hunt_day_id)
+    except HuntDayNotFoundError:
+        # A withdrawal can end user's access to the hunt day, and its replay must succeed.
+        if invitee_id == user.id:
+            return
+        raise
     is_invitee = invitee_id in hunt_day.invitee_ids
     is_withdrawal = invitee_id == user.id and not is_invitee
     if not is_withdrawal:

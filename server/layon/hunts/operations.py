@@ -19,6 +19,7 @@ from layon.hunts.transitions import require_open_hunt
 from layon.live.changes import record_hunt_change
 from layon.notifications.models import NotificationKind
 from layon.notifications.operations import request_pull
+from layon.territories.access import get_editable_territory
 
 # Invitees get an inbox entry when one of these fields changes.
 NOTIFIED_FIELD_NAMES = {"title", "starts_at", "ends_at", "territory_id", "notes"}
@@ -53,6 +54,8 @@ def apply_fields(user: User, hunt_day: HuntDay, fields: HuntDayFields) -> set[st
     """Validate and assign the fields that differ from hunt_day's. Returns their names."""
     changes = {name: value for name, value in fields.items() if getattr(hunt_day, name) != value}
     validate_time_order(fields.get("starts_at", hunt_day.starts_at), fields.get("ends_at", hunt_day.ends_at))
+    if "territory_id" in changes and fields["territory_id"] is not None:
+        get_editable_territory(user, fields["territory_id"])
     if "group_id" in changes or changes.get("is_community_event"):
         validate_group(
             user,

@@ -69,8 +69,7 @@ def build_hunt_day_view(hunt_day: HuntDay, has_detail_access: bool) -> View:
         "starts_at": hunt_day.starts_at,
         "ends_at": hunt_day.ends_at,
         "time_zone": hunt_day.time_zone,
-        # Deleting a group only sets group_id to NULL.
-        "is_community_event": hunt_day.is_community_event and hunt_day.group_id is not None,
+        "is_community_event": hunt_day.is_community_event,
         "state": hunt_day.state,
         "revision": hunt_day.revision,
     }

@@ -1,10 +1,11 @@
 from datetime import UTC, datetime, timedelta
 
-from factory import LazyAttribute, LazyFunction, Sequence, SubFactory, Trait
+from factory import LazyAttribute, LazyFunction, SelfAttribute, Sequence, SubFactory, Trait
 
 from layon.hunts.models import HuntDay, HuntState, Invitation, InvitationStatus
 from tests.factories.accounts import UserFactory
 from tests.factories.base import CURRENT_TIME, RANDOM_ID, BaseFactory
+from tests.factories.groups import GroupFactory
 
 
 class HuntDayFactory(BaseFactory):
@@ -16,6 +17,14 @@ class HuntDayFactory(BaseFactory):
             state=HuntState.LIVE,
             starts_at=LazyFunction(lambda: datetime.now(UTC) - timedelta(hours=1)),
             live_started_at=LazyAttribute(lambda hunt_day: hunt_day.starts_at),
+        )
+        is_ended = Trait(
+            is_live=True,
+            state=HuntState.ENDED,
+            live_ended_at=LazyAttribute(lambda hunt_day: hunt_day.live_started_at + timedelta(minutes=30)),
+        )
+        is_published = Trait(
+            is_community_event=True, group=SubFactory(GroupFactory, owner=SelfAttribute("..organiser"))
         )
 
     id = RANDOM_ID

@@ -1,0 +1,16 @@
+from uuid import uuid4
+
+from sqlalchemy import select
+
+from layon.notifications.models import Notification
+from tests.support.authentication import create_auth_headers
+from tests.support.database import session
+
+
+def post_invitation(client, author, hunt_day, invitee, status="invited", **fields):
+    body = {"id": uuid4(), "huntDayId": hunt_day.id, "userId": invitee.id, "status": status} | fields
+    return client.post("/invitations", json=body, headers=create_auth_headers(author))
+
+
+def get_notification_kinds(user):
+    return session.scalars(select(Notification.kind).where(Notification.user_id == user.id)).all()
