@@ -1,5 +1,14 @@
-import { addDays, DAYS_PER_WEEK, getLocalDate, TIME_FORMAT } from "./calendar";
+import {
+  addDays,
+  DATE_FORMAT,
+  DAYS_PER_WEEK,
+  getLocalDate,
+  TIME_FORMAT,
+} from "./calendar";
 import { moment } from "./time";
+
+const DEFAULT_START_TIME = "08:30";
+const DEFAULT_END_TIME = "17:00";
 
 /** A hunt day's times as the form shows them: a "YYYY-MM-DD" date and "HH:mm" times, local to `timeZone`. */
 export interface HuntSchedule {
@@ -43,6 +52,24 @@ export function convertPeriodToSchedule({
     endTime: moment(endsAt).tz(timeZone).format(TIME_FORMAT),
     endsNextDay: getLocalDate(endsAt, timeZone) !== date,
     timeZone,
+  };
+}
+
+/** Uses `date` if it is valid. Otherwise today, or tomorrow once the default end time has passed. */
+export function getDefaultSchedule(
+  date: string | undefined,
+  timeMs: number,
+): HuntSchedule {
+  const isEvening = moment(timeMs).format(TIME_FORMAT) >= DEFAULT_END_TIME;
+  return {
+    date:
+      date && moment(date, DATE_FORMAT, true).isValid()
+        ? date
+        : addDays(getLocalDate(timeMs), isEvening ? 1 : 0),
+    startTime: DEFAULT_START_TIME,
+    endTime: DEFAULT_END_TIME,
+    endsNextDay: false,
+    timeZone: moment.tz.guess(),
   };
 }
 

@@ -3,14 +3,14 @@ import { HOUR_MS } from "./time";
 const START_WINDOW_LEAD_TIME_MS = 2 * HOUR_MS;
 export const MAX_LIVE_DURATION_MS = 12 * HOUR_MS;
 
-interface HuntTimes {
+export interface HuntTimes {
   state: "scheduled" | "live" | "ended" | "cancelled";
   startsAt: string;
   endsAt: string;
   liveStartedAt: string | null;
 }
 
-interface Participation {
+export interface Participation {
   ownStatus: string | null;
 }
 
@@ -21,6 +21,11 @@ export type HuntPhase =
 /** Whether the signed-in user organises the hunt day or has accepted its invitation. */
 export function isParticipant({ ownStatus }: Participation): boolean {
   return ownStatus === "organiser" || ownStatus === "accepted";
+}
+
+/** Whether the signed-in user may see the territory's name, the notes and the invitees. */
+export function canViewHuntDetails({ ownStatus }: Participation): boolean {
+  return ownStatus !== null && ownStatus !== "requested";
 }
 
 /** The start window closes at `endsAt`. */
@@ -62,6 +67,13 @@ export function getHuntPhase(huntDay: HuntTimes, timeMs: number): HuntPhase {
 /** Whether the hunt day and its invitations can still change. */
 export function isOpenPhase(phase: HuntPhase): boolean {
   return phase !== "over" && phase !== "cancelled";
+}
+
+export function canManageInvitees(
+  { ownStatus }: Participation,
+  phase: HuntPhase,
+): boolean {
+  return ownStatus === "organiser" && isOpenPhase(phase);
 }
 
 /** An invitee with no network cannot learn of the start, so they may open live mode throughout the start window. */

@@ -6,6 +6,7 @@ import type { AppConfiguration } from "@/services/device/configuration";
 import type { Adapters } from "@/services/device/interfaces";
 
 import { createCrashReporter } from "./crashReporter";
+import { createDateTimePicker } from "./dateTimePicker";
 import { createDeviceMonitor } from "./deviceMonitor";
 import { createFileStore } from "./fileStore";
 import { createIdentityProvider } from "./identityProvider";
@@ -22,6 +23,7 @@ export function createBrowserAdapters(
   return {
     configuration,
     crashReporter: createCrashReporter(),
+    dateTimePicker: createDateTimePicker(),
     deviceMonitor: createDeviceMonitor(),
     fileStore: createFileStore(),
     haptics: createHaptics(),

@@ -35,28 +35,14 @@ const scheduleSchema = v.pipe(
   ),
 );
 
-export const huntDayFormSchema = v.pipe(
-  v.object({
-    title: createTextSchema({ minLength: 1, maxLength: MAX_HUNT_TITLE_LENGTH }),
-    schedule: scheduleSchema,
-    territoryId: v.nullable(v.string()),
-    groupId: v.nullable(v.string()),
-    isCommunityEvent: v.boolean(),
-    notes: createTextSchema({ maxLength: MAX_HUNT_NOTES_LENGTH }),
-    invitees: v.pipe(
-      v.array(inviteeSchema),
-      v.maxLength(MAX_INVITEE_COUNT, () =>
-        i18next.t("hunts.errors.too_many_participants"),
-      ),
-    ),
-  }),
-  v.forward(
-    v.check(
-      ({ groupId, isCommunityEvent }) => groupId !== null || !isCommunityEvent,
-      () => i18next.t("hunts.errors.event_group_required"),
-    ),
-    ["isCommunityEvent"],
-  ),
-);
+export const huntDayFormSchema = v.object({
+  title: createTextSchema({ minLength: 1, maxLength: MAX_HUNT_TITLE_LENGTH }),
+  schedule: scheduleSchema,
+  territoryId: v.nullable(v.string()),
+  groupId: v.nullable(v.string()),
+  isCommunityEvent: v.boolean(),
+  notes: createTextSchema({ maxLength: MAX_HUNT_NOTES_LENGTH }),
+  invitees: v.array(inviteeSchema),
+});
 
 export type HuntDayFormValues = v.InferOutput<typeof huntDayFormSchema>;

@@ -8,7 +8,8 @@ export const hunts: typeof french = {
     create: "New hunt day",
     previousMonth: "Previous month",
     nextMonth: "Next month",
-    today: "Today",
+    currentMonth: "Back to the current month",
+    schedule: "Schedule a hunt day",
     huntCount_one: "{{count}} hunt",
     huntCount_other: "{{count}} hunts",
     unanswered: "unanswered invitation",
@@ -40,7 +41,6 @@ export const hunts: typeof french = {
   groupList: {
     emptyTitle: "No hunts planned",
     emptyMessage: "This group’s hunt days appear here.",
-    past: "Past hunts",
     showMore: "Show more hunts",
   },
   phases: { live: "Live", over: "Ended", cancelled: "Cancelled" },
@@ -59,6 +59,7 @@ export const hunts: typeof french = {
     leaveMessage:
       "The organiser will be told. You will lose access to live mode and to the map lent for this hunt.",
     stay: "I’m coming",
+    declined: "You declined this invitation.",
   },
   form: {
     createTitle: "New hunt day",
@@ -77,6 +78,10 @@ export const hunts: typeof french = {
     territory: "Territory",
     group: "Group",
     none: "None",
+    noGroup: "None: only invitees see it",
+    noAccess: "You no longer have access",
+    searchTimeZone: "Search for a city",
+    noTimeZone: "No time zone found. Try the name of the capital.",
     clearGroup: "Remove the group",
     communityEvent: "Open to the community",
     communityEventDetail:
@@ -98,9 +103,9 @@ export const hunts: typeof french = {
     notes: "Notes",
     chat: "Chat",
     private: "Only invitees see the territory, the notes and who is invited.",
-    mapAfterAcceptance: "The territory’s map will appear once you accept.",
-    cancelled: "This hunt day is cancelled.",
-    over: "This hunt day is over.",
+    mapAfterAcceptance: "map shown once you accept",
+    pendingAnswer:
+      "Not sent to the organiser yet. It will be sent automatically.",
     pendingChange:
       "Not sent yet, so invitees cannot see it. It will be sent automatically.",
     duplicate: "Duplicate",
@@ -115,7 +120,7 @@ export const hunts: typeof french = {
   liveMode: {
     start: "Start live",
     join: "Join live",
-    opensAt: "Available 2\u00a0h before the start: {{time}}.",
+    opensAt: "Available 2\u00a0h before the start.\n{{time}}",
     waiting:
       "You are taking part. Live mode opens when the organiser starts it.",
     offline:
@@ -131,12 +136,13 @@ export const hunts: typeof french = {
     declinedCount: "{{count}}\u00a0no",
     invitedCount: "{{count}}\u00a0waiting",
     none: "Nobody yet",
+    hunters: "Hunters",
+    group: "Group",
     inviteHunters: "Invite hunters",
     inviteGroup: "Invite a whole group",
     groupAdded_zero: "This group has nobody else to invite.",
     groupAdded_one: "{{count}} member added to the invitees.",
     groupAdded_other: "{{count}} members added to the invitees.",
-    showAll: "Show all {{count}} invitees",
     unsent: "Not sent yet",
     openProfile: "View profile",
     remove: "Remove from the hunt day",
@@ -147,7 +153,9 @@ export const hunts: typeof french = {
     removeConfirm: "Remove",
   },
   requests: {
-    title: "Requests to take part",
+    title_one: "{{count}} request to take part",
+    title_other: "{{count}} requests to take part",
+    hint: "The organiser decides on each request.",
     send: "Ask to take part",
     waiting: "Your request is waiting for the organiser’s answer.",
     withdraw: "Withdraw my request",

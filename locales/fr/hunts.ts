@@ -6,7 +6,8 @@ export const hunts = {
     create: "Nouvelle journée",
     previousMonth: "Mois précédent",
     nextMonth: "Mois suivant",
-    today: "Aujourd’hui",
+    currentMonth: "Revenir au mois en cours",
+    schedule: "Programmer une journée",
     huntCount_one: "{{count}} chasse",
     huntCount_other: "{{count}} chasses",
     unanswered: "invitation sans réponse",
@@ -38,7 +39,6 @@ export const hunts = {
   groupList: {
     emptyTitle: "Aucune chasse prévue",
     emptyMessage: "Les journées rattachées à ce groupe s’affichent ici.",
-    past: "Chasses passées",
     showMore: "Voir plus de chasses",
   },
   phases: { live: "En cours", over: "Terminée", cancelled: "Annulée" },
@@ -57,6 +57,7 @@ export const hunts = {
     leaveMessage:
       "L’organisateur sera prévenu. Vous n’aurez plus accès au direct, ni à la carte prêtée pour cette chasse.",
     stay: "Je viens",
+    declined: "Vous avez refusé cette invitation.",
   },
   form: {
     createTitle: "Nouvelle journée",
@@ -75,6 +76,10 @@ export const hunts = {
     territory: "Territoire",
     group: "Groupe",
     none: "Aucun",
+    noGroup: "Aucun : seuls les invités la voient",
+    noAccess: "Vous n’y avez plus accès",
+    searchTimeZone: "Chercher une ville",
+    noTimeZone: "Aucun fuseau trouvé. Essayez le nom anglais de la capitale.",
     clearGroup: "Retirer le groupe",
     communityEvent: "Ouvrir à la communauté",
     communityEventDetail:
@@ -97,10 +102,9 @@ export const hunts = {
     chat: "Discussion",
     private:
       "Le territoire, les notes et la liste des invités sont réservés aux invités.",
-    mapAfterAcceptance:
-      "La carte du territoire s’affichera quand vous aurez accepté.",
-    cancelled: "Cette journée est annulée.",
-    over: "Cette journée est terminée.",
+    mapAfterAcceptance: "carte visible après acceptation",
+    pendingAnswer:
+      "Pas encore envoyé à l’organisateur. L’envoi est automatique.",
     pendingChange:
       "Pas encore envoyé : les invités ne le voient pas. L’envoi est automatique.",
     duplicate: "Dupliquer",
@@ -116,7 +120,7 @@ export const hunts = {
   liveMode: {
     start: "Lancer le direct",
     join: "Rejoindre le direct",
-    opensAt: "Possible 2\u00a0h avant le début : {{time}}.",
+    opensAt: "Le direct se lance dès 2\u00a0h avant le début.\n{{time}}",
     waiting:
       "Vous participez. Le direct s’ouvrira quand l’organisateur le lancera.",
     offline:
@@ -132,12 +136,13 @@ export const hunts = {
     declinedCount: "{{count}}\u00a0non",
     invitedCount: "{{count}}\u00a0en\u00a0attente",
     none: "Personne pour l’instant",
+    hunters: "Chasseurs",
+    group: "Un groupe",
     inviteHunters: "Inviter des chasseurs",
     inviteGroup: "Inviter tout un groupe",
     groupAdded_zero: "Ce groupe n’a personne d’autre à inviter.",
     groupAdded_one: "{{count}} membre ajouté aux invités.",
     groupAdded_other: "{{count}} membres ajoutés aux invités.",
-    showAll: "Voir les {{count}} invités",
     unsent: "Pas encore envoyé",
     openProfile: "Voir son profil",
     remove: "Retirer de la journée",
@@ -148,7 +153,9 @@ export const hunts = {
     removeConfirm: "Retirer",
   },
   requests: {
-    title: "Demandes de participation",
+    title_one: "{{count}} demande de participation",
+    title_other: "{{count}} demandes de participation",
+    hint: "C’est l’organisateur qui décide.",
     send: "Demander à participer",
     waiting: "Votre demande attend la réponse de l’organisateur.",
     withdraw: "Retirer ma demande",

@@ -27,6 +27,7 @@ import {
   startLiveHuntHandler,
   updateHuntDayHandler,
 } from "@/services/sync/features/hunts/huntDayHandlers";
+import { getTerritoryKey } from "@/services/sync/features/territories/keys";
 import { enqueueWrite } from "@/services/sync/outbox";
 import type { OutboxHandler } from "@/services/sync/types";
 
@@ -64,7 +65,7 @@ export function validateInviteeCount(inviteeCount: number): void {
 
 function getParentKeys({ territoryId, groupId }: HuntDayInput): string[] {
   return [
-    ...(territoryId ? [`territory:${territoryId}`] : []),
+    ...(territoryId ? [getTerritoryKey(territoryId)] : []),
     ...(groupId ? [getGroupKey(groupId)] : []),
   ];
 }

@@ -1,4 +1,5 @@
 import { createFakeCrashReporter } from "./crashReporter";
+import { createFakeDateTimePicker } from "./dateTimePicker";
 import { createFakeDeviceMonitor } from "./deviceMonitor";
 import { createFakeFileStore } from "./fileStore";
 import { createFakeHaptics } from "./haptics";
@@ -14,6 +15,7 @@ import { createFakeSqliteDriver } from "./sqliteDriver";
 export function createFakeAdapters() {
   return {
     crashReporter: createFakeCrashReporter(),
+    dateTimePicker: createFakeDateTimePicker(),
     deviceMonitor: createFakeDeviceMonitor(),
     fileStore: createFakeFileStore(),
     haptics: createFakeHaptics(),

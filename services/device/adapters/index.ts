@@ -2,6 +2,7 @@ import type { AppConfiguration } from "@/services/device/configuration";
 import type { Adapters } from "@/services/device/interfaces";
 
 import { createCrashReporter } from "./crashReporter";
+import { createDateTimePicker } from "./dateTimePicker";
 import { createDeviceMonitor } from "./deviceMonitor";
 import { createFileStore } from "./fileStore";
 import { createHaptics } from "./haptics";
@@ -22,6 +23,7 @@ export function createDeviceAdapters(
   return {
     configuration,
     crashReporter: createCrashReporter(configuration),
+    dateTimePicker: createDateTimePicker(),
     deviceMonitor: createDeviceMonitor(configuration),
     fileStore: createFileStore(),
     haptics: createHaptics(),

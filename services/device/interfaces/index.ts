@@ -1,5 +1,6 @@
 import type { AppConfiguration } from "../configuration";
 import type { CrashReporter } from "./crashReporter";
+import type { DateTimePicker } from "./dateTimePicker";
 import type { DeviceMonitor } from "./deviceMonitor";
 import type { FileStore } from "./fileStore";
 import type { Haptics } from "./haptics";
@@ -17,6 +18,7 @@ import type { Transport } from "./transport";
 export interface Adapters {
   configuration: AppConfiguration;
   crashReporter: CrashReporter;
+  dateTimePicker: DateTimePicker;
   deviceMonitor: DeviceMonitor;
   fileStore: FileStore;
   haptics: Haptics;

@@ -1,0 +1,52 @@
+import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
+import type { ReactNode } from "react";
+
+import { useCurrentTimeMs } from "@/hooks/useCurrentTimeMs";
+import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
+import { useLocale } from "@/hooks/useLocale";
+import { joinDetails } from "@/lib/formatting";
+import { formatRelativeDayAndTime } from "@/lib/huntFormatting";
+import { getHuntPhase, isOpenPhase, isParticipant } from "@/lib/huntTiming";
+import { MINUTE_MS } from "@/lib/time";
+import { getOwnHuntDays } from "@/services/database/queries/huntDays";
+import { colors } from "@/theme";
+
+import { HuntDayLinkCard } from "./HuntDayLinkCard";
+import { HuntStatusBadge } from "./HuntStatusBadge";
+
+/** The live or next hunt day in which the user takes part. Renders nothing if there is none. */
+export function NextHuntCard(): ReactNode {
+  const locale = useLocale();
+  const timeMs = useCurrentTimeMs(MINUTE_MS);
+  const huntDay = useDatabaseQuery(getOwnHuntDays).find(
+    (candidate) =>
+      isParticipant(candidate) && isOpenPhase(getHuntPhase(candidate, timeMs)),
+  );
+  if (!huntDay) {
+    return null;
+  }
+
+  const isLive = huntDay.state === "live";
+  return (
+    <HuntDayLinkCard
+      huntDay={huntDay}
+      tone={isLive ? "accent" : "primary"}
+      subtitle={joinDetails(
+        formatRelativeDayAndTime(
+          huntDay.startsAt,
+          timeMs,
+          locale,
+          huntDay.timeZone,
+        ),
+        huntDay.territoryName,
+      )}
+      trailing={
+        isLive ? (
+          <HuntStatusBadge huntDay={huntDay} phase="live" />
+        ) : (
+          <CaretRightIcon size={16} weight="bold" color={colors.text} />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,135 @@
+import { EraserIcon } from "phosphor-react-native/src/icons/Eraser";
+import { type ReactNode, useState } from "react";
+import { Controller } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/common/Button";
+import { ConfirmDialog } from "@/components/common/ConfirmDialog";
+import { FormBody } from "@/components/common/FormBody";
+import { FormTextField } from "@/components/common/FormTextField";
+import { RoundButton } from "@/components/common/RoundButton";
+import { RowGroup } from "@/components/common/RowGroup";
+import { Screen } from "@/components/common/Screen";
+import { ScreenHeader } from "@/components/common/ScreenHeader";
+import { OfflineNotice } from "@/components/sync/OfflineNotice";
+import { useDraftForm } from "@/hooks/useDraftForm";
+import { convertScheduleToPeriod } from "@/lib/huntSchedule";
+import {
+  huntDayFormSchema,
+  type HuntDayFormValues,
+  MAX_HUNT_NOTES_LENGTH,
+  MAX_HUNT_TITLE_LENGTH,
+} from "@/lib/validation/hunts";
+import type { User } from "@/services/database/schema/accounts";
+import type { HuntDayInput } from "@/services/operations/huntDays";
+
+import { GroupFields } from "./GroupFields";
+import { InviteesField } from "./InviteesField";
+import { ScheduleFields } from "./ScheduleFields";
+import { TerritoryRow } from "./TerritoryRow";
+import { TimeZoneRow } from "./TimeZoneRow";
+
+interface Props {
+  mode: "create" | "edit" | "duplicate";
+  /** The hunt day or the group that the form was opened from. Each has its own draft. */
+  sourceId?: string;
+  defaultValues: HuntDayFormValues;
+  onSubmit: (input: HuntDayInput, invitees: User[]) => void;
+}
+
+export function HuntDayForm({
+  mode,
+  sourceId = "",
+  defaultValues,
+  onSubmit,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const [isResetDialogVisible, setIsResetDialogVisible] = useState(false);
+  const { form, submitForm, discardDraft } = useDraftForm<HuntDayFormValues>({
+    draftKey: `huntDay:${mode}:${sourceId}`,
+    schema: huntDayFormSchema,
+    defaultValues,
+    onSubmit: ({ schedule, notes, invitees, ...fields }) =>
+      onSubmit(
+        {
+          ...fields,
+          ...convertScheduleToPeriod(schedule),
+          notes: notes || null,
+        },
+        invitees,
+      ),
+  });
+  const { control } = form;
+
+  return (
+    <Screen backgroundColor="surface">
+      <ScreenHeader
+        title={t(`hunts.form.${mode}Title`)}
+        backKind="close"
+        hasOfflineBanner={false}
+        action={
+          <RoundButton
+            icon={EraserIcon}
+            label={t("hunts.form.reset")}
+            onPress={() => setIsResetDialogVisible(true)}
+          />
+        }
+      />
+      <FormBody
+        footer={
+          <Button
+            label={t(
+              mode === "edit" ? "common.actions.save" : "hunts.form.create",
+            )}
+            onPress={submitForm}
+          />
+        }
+      >
+        <OfflineNotice />
+        <FormTextField
+          control={control}
+          name="title"
+          label={t("hunts.form.title")}
+          placeholder={t("hunts.form.titlePlaceholder")}
+          maxLength={MAX_HUNT_TITLE_LENGTH}
+        />
+        <ScheduleFields control={control} />
+        <RowGroup isOutlined>
+          <TerritoryRow control={control} />
+          <GroupFields control={control} />
+          <Controller
+            control={control}
+            name="schedule"
+            render={({ field }) => (
+              <TimeZoneRow
+                value={field.value.timeZone}
+                onChange={(timeZone) =>
+                  field.onChange({ ...field.value, timeZone })
+                }
+              />
+            )}
+          />
+        </RowGroup>
+        {mode !== "edit" && <InviteesField control={control} />}
+        <FormTextField
+          control={control}
+          name="notes"
+          label={t("hunts.form.notes")}
+          placeholder={t("hunts.form.notesPlaceholder")}
+          maxLength={MAX_HUNT_NOTES_LENGTH}
+          multiline
+        />
+      </FormBody>
+      <ConfirmDialog
+        isVisible={isResetDialogVisible}
+        onClose={() => setIsResetDialogVisible(false)}
+        onConfirm={discardDraft}
+        icon={EraserIcon}
+        title={t("hunts.form.resetTitle")}
+        message={t("hunts.form.resetMessage")}
+        confirmLabel={t("hunts.form.resetConfirm")}
+        cancelLabel={t("common.actions.keep")}
+      />
+    </Screen>
+  );
+}
