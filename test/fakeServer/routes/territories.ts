@@ -5,6 +5,7 @@ import {
 } from "@/test/fakeServer/fakeServer";
 
 import { getUserSummary } from "./accounts";
+import { isHuntParticipant } from "./hunts";
 
 const FEATURE_DEFAULTS = {
   category: null,
@@ -27,10 +28,7 @@ export function registerTerritoriesRoutes(server: FakeServer) {
         (huntDay.state === "live" ||
           (huntDay.state === "scheduled" &&
             huntDay.endsAt > server.getTimestamp())) &&
-        huntDay.invitations.some(
-          (invitation) =>
-            invitation.userId === userId && invitation.status === "accepted",
-        ),
+        isHuntParticipant(server, huntDay.id, userId),
     );
   }
 
