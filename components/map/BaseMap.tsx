@@ -86,7 +86,7 @@ export function BaseMap({
     () => getViewport(idleCamera, size),
     [idleCamera, size],
   );
-  const tiles = useMapTiles(viewport.bounds);
+  const tiles = useMapTiles(viewport);
 
   const reportIdle = useEffectEvent(() => onIdle?.(viewport));
   useEffect(() => {
@@ -146,7 +146,13 @@ export function BaseMap({
       </MapViewportContext>
       <View style={[styles.ornaments, { left, right, bottom }]}>
         {hasScale && <ScaleBar camera={idleCamera} />}
-        <MapAttribution attributions={tiles.attributions} />
+        <MapAttribution
+          attributions={
+            tiles.isCadastreMissing
+              ? [t("maps.noCadastre.label")]
+              : tiles.attributions
+          }
+        />
       </View>
     </View>
   );

@@ -5,6 +5,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { RoundButton } from "@/components/common/RoundButton";
 import type { MapHandle } from "@/hooks/map/useMapCamera";
+import type { Bounds } from "@/lib/geometry/types";
 import { sizes, spacing } from "@/theme";
 
 import { LayerSheet } from "./LayerSheet";
@@ -21,6 +22,12 @@ interface Props {
 export function MapControls({ mapRef, territoryId, style }: Props): ReactNode {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [visibleBounds, setVisibleBounds] = useState<Bounds | null>(null);
+
+  function openSheet(): void {
+    setVisibleBounds(mapRef.current?.getVisibleBounds() ?? null);
+    setIsSheetVisible(true);
+  }
 
   return (
     <>
@@ -30,7 +37,7 @@ export function MapControls({ mapRef, territoryId, style }: Props): ReactNode {
           label={t("maps.baseLayer")}
           size={sizes.touchTarget}
           isFloating
-          onPress={() => setIsSheetVisible(true)}
+          onPress={openSheet}
         />
         <LocateButton mapRef={mapRef} />
       </View>
@@ -38,6 +45,7 @@ export function MapControls({ mapRef, territoryId, style }: Props): ReactNode {
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
         territoryId={territoryId}
+        visibleBounds={visibleBounds}
       />
     </>
   );

@@ -11,10 +11,12 @@ import { createDeviceMonitor } from "./deviceMonitor";
 import { createFileStore } from "./fileStore";
 import { createIdentityProvider } from "./identityProvider";
 import { createMapEngine } from "./mapEngine";
+import { createMapboxPacks } from "./mapboxPacks";
 import { createPositionProvider } from "./positionProvider";
 import { createSecureStore } from "./secureStore";
 import { createShareSheet } from "./shareSheet";
 import { createSqliteDriver } from "./sqliteDriver";
+import { createTileClient } from "./tileClient";
 
 /** Browser stand-ins, and the phone's adapters whose library also runs in a browser. */
 export function createBrowserAdapters(
@@ -30,11 +32,13 @@ export function createBrowserAdapters(
     idGenerator: createIdGenerator(),
     identityProvider: createIdentityProvider(configuration),
     mapEngine: createMapEngine(),
+    mapboxPacks: createMapboxPacks(),
     photoPicker: createPhotoPicker(),
     positionProvider: createPositionProvider(),
     secureStore: createSecureStore(),
     shareSheet: createShareSheet(),
     sqliteDriver: createSqliteDriver(),
+    tileClient: createTileClient(),
     transport: createTransport(configuration),
   };
 }

@@ -13,6 +13,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import type { Bounds, Coordinate } from "@/lib/geometry/types";
 import {
   getFramingCamera,
+  getViewport,
   type MapCamera,
   type MapPadding,
   type MapSize,
@@ -31,6 +32,7 @@ export interface MapHandle {
   moveTo(coordinate: Coordinate): void;
   /** The coordinate at the centre of the whole view, padding included. */
   getCenter(): Coordinate;
+  getVisibleBounds(): Bounds;
 }
 
 interface Options {
@@ -93,6 +95,7 @@ export function useMapCamera({
         zoom: Math.max(currentCamera.current.zoom, POINT_ZOOM),
       }),
     getCenter: () => currentCamera.current.center,
+    getVisibleBounds: () => getViewport(currentCamera.current, size).bounds,
   }));
 
   useEffect(() => {

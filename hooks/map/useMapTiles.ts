@@ -1,44 +1,31 @@
 import { useState } from "react";
 
-import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
 import { useIsOffline } from "@/hooks/useIsOffline";
-import type { Bounds } from "@/lib/geometry/types";
-import { intersectBounds } from "@/lib/maps/boundsRelations";
-import { getMapRasters } from "@/services/database/queries/mapRasters";
-import type {
-  MapboxStyle,
-  RasterSource,
-} from "@/services/device/interfaces/mapEngine";
-import { MAPBOX_STYLES } from "@/services/maps/mapboxStyles";
+import type { MapViewport } from "@/lib/maps/camera";
+import { MAPBOX_STYLES } from "@/services/maps/mapboxTileSource";
+import { getMapTiles, type MapTiles } from "@/services/maps/mapTiles";
 
 import { useBaseLayer } from "./useBaseLayer";
+import { useSessionQuery } from "./useSessionQuery";
 
-interface MapTiles {
-  mapboxStyle: MapboxStyle | null;
-  rasters: RasterSource[];
-  attributions: string[];
-  handleStyleLoad(): void;
-}
-
-/** What a map that shows `visibleBounds` draws for the current base layer. */
-export function useMapTiles(visibleBounds: Bounds): MapTiles {
-  const baseLayer = useBaseLayer();
+/** What a map that shows `viewport` draws for the current base layer. */
+export function useMapTiles(
+  viewport: MapViewport,
+): MapTiles & { handleStyleLoad(): void } {
+  const layer = useBaseLayer();
   const isOffline = useIsOffline();
-  const rasters = useDatabaseQuery(getMapRasters, baseLayer);
+  const tiles = useSessionQuery(getMapTiles, { layer, viewport, isOffline });
+
+  // A style that has loaded keeps drawing, with its cached tiles, when the network drops.
   const [loadedStyleUrl, setLoadedStyleUrl] = useState<string>();
-  const style = MAPBOX_STYLES[baseLayer];
-  const mapboxStyle = !isOffline || loadedStyleUrl === style.url ? style : null;
+  const mapboxStyle =
+    MAPBOX_STYLES[layer].url === loadedStyleUrl
+      ? MAPBOX_STYLES[layer]
+      : tiles.mapboxStyle;
+
   return {
+    ...tiles,
     mapboxStyle,
-    rasters: rasters.map((raster) => ({
-      ...raster,
-      slot: "middle",
-      minTileZoom: raster.minZoom,
-      maxTileZoom: raster.maxZoom,
-    })),
-    attributions: rasters
-      .filter((raster) => intersectBounds(raster.bounds, visibleBounds))
-      .map((raster) => raster.attribution),
     handleStyleLoad: () => setLoadedStyleUrl(mapboxStyle?.url),
   };
 }

@@ -22,6 +22,63 @@ export const maps = {
     message:
       "Cette version de Layon n’a pas de clé Mapbox (MAPBOX_ACCESS_TOKEN). Le reste de l’application fonctionne.",
   },
+  noCadastre: {
+    label: "Pas de cadastre ici",
+    message:
+      "Aucun cadastre n’est configuré pour cette zone : la carte s’affiche sans les parcelles.",
+  },
+  offline: {
+    map: "Carte hors ligne",
+    ready: "Carte prête hors ligne",
+    territoryTitle: "{{name}} hors ligne",
+    download: "Télécharger la carte",
+    estimate: "{{layerName}} · environ {{size}}",
+    downloadAll: "Tout télécharger · {{size}}",
+    notDownloadable: "Non téléchargeable pour cette zone",
+    waiting: "En attente",
+    waitingForNetwork: "En attente de réseau",
+    states: {
+      queued: "{{size}} sur {{totalSize}}",
+      paused: "En pause · {{size}}",
+      complete: "Téléchargé · {{size}}",
+      partial: "Un secteur seulement · {{size}}",
+      outdated: "Incomplète, à mettre à jour",
+    },
+    actions: {
+      pause: "Mettre en pause : {{layerName}}",
+      resume: "Reprendre : {{layerName}}",
+      retry: "Réessayer : {{layerName}}",
+      update: "Mettre à jour : {{layerName}}",
+      cancel: "Annuler : {{layerName}}",
+      delete: "Supprimer : {{layerName}}",
+    },
+    territoryProblems: {
+      empty: "Ce territoire n’a encore ni limite ni point.",
+      tooLarge: "Ce territoire dépasse la limite de 50\u00a0000\u00a0ha.",
+    },
+    visibleArea: "Le téléchargement porte sur la zone affichée.",
+    zoomIn:
+      "Zoomez sur le secteur à télécharger (50\u00a0000\u00a0ha au plus).",
+    deleteTitle: "Supprimer cette carte ?",
+    deleteMessage:
+      "Le fond {{layerName}} de ce territoire ne s’affichera plus sans réseau.",
+  },
+  storage: {
+    title: "Cartes hors ligne",
+    summary:
+      "de cartes sur ce téléphone. Chacune couvre son territoire et 500\u00a0m autour, même sans réseau.",
+    emptyTitle: "Aucune carte hors ligne",
+    emptyMessage:
+      "Créez un territoire, puis téléchargez sa carte pour l’avoir sous les yeux même sans réseau.",
+    openMap: "Ouvrir la carte",
+  },
+  errors: {
+    offline_area_too_large:
+      "Un téléchargement est limité à 50\u00a0000\u00a0ha.",
+    tiles_unreachable: "Échec : le serveur de cartes ne répond pas.",
+    tiles_refused: "Échec : refusé par le serveur de cartes.",
+    tiles_not_stored: "Échec : libérez de la place sur le téléphone.",
+  },
   location: {
     locate: "Centrer sur ma position",
     allow: "Autoriser la localisation",

@@ -6,11 +6,13 @@ import { createFakeHaptics } from "./haptics";
 import { createFakeIdGenerator } from "./idGenerator";
 import { createFakeIdentityProvider } from "./identityProvider";
 import { createFakeMapEngine } from "./mapEngine";
+import { createFakeMapboxPacks } from "./mapboxPacks";
 import { createFakePhotoPicker } from "./photoPicker";
 import { createFakePositionProvider } from "./positionProvider";
 import { createFakeSecureStore } from "./secureStore";
 import { createFakeShareSheet } from "./shareSheet";
 import { createFakeSqliteDriver } from "./sqliteDriver";
+import { createFakeTileClient } from "./tileClient";
 
 export function createFakeAdapters() {
   return {
@@ -22,10 +24,12 @@ export function createFakeAdapters() {
     idGenerator: createFakeIdGenerator(),
     identityProvider: createFakeIdentityProvider(),
     mapEngine: createFakeMapEngine(),
+    mapboxPacks: createFakeMapboxPacks(),
     photoPicker: createFakePhotoPicker(),
     positionProvider: createFakePositionProvider(),
     secureStore: createFakeSecureStore(),
     shareSheet: createFakeShareSheet(),
     sqliteDriver: createFakeSqliteDriver(),
+    tileClient: createFakeTileClient(),
   };
 }

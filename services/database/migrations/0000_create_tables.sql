@@ -85,6 +85,19 @@ CREATE TABLE `map_rasters` (
 	`is_downloadable` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `offline_maps` (
+	`id` text PRIMARY KEY NOT NULL,
+	`territory_id` text NOT NULL,
+	`layer` text NOT NULL,
+	`bounds` text NOT NULL,
+	`raster_ids` text NOT NULL,
+	`status` text NOT NULL,
+	`error_code` text,
+	`estimated_byte_count` integer NOT NULL,
+	`byte_count` integer DEFAULT 0 NOT NULL,
+	`completed_fraction` real DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `notifications` (
 	`id` text PRIMARY KEY NOT NULL,
 	`kind` text NOT NULL,

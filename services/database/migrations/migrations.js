@@ -9,4 +9,4 @@ import m0000 from './0000_create_tables.sql';
       m0000
     }
   }
-// 19ea84f35bbb4a507b1708dca74cd060941d2d05
+// 948067d6eabf62ddd92a4298186a677385ab80d9

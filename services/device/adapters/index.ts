@@ -9,11 +9,13 @@ import { createHaptics } from "./haptics";
 import { createIdGenerator } from "./idGenerator";
 import { createIdentityProvider } from "./identityProvider";
 import { createMapEngine } from "./mapEngine";
+import { createMapboxPacks } from "./mapboxPacks";
 import { createPhotoPicker } from "./photoPicker";
 import { createPositionProvider } from "./positionProvider";
 import { createSecureStore } from "./secureStore";
 import { createShareSheet } from "./shareSheet";
 import { createSqliteDriver } from "./sqliteDriver";
+import { createTileClient } from "./tileClient";
 import { createTransport } from "./transport";
 
 /** The adapters over the phone's native modules. */
@@ -30,11 +32,13 @@ export function createDeviceAdapters(
     idGenerator: createIdGenerator(),
     identityProvider: createIdentityProvider(configuration),
     mapEngine: createMapEngine(configuration),
+    mapboxPacks: createMapboxPacks(configuration),
     photoPicker: createPhotoPicker(),
     positionProvider: createPositionProvider(),
     secureStore: createSecureStore(),
     shareSheet: createShareSheet(),
     sqliteDriver: createSqliteDriver(),
+    tileClient: createTileClient(configuration),
     transport: createTransport(configuration),
   };
 }

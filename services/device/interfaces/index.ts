@@ -7,11 +7,13 @@ import type { Haptics } from "./haptics";
 import type { IdGenerator } from "./idGenerator";
 import type { IdentityProvider } from "./identityProvider";
 import type { MapEngine } from "./mapEngine";
+import type { MapboxPacks } from "./mapboxPacks";
 import type { PhotoPicker } from "./photoPicker";
 import type { PositionProvider } from "./positionProvider";
 import type { SecureStore } from "./secureStore";
 import type { ShareSheet } from "./shareSheet";
 import type { SqliteDriver } from "./sqliteDriver";
+import type { TileClient } from "./tileClient";
 import type { Transport } from "./transport";
 
 /** Everything that an entry point hands in. An adapter only translates calls; the rules are in shared code. */
@@ -25,10 +27,12 @@ export interface Adapters {
   idGenerator: IdGenerator;
   identityProvider: IdentityProvider;
   mapEngine: MapEngine;
+  mapboxPacks: MapboxPacks;
   photoPicker: PhotoPicker;
   positionProvider: PositionProvider;
   secureStore: SecureStore;
   shareSheet: ShareSheet;
   sqliteDriver: SqliteDriver;
+  tileClient: TileClient;
   transport: Transport;
 }

@@ -1,6 +1,7 @@
 import { fetchMapRasters } from "@/services/api/mapRasters";
 import type { ApiSchemas } from "@/services/api/types";
 import { replaceMapRasters } from "@/services/database/queries/mapRasters";
+import { startOfflineMapDownloader } from "@/services/maps/offlineMapDownloader";
 import type { FeatureSync, Pull } from "@/services/sync/types";
 
 /** A template that starts with a slash is relative to the API. `new URL` would percent-encode its braces. */
@@ -27,4 +28,5 @@ export const mapRastersPull: Pull<ApiSchemas["MapRaster"][]> = {
 export const mapsSync: FeatureSync = {
   handlers: [],
   pulls: [mapRastersPull],
+  startService: startOfflineMapDownloader,
 };
