@@ -19,6 +19,8 @@ interface DraftFormOptions<Values extends FieldValues> {
   draftKey: string;
   schema: GenericSchema<Values>;
   defaultValues: DefaultValues<Values>;
+  /** Restores `defaultValues` after a save, for a form that stays mounted. */
+  shouldResetAfterSubmit?: boolean;
   /** Saves the valid values. If it throws, the user sees the reason and the draft stays. */
   onSubmit: (values: Values) => void;
 }
@@ -36,6 +38,7 @@ export function useDraftForm<Values extends FieldValues>({
   draftKey,
   schema,
   defaultValues,
+  shouldResetAfterSubmit = false,
   onSubmit,
 }: DraftFormOptions<Values>): DraftForm<Values> {
   const { userId, adapters } = useSession();
@@ -66,6 +69,9 @@ export function useDraftForm<Values extends FieldValues>({
     }
     try {
       onSubmit(values);
+      if (shouldResetAfterSubmit) {
+        form.reset(defaultValues);
+      }
       isSaved.current = true;
       deleteDraft(userId, draftKey);
     } catch (error) {

@@ -1,9 +1,11 @@
 import type { ReactNode } from "react";
-import { RefreshControl, ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { useBottomPadding } from "@/hooks/useBottomPadding";
 import type { LoadState } from "@/hooks/usePull";
-import { colors, spacing } from "@/theme";
+import { spacing } from "@/theme";
+
+import { renderRefreshControl } from "./renderRefreshControl";
 
 interface Props {
   children: ReactNode;
@@ -19,16 +21,7 @@ export function CardStack({ children, loadState }: Props): ReactNode {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[styles.content, { paddingBottom }]}
-      refreshControl={
-        loadState && (
-          <RefreshControl
-            refreshing={loadState.isRefreshing}
-            onRefresh={loadState.refresh}
-            tintColor={colors.primary}
-            colors={[colors.primary]}
-          />
-        )
-      }
+      refreshControl={loadState && renderRefreshControl(loadState)}
     >
       {children}
     </ScrollView>
