@@ -128,6 +128,46 @@ CREATE TABLE `photos` (
 	`stored_at_ms` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `comments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`post_id` text NOT NULL,
+	`author_id` text NOT NULL,
+	`text` text NOT NULL,
+	`is_deleted` integer DEFAULT false NOT NULL,
+	`created_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `comments_post_index` ON `comments` (`post_id`,`created_at`);--> statement-breakpoint
+CREATE TABLE `feed_entries` (
+	`feed_key` text NOT NULL,
+	`post_id` text NOT NULL,
+	PRIMARY KEY(`feed_key`, `post_id`)
+);
+--> statement-breakpoint
+CREATE INDEX `feed_entries_post_index` ON `feed_entries` (`post_id`);--> statement-breakpoint
+CREATE TABLE `feeds` (
+	`key` text PRIMARY KEY NOT NULL,
+	`next_cursor` text,
+	`extended_at_ms` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `posts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`author_id` text NOT NULL,
+	`text` text NOT NULL,
+	`audience` text NOT NULL,
+	`group_id` text,
+	`group_name` text,
+	`media_keys` text NOT NULL,
+	`state` text NOT NULL,
+	`created_at` text NOT NULL,
+	`received_at` text,
+	`edited_at` text,
+	`like_count` integer DEFAULT 0 NOT NULL,
+	`is_liked` integer DEFAULT false NOT NULL,
+	`comment_count` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `clock_offsets` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`offset_ms` integer NOT NULL

@@ -9,4 +9,4 @@ import m0000 from './0000_create_tables.sql';
       m0000
     }
   }
-// 948067d6eabf62ddd92a4298186a677385ab80d9
+// 2461f0d514d43b1fcba0bab7f4dc304f77d08ddd

@@ -5,4 +5,5 @@ export { huntsSync } from "./hunts";
 export { mapsSync } from "./maps";
 export { notificationsSync } from "./notifications";
 export { observationsSync } from "./observations";
+export { postsSync } from "./posts";
 export { territoriesSync } from "./territories";

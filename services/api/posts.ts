@@ -1,0 +1,69 @@
+import type { paths } from "./schema";
+import type { ApiClient, ApiSchemas } from "./types";
+
+type FeedQuery = paths["/posts"]["get"]["parameters"]["query"];
+
+export async function fetchFeedPage(
+  api: ApiClient,
+  query: FeedQuery,
+): Promise<ApiSchemas["FeedPage"]> {
+  return (await api.get("/posts", { params: query })).data;
+}
+
+export async function fetchPost(
+  api: ApiClient,
+  postId: string,
+): Promise<ApiSchemas["Post"]> {
+  return (await api.get(`/posts/${postId}`)).data;
+}
+
+export async function postPost(
+  api: ApiClient,
+  post: ApiSchemas["PostCreation"],
+): Promise<ApiSchemas["Post"]> {
+  return (await api.post("/posts", post)).data;
+}
+
+export async function patchPost(
+  api: ApiClient,
+  postId: string,
+  changes: ApiSchemas["PostUpdate"],
+): Promise<ApiSchemas["Post"]> {
+  return (await api.patch(`/posts/${postId}`, changes)).data;
+}
+
+export async function deletePost(
+  api: ApiClient,
+  postId: string,
+): Promise<void> {
+  await api.delete(`/posts/${postId}`);
+}
+
+export async function putLike(
+  api: ApiClient,
+  postId: string,
+  like: ApiSchemas["Like"],
+): Promise<void> {
+  await api.put(`/posts/${postId}/like`, like);
+}
+
+export async function fetchComments(
+  api: ApiClient,
+  postId: string,
+): Promise<ApiSchemas["Comment"][]> {
+  return (await api.get(`/posts/${postId}/comments`)).data;
+}
+
+export async function postComment(
+  api: ApiClient,
+  comment: ApiSchemas["CommentCreation"],
+): Promise<ApiSchemas["Comment"]> {
+  return (await api.post("/comments", comment)).data;
+}
+
+export async function deleteComment(
+  api: ApiClient,
+  commentId: string,
+): Promise<void> {
+  await api.delete(`/comments/${commentId}`);
+}

@@ -1,0 +1,121 @@
+import { and, desc, eq, inArray, isNull } from "drizzle-orm";
+
+import type { Database } from "@/services/database/database";
+import { users } from "@/services/database/schema/accounts";
+import {
+  type Feed,
+  feedEntries,
+  feeds,
+  type NewFeed,
+  type Post,
+  posts,
+} from "@/services/database/schema/posts";
+import { upsertRows } from "@/services/database/upsertRows";
+
+import {
+  isPostVisible,
+  POST_WITH_AUTHOR_COLUMNS,
+  type PostWithAuthor,
+} from "./posts";
+
+export const FEED_FILTERS = ["all", "friends", "groups"] as const;
+
+export type FeedFilter = (typeof FEED_FILTERS)[number];
+export type FeedScope =
+  { filter: FeedFilter } | { groupId: string } | { authorId: string };
+
+export function getFeedKey(scope: FeedScope): string {
+  return ["feed", ...Object.entries(scope).flat()].join(":");
+}
+
+export function findFeed(
+  database: Database,
+  feedKey: string,
+): Feed | undefined {
+  return database.select().from(feeds).where(eq(feeds.key, feedKey)).get();
+}
+
+export function storeFeed(database: Database, feed: NewFeed): void {
+  upsertRows(database, feeds, [feeds.key], [feed]);
+}
+
+/** Returns the unsent posts, then the others in the server's order. */
+export function getFeedPosts(
+  database: Database,
+  feedKey: string,
+  limit: number,
+): PostWithAuthor[] {
+  return database
+    .select(POST_WITH_AUTHOR_COLUMNS)
+    .from(feedEntries)
+    .innerJoin(posts, eq(posts.id, feedEntries.postId))
+    .innerJoin(users, eq(users.id, posts.authorId))
+    .where(and(eq(feedEntries.feedKey, feedKey), isPostVisible(database)))
+    .orderBy(
+      desc(isNull(posts.receivedAt)),
+      desc(posts.receivedAt),
+      desc(posts.createdAt),
+    )
+    .limit(limit)
+    .all();
+}
+
+/** Unlike getFeedPosts, includes the hidden posts. */
+export function getFeedEntries(
+  database: Database,
+  feedKey: string,
+): Pick<Post, "id" | "receivedAt">[] {
+  return database
+    .select({ id: posts.id, receivedAt: posts.receivedAt })
+    .from(feedEntries)
+    .innerJoin(posts, eq(posts.id, feedEntries.postId))
+    .where(eq(feedEntries.feedKey, feedKey))
+    .all();
+}
+
+export function addFeedEntries(
+  database: Database,
+  feedKey: string,
+  postIds: string[],
+): void {
+  upsertRows(
+    database,
+    feedEntries,
+    [feedEntries.feedKey, feedEntries.postId],
+    postIds.map((postId) => ({ feedKey, postId })),
+  );
+}
+
+export function deleteFeedEntries(
+  database: Database,
+  feedKey: string,
+  postIds: string[],
+): void {
+  database
+    .delete(feedEntries)
+    .where(
+      and(
+        eq(feedEntries.feedKey, feedKey),
+        inArray(feedEntries.postId, postIds),
+      ),
+    )
+    .run();
+}
+
+/** Lists a post of the user in the feeds in which the server will list it, and in no other. */
+export function setOwnPostFeeds(
+  database: Database,
+  { id, authorId, groupId }: Pick<Post, "id" | "authorId" | "groupId">,
+): void {
+  const audienceScopes: FeedScope[] = groupId
+    ? [{ filter: "groups" }, { groupId }]
+    : [{ filter: "friends" }];
+  const scopes: FeedScope[] = [
+    { filter: "all" },
+    { authorId },
+    ...audienceScopes,
+  ];
+
+  database.delete(feedEntries).where(eq(feedEntries.postId, id)).run();
+  scopes.forEach((scope) => addFeedEntries(database, getFeedKey(scope), [id]));
+}
