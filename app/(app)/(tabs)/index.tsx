@@ -1,14 +1,25 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { Screen } from "@/components/common/Screen";
-import { TabHeader } from "@/components/common/TabHeader";
+import { ComposeButton } from "@/components/posts/ComposeButton";
+import { PostFeed } from "@/components/posts/PostFeed";
+import { WallEmptyState } from "@/components/posts/WallEmptyState";
+import { WallHeader } from "@/components/posts/WallHeader";
+import { useWallFilter } from "@/hooks/posts/useWallFilter";
 
 export default function WallScreen(): ReactNode {
-  const { t } = useTranslation();
+  const [filter, setFilter] = useWallFilter();
   return (
     <Screen hasHero>
-      <TabHeader title={t("common.tabs.wall")} />
+      <PostFeed
+        key={filter}
+        scope={{ filter }}
+        header={<WallHeader filter={filter} onFilterChange={setFilter} />}
+        emptyState={
+          <WallEmptyState filter={filter} onFilterChange={setFilter} />
+        }
+      />
+      <ComposeButton isAboveTabBar />
     </Screen>
   );
 }
