@@ -1,0 +1,95 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/common/Button";
+import { Notice } from "@/components/common/Notice";
+import { PinnedFooter } from "@/components/common/PinnedFooter";
+import { useImportPreview } from "@/hooks/mapFiles/useImportPreview";
+import {
+  getDefaultTerritoryName,
+  type ImportItem,
+} from "@/lib/mapFiles/importItems";
+import type { ParsedMapFile } from "@/lib/mapFiles/types";
+
+import { DestinationOptions } from "./DestinationOptions";
+import { ImportChoiceSheet } from "./ImportChoiceSheet";
+import { ImportList } from "./ImportList";
+import { ImportSummaryCard } from "./ImportSummaryCard";
+
+interface Props {
+  fileName: string;
+  mapFile: ParsedMapFile;
+  initialTerritoryId?: string;
+  onPickFile: () => void;
+}
+
+export function ImportPreview({
+  fileName,
+  mapFile: { features, skippedFeatures },
+  initialTerritoryId,
+  onPickFile,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const preview = useImportPreview(
+    features,
+    getDefaultTerritoryName(fileName),
+    initialTerritoryId,
+  );
+  const [editedItems, setEditedItems] = useState<ImportItem[]>([]);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { includedItems, errorMessage } = preview;
+  const hasFeatures = features.length > 0;
+  const truncatedCount = includedItems.filter(
+    (item) => item.isTextTruncated,
+  ).length;
+
+  function editItems(items: ImportItem[]): void {
+    setEditedItems(items);
+    setIsSheetVisible(true);
+  }
+
+  return (
+    <>
+      <ImportList
+        items={preview.items}
+        skippedFeatures={skippedFeatures}
+        onEditItems={editItems}
+      >
+        <ImportSummaryCard
+          fileName={fileName}
+          includedItems={includedItems}
+          skippedCount={skippedFeatures.length}
+        />
+        {truncatedCount > 0 && (
+          <Notice
+            message={t("mapFiles.preview.truncated", { count: truncatedCount })}
+          />
+        )}
+        {hasFeatures ? (
+          <DestinationOptions destination={preview.destination} />
+        ) : (
+          <Notice message={t("mapFiles.preview.nothingImportable")} />
+        )}
+      </ImportList>
+      <PinnedFooter>
+        {errorMessage && <Notice tone="danger" message={errorMessage} />}
+        {hasFeatures ? (
+          <Button
+            label={t("mapFiles.preview.save", { count: includedItems.length })}
+            isDisabled={includedItems.length === 0}
+            isLoading={preview.isSaved}
+            onPress={preview.saveItems}
+          />
+        ) : (
+          <Button label={t("mapFiles.pickFile")} onPress={onPickFile} />
+        )}
+      </PinnedFooter>
+      <ImportChoiceSheet
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        items={editedItems}
+        onSelect={(choice) => preview.setChoice(editedItems, choice)}
+      />
+    </>
+  );
+}
