@@ -8,6 +8,7 @@ import type { Adapters } from "@/services/device/interfaces";
 import { createCrashReporter } from "./crashReporter";
 import { createDateTimePicker } from "./dateTimePicker";
 import { createDeviceMonitor } from "./deviceMonitor";
+import { createDocumentPicker } from "./documentPicker";
 import { createFileStore } from "./fileStore";
 import { createIdentityProvider } from "./identityProvider";
 import { createMapEngine } from "./mapEngine";
@@ -27,6 +28,7 @@ export function createBrowserAdapters(
     crashReporter: createCrashReporter(),
     dateTimePicker: createDateTimePicker(),
     deviceMonitor: createDeviceMonitor(),
+    documentPicker: createDocumentPicker(),
     fileStore: createFileStore(),
     haptics: createHaptics(),
     idGenerator: createIdGenerator(),

@@ -4,6 +4,7 @@ export { common } from "./common";
 export { friends } from "./friends";
 export { groups } from "./groups";
 export { hunts } from "./hunts";
+export { mapFiles } from "./mapFiles";
 export { maps } from "./maps";
 export { moderation } from "./moderation";
 export { notifications } from "./notifications";

@@ -1,6 +1,7 @@
 import { createFakeCrashReporter } from "./crashReporter";
 import { createFakeDateTimePicker } from "./dateTimePicker";
 import { createFakeDeviceMonitor } from "./deviceMonitor";
+import { createFakeDocumentPicker } from "./documentPicker";
 import { createFakeFileStore } from "./fileStore";
 import { createFakeHaptics } from "./haptics";
 import { createFakeIdGenerator } from "./idGenerator";
@@ -19,6 +20,7 @@ export function createFakeAdapters() {
     crashReporter: createFakeCrashReporter(),
     dateTimePicker: createFakeDateTimePicker(),
     deviceMonitor: createFakeDeviceMonitor(),
+    documentPicker: createFakeDocumentPicker(),
     fileStore: createFakeFileStore(),
     haptics: createFakeHaptics(),
     idGenerator: createFakeIdGenerator(),

@@ -4,6 +4,7 @@ import type { Adapters } from "@/services/device/interfaces";
 import { createCrashReporter } from "./crashReporter";
 import { createDateTimePicker } from "./dateTimePicker";
 import { createDeviceMonitor } from "./deviceMonitor";
+import { createDocumentPicker } from "./documentPicker";
 import { createFileStore } from "./fileStore";
 import { createHaptics } from "./haptics";
 import { createIdGenerator } from "./idGenerator";
@@ -27,6 +28,7 @@ export function createDeviceAdapters(
     crashReporter: createCrashReporter(configuration),
     dateTimePicker: createDateTimePicker(),
     deviceMonitor: createDeviceMonitor(configuration),
+    documentPicker: createDocumentPicker(),
     fileStore: createFileStore(),
     haptics: createHaptics(),
     idGenerator: createIdGenerator(),

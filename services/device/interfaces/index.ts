@@ -2,6 +2,7 @@ import type { AppConfiguration } from "../configuration";
 import type { CrashReporter } from "./crashReporter";
 import type { DateTimePicker } from "./dateTimePicker";
 import type { DeviceMonitor } from "./deviceMonitor";
+import type { DocumentPicker } from "./documentPicker";
 import type { FileStore } from "./fileStore";
 import type { Haptics } from "./haptics";
 import type { IdGenerator } from "./idGenerator";
@@ -22,6 +23,7 @@ export interface Adapters {
   crashReporter: CrashReporter;
   dateTimePicker: DateTimePicker;
   deviceMonitor: DeviceMonitor;
+  documentPicker: DocumentPicker;
   fileStore: FileStore;
   haptics: Haptics;
   idGenerator: IdGenerator;
