@@ -63,6 +63,7 @@ export const friends: typeof french = {
   },
   page: {
     posts: "Posts",
+    menu: "Hunter options",
     editProfile: "Edit my profile",
     flag: "Report this hunter",
     noPosts: {

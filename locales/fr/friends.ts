@@ -63,6 +63,7 @@ export const friends = {
   },
   page: {
     posts: "Publications",
+    menu: "Options du chasseur",
     editProfile: "Modifier mon profil",
     flag: "Signaler ce chasseur",
     noPosts: {

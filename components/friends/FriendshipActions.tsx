@@ -1,0 +1,62 @@
+import { UserPlusIcon } from "phosphor-react-native/src/icons/UserPlus";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/common/Button";
+import { useOperationRunner } from "@/hooks/useOperationRunner";
+import type { User } from "@/services/database/schema/accounts";
+import type { FriendshipState } from "@/services/database/schema/friends";
+import {
+  acceptFriendRequest,
+  removeFriendship,
+  sendFriendRequest,
+} from "@/services/operations/friends";
+
+import { RequestButtons } from "./RequestButtons";
+
+interface Props {
+  hunter: User;
+  state: FriendshipState | undefined;
+}
+
+export function FriendshipActions({ hunter, state }: Props): ReactNode {
+  const { t } = useTranslation();
+  const runOperation = useOperationRunner();
+  const removeRequest = (): void =>
+    runOperation((session) => removeFriendship(session, hunter));
+
+  switch (state) {
+    case undefined:
+      return (
+        <Button
+          size="small"
+          icon={UserPlusIcon}
+          label={t("friends.request.send")}
+          onPress={() =>
+            runOperation((session) => sendFriendRequest(session, hunter))
+          }
+        />
+      );
+    case "outgoing":
+      return (
+        <Button
+          size="small"
+          variant="secondary"
+          label={t("friends.request.cancel")}
+          onPress={removeRequest}
+        />
+      );
+    case "incoming":
+      return (
+        <RequestButtons
+          requesterName={hunter.displayName}
+          onAccept={() =>
+            runOperation((session) => acceptFriendRequest(session, hunter))
+          }
+          onDecline={removeRequest}
+        />
+      );
+    case "accepted":
+      return null;
+  }
+}

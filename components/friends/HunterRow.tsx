@@ -1,0 +1,67 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Avatar } from "@/components/common/Avatar";
+import { ListRow } from "@/components/common/ListRow";
+import { SyncBadge } from "@/components/sync/SyncBadge";
+import { SyncFailure } from "@/components/sync/SyncFailure";
+import { useSyncStatus } from "@/hooks/useSyncStatus";
+import { joinDetails } from "@/lib/formatting";
+import type { User } from "@/services/database/schema/accounts";
+
+interface Props {
+  hunter: User;
+  /** The friendship, block or membership whose pending or failed state the row shows. */
+  entityKey: string;
+  /** Follows the country. */
+  detail?: string;
+  /** A control beside the row. */
+  action?: ReactNode;
+  /** Controls below the row. */
+  children?: ReactNode;
+}
+
+/** Opens the hunter's page. A failed write replaces the controls, since later writes would wait behind it. */
+export function HunterRow({
+  hunter,
+  entityKey,
+  detail,
+  action,
+  children,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const syncStatus = useSyncStatus(entityKey);
+  const hasFailed = syncStatus.state === "failed";
+  const controls = hasFailed ? (
+    <SyncFailure item={syncStatus.failedItem} />
+  ) : (
+    children
+  );
+
+  return (
+    <>
+      <ListRow
+        title={hunter.displayName}
+        subtitle={joinDetails(
+          hunter.country && t(`common.countries.${hunter.country}`),
+          detail,
+        )}
+        leading={<Avatar user={hunter} />}
+        trailing={
+          syncStatus.state === "synced" ? undefined : (
+            <SyncBadge state={syncStatus.state} />
+          )
+        }
+        action={!hasFailed && action}
+        onPress={() => router.push(`/hunters/${hunter.id}`)}
+      />
+      {controls && <View style={styles.controls}>{controls}</View>}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingBottom: 14 },
+});

@@ -1,0 +1,50 @@
+import { HourglassIcon } from "phosphor-react-native/src/icons/Hourglass";
+import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/common/Button";
+import { CardStack } from "@/components/common/CardStack";
+import { EmptyState } from "@/components/common/EmptyState";
+import type { LoadState } from "@/hooks/usePull";
+import { useSession } from "@/hooks/useSession";
+import type { GroupWithMembership } from "@/services/database/queries/groups";
+import { leaveGroup } from "@/services/operations/groupMembers";
+
+import { GroupCard } from "./GroupCard";
+import { JoinButton } from "./JoinButton";
+
+interface Props {
+  group: GroupWithMembership;
+  loadState: LoadState;
+}
+
+/** A group's page for a hunter who is not an active member. */
+export function GroupPreview({ group, loadState }: Props): ReactNode {
+  const { t } = useTranslation();
+  const session = useSession();
+  const hasRequested = group.status === "requested";
+  const reason = hasRequested ? "requested" : "nonMember";
+
+  return (
+    <CardStack loadState={loadState}>
+      <GroupCard group={group}>
+        {hasRequested ? (
+          <Button
+            size="small"
+            variant="secondary"
+            label={t("groups.join.cancel")}
+            onPress={() => leaveGroup(session, group.id)}
+          />
+        ) : (
+          <JoinButton group={group} />
+        )}
+      </GroupCard>
+      <EmptyState
+        icon={hasRequested ? HourglassIcon : LockSimpleIcon}
+        title={t(`groups.restricted.${reason}.title`)}
+        message={t(`groups.restricted.${reason}.message`)}
+      />
+    </CardStack>
+  );
+}

@@ -1,0 +1,51 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/common/AppText";
+import { Card } from "@/components/common/Card";
+import { ListRow } from "@/components/common/ListRow";
+import { joinDetails } from "@/lib/formatting";
+import type { ApiSchemas } from "@/services/api/types";
+
+import { GroupCover } from "./GroupCover";
+import { JoinButton } from "./JoinButton";
+
+export function JoinableGroupCard({
+  group,
+}: {
+  group: ApiSchemas["Group"];
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card style={styles.card}>
+      <View>
+        <ListRow
+          title={group.name}
+          subtitle={joinDetails(
+            t("groups.memberCount", { count: group.memberCount }),
+            t(
+              group.requiresApproval
+                ? "groups.details.approval"
+                : "groups.details.open",
+            ),
+          )}
+          leading={<GroupCover groupId={group.id} />}
+          trailing={null}
+          onPress={() => router.push(`/groups/${group.id}`)}
+        />
+        {group.description ? (
+          <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
+            {group.description}
+          </AppText>
+        ) : null}
+      </View>
+      <JoinButton group={group} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 6 },
+});
