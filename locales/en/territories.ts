@@ -1,7 +1,8 @@
 import type { territories as french } from "@/locales/fr/territories";
 
 export const territories: typeof french = {
-  roles: { viewer: "Viewer", editor: "Editor", guest: "Guest on {{date}}" },
+  title: "Territory",
+  roles: { viewer: "Viewer", editor: "Editor", guest: "Guest", guestOnDate: "Guest on {{date}}", },
   types: { boundary: "Boundary", drive: "Drive", poi: "Point" },
   categories: {
     stand: "Stand",
@@ -50,12 +51,12 @@ export const territories: typeof french = {
   },
   form: {
     name: "Territory name",
-    placeholder: "Great Wood",
+    
     create: "Create territory",
   },
   map: {
     availableOffline: "Available offline",
-    sentinel: "Sentinel",
+    sentinel: "Sentinel", details: "Details", create: "Create", import: "Import",
     firstStep: "Find your ground on the map, then tap “Boundary” to draw it.",
     resumeDrawing: "Resume your drawing",
   },
@@ -68,7 +69,7 @@ export const territories: typeof french = {
       point: "Tap the map to place the point",
     },
     perimeter: "perimeter {{distance}}",
-    noPosition: "Not placed yet",
+    vertex: "Point {{number}}", midpoint: "Insert a point after point {{number}}",
     undo: "Undo",
     addVertex: "Point here",
     moveVertex: "Move here",
@@ -102,7 +103,7 @@ export const territories: typeof french = {
     movePoint: "Move",
     unsaved: "These changes are not saved yet.",
     discardChanges: "Discard them",
-    deleted: "This item has just been deleted.",
+    deleted: "This item has just been deleted. Saving will restore it.",
     delete: {
       title: "Delete “{{name}}”?",
       message: "This item will disappear from the map for everyone.",
@@ -110,7 +111,7 @@ export const territories: typeof french = {
   },
   features: {
     title: "Map items",
-    search: "Search map items",
+    search: "Search map items", count: "{{number}} on the map",
     showOnMap: "Show {{name}} on the map",
     empty: {
       title: "Nothing on this map",
@@ -132,7 +133,7 @@ export const territories: typeof french = {
     addHunters: "Share with hunters",
     addGroup: "Share with a group",
     suspended: "Suspended: anyone can join this group",
-    alreadyShared: "This group already has access to the territory.",
+    
     viewer: {
       action: "Make viewer",
       description: "Sees the map but cannot edit it",
@@ -142,7 +143,7 @@ export const territories: typeof french = {
       description: "Draws, edits and organises hunts",
     },
     revoke: {
-      action: "Remove access",
+      action: "Remove access", confirm: "Remove",
       title: "Remove access for {{name}}?",
       message:
         "An active link, another share or an invitation to a hunt can still give access.",
@@ -152,7 +153,7 @@ export const territories: typeof french = {
     title: "Share link",
     description:
       "Any hunter who opens the link becomes a viewer of the territory. It is valid for 7 days.",
-    active: "Active until {{date}}",
+    active: "Link active until {{date}}",
     create: "Create a link",
     send: "Send the link",
     pendingCreation: "The link will work once this phone has sent it.",
@@ -171,7 +172,7 @@ export const territories: typeof french = {
     signIn: "Sign in to open this territory.",
     offlineTitle: "This link needs a connection",
     refusedTitle: "This link does not work",
-    errorTitle: "Could not open the link",
+    offlineMessage: "Stay on this screen: the territory will open once you are back online.",
   },
   delete: {
     action: "Delete territory",
@@ -205,6 +206,7 @@ export const territories: typeof french = {
     too_many_territories: "You have reached the limit of 100 territories.",
     too_many_features: "A territory cannot have more than 5,000 items.",
     too_many_shares: "A territory cannot have more than 200 shares.",
+    share_exists: "This group already has access to the territory.",
     share_group_open:
       "Anyone can join this group. Choose one that requires approval.",
     share_group_not_joined: "You are no longer a member of this group.",

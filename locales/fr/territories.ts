@@ -1,8 +1,9 @@
 export const territories = {
+  title: "Territoire",
   roles: {
     viewer: "Lecture seule",
     editor: "Modification",
-    guest: "Invité le {{date}}",
+    guest: "Invité", guestOnDate: "Invité le {{date}}",
   },
   types: { boundary: "Limite", drive: "Traque", poi: "Point" },
   categories: {
@@ -52,12 +53,12 @@ export const territories = {
   },
   form: {
     name: "Nom du territoire",
-    placeholder: "Le Grand Bois",
+    
     create: "Créer le territoire",
   },
   map: {
     availableOffline: "Disponible hors ligne",
-    sentinel: "Sentinelle",
+    sentinel: "Sentinelle", details: "Détails", create: "Créer", import: "Importer",
     firstStep:
       "Cadrez votre terrain sur la carte, puis touchez « Limite » pour le tracer.",
     resumeDrawing: "Reprendre le tracé en cours",
@@ -75,7 +76,7 @@ export const territories = {
       point: "Touchez la carte pour placer le point",
     },
     perimeter: "périmètre {{distance}}",
-    noPosition: "Pas encore placé",
+    vertex: "Point {{number}}", midpoint: "Insérer un point après le point {{number}}",
     undo: "Annuler la dernière action",
     addVertex: "Point ici",
     moveVertex: "Déplacer ici",
@@ -109,7 +110,7 @@ export const territories = {
     movePoint: "Déplacer",
     unsaved: "Ces modifications ne sont pas encore enregistrées.",
     discardChanges: "Les abandonner",
-    deleted: "Cet élément vient d’être supprimé.",
+    deleted: "Cet élément vient d’être supprimé. L’enregistrer le rétablira.",
     delete: {
       title: "Supprimer « {{name}} » ?",
       message: "Cet élément disparaîtra de la carte pour tout le monde.",
@@ -117,7 +118,7 @@ export const territories = {
   },
   features: {
     title: "Éléments",
-    search: "Rechercher un élément",
+    search: "Rechercher un élément", count: "{{number}} sur la carte",
     showOnMap: "Voir {{name}} sur la carte",
     empty: {
       title: "Rien sur cette carte",
@@ -140,7 +141,7 @@ export const territories = {
     addHunters: "Partager avec des chasseurs",
     addGroup: "Partager avec un groupe",
     suspended: "Suspendu : ce groupe est ouvert à tous",
-    alreadyShared: "Ce groupe a déjà accès au territoire.",
+    
     viewer: {
       action: "Passer en lecture seule",
       description: "Voit la carte sans pouvoir la modifier",
@@ -150,8 +151,8 @@ export const territories = {
       description: "Trace, modifie et organise des chasses",
     },
     revoke: {
-      action: "Retirer l’accès",
-      title: "Retirer l’accès de {{name}} ?",
+      action: "Retirer l’accès", confirm: "Retirer",
+      title: "Retirer l’accès à {{name}} ?",
       message:
         "Un lien actif, un autre partage ou une invitation à une chasse peut encore y donner accès.",
     },
@@ -160,7 +161,7 @@ export const territories = {
     title: "Lien de partage",
     description:
       "Tout chasseur qui ouvre le lien obtient le territoire en lecture seule. Il est valable 7 jours.",
-    active: "Actif jusqu’au {{date}}",
+    active: "Lien actif jusqu’au {{date}}",
     create: "Créer un lien",
     send: "Envoyer le lien",
     pendingCreation:
@@ -180,7 +181,7 @@ export const territories = {
     signIn: "Connectez-vous pour ouvrir ce territoire.",
     offlineTitle: "Ce lien a besoin du réseau",
     refusedTitle: "Ce lien ne fonctionne pas",
-    errorTitle: "Ouverture impossible",
+    offlineMessage: "Restez sur cet écran : le territoire s’ouvrira dès son retour.",
   },
   delete: {
     action: "Supprimer le territoire",
@@ -215,6 +216,7 @@ export const territories = {
     too_many_features:
       "Un territoire ne peut pas dépasser 5\u00a0000 éléments.",
     too_many_shares: "Un territoire ne peut pas dépasser 200 partages.",
+    share_exists: "Ce groupe a déjà accès au territoire.",
     share_group_open:
       "Tout le monde peut rejoindre ce groupe. Choisissez un groupe sur approbation.",
     share_group_not_joined: "Vous ne faites plus partie de ce groupe.",

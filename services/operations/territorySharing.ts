@@ -2,10 +2,10 @@ import { MAX_SHARE_COUNT } from "@/lib/territories";
 import { DAY_MS } from "@/lib/time";
 import { CodedError } from "@/services/api/errors";
 import { postLinkRedemption } from "@/services/api/territories";
-import { findTerritory } from "@/services/database/queries/territories";
 import { storeLink } from "@/services/database/queries/territoryLinks";
 import {
   deleteShareRow,
+  getRecipientName,
   getShares,
   type ShareWithUser,
   storeShares,
@@ -37,13 +37,13 @@ function enqueueShare(
   share: ShareWithUser,
   role: ShareRole | null,
 ): void {
-  const { territoryId, recipientId, groupName, user } = share;
+  const { territoryId, recipientId, groupName } = share;
   const isGroup = groupName !== null;
   enqueueWrite(session, saveShareHandler, {
     entityKey: getShareKey(share),
     parentKeys: [getTerritoryKey(territoryId)],
     payload: { territoryId, recipientId, isGroup, role },
-    summary: groupName ?? user?.displayName ?? "",
+    summary: getRecipientName(share),
   });
 }
 
@@ -93,13 +93,10 @@ export function shareWithUsers(
 export function shareWithGroup(
   session: Session,
   territoryId: string,
-  group: { id: string; name: string; requiresApproval: boolean },
+  group: { id: string; name: string },
 ): void {
-  if (!group.requiresApproval) {
-    throw new CodedError(
-      "share_group_open",
-      `groupId=${group.id} has requiresApproval=false`,
-    );
+  if (getShares(session.database, territoryId).some(({ recipientId }) => recipientId === group.id)) {
+    throw new CodedError("share_exists", `groupId=${group.id} already has a share of territoryId=${territoryId}`);
   }
   saveShares(session, territoryId, [
     {
@@ -167,18 +164,9 @@ export function revokeLink(
   });
 }
 
-/** Needs a connection. Returns the id of the link's territory once it is stored. */
-export async function redeemLink(
-  { api, database, pulls }: Session,
-  linkId: string,
-): Promise<string> {
+/** Needs a connection. Returns the id of the link's territory, after one attempt to pull it. */
+export async function redeemLink({ api, pulls }: Session, linkId: string): Promise<string> {
   const { id } = await postLinkRedemption(api, linkId);
-  const outcome = await pulls.runPull(territoriesPull);
-  if (!findTerritory(database, id)) {
-    throw new CodedError(
-      outcome === "offline" ? "network_error" : "server_error",
-      `territoryId=${id} is absent after a pull with outcome=${outcome}`,
-    );
-  }
+  await pulls.runPull(territoriesPull);
   return id;
 }

@@ -4,12 +4,14 @@ import {
   desc,
   eq,
   getTableColumns,
+  max,
   type SQL,
   sum,
 } from "drizzle-orm";
 
 import { getAreaHectares } from "@/lib/geometry/area";
 import { getGeometryBounds } from "@/lib/geometry/bounds";
+import { MAX_STAND_NUMBER } from "@/lib/territories";
 import type { ApiSchemas } from "@/services/api/types";
 import type { Database } from "@/services/database/database";
 import { type Feature, features } from "@/services/database/schema/territories";
@@ -153,4 +155,10 @@ export function countFeatures(database: Database, territoryId: string): number {
       .where(isInTerritory(territoryId))
       .get()?.featureCount ?? 0
   );
+}
+
+/** Returns null once MAX_STAND_NUMBER is used. */
+export function getNextStandNumber(database: Database, territoryId: string): number | null {
+  const lastNumber = database.select({ lastNumber: max(features.standNumber) }).from(features).where(isInTerritory(territoryId)).get()?.lastNumber ?? 0;
+  return lastNumber < MAX_STAND_NUMBER ? lastNumber + 1 : null;
 }

@@ -10,6 +10,10 @@ import { upsertRows } from "@/services/database/upsertRows";
 
 export type ShareWithUser = TerritoryShare & { user: User | null };
 
+export function getRecipientName({ groupName, user }: ShareWithUser): string {
+  return groupName ?? user?.displayName ?? "";
+}
+
 /** Groups first, then users, each by name. */
 export function getShares(
   database: Database,

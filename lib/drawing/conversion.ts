@@ -1,0 +1,59 @@
+import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
+import type { Position } from "geojson";
+
+import { closeRing, getPolygons } from "@/lib/geometry/positions";
+import type { AreaGeometry, FeatureGeometry } from "@/lib/geometry/types";
+import { type InvalidGeometryReason, validateGeometry } from "@/lib/geometry/validation";
+import type { FeatureType } from "@/lib/territories";
+
+import { addVertex, type Drawing, EMPTY_DRAWING, getVertices } from "./drawing";
+
+export interface DrawingError {
+  isValid: false;
+  reason: InvalidGeometryReason | "hole_outside" | "position_missing";
+  /** The positions to mark on the map. */
+  crossings: Position[];
+}
+
+export function convertToDrawing(geometry: FeatureGeometry): Drawing {
+  if (geometry.type === "Point") {
+    return addVertex(EMPTY_DRAWING, geometry.coordinates);
+  }
+  const rings = getPolygons(geometry).flatMap((polygon) => polygon.map((ring, index) => ({ vertices: ring.slice(0, -1), isHole: index > 0 })));
+  return { rings, selection: null, tracedRingIndex: null };
+}
+
+function isInsideRing(position: Position, closedRing: Position[]): boolean {
+  return booleanPointInPolygon(position, { type: "Polygon", coordinates: [closedRing] });
+}
+
+/** Gives each hole to the last earlier part that contains its first vertex, or else to the last earlier part. */
+export function convertToAreaGeometry({ rings }: Drawing): AreaGeometry {
+  const polygons: Position[][][] = [];
+  for (const { vertices, isHole } of rings.filter((ring) => ring.vertices.length > 0)) {
+    if (isHole) {
+      const polygon = polygons.findLast(([outerRing]) => isInsideRing(vertices[0], outerRing)) ?? polygons.at(-1);
+      polygon?.push(closeRing(vertices));
+    } else {
+      polygons.push([closeRing(vertices)]);
+    }
+  }
+  return polygons.length === 1 ? { type: "Polygon", coordinates: polygons[0] } : { type: "MultiPolygon", coordinates: polygons };
+}
+
+/** Returns the first outside vertex of each hole that leaves its part. Such a hole would falsify the area. */
+function findOutsideHoleVertices(geometry: FeatureGeometry): Position[] {
+  return getPolygons(geometry)
+    .flatMap(([outerRing, ...holes]) => holes.map((hole) => hole.find((vertex) => !isInsideRing(vertex, outerRing))))
+    .filter((vertex) => vertex !== undefined);
+}
+
+export function validateDrawing(drawing: Drawing, type: FeatureType): { isValid: true; geometry: FeatureGeometry } | DrawingError {
+  if (type === "poi") {
+    const position = getVertices(drawing).at(0);
+    return position ? validateGeometry({ type: "Point", coordinates: position }) : { isValid: false, reason: "position_missing", crossings: [] };
+  }
+  const validation = validateGeometry(convertToAreaGeometry(drawing));
+  const crossings = validation.isValid ? findOutsideHoleVertices(validation.geometry) : [];
+  return crossings.length > 0 ? { isValid: false, reason: "hole_outside", crossings } : validation;
+}
