@@ -1,4 +1,3 @@
-import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
 import type { Position } from "geojson";
 
 import { closeRing, getPolygons } from "@/lib/geometry/positions";
@@ -6,7 +5,7 @@ import type { AreaGeometry, FeatureGeometry } from "@/lib/geometry/types";
 import { type InvalidGeometryReason, validateGeometry } from "@/lib/geometry/validation";
 import type { FeatureType } from "@/lib/territories";
 
-import { addVertex, type Drawing, EMPTY_DRAWING, getVertices } from "./drawing";
+import { addVertex, type Drawing, EMPTY_DRAWING, getPartIndex, getVertices, isInsideRing } from "./drawing";
 
 export interface DrawingError {
   isValid: false;
@@ -23,21 +22,15 @@ export function convertToDrawing(geometry: FeatureGeometry): Drawing {
   return { rings, selection: null, tracedRingIndex: null };
 }
 
-function isInsideRing(position: Position, closedRing: Position[]): boolean {
-  return booleanPointInPolygon(position, { type: "Polygon", coordinates: [closedRing] });
-}
-
-/** Gives each hole to the last earlier part that contains its first vertex, or else to the last earlier part. */
-export function convertToAreaGeometry({ rings }: Drawing): AreaGeometry {
-  const polygons: Position[][][] = [];
-  for (const { vertices, isHole } of rings.filter((ring) => ring.vertices.length > 0)) {
-    if (isHole) {
-      const polygon = polygons.findLast(([outerRing]) => isInsideRing(vertices[0], outerRing)) ?? polygons.at(-1);
-      polygon?.push(closeRing(vertices));
-    } else {
-      polygons.push([closeRing(vertices)]);
+export function convertToAreaGeometry(drawing: Drawing): AreaGeometry {
+  const polygonsByPartIndex = new Map<number, Position[][]>();
+  drawing.rings.forEach(({ vertices }, ringIndex) => {
+    if (vertices.length > 0) {
+      const partIndex = getPartIndex(drawing, ringIndex);
+      polygonsByPartIndex.set(partIndex, [...(polygonsByPartIndex.get(partIndex) ?? []), closeRing(vertices)]);
     }
-  }
+  });
+  const polygons = [...polygonsByPartIndex.values()];
   return polygons.length === 1 ? { type: "Polygon", coordinates: polygons[0] } : { type: "MultiPolygon", coordinates: polygons };
 }
 

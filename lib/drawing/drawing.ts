@@ -1,6 +1,7 @@
+import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
 import type { Position } from "geojson";
 
-import { isSamePosition } from "@/lib/geometry/positions";
+import { closeRing, isSamePosition } from "@/lib/geometry/positions";
 
 export interface DrawingRing {
   /** Without the closing position. */
@@ -15,7 +16,7 @@ export interface VertexAddress {
 
 /** An immutable shape under edit, which may be invalid. A point is one ring of one vertex. This is a stored format. */
 export interface Drawing {
-  /** Never empty, although a ring may have no vertex. */
+  /** The first ring is never a hole. Only the last may have no vertex. */
   rings: DrawingRing[];
   selection: VertexAddress | null;
   /** The new ring that added vertices extend in order. If null, each joins the nearest segment. */
@@ -26,6 +27,20 @@ export const EMPTY_DRAWING: Drawing = { rings: [{ vertices: [], isHole: false }]
 
 export function getVertices(drawing: Drawing): Position[] {
   return drawing.rings.flatMap((ring) => ring.vertices);
+}
+
+export function isInsideRing(position: Position, vertices: Position[]): boolean {
+  return booleanPointInPolygon(position, { type: "Polygon", coordinates: [closeRing(vertices)] });
+}
+
+/** Returns the index of the outer ring of `ringIndex`: for a hole, the earlier part that contains it, or else the first part. */
+export function getPartIndex({ rings }: Drawing, ringIndex: number): number {
+  const { vertices, isHole } = rings[ringIndex];
+  if (!isHole) {
+    return ringIndex;
+  }
+  const partIndex = rings.slice(0, ringIndex).findLastIndex((ring) => !ring.isHole && isInsideRing(vertices[0], ring.vertices));
+  return Math.max(partIndex, 0);
 }
 
 function replaceVertices(drawing: Drawing, ringIndex: number, vertices: Position[]): DrawingRing[] {
@@ -50,9 +65,10 @@ export function moveVertex(drawing: Drawing, { ringIndex, vertexIndex }: VertexA
   return { ...drawing, rings: replaceVertices(drawing, ringIndex, vertices) };
 }
 
+/** Deleting a part also deletes its holes. */
 export function deleteRing(drawing: Drawing, ringIndex: number): Drawing {
-  const rings = drawing.rings.filter((ring, index) => index !== ringIndex && ring.vertices.length > 0);
-  return rings.some((ring) => !ring.isHole) ? { rings, selection: null, tracedRingIndex: null } : EMPTY_DRAWING;
+  const rings = drawing.rings.filter((ring, index) => index !== ringIndex && ring.vertices.length > 0 && getPartIndex(drawing, index) !== ringIndex);
+  return rings.length > 0 ? { rings, selection: null, tracedRingIndex: null } : EMPTY_DRAWING;
 }
 
 /** Selects the previous vertex. */

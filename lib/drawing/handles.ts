@@ -1,11 +1,13 @@
 import type { Position } from "geojson";
 
+import { toCoordinate } from "@/lib/geometry/positions";
 import type { Bounds } from "@/lib/geometry/types";
+import { containsBounds, getPointBounds } from "@/lib/maps/boundsRelations";
 
 import type { Drawing, VertexAddress } from "./drawing";
 
 // Each handle is a native view, and a map holds about 100.
-const MAX_VERTEX_HANDLE_COUNT = 50;
+const MAX_VERTEX_HANDLE_COUNT = 50 ;
 const MAX_MIDPOINT_HANDLE_COUNT = 25;
 // As fractions of the view's width.
 const MIN_VERTEX_SPACING = 0.06;
@@ -29,8 +31,8 @@ export function isSelectedVertex({ selection }: Drawing, { ringIndex, vertexInde
   return selection?.ringIndex === ringIndex && selection.vertexIndex === vertexIndex;
 }
 
-function isInBounds([lon, lat]: Position, { west, south, east, north }: Bounds): boolean {
-  return lon >= west && lon <= east && lat >= south && lat <= north;
+export function isInBounds(position: Position, bounds: Bounds): boolean {
+  return containsBounds(bounds, getPointBounds(toCoordinate(position)));
 }
 
 /** Returns the on-screen distance as a fraction of the view's width. */

@@ -138,9 +138,8 @@ function storePulledTerritory(
   guard: PullGuard,
 ): void {
   const { territory, role, guestHuntStartsAt, guestAccessEndsAt } = listing;
-  const access = { role, guestHuntStartsAt, guestAccessEndsAt };
   if (guard.canOverwrite(getTerritoryKey(territory.id))) {
-    storeTerritory(database, { ...territory, ...access });
+    storeTerritory(database, { ...territory, role, guestHuntStartsAt, guestAccessEndsAt });
   }
   const hasUnsentDeletion = !findTerritory(database, territory.id);
   if (hasUnsentDeletion) {
@@ -152,11 +151,24 @@ function storePulledTerritory(
   }
 }
 
+function removeUnlistedTerritory(session: Session, territoryId: string, guard: PullGuard): void {
+  if (!guard.canDelete(getTerritoryKey(territoryId))) {
+    return;
+  }
+  if (isUsedByLiveMode(session, territoryId)) {
+    // watchGuestAccess deletes it after the hunt.
+    updateTerritory(session.database, territoryId, { role: "guest" });
+  } else {
+    deleteTerritoryRows(session.database, territoryId);
+  }
+}
+
 /** Also fetches the features of each territory whose revision has advanced, so that all are available offline. */
 export const territoriesPull: Pull<PulledTerritory[]> = {
   key: "territories",
   fetchData: fetchTerritoriesWithChanges,
-  storeData({ database }, pulledTerritories, guard) {
+  storeData(session, pulledTerritories, guard) {
+ const { database } = session;
     const listings = pulledTerritories.map(({ listing }) => listing);
     storeUsers(
       database,
@@ -170,14 +182,8 @@ export const territoriesPull: Pull<PulledTerritory[]> = {
     );
 
     const listedIds = new Set(listings.map(({ territory }) => territory.id));
-    for (const { id } of getTerritories(database)) {
-      if (
-        !listedIds.has(id) &&
-        !isUsedByLiveMode(database, id) &&
-        guard.canDelete(getTerritoryKey(id))
-      ) {
-        deleteTerritoryRows(database, id);
-      }
-    }
+    getTerritories(database)
+      .filter(({ id }) => !listedIds.has(id))
+      .forEach(({ id }) => removeUnlistedTerritory(session, id, guard));
   },
 };
