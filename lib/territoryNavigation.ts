@@ -10,10 +10,16 @@ export interface DrawingTarget {
 }
 
 /** Closes the screens above the tabs and shows `territoryId` in the Map tab, framed on `featureId` if given. */
-export function openTerritoryMap(territoryId: string, featureId?: string): void {
+export function openTerritoryMap(
+  territoryId: string,
+  featureId?: string,
+): void {
   router.dismissTo({ pathname: "/map", params: { territoryId, featureId } });
 }
 
 export function openDrawing(target: DrawingTarget): void {
-  router.push({ pathname: "/territories/[territoryId]/draw", params: { ...target } });
+  router.push({
+    pathname: "/territories/[territoryId]/draw",
+    params: { ...target },
+  });
 }

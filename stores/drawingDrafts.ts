@@ -12,14 +12,23 @@ function getKeyPrefix(territoryId: string): string {
   return `drawing:${territoryId}:`;
 }
 
-export function getDrawingDraftKey({ territoryId, type, featureId }: DrawingTarget): string {
+export function getDrawingDraftKey({
+  territoryId,
+  type,
+  featureId,
+}: DrawingTarget): string {
   return getKeyPrefix(territoryId) + (featureId ?? type);
 }
 
 /** Returns the target of one of the unfinished drawings of `territoryId`. */
-export function useUnfinishedDrawingTarget(userId: string, territoryId: string): DrawingTarget | undefined {
+export function useUnfinishedDrawingTarget(
+  userId: string,
+  territoryId: string,
+): DrawingTarget | undefined {
   return useDraftStore((drafts) => {
-    const entry = Object.entries(drafts[userId] ?? {}).find(([key, draft]) => draft && key.startsWith(getKeyPrefix(territoryId)));
+    const entry = Object.entries(drafts[userId] ?? {}).find(
+      ([key, draft]) => draft && key.startsWith(getKeyPrefix(territoryId)),
+    );
     return (entry?.[1] as DrawingDraft | undefined)?.target;
   });
 }

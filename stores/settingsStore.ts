@@ -9,12 +9,15 @@ import type { Locale } from "@/lib/time";
 interface Settings {
   locale: Locale;
   baseLayer: BaseLayer;
+  /** A territory link that waits for sign-in. Stored, because the system may stop the app behind Google's page. */
+  pendingTerritoryLinkId: string | null;
 }
 
 function getDefaultSettings(): Settings {
   return {
     locale: getLocales()[0].languageCode === "en" ? "en" : "fr",
     baseLayer: "satellite",
+    pendingTerritoryLinkId: null,
   };
 }
 

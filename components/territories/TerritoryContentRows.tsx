@@ -18,7 +18,11 @@ import { canEditTerritory } from "@/services/database/queries/territories";
 import type { Territory } from "@/services/database/schema/territories";
 
 /** The list of features, the offline map, import and export, as far as the user's role allows. */
-export function TerritoryContentRows({ territory }: { territory: Territory }): ReactNode {
+export function TerritoryContentRows({
+  territory,
+}: {
+  territory: Territory;
+}): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
   const territoryId = territory.id;
@@ -29,14 +33,46 @@ export function TerritoryContentRows({ territory }: { territory: Territory }): R
   return (
     <>
       <RowGroup>
-        <ListRow title={t("territories.features.title")} subtitle={featureCount > 0 ? t("territories.features.count", { number: formatNumber(featureCount, locale) }) : undefined} leading={<IconTile icon={MapPinIcon} />} onPress={() => router.push(`/territories/${territoryId}/features`)} />
+        <ListRow
+          title={t("territories.features.title")}
+          subtitle={
+            featureCount > 0
+              ? t("territories.features.count", {
+                  number: formatNumber(featureCount, locale),
+                })
+              : undefined
+          }
+          leading={<IconTile icon={MapPinIcon} />}
+          onPress={() => router.push(`/territories/${territoryId}/features`)}
+        />
         {featureCount > 0 && <OfflineMapRow territoryId={territoryId} />}
         {canEditTerritory(territory) && (
-          <ListRow title={t("territories.actions.import")} leading={<IconTile icon={FileArrowUpIcon} />} onPress={() => router.push({ pathname: "/territories/import", params: { territoryId } })} />
+          <ListRow
+            title={t("territories.actions.import")}
+            leading={<IconTile icon={FileArrowUpIcon} />}
+            onPress={() =>
+              router.push({
+                pathname: "/territories/import",
+                params: { territoryId },
+              })
+            }
+          />
         )}
-        {canExport && <ListRow title={t("territories.actions.export")} leading={<IconTile icon={ExportIcon} />} onPress={() => setIsExportVisible(true)} />}
+        {canExport && (
+          <ListRow
+            title={t("territories.actions.export")}
+            leading={<IconTile icon={ExportIcon} />}
+            onPress={() => setIsExportVisible(true)}
+          />
+        )}
       </RowGroup>
-      {canExport && <ExportSheet isVisible={isExportVisible} onClose={() => setIsExportVisible(false)} territoryId={territoryId} />}
+      {canExport && (
+        <ExportSheet
+          isVisible={isExportVisible}
+          onClose={() => setIsExportVisible(false)}
+          territoryId={territoryId}
+        />
+      )}
     </>
   );
 }

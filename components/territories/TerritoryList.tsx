@@ -27,11 +27,19 @@ function createSection(title: string, territories: Territory[]): Row[] {
 
 function renderRow({ item: row }: { item: Row }): ReactElement {
   return typeof row === "string" ? (
-    <AppText role="heading" variant="label" color="textSecondary" style={styles.sectionTitle}>
+    <AppText
+      role="heading"
+      variant="label"
+      color="textSecondary"
+      style={styles.sectionTitle}
+    >
       {row}
     </AppText>
   ) : (
-    <Touchable onPress={() => router.push(`/territories/${row.id}`)} style={styles.card}>
+    <Touchable
+      onPress={() => router.push(`/territories/${row.id}`)}
+      style={styles.card}
+    >
       <TerritorySummary territory={row} />
     </Touchable>
   );
@@ -42,8 +50,14 @@ export function TerritoryList(): ReactNode {
   const loadState = usePull(territoriesPull);
   const territories = useDatabaseQuery(getTerritories);
   const rows = [
-    ...createSection(t("territories.list.owned"), territories.filter(({ role }) => role === "owner")),
-    ...createSection(t("territories.list.shared"), territories.filter(({ role }) => role !== "owner")),
+    ...createSection(
+      t("territories.list.owned"),
+      territories.filter(({ role }) => role === "owner"),
+    ),
+    ...createSection(
+      t("territories.list.shared"),
+      territories.filter(({ role }) => role !== "owner"),
+    ),
   ];
 
   return (
@@ -58,8 +72,15 @@ export function TerritoryList(): ReactNode {
       contentContainerStyle={styles.content}
       ListEmptyComponent={
         <LoadFallback loadState={loadState}>
-          <EmptyState title={t("territories.list.empty.title")} message={t("territories.list.empty.message")}>
-            <Button variant="secondary" label={t("territories.actions.import")} onPress={() => router.push("/territories/import")} />
+          <EmptyState
+            title={t("territories.list.empty.title")}
+            message={t("territories.list.empty.message")}
+          >
+            <Button
+              variant="secondary"
+              label={t("territories.actions.import")}
+              onPress={() => router.push("/territories/import")}
+            />
           </EmptyState>
         </LoadFallback>
       }

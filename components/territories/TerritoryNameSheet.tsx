@@ -8,9 +8,15 @@ import { OfflineNotice } from "@/components/sync/OfflineNotice";
 import { useDraftForm } from "@/hooks/useDraftForm";
 import { useSession } from "@/hooks/useSession";
 import { MAX_NAME_LENGTH } from "@/lib/territories";
-import { territoryFormSchema, type TerritoryFormValues } from "@/lib/validation/territories";
+import {
+  territoryFormSchema,
+  type TerritoryFormValues,
+} from "@/lib/validation/territories";
 import type { Territory } from "@/services/database/schema/territories";
-import { createTerritory, renameTerritory } from "@/services/operations/territories";
+import {
+  createTerritory,
+  renameTerritory,
+} from "@/services/operations/territories";
 
 interface Props {
   /** The territory to rename. Without it, the sheet creates one. */
@@ -20,7 +26,10 @@ interface Props {
 }
 
 /** Opens on mount. */
-export function TerritoryNameSheet({ territory, onDismissed }: Props): ReactNode {
+export function TerritoryNameSheet({
+  territory,
+  onDismissed,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
   const [isVisible, setIsVisible] = useState(true);
@@ -44,10 +53,28 @@ export function TerritoryNameSheet({ territory, onDismissed }: Props): ReactNode
       isVisible={isVisible}
       onClose={() => setIsVisible(false)}
       onDismissed={() => onDismissed(createdId)}
-      title={t(territory ? "territories.actions.rename" : "territories.actions.create")}
-      footer={<Button label={t(territory ? "common.actions.save" : "territories.form.create")} onPress={submitForm} />}
+      title={t(
+        territory ? "territories.actions.rename" : "territories.actions.create",
+      )}
+      footer={
+        <Button
+          label={t(
+            territory ? "common.actions.save" : "territories.form.create",
+          )}
+          onPress={submitForm}
+        />
+      }
     >
-      <FormTextField control={form.control} name="name" label={t("territories.form.name")} maxLength={MAX_NAME_LENGTH} autoFocus autoCapitalize="words" enterKeyHint="done" onSubmitEditing={submitForm} />
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t("territories.form.name")}
+        maxLength={MAX_NAME_LENGTH}
+        autoFocus
+        autoCapitalize="words"
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
       <OfflineNotice />
     </Sheet>
   );

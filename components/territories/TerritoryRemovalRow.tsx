@@ -15,13 +15,20 @@ import type { Territory } from "@/services/database/schema/territories";
 import { removeTerritory } from "@/services/operations/territories";
 
 /** Deletion for the owner, and leaving for the holder of a personal share. Access through a group or a hunt has neither. */
-export function TerritoryRemovalRow({ territory }: { territory: Territory }): ReactNode {
+export function TerritoryRemovalRow({
+  territory,
+}: {
+  territory: Territory;
+}): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
   const shares = useDatabaseQuery(getShares, territory.id);
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const isOwner = territory.role === "owner";
-  if (!isOwner && !shares.some(({ recipientId }) => recipientId === session.userId)) {
+  if (
+    !isOwner &&
+    !shares.some(({ recipientId }) => recipientId === session.userId)
+  ) {
     return null;
   }
 
@@ -35,7 +42,13 @@ export function TerritoryRemovalRow({ territory }: { territory: Territory }): Re
   return (
     <>
       <RowGroup>
-        <ListRow title={t(`territories.${action}.action`)} titleColor="danger" leading={<IconTile icon={icon} tone="danger" />} trailing={null} onPress={() => setIsDialogVisible(true)} />
+        <ListRow
+          title={t(`territories.${action}.action`)}
+          titleColor="danger"
+          leading={<IconTile icon={icon} tone="danger" />}
+          trailing={null}
+          onPress={() => setIsDialogVisible(true)}
+        />
       </RowGroup>
       <ConfirmDialog
         isVisible={isDialogVisible}

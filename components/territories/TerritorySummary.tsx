@@ -31,12 +31,21 @@ interface Props {
 function ShareSummary({ territory }: Props): ReactNode {
   const { t } = useTranslation();
   const shares = useDatabaseQuery(getShares, territory.id);
-  const users = shares.flatMap(({ user }) => user ?? []).slice(0, MAX_AVATAR_COUNT);
+  const users = shares
+    .flatMap(({ user }) => user ?? [])
+    .slice(0, MAX_AVATAR_COUNT);
 
   if (shares.length === 0) {
     return <Badge tone="neutral" label={t("territories.list.notShared")} />;
   }
-  return users.length === shares.length ? <AvatarStack users={users} /> : <Badge tone="neutral" label={t("territories.list.shareCount", { count: shares.length })} />;
+  return users.length === shares.length ? (
+    <AvatarStack users={users} />
+  ) : (
+    <Badge
+      tone="neutral"
+      label={t("territories.list.shareCount", { count: shares.length })}
+    />
+  );
 }
 
 function AccessBadge({ territory }: Props): ReactNode {
@@ -49,10 +58,29 @@ function AccessBadge({ territory }: Props): ReactNode {
       return <ShareSummary territory={territory} />;
     case "editor":
     case "viewer":
-      return <Badge tone="neutral" icon={role === "viewer" ? EyeIcon : PencilSimpleIcon} label={t(`territories.roles.${role}`)} />;
+      return (
+        <Badge
+          tone="neutral"
+          icon={role === "viewer" ? EyeIcon : PencilSimpleIcon}
+          label={t(`territories.roles.${role}`)}
+        />
+      );
     case "guest": {
-      const date = guestHuntStartsAt && createMoment(guestHuntStartsAt, locale).format(locale === "fr" ? "Do MMMM" : "D MMMM");
-      return <Badge tone="accent" label={date ? t("territories.roles.guestOnDate", { date }) : t("territories.roles.guest")} />;
+      const date =
+        guestHuntStartsAt &&
+        createMoment(guestHuntStartsAt, locale).format(
+          locale === "fr" ? "Do MMMM" : "D MMMM",
+        );
+      return (
+        <Badge
+          tone="accent"
+          label={
+            date
+              ? t("territories.roles.guestOnDate", { date })
+              : t("territories.roles.guest")
+          }
+        />
+      );
     }
   }
 }
@@ -74,7 +102,12 @@ export function TerritorySummary({ territory }: Props): ReactNode {
           {details}
         </AppText>
         <View style={styles.badges}>
-          {isAvailable && <Badge icon={CheckCircleIcon} label={t("territories.list.offline")} />}
+          {isAvailable && (
+            <Badge
+              icon={CheckCircleIcon}
+              label={t("territories.list.offline")}
+            />
+          )}
           <SyncBadge state={state}>
             <AccessBadge territory={territory} />
           </SyncBadge>
@@ -87,5 +120,11 @@ export function TerritorySummary({ territory }: Props): ReactNode {
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", gap: 14, padding: 10 },
   texts: { flex: 1 },
-  badges: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8, marginTop: 6 },
+  badges: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: 8,
+    marginTop: 6,
+  },
 });

@@ -14,9 +14,18 @@ interface Props {
 }
 
 /** An icon above its label. Tool buttons share the width of their row. */
-export function ToolButton({ icon: ToolIcon, label, onPress, isDisabled = false }: Props): ReactNode {
+export function ToolButton({
+  icon: ToolIcon,
+  label,
+  onPress,
+  isDisabled = false,
+}: Props): ReactNode {
   return (
-    <Touchable onPress={onPress} disabled={isDisabled} style={[styles.button, isDisabled && styles.disabled]}>
+    <Touchable
+      onPress={onPress}
+      disabled={isDisabled}
+      style={[styles.button, isDisabled && styles.disabled]}
+    >
       <ToolIcon size={26} color={colors.primary} />
       <AppText variant="badge" numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {label}
@@ -26,6 +35,13 @@ export function ToolButton({ icon: ToolIcon, label, onPress, isDisabled = false 
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: 64, minHeight: sizes.touchTarget, alignItems: "center", justifyContent: "center", gap: 2 },
+  button: {
+    flexGrow: 1,
+    minWidth: 64,
+    minHeight: sizes.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 2,
+  },
   disabled: { opacity: 0.4 },
 });

@@ -1,7 +1,11 @@
 import { useState } from "react";
 
 import { useSession } from "@/hooks/useSession";
-import { convertToDrawing, type DrawingError, validateDrawing } from "@/lib/drawing/conversion";
+import {
+  convertToDrawing,
+  type DrawingError,
+  validateDrawing,
+} from "@/lib/drawing/conversion";
 import { type Drawing, EMPTY_DRAWING } from "@/lib/drawing/drawing";
 import type { DrawingTarget } from "@/lib/territoryNavigation";
 import type { Feature } from "@/services/database/schema/territories";
@@ -26,12 +30,19 @@ export interface DrawingEditor {
 }
 
 /** Edits the shape of `feature`, or of a new one. The drawing survives a restart; its undo history does not. */
-export function useDrawing(target: DrawingTarget, feature: Feature | undefined): DrawingEditor {
+export function useDrawing(
+  target: DrawingTarget,
+  feature: Feature | undefined,
+): DrawingEditor {
   const session = useSession();
   const { userId, database, adapters } = session;
   const draftKey = getDrawingDraftKey(target);
-  const [savedDrawing, setSavedDrawing] = useState(() => (feature ? convertToDrawing(feature.geometry) : EMPTY_DRAWING));
-  const [drawing, setDrawing] = useState(() => getDraft<DrawingDraft>(userId, draftKey)?.drawing ?? savedDrawing);
+  const [savedDrawing, setSavedDrawing] = useState(() =>
+    feature ? convertToDrawing(feature.geometry) : EMPTY_DRAWING,
+  );
+  const [drawing, setDrawing] = useState(
+    () => getDraft<DrawingDraft>(userId, draftKey)?.drawing ?? savedDrawing,
+  );
   const [history, setHistory] = useState<Drawing[]>([]);
   const [error, setError] = useState<DrawingError | null>(null);
 
@@ -40,7 +51,10 @@ export function useDrawing(target: DrawingTarget, feature: Feature | undefined):
     if (nextDrawing.rings === savedDrawing.rings) {
       deleteDraft(userId, draftKey);
     } else {
-      saveDraft(userId, draftKey, { target, drawing: nextDrawing } satisfies DrawingDraft);
+      saveDraft(userId, draftKey, {
+        target,
+        drawing: nextDrawing,
+      } satisfies DrawingDraft);
     }
   }
 
@@ -67,8 +81,16 @@ export function useDrawing(target: DrawingTarget, feature: Feature | undefined):
     }
     const { territoryId, type } = target;
     // Most points are stands, so a new point starts as the next one.
-    const standFields = type === "poi" && { category: "stand" as const, standNumber: getNextStandNumber(database, territoryId) };
-    return createFeature(session, territoryId, { type, name: "", geometry, ...standFields });
+    const standFields = type === "poi" && {
+      category: "stand" as const,
+      standNumber: getNextStandNumber(database, territoryId),
+    };
+    return createFeature(session, territoryId, {
+      type,
+      name: "",
+      geometry,
+      ...standFields,
+    });
   }
 
   function saveDrawing(): string | null {

@@ -23,7 +23,9 @@ export function useLinkRedemption(linkId: string): LinkRedemption {
     let isCurrent = true;
     redeemLink(session, linkId).then(
       (territoryId) => isCurrent && openTerritoryMap(territoryId),
-      (error) => isCurrent && setFailure(reportFailure(session.adapters.crashReporter, error)),
+      (error) =>
+        isCurrent &&
+        setFailure(reportFailure(session.adapters.crashReporter, error)),
     );
     return () => {
       isCurrent = false;

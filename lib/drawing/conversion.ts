@@ -2,10 +2,20 @@ import type { Position } from "geojson";
 
 import { closeRing, getPolygons } from "@/lib/geometry/positions";
 import type { AreaGeometry, FeatureGeometry } from "@/lib/geometry/types";
-import { type InvalidGeometryReason, validateGeometry } from "@/lib/geometry/validation";
+import {
+  type InvalidGeometryReason,
+  validateGeometry,
+} from "@/lib/geometry/validation";
 import type { FeatureType } from "@/lib/territories";
 
-import { addVertex, type Drawing, EMPTY_DRAWING, getPartIndex, getVertices, isInsideRing } from "./drawing";
+import {
+  addVertex,
+  type Drawing,
+  EMPTY_DRAWING,
+  getPartIndex,
+  getVertices,
+  isInsideRing,
+} from "./drawing";
 
 export interface DrawingError {
   isValid: false;
@@ -18,7 +28,12 @@ export function convertToDrawing(geometry: FeatureGeometry): Drawing {
   if (geometry.type === "Point") {
     return addVertex(EMPTY_DRAWING, geometry.coordinates);
   }
-  const rings = getPolygons(geometry).flatMap((polygon) => polygon.map((ring, index) => ({ vertices: ring.slice(0, -1), isHole: index > 0 })));
+  const rings = getPolygons(geometry).flatMap((polygon) =>
+    polygon.map((ring, index) => ({
+      vertices: ring.slice(0, -1),
+      isHole: index > 0,
+    })),
+  );
   return { rings, selection: null, tracedRingIndex: null };
 }
 
@@ -27,26 +42,44 @@ export function convertToAreaGeometry(drawing: Drawing): AreaGeometry {
   drawing.rings.forEach(({ vertices }, ringIndex) => {
     if (vertices.length > 0) {
       const partIndex = getPartIndex(drawing, ringIndex);
-      polygonsByPartIndex.set(partIndex, [...(polygonsByPartIndex.get(partIndex) ?? []), closeRing(vertices)]);
+      polygonsByPartIndex.set(partIndex, [
+        ...(polygonsByPartIndex.get(partIndex) ?? []),
+        closeRing(vertices),
+      ]);
     }
   });
   const polygons = [...polygonsByPartIndex.values()];
-  return polygons.length === 1 ? { type: "Polygon", coordinates: polygons[0] } : { type: "MultiPolygon", coordinates: polygons };
+  return polygons.length === 1
+    ? { type: "Polygon", coordinates: polygons[0] }
+    : { type: "MultiPolygon", coordinates: polygons };
 }
 
 /** Returns the first outside vertex of each hole that leaves its part. Such a hole would falsify the area. */
 function findOutsideHoleVertices(geometry: FeatureGeometry): Position[] {
   return getPolygons(geometry)
-    .flatMap(([outerRing, ...holes]) => holes.map((hole) => hole.find((vertex) => !isInsideRing(vertex, outerRing))))
+    .flatMap(([outerRing, ...holes]) =>
+      holes.map((hole) =>
+        hole.find((vertex) => !isInsideRing(vertex, outerRing)),
+      ),
+    )
     .filter((vertex) => vertex !== undefined);
 }
 
-export function validateDrawing(drawing: Drawing, type: FeatureType): { isValid: true; geometry: FeatureGeometry } | DrawingError {
+export function validateDrawing(
+  drawing: Drawing,
+  type: FeatureType,
+): { isValid: true; geometry: FeatureGeometry } | DrawingError {
   if (type === "poi") {
     const position = getVertices(drawing).at(0);
-    return position ? validateGeometry({ type: "Point", coordinates: position }) : { isValid: false, reason: "position_missing", crossings: [] };
+    return position
+      ? validateGeometry({ type: "Point", coordinates: position })
+      : { isValid: false, reason: "position_missing", crossings: [] };
   }
   const validation = validateGeometry(convertToAreaGeometry(drawing));
-  const crossings = validation.isValid ? findOutsideHoleVertices(validation.geometry) : [];
-  return crossings.length > 0 ? { isValid: false, reason: "hole_outside", crossings } : validation;
+  const crossings = validation.isValid
+    ? findOutsideHoleVertices(validation.geometry)
+    : [];
+  return crossings.length > 0
+    ? { isValid: false, reason: "hole_outside", crossings }
+    : validation;
 }

@@ -7,7 +7,7 @@ import { containsBounds, getPointBounds } from "@/lib/maps/boundsRelations";
 import type { Drawing, VertexAddress } from "./drawing";
 
 // Each handle is a native view, and a map holds about 100.
-const MAX_VERTEX_HANDLE_COUNT = 50 ;
+const MAX_VERTEX_HANDLE_COUNT = 50;
 const MAX_MIDPOINT_HANDLE_COUNT = 25;
 // As fractions of the view's width.
 const MIN_VERTEX_SPACING = 0.06;
@@ -27,8 +27,13 @@ interface Handles {
   hasHiddenVertices: boolean;
 }
 
-export function isSelectedVertex({ selection }: Drawing, { ringIndex, vertexIndex }: VertexAddress): boolean {
-  return selection?.ringIndex === ringIndex && selection.vertexIndex === vertexIndex;
+export function isSelectedVertex(
+  { selection }: Drawing,
+  { ringIndex, vertexIndex }: VertexAddress,
+): boolean {
+  return (
+    selection?.ringIndex === ringIndex && selection.vertexIndex === vertexIndex
+  );
 }
 
 export function isInBounds(position: Position, bounds: Bounds): boolean {
@@ -36,9 +41,16 @@ export function isInBounds(position: Position, bounds: Bounds): boolean {
 }
 
 /** Returns the on-screen distance as a fraction of the view's width. */
-function getViewDistance(first: Position, second: Position, view: Bounds): number {
+function getViewDistance(
+  first: Position,
+  second: Position,
+  view: Bounds,
+): number {
   const latScale = 1 / Math.cos((first[1] * Math.PI) / 180);
-  return Math.hypot(second[0] - first[0], (second[1] - first[1]) * latScale) / (view.east - view.west);
+  return (
+    Math.hypot(second[0] - first[0], (second[1] - first[1]) * latScale) /
+    (view.east - view.west)
+  );
 }
 
 function selectSpacedHandles(candidates: Handle[], view: Bounds): Handle[] {
@@ -47,7 +59,13 @@ function selectSpacedHandles(candidates: Handle[], view: Bounds): Handle[] {
     if (handles.length === MAX_VERTEX_HANDLE_COUNT) {
       break;
     }
-    if (handles.every(({ position }) => getViewDistance(position, candidate.position, view) >= MIN_VERTEX_SPACING)) {
+    if (
+      handles.every(
+        ({ position }) =>
+          getViewDistance(position, candidate.position, view) >=
+          MIN_VERTEX_SPACING,
+      )
+    ) {
       handles.push(candidate);
     }
   }
@@ -64,15 +82,30 @@ export function getHandles(drawing: Drawing, view: Bounds): Handles {
         visibleVertices.push({ address: { ringIndex, vertexIndex }, position });
       }
       const next = vertices[(vertexIndex + 1) % vertices.length];
-      const midpoint = [(position[0] + next[0]) / 2, (position[1] + next[1]) / 2];
-      if (vertices.length > 2 && isInBounds(midpoint, view) && getViewDistance(position, next, view) >= MIN_SPLITTABLE_SEGMENT_LENGTH) {
-        midpoints.push({ address: { ringIndex, vertexIndex: vertexIndex + 1 }, position: midpoint });
+      const midpoint = [
+        (position[0] + next[0]) / 2,
+        (position[1] + next[1]) / 2,
+      ];
+      if (
+        vertices.length > 2 &&
+        isInBounds(midpoint, view) &&
+        getViewDistance(position, next, view) >= MIN_SPLITTABLE_SEGMENT_LENGTH
+      ) {
+        midpoints.push({
+          address: { ringIndex, vertexIndex: vertexIndex + 1 },
+          position: midpoint,
+        });
       }
     });
   });
 
-  const selectedVertices = visibleVertices.filter(({ address }) => isSelectedVertex(drawing, address));
-  const vertexHandles = selectSpacedHandles([...selectedVertices, ...visibleVertices], view);
+  const selectedVertices = visibleVertices.filter(({ address }) =>
+    isSelectedVertex(drawing, address),
+  );
+  const vertexHandles = selectSpacedHandles(
+    [...selectedVertices, ...visibleVertices],
+    view,
+  );
   return {
     vertexHandles,
     midpointHandles: midpoints.slice(0, MAX_MIDPOINT_HANDLE_COUNT),

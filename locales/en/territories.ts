@@ -2,7 +2,12 @@ import type { territories as french } from "@/locales/fr/territories";
 
 export const territories: typeof french = {
   title: "Territory",
-  roles: { viewer: "Viewer", editor: "Editor", guest: "Guest", guestOnDate: "Guest on {{date}}", },
+  roles: {
+    viewer: "Viewer",
+    editor: "Editor",
+    guest: "Guest",
+    guestOnDate: "Guest on {{date}}",
+  },
   types: { boundary: "Boundary", drive: "Drive", poi: "Point" },
   categories: {
     stand: "Stand",
@@ -51,12 +56,15 @@ export const territories: typeof french = {
   },
   form: {
     name: "Territory name",
-    
+
     create: "Create territory",
   },
   map: {
     availableOffline: "Available offline",
-    sentinel: "Sentinel", details: "Details", create: "Create", import: "Import",
+    sentinel: "Sentinel",
+    details: "Details",
+    create: "Create",
+    import: "Import",
     firstStep: "Find your ground on the map, then tap “Boundary” to draw it.",
     resumeDrawing: "Resume your drawing",
   },
@@ -69,7 +77,8 @@ export const territories: typeof french = {
       point: "Tap the map to place the point",
     },
     perimeter: "perimeter {{distance}}",
-    vertex: "Point {{number}}", midpoint: "Insert a point after point {{number}}",
+    vertex: "Point {{number}}",
+    midpoint: "Insert a point after point {{number}}",
     undo: "Undo",
     addVertex: "Point here",
     moveVertex: "Move here",
@@ -111,7 +120,8 @@ export const territories: typeof french = {
   },
   features: {
     title: "Map items",
-    search: "Search map items", count: "{{number}} on the map",
+    search: "Search map items",
+    count: "{{number}} on the map",
     showOnMap: "Show {{name}} on the map",
     empty: {
       title: "Nothing on this map",
@@ -133,7 +143,7 @@ export const territories: typeof french = {
     addHunters: "Share with hunters",
     addGroup: "Share with a group",
     suspended: "Suspended: anyone can join this group",
-    
+
     viewer: {
       action: "Make viewer",
       description: "Sees the map but cannot edit it",
@@ -143,7 +153,8 @@ export const territories: typeof french = {
       description: "Draws, edits and organises hunts",
     },
     revoke: {
-      action: "Remove access", confirm: "Remove",
+      action: "Remove access",
+      confirm: "Remove",
       title: "Remove access for {{name}}?",
       message:
         "An active link, another share or an invitation to a hunt can still give access.",
@@ -172,7 +183,8 @@ export const territories: typeof french = {
     signIn: "Sign in to open this territory.",
     offlineTitle: "This link needs a connection",
     refusedTitle: "This link does not work",
-    offlineMessage: "Stay on this screen: the territory will open once you are back online.",
+    offlineMessage:
+      "Stay on this screen: the territory will open once you are back online.",
   },
   delete: {
     action: "Delete territory",

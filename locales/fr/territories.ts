@@ -3,7 +3,8 @@ export const territories = {
   roles: {
     viewer: "Lecture seule",
     editor: "Modification",
-    guest: "Invité", guestOnDate: "Invité le {{date}}",
+    guest: "Invité",
+    guestOnDate: "Invité le {{date}}",
   },
   types: { boundary: "Limite", drive: "Traque", poi: "Point" },
   categories: {
@@ -53,12 +54,15 @@ export const territories = {
   },
   form: {
     name: "Nom du territoire",
-    
+
     create: "Créer le territoire",
   },
   map: {
     availableOffline: "Disponible hors ligne",
-    sentinel: "Sentinelle", details: "Détails", create: "Créer", import: "Importer",
+    sentinel: "Sentinelle",
+    details: "Détails",
+    create: "Créer",
+    import: "Importer",
     firstStep:
       "Cadrez votre terrain sur la carte, puis touchez « Limite » pour le tracer.",
     resumeDrawing: "Reprendre le tracé en cours",
@@ -76,7 +80,8 @@ export const territories = {
       point: "Touchez la carte pour placer le point",
     },
     perimeter: "périmètre {{distance}}",
-    vertex: "Point {{number}}", midpoint: "Insérer un point après le point {{number}}",
+    vertex: "Point {{number}}",
+    midpoint: "Insérer un point après le point {{number}}",
     undo: "Annuler la dernière action",
     addVertex: "Point ici",
     moveVertex: "Déplacer ici",
@@ -118,7 +123,8 @@ export const territories = {
   },
   features: {
     title: "Éléments",
-    search: "Rechercher un élément", count: "{{number}} sur la carte",
+    search: "Rechercher un élément",
+    count: "{{number}} sur la carte",
     showOnMap: "Voir {{name}} sur la carte",
     empty: {
       title: "Rien sur cette carte",
@@ -141,7 +147,7 @@ export const territories = {
     addHunters: "Partager avec des chasseurs",
     addGroup: "Partager avec un groupe",
     suspended: "Suspendu : ce groupe est ouvert à tous",
-    
+
     viewer: {
       action: "Passer en lecture seule",
       description: "Voit la carte sans pouvoir la modifier",
@@ -151,7 +157,8 @@ export const territories = {
       description: "Trace, modifie et organise des chasses",
     },
     revoke: {
-      action: "Retirer l’accès", confirm: "Retirer",
+      action: "Retirer l’accès",
+      confirm: "Retirer",
       title: "Retirer l’accès à {{name}} ?",
       message:
         "Un lien actif, un autre partage ou une invitation à une chasse peut encore y donner accès.",
@@ -181,7 +188,8 @@ export const territories = {
     signIn: "Connectez-vous pour ouvrir ce territoire.",
     offlineTitle: "Ce lien a besoin du réseau",
     refusedTitle: "Ce lien ne fonctionne pas",
-    offlineMessage: "Restez sur cet écran : le territoire s’ouvrira dès son retour.",
+    offlineMessage:
+      "Restez sur cet écran : le territoire s’ouvrira dès son retour.",
   },
   delete: {
     action: "Supprimer le territoire",

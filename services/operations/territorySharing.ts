@@ -95,8 +95,15 @@ export function shareWithGroup(
   territoryId: string,
   group: { id: string; name: string },
 ): void {
-  if (getShares(session.database, territoryId).some(({ recipientId }) => recipientId === group.id)) {
-    throw new CodedError("share_exists", `groupId=${group.id} already has a share of territoryId=${territoryId}`);
+  if (
+    getShares(session.database, territoryId).some(
+      ({ recipientId }) => recipientId === group.id,
+    )
+  ) {
+    throw new CodedError(
+      "share_exists",
+      `groupId=${group.id} already has a share of territoryId=${territoryId}`,
+    );
   }
   saveShares(session, territoryId, [
     {
@@ -165,7 +172,10 @@ export function revokeLink(
 }
 
 /** Needs a connection. Returns the id of the link's territory, after one attempt to pull it. */
-export async function redeemLink({ api, pulls }: Session, linkId: string): Promise<string> {
+export async function redeemLink(
+  { api, pulls }: Session,
+  linkId: string,
+): Promise<string> {
   const { id } = await postLinkRedemption(api, linkId);
   await pulls.runPull(territoriesPull);
   return id;

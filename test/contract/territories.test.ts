@@ -1,4 +1,11 @@
-import { buildFeature, createFeature, createTerritory, createTerritoryLink, shareTerritory, SQUARE } from "@/test/support/api/territories";
+import {
+  buildFeature,
+  createFeature,
+  createTerritory,
+  createTerritoryLink,
+  shareTerritory,
+  SQUARE,
+} from "@/test/support/api/territories";
 
 import { BACKENDS } from "./support/backends";
 
@@ -22,7 +29,15 @@ describe.each(BACKENDS)("$name", ({ createUser }) => {
         role: "viewer",
         guestHuntStartsAt: null,
         guestAccessEndsAt: null,
-        shares: [{ territoryId: territory.id, recipientId: viewer.id, user: expect.objectContaining({ id: viewer.id }), group: null, role: "viewer" }],
+        shares: [
+          {
+            territoryId: territory.id,
+            recipientId: viewer.id,
+            user: expect.objectContaining({ id: viewer.id }),
+            group: null,
+            role: "viewer",
+          },
+        ],
         link: null,
       },
     ]);
@@ -32,7 +47,11 @@ describe.each(BACKENDS)("$name", ({ createUser }) => {
     const { owner, territory } = await createOwnedTerritory();
     const feature = await createFeature(owner, territory.id);
 
-    const response = await owner.api.post("/features", { ...feature, name: "Older", updatedAt: "2020-01-01T00:00:00.000Z" });
+    const response = await owner.api.post("/features", {
+      ...feature,
+      name: "Older",
+      updatedAt: "2020-01-01T00:00:00.000Z",
+    });
 
     expect(response).toMatchObject({ status: 200, data: feature });
   });
@@ -42,10 +61,25 @@ describe.each(BACKENDS)("$name", ({ createUser }) => {
     await createFeature(owner, territory.id);
     const { id, updatedAt } = await createFeature(owner, territory.id);
 
-    const { data } = await owner.api.get(`/territories/${territory.id}/features?afterRevision=1`);
+    const { data } = await owner.api.get(
+      `/territories/${territory.id}/features?afterRevision=1`,
+    );
 
     expect(data).toEqual({
-      features: [{ id, territoryId: territory.id, type: "boundary", name: "Limite", category: null, standNumber: null, notes: null, geometry: SQUARE, updatedAt, deleted: false }],
+      features: [
+        {
+          id,
+          territoryId: territory.id,
+          type: "boundary",
+          name: "Limite",
+          category: null,
+          standNumber: null,
+          notes: null,
+          geometry: SQUARE,
+          updatedAt,
+          deleted: false,
+        },
+      ],
       revision: 2,
       hasMore: false,
     });
@@ -56,8 +90,14 @@ describe.each(BACKENDS)("$name", ({ createUser }) => {
     const viewer = await createUser();
     await shareTerritory(owner, territory.id, { userId: viewer.id });
 
-    const response = await viewer.api.post("/features", buildFeature({ territoryId: territory.id }));
+    const response = await viewer.api.post(
+      "/features",
+      buildFeature({ territoryId: territory.id }),
+    );
 
-    expect(response).toMatchObject({ status: 403, data: { code: "territory_read_only" } });
+    expect(response).toMatchObject({
+      status: 403,
+      data: { code: "territory_read_only" },
+    });
   });
 });

@@ -2,9 +2,24 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { toCoordinate } from "@/lib/geometry/positions";
 import { getFeatures } from "@/services/database/queries/features";
-import { createDemoTerritory, createFeature, createTerritory, shareTerritory, SQUARE } from "@/test/support/api/territories";
-import { createServerUser, createSignedInPhone, type Phone } from "@/test/support/phone";
-import { advanceAppTime, pressButton, pressElement, renderApp } from "@/test/support/renderApp";
+import {
+  createDemoTerritory,
+  createFeature,
+  createTerritory,
+  shareTerritory,
+  SQUARE,
+} from "@/test/support/api/territories";
+import {
+  createServerUser,
+  createSignedInPhone,
+  type Phone,
+} from "@/test/support/phone";
+import {
+  advanceAppTime,
+  pressButton,
+  pressElement,
+  renderApp,
+} from "@/test/support/renderApp";
 
 const [SOUTH_WEST, SOUTH_EAST, NORTH_EAST, NORTH_WEST] = SQUARE.coordinates[0];
 
@@ -16,7 +31,10 @@ async function openMapTab(features = []) {
     await createFeature(phone.user, id, feature);
   }
   await renderApp(phone, "/map");
-  return { phone, getStoredFeatures: () => getFeatures(phone.session.database, id) };
+  return {
+    phone,
+    getStoredFeatures: () => getFeatures(phone.session.database, id),
+  };
 }
 
 async function pressMapPositions({ adapters }: Phone, positions: number[][]) {
@@ -34,7 +52,10 @@ test("creating a first territory shows the drawing tools", async () => {
   await renderApp(await createSignedInPhone(), "/map");
 
   await pressButton("Créer");
-  fireEvent.changeText(screen.getByLabelText("Nom du territoire"), "Les Aulnes");
+  fireEvent.changeText(
+    screen.getByLabelText("Nom du territoire"),
+    "Les Aulnes",
+  );
   await pressButton("Créer le territoire");
 
   expect(screen.getByRole("button", { name: "Limite" })).toBeVisible();
@@ -57,7 +78,12 @@ test("a crossing is marked and nothing is saved", async () => {
   const { phone, getStoredFeatures } = await openMapTab();
   await pressButton("Limite");
 
-  await pressMapPositions(phone, [SOUTH_WEST, NORTH_EAST, SOUTH_EAST, NORTH_WEST]);
+  await pressMapPositions(phone, [
+    SOUTH_WEST,
+    NORTH_EAST,
+    SOUTH_EAST,
+    NORTH_WEST,
+  ]);
   await pressButton("Enregistrer");
 
   expect(screen.getByLabelText("Erreur de tracé")).toBeVisible();
@@ -67,7 +93,12 @@ test("a crossing is marked and nothing is saved", async () => {
 test("undo restores the previous area", async () => {
   const { phone } = await openMapTab();
   await pressButton("Limite");
-  await pressMapPositions(phone, [SOUTH_WEST, SOUTH_EAST, NORTH_EAST, NORTH_WEST]);
+  await pressMapPositions(phone, [
+    SOUTH_WEST,
+    SOUTH_EAST,
+    NORTH_EAST,
+    NORTH_WEST,
+  ]);
 
   await pressButton("Annuler la dernière action");
 
@@ -75,25 +106,45 @@ test("undo restores the previous area", async () => {
 });
 
 test("a point at the map's centre becomes the next stand", async () => {
-  const { phone, getStoredFeatures } = await openMapTab([{ type: "poi", category: "stand", standNumber: 6, geometry: { type: "Point", coordinates: SOUTH_WEST } }]);
+  const { phone, getStoredFeatures } = await openMapTab([
+    {
+      type: "poi",
+      category: "stand",
+      standNumber: 6,
+      geometry: { type: "Point", coordinates: SOUTH_WEST },
+    },
+  ]);
   await pressButton("Point");
 
-  await act(async () => phone.adapters.mapEngine.panTo(toCoordinate(NORTH_EAST)));
+  await act(async () =>
+    phone.adapters.mapEngine.panTo(toCoordinate(NORTH_EAST)),
+  );
   await pressButton("Point ici");
   await pressButton("Enregistrer");
 
-  expect(getStoredFeatures().find(({ standNumber }) => standNumber === 7).geometry.coordinates).toEqual(NORTH_EAST);
+  expect(
+    getStoredFeatures().find(({ standNumber }) => standNumber === 7).geometry
+      .coordinates,
+  ).toEqual(NORTH_EAST);
 });
 
 test("dragging a midpoint inserts a vertex into a saved shape", async () => {
-  const { getStoredFeatures } = await openMapTab([{ type: "drive", name: "La Combe" }]);
+  const { getStoredFeatures } = await openMapTab([
+    { type: "drive", name: "La Combe" },
+  ]);
   await openFeatureSheet(/^La Combe/);
   await pressButton("Retracer");
 
-  fireEvent(screen.getByLabelText("Insérer un point après le point 1"), "dragEnd", { lon: 5.005, lat: 45.99 });
+  fireEvent(
+    screen.getByLabelText("Insérer un point après le point 1"),
+    "dragEnd",
+    { lon: 5.005, lat: 45.99 },
+  );
   await pressButton("Enregistrer");
 
-  expect(getStoredFeatures()[0].geometry.coordinates[0][1]).toEqual([5.005, 45.99]);
+  expect(getStoredFeatures()[0].geometry.coordinates[0][1]).toEqual([
+    5.005, 45.99,
+  ]);
 });
 
 test("deleting a feature sends its tombstone after a confirmation", async () => {
@@ -103,7 +154,9 @@ test("deleting a feature sends its tombstone after a confirmation", async () => 
   await pressButton("Supprimer");
   await pressButton("Supprimer");
 
-  expect([...phone.server.getTable("features").values()]).toMatchObject([{ deleted: true }]);
+  expect([...phone.server.getTable("features").values()]).toMatchObject([
+    { deleted: true },
+  ]);
 });
 
 test("the feature search ignores accents", async () => {
@@ -114,7 +167,9 @@ test("the feature search ignores accents", async () => {
   fireEvent.changeText(screen.getByLabelText("Rechercher un élément"), "chene");
   await advanceAppTime();
 
-  expect(screen.getByLabelText(/sur la carte$/)).toHaveAccessibleName("Voir Le gros chêne sur la carte");
+  expect(screen.getByLabelText(/sur la carte$/)).toHaveAccessibleName(
+    "Voir Le gros chêne sur la carte",
+  );
 });
 
 test("the owner shares with a hunter and makes them an editor", async () => {
@@ -131,5 +186,7 @@ test("the owner shares with a hunter and makes them an editor", async () => {
   await pressButton(/Claire Martin/);
   await pressButton(/Autoriser la modification/);
 
-  expect((await hunter.api.get("/territories")).data).toMatchObject([{ role: "editor" }]);
+  expect((await hunter.api.get("/territories")).data).toMatchObject([
+    { role: "editor" },
+  ]);
 });

@@ -48,18 +48,43 @@ export default function MapScreen(): ReactNode {
       <View style={[styles.overlay, { top }]}>
         <MapHeader territory={territory} mapRef={mapRef} />
       </View>
-      <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height || TOOL_BAR_HEIGHT)} style={[styles.overlay, styles.footer]}>
-        {!territory && <FirstTerritoryCard loadState={loadState} onCreate={() => setIsCreating(true)} />}
-        {territory && canEditTerritory(territory) && <DrawingPrompt territoryId={territory.id} />}
+      <View
+        onLayout={(event) =>
+          setFooterHeight(event.nativeEvent.layout.height || TOOL_BAR_HEIGHT)
+        }
+        style={[styles.overlay, styles.footer]}
+      >
+        {!territory && (
+          <FirstTerritoryCard
+            loadState={loadState}
+            onCreate={() => setIsCreating(true)}
+          />
+        )}
+        {territory && canEditTerritory(territory) && (
+          <DrawingPrompt territoryId={territory.id} />
+        )}
         <MapToolBar territory={territory} />
       </View>
-      {openFeatureId && <FeatureSheet featureId={openFeatureId} onDismissed={() => setOpenFeatureId(null)} />}
-      {isCreating && <TerritoryNameSheet onDismissed={() => setIsCreating(false)} />}
+      {openFeatureId && (
+        <FeatureSheet
+          featureId={openFeatureId}
+          onDismissed={() => setOpenFeatureId(null)}
+        />
+      )}
+      {isCreating && (
+        <TerritoryNameSheet onDismissed={() => setIsCreating(false)} />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: "absolute", left: MARGIN, right: MARGIN, gap: spacing.gap, pointerEvents: "box-none" },
+  overlay: {
+    position: "absolute",
+    left: MARGIN,
+    right: MARGIN,
+    gap: spacing.gap,
+    pointerEvents: "box-none",
+  },
   footer: { bottom: MARGIN },
 });

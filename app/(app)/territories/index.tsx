@@ -26,10 +26,23 @@ export default function TerritoriesScreen(): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader title={t("territories.list.title")} action={<RoundButton icon={FileArrowUpIcon} label={t("territories.actions.import")} onPress={() => router.push("/territories/import")} />} />
+      <ScreenHeader
+        title={t("territories.list.title")}
+        action={
+          <RoundButton
+            icon={FileArrowUpIcon}
+            label={t("territories.actions.import")}
+            onPress={() => router.push("/territories/import")}
+          />
+        }
+      />
       <TerritoryList />
       <PinnedFooter>
-        <Button icon={PlusIcon} label={t("territories.actions.create")} onPress={() => setIsCreating(true)} />
+        <Button
+          icon={PlusIcon}
+          label={t("territories.actions.create")}
+          onPress={() => setIsCreating(true)}
+        />
       </PinnedFooter>
       {isCreating && <TerritoryNameSheet onDismissed={finishCreation} />}
     </Screen>

@@ -21,14 +21,25 @@ interface FailureProps {
   onRetry: () => void;
 }
 
-function RedemptionFailure({ failure: { kind, code }, onRetry }: FailureProps): ReactNode {
+function RedemptionFailure({
+  failure: { kind, code },
+  onRetry,
+}: FailureProps): ReactNode {
   const { t } = useTranslation();
   if (kind === "refused") {
     // A truncated link has an id that is not a UUID.
     const reason = code === "invalid_input" ? "link_not_found" : code;
     return (
-      <EmptyState icon={LinkBreakIcon} title={t("territories.landing.refusedTitle")} message={translateErrorCode(reason)}>
-        <Button variant="secondary" label={t("common.states.unavailable.action")} onPress={navigateBack} />
+      <EmptyState
+        icon={LinkBreakIcon}
+        title={t("territories.landing.refusedTitle")}
+        message={translateErrorCode(reason)}
+      >
+        <Button
+          variant="secondary"
+          label={t("common.states.unavailable.action")}
+          onPress={navigateBack}
+        />
       </EmptyState>
     );
   }
@@ -36,10 +47,22 @@ function RedemptionFailure({ failure: { kind, code }, onRetry }: FailureProps): 
   return (
     <EmptyState
       icon={isOffline ? CloudSlashIcon : WarningCircleIcon}
-      title={t(isOffline ? "territories.landing.offlineTitle" : "common.states.error.title")}
-      message={isOffline ? t("territories.landing.offlineMessage") : translateErrorCode(code)}
+      title={t(
+        isOffline
+          ? "territories.landing.offlineTitle"
+          : "common.states.error.title",
+      )}
+      message={
+        isOffline
+          ? t("territories.landing.offlineMessage")
+          : translateErrorCode(code)
+      }
     >
-      <Button variant="secondary" label={t("common.actions.retry")} onPress={onRetry} />
+      <Button
+        variant="secondary"
+        label={t("common.actions.retry")}
+        onPress={onRetry}
+      />
     </EmptyState>
   );
 }
@@ -52,7 +75,13 @@ export default function JoinTerritoryScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={t("territories.landing.title")} backKind="close" />
-      <CardStack>{failure ? <RedemptionFailure failure={failure} onRetry={retryRedemption} /> : <SkeletonCard />}</CardStack>
+      <CardStack>
+        {failure ? (
+          <RedemptionFailure failure={failure} onRetry={retryRedemption} />
+        ) : (
+          <SkeletonCard />
+        )}
+      </CardStack>
     </Screen>
   );
 }

@@ -29,13 +29,26 @@ export function DrawingHeader({ editor, hint }: Props): ReactNode {
 
   return (
     <View style={styles.row}>
-      <BackButton kind="close" isFloating onPress={editor.hasChanges ? () => setIsDialogVisible(true) : navigateBack} />
+      <BackButton
+        kind="close"
+        isFloating
+        onPress={
+          editor.hasChanges ? () => setIsDialogVisible(true) : navigateBack
+        }
+      />
       <View style={styles.hint}>
         <AppText variant="label" isCentered maxFontSizeMultiplier={1.2}>
           {hint}
         </AppText>
       </View>
-      <RoundButton icon={ArrowUUpLeftIcon} label={t("territories.drawing.undo")} isFloating isRepeatable isDisabled={!editor.canUndo} onPress={editor.undoChange} />
+      <RoundButton
+        icon={ArrowUUpLeftIcon}
+        label={t("territories.drawing.undo")}
+        isFloating
+        isRepeatable
+        isDisabled={!editor.canUndo}
+        onPress={editor.undoChange}
+      />
       <ConfirmDialog
         isVisible={isDialogVisible}
         onClose={() => setIsDialogVisible(false)}
@@ -52,5 +65,14 @@ export function DrawingHeader({ editor, hint }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.gap },
-  hint: { flex: 1, minHeight: sizes.touchTarget, justifyContent: "center", paddingHorizontal: 12, paddingVertical: 4, borderRadius: radii.card, backgroundColor: colors.surface, ...floatingShadow },
+  hint: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: "center",
+    paddingHorizontal: 12,
+    paddingVertical: 4,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    ...floatingShadow,
+  },
 });

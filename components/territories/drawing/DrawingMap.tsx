@@ -1,6 +1,13 @@
 import type { Position } from "geojson";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
-import { type ReactNode, type RefObject, useEffect, useEffectEvent, useMemo, useState } from "react";
+import {
+  type ReactNode,
+  type RefObject,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -40,17 +47,32 @@ function getInitialBounds(geometry: AreaGeometry): Bounds | null {
     return getGeometryBounds(geometry);
   }
   const { viewport } = useMapTabStore.getState();
-  return viewport && { ...viewport.bounds, south: viewport.center.lat, north: viewport.center.lat };
+  return (
+    viewport && {
+      ...viewport.bounds,
+      south: viewport.center.lat,
+      north: viewport.center.lat,
+    }
+  );
 }
 
-export function DrawingMap({ mapRef, target, editor, geometry, onPress }: Props): ReactNode {
+export function DrawingMap({
+  mapRef,
+  target,
+  editor,
+  geometry,
+  onPress,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const tone = useMapTone();
   const top = useSafeAreaInsets().top + MARGIN;
   const [initialBounds] = useState(() => getInitialBounds(geometry));
   const [viewBounds, setViewBounds] = useState<Bounds | null>(null);
   const { drawing, error } = editor;
-  const handles = useMemo(() => viewBounds && getHandles(drawing, viewBounds), [drawing, viewBounds]);
+  const handles = useMemo(
+    () => viewBounds && getHandles(drawing, viewBounds),
+    [drawing, viewBounds],
+  );
 
   const revealPosition = useEffectEvent((position: Position) => {
     if (viewBounds && !isInBounds(position, viewBounds)) {
@@ -86,19 +108,42 @@ export function DrawingMap({ mapRef, target, editor, geometry, onPress }: Props)
         onIdle={({ bounds }) => setViewBounds(bounds)}
       >
         <OwnPositionMarker />
-        <DrawingOverlay geometry={geometry} errorPositions={error?.crossings ?? []} />
-        {handles && <DrawingHandles drawing={drawing} vertexHandles={handles.vertexHandles} midpointHandles={handles.midpointHandles} onChange={editor.changeDrawing} />}
+        <DrawingOverlay
+          geometry={geometry}
+          errorPositions={error?.crossings ?? []}
+        />
+        {handles && (
+          <DrawingHandles
+            drawing={drawing}
+            vertexHandles={handles.vertexHandles}
+            midpointHandles={handles.midpointHandles}
+            onChange={editor.changeDrawing}
+          />
+        )}
       </TerritoryMap>
       <View style={styles.crosshair}>
-        <PlusIcon size={30} color={tone === "dark" ? colors.surface : colors.text} />
+        <PlusIcon
+          size={30}
+          color={tone === "dark" ? colors.surface : colors.text}
+        />
       </View>
       <View style={[styles.overlay, { top }]}>
-        <DrawingHeader editor={editor} hint={t(`territories.drawing.hints.${getHintName()}`)} />
-        <MapControls mapRef={mapRef} territoryId={target.territoryId} style={styles.controls} />
+        <DrawingHeader
+          editor={editor}
+          hint={t(`territories.drawing.hints.${getHintName()}`)}
+        />
+        <MapControls
+          mapRef={mapRef}
+          territoryId={target.territoryId}
+          style={styles.controls}
+        />
       </View>
       {error && (
         <View style={[styles.overlay, styles.error]}>
-          <Notice tone="danger" message={t(`territories.errors.${error.reason}`)} />
+          <Notice
+            tone="danger"
+            message={t(`territories.errors.${error.reason}`)}
+          />
         </View>
       )}
     </View>
@@ -107,8 +152,20 @@ export function DrawingMap({ mapRef, target, editor, geometry, onPress }: Props)
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  crosshair: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center", pointerEvents: "none" },
-  overlay: { position: "absolute", left: MARGIN, right: MARGIN, gap: MARGIN, pointerEvents: "box-none" },
+  crosshair: {
+    position: "absolute",
+    inset: 0,
+    alignItems: "center",
+    justifyContent: "center",
+    pointerEvents: "none",
+  },
+  overlay: {
+    position: "absolute",
+    left: MARGIN,
+    right: MARGIN,
+    gap: MARGIN,
+    pointerEvents: "box-none",
+  },
   controls: { alignSelf: "flex-end" },
   error: { bottom: radii.sheet + MARGIN },
 });

@@ -10,7 +10,10 @@ import { useMapTone } from "@/hooks/map/useBaseLayer";
 import { getPolygons, toCoordinate } from "@/lib/geometry/positions";
 import type { AreaGeometry } from "@/lib/geometry/types";
 import { MIN_RING_VERTEX_COUNT } from "@/lib/geometry/validation";
-import type { ShapeLayer, ShapesProps } from "@/services/device/interfaces/mapEngine";
+import type {
+  ShapeLayer,
+  ShapesProps,
+} from "@/services/device/interfaces/mapEngine";
 import { colors, radii } from "@/theme";
 import { areaColors, type MapTone } from "@/theme/mapColors";
 
@@ -22,20 +25,44 @@ interface Props {
 /** Mapbox refuses a polygon ring of fewer than 4 positions, so such a ring is only outlined. */
 function createShape(geometry: AreaGeometry): ShapesProps["shape"] {
   const polygons = getPolygons(geometry);
-  const isFillable = (ring: Position[]): boolean => ring.length > MIN_RING_VERTEX_COUNT;
-  const fills = polygons.filter(([outerRing]) => isFillable(outerRing)).map((rings) => ({ type: "Polygon" as const, coordinates: rings.filter(isFillable) }));
-  const outlines = polygons.flat().filter((ring) => ring.length > 1).map((ring) => ({ type: "LineString" as const, coordinates: ring }));
+  const isFillable = (ring: Position[]): boolean =>
+    ring.length > MIN_RING_VERTEX_COUNT;
+  const fills = polygons
+    .filter(([outerRing]) => isFillable(outerRing))
+    .map((rings) => ({
+      type: "Polygon" as const,
+      coordinates: rings.filter(isFillable),
+    }));
+  const outlines = polygons
+    .flat()
+    .filter((ring) => ring.length > 1)
+    .map((ring) => ({ type: "LineString" as const, coordinates: ring }));
   return {
     type: "FeatureCollection",
-    features: [...fills, ...outlines].map((part) => ({ type: "Feature", geometry: part, properties: {} })),
+    features: [...fills, ...outlines].map((part) => ({
+      type: "Feature",
+      geometry: part,
+      properties: {},
+    })),
   };
 }
 
 function createLayers(tone: MapTone): ShapeLayer[] {
   const color = areaColors[tone].boundary;
   return [
-    { id: "drawing-fill", type: "fill", filter: ["==", ["geometry-type"], "Polygon"], paint: { "fill-color": color, "fill-opacity": 0.2 } },
-    { id: "drawing-line", type: "line", filter: ["==", ["geometry-type"], "LineString"], layout: { "line-join": "round" }, paint: { "line-color": color, "line-width": 3 } },
+    {
+      id: "drawing-fill",
+      type: "fill",
+      filter: ["==", ["geometry-type"], "Polygon"],
+      paint: { "fill-color": color, "fill-opacity": 0.2 },
+    },
+    {
+      id: "drawing-line",
+      type: "line",
+      filter: ["==", ["geometry-type"], "LineString"],
+      layout: { "line-join": "round" },
+      paint: { "line-color": color, "line-width": 3 },
+    },
   ];
 }
 
@@ -50,7 +77,12 @@ export function DrawingOverlay({ geometry, errorPositions }: Props): ReactNode {
     <>
       <MapShapes id="drawing" shape={shape} layers={layers} />
       {errorPositions.map((position, index) => (
-        <MapMarker key={index} coordinate={toCoordinate(position)} label={t("territories.drawing.errorPosition")} isOnTop>
+        <MapMarker
+          key={index}
+          coordinate={toCoordinate(position)}
+          label={t("territories.drawing.errorPosition")}
+          isOnTop
+        >
           <View style={styles.errorMark}>
             <XIcon size={16} weight="bold" color={colors.surface} />
           </View>
@@ -61,5 +93,11 @@ export function DrawingOverlay({ geometry, errorPositions }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  errorMark: { padding: 4, borderRadius: radii.round, borderWidth: 2, borderColor: colors.surface, backgroundColor: colors.danger },
+  errorMark: {
+    padding: 4,
+    borderRadius: radii.round,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.danger,
+  },
 });

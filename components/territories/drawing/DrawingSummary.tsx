@@ -15,27 +15,47 @@ interface Props {
   vertexCount: number;
 }
 
-export function DrawingSummary({ title, geometry, vertexCount }: Props): ReactNode {
+export function DrawingSummary({
+  title,
+  geometry,
+  vertexCount,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const locale = useLocale();
   // An unfinished hole can be larger than its part.
-  const areaHectares = useMemo(() => Math.max(getAreaHectares(geometry), 0), [geometry]);
+  const areaHectares = useMemo(
+    () => Math.max(getAreaHectares(geometry), 0),
+    [geometry],
+  );
   const perimeterM = useMemo(() => getPerimeterM(geometry), [geometry]);
 
   return (
     <View>
       <View style={styles.row}>
-        <AppText role="heading" variant="header" numberOfLines={1} style={styles.title}>
+        <AppText
+          role="heading"
+          variant="header"
+          numberOfLines={1}
+          style={styles.title}
+        >
           {title}
         </AppText>
-        <AppText variant="screenTitle" color="primary" aria-live="polite" maxFontSizeMultiplier={1.1}>
+        <AppText
+          variant="screenTitle"
+          color="primary"
+          aria-live="polite"
+          maxFontSizeMultiplier={1.1}
+        >
           {formatHectares(areaHectares, locale)}
         </AppText>
       </View>
       <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
         {joinDetails(
           t("territories.pointCount", { count: vertexCount }),
-          areaHectares > 0 && t("territories.drawing.perimeter", { distance: formatDistance(perimeterM, locale) }),
+          areaHectares > 0 &&
+            t("territories.drawing.perimeter", {
+              distance: formatDistance(perimeterM, locale),
+            }),
         )}
       </AppText>
     </View>

@@ -13,7 +13,7 @@ import { useMapStatusBarStyle } from "@/hooks/map/useBaseLayer";
 import type { MapHandle } from "@/hooks/map/useMapCamera";
 import { useDrawing } from "@/hooks/territories/useDrawing";
 import { useBottomPadding } from "@/hooks/useBottomPadding";
-import { useOperation } from "@/hooks/useOperation";
+import { useOperationRunner } from "@/hooks/useOperationRunner";
 import { convertToAreaGeometry } from "@/lib/drawing/conversion";
 import { addVertex, EMPTY_DRAWING, getVertices } from "@/lib/drawing/drawing";
 import { getFeatureTitle } from "@/lib/featureLabels";
@@ -37,14 +37,16 @@ export function DrawingView({ target, feature }: Props): ReactNode {
   const { t } = useTranslation();
   const statusBarStyle = useMapStatusBarStyle();
   const paddingBottom = useBottomPadding();
-  const runOperation = useOperation();
+  const runOperation = useOperationRunner();
   const mapRef = useRef<MapHandle>(null);
   const editor = useDrawing(target, feature);
   const [createdFeatureId, setCreatedFeatureId] = useState<string | null>(null);
   const { drawing, changeDrawing } = editor;
   const geometry = useMemo(() => convertToAreaGeometry(drawing), [drawing]);
   const isPoint = target.type === "poi";
-  const title = feature ? getFeatureTitle(feature) : t(`territories.drawing.titles.${target.type}`);
+  const title = feature
+    ? getFeatureTitle(feature)
+    : t(`territories.drawing.titles.${target.type}`);
 
   function getMapCenter(): Position | null {
     return mapRef.current && toPosition(mapRef.current.getCenter());
@@ -71,24 +73,57 @@ export function DrawingView({ target, feature }: Props): ReactNode {
 
   return (
     <Screen isEdgeToEdge statusBarStyle={statusBarStyle}>
-      <DrawingMap mapRef={mapRef} target={target} editor={editor} geometry={geometry} onPress={addPosition} />
+      <DrawingMap
+        mapRef={mapRef}
+        target={target}
+        editor={editor}
+        geometry={geometry}
+        onPress={addPosition}
+      />
       <View style={[styles.panel, { paddingBottom }]}>
         {isPoint ? (
-          <AppText role="heading" variant="header" numberOfLines={1} style={styles.pointTitle}>
+          <AppText
+            role="heading"
+            variant="header"
+            numberOfLines={1}
+            style={styles.pointTitle}
+          >
             {title}
           </AppText>
         ) : (
           <>
-            <DrawingSummary title={title} geometry={geometry} vertexCount={getVertices(drawing).length} />
-            <VertexTools drawing={drawing} getMapCenter={getMapCenter} onChange={changeDrawing} />
+            <DrawingSummary
+              title={title}
+              geometry={geometry}
+              vertexCount={getVertices(drawing).length}
+            />
+            <VertexTools
+              drawing={drawing}
+              getMapCenter={getMapCenter}
+              onChange={changeDrawing}
+            />
           </>
         )}
         <ButtonRow>
-          <Button variant="secondary" icon={PlusIcon} label={t("territories.drawing.addVertex")} onPress={() => addPosition(getMapCenter())} />
-          <Button label={t("common.actions.save")} onPress={() => runOperation(saveAndContinue)} />
+          <Button
+            variant="secondary"
+            icon={PlusIcon}
+            label={t("territories.drawing.addVertex")}
+            onPress={() => addPosition(getMapCenter())}
+          />
+          <Button
+            label={t("common.actions.save")}
+            onPress={() => runOperation(saveAndContinue)}
+          />
         </ButtonRow>
       </View>
-      {createdFeatureId && <FeatureSheet featureId={createdFeatureId} isNew onDismissed={navigateBack} />}
+      {createdFeatureId && (
+        <FeatureSheet
+          featureId={createdFeatureId}
+          isNew
+          onDismissed={navigateBack}
+        />
+      )}
     </Screen>
   );
 }

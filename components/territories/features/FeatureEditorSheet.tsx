@@ -10,12 +10,15 @@ import { Notice } from "@/components/common/Notice";
 import { Sheet } from "@/components/common/Sheet";
 import { SyncFailure } from "@/components/sync/SyncFailure";
 import { useDraftForm } from "@/hooks/useDraftForm";
-import { useOperation } from "@/hooks/useOperation";
+import { useOperationRunner } from "@/hooks/useOperationRunner";
 import { useSession } from "@/hooks/useSession";
 import { useSyncStatus } from "@/hooks/useSyncStatus";
 import { getFeatureTitle } from "@/lib/featureLabels";
 import { openDrawing } from "@/lib/territoryNavigation";
-import { featureFormSchema, type FeatureFormValues } from "@/lib/validation/territories";
+import {
+  featureFormSchema,
+  type FeatureFormValues,
+} from "@/lib/validation/territories";
 import type { Feature } from "@/services/database/schema/territories";
 import { deleteFeature, updateFeature } from "@/services/operations/features";
 import { getFeatureKey } from "@/services/sync/features/territories/keys";
@@ -30,23 +33,39 @@ interface Props {
   onDismissed: () => void;
 }
 
-export function FeatureEditorSheet({ feature, isNew, onDismissed }: Props): ReactNode {
+export function FeatureEditorSheet({
+  feature,
+  isNew,
+  onDismissed,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
-  const runOperation = useOperation();
+  const runOperation = useOperationRunner();
   const { id: featureId, territoryId, type } = feature;
   const featureKey = getFeatureKey(featureId);
   const syncStatus = useSyncStatus(featureKey);
   // The sheet is open until it has an outcome, which takes effect once it has left the screen.
-  const [outcome, setOutcome] = useState<"close" | "draw" | "delete" | null>(null);
+  const [outcome, setOutcome] = useState<"close" | "draw" | "delete" | null>(
+    null,
+  );
   const [isDialogVisible, setIsDialogVisible] = useState(false);
-  const [hasRestoredDraft, setHasRestoredDraft] = useState(() => getDraft(session.userId, featureKey) !== undefined);
+  const [hasRestoredDraft, setHasRestoredDraft] = useState(
+    () => getDraft(session.userId, featureKey) !== undefined,
+  );
   const { form, submitForm, discardDraft } = useDraftForm<FeatureFormValues>({
     draftKey: featureKey,
     schema: featureFormSchema,
-    defaultValues: { name: feature.name, category: feature.category, standNumber: String(feature.standNumber ?? ""), notes: feature.notes ?? "" },
+    defaultValues: {
+      name: feature.name,
+      category: feature.category,
+      standNumber: String(feature.standNumber ?? ""),
+      notes: feature.notes ?? "",
+    },
     onSubmit(values) {
-      updateFeature(session, feature, { ...values, standNumber: Number(values.standNumber) || null });
+      updateFeature(session, feature, {
+        ...values,
+        standNumber: Number(values.standNumber) || null,
+      });
       setOutcome("close");
     },
   });
@@ -80,21 +99,48 @@ export function FeatureEditorSheet({ feature, isNew, onDismissed }: Props): Reac
         onDismissed={applyOutcome}
         title={getFeatureTitle(feature)}
         isTitleHidden
-        footer={<Button label={t("common.actions.save")} onPress={submitForm} />}
+        footer={
+          <Button label={t("common.actions.save")} onPress={submitForm} />
+        }
       >
         <FeatureSummaryRow feature={feature} />
-        {syncStatus.state === "failed" && <SyncFailure item={syncStatus.failedItem} />}
-        {feature.deleted && <Notice message={t("territories.editor.deleted")} />}
+        {syncStatus.state === "failed" && (
+          <SyncFailure item={syncStatus.failedItem} />
+        )}
+        {feature.deleted && (
+          <Notice message={t("territories.editor.deleted")} />
+        )}
         {hasRestoredDraft && (
           <Notice message={t("territories.editor.unsaved")}>
-            <Button size="small" variant="secondary" label={t("territories.editor.discardChanges")} onPress={restoreStoredValues} />
+            <Button
+              size="small"
+              variant="secondary"
+              label={t("territories.editor.discardChanges")}
+              onPress={restoreStoredValues}
+            />
           </Notice>
         )}
         <FeatureFields control={form.control} hasCategory={type === "poi"} />
         {!isNew && (
           <ButtonRow>
-            <Button size="small" variant="secondary" icon={PencilSimpleIcon} label={t(type === "poi" ? "territories.editor.movePoint" : "territories.editor.editShape")} onPress={() => setOutcome("draw")} />
-            <Button size="small" variant="destructive" icon={TrashIcon} label={t("common.actions.delete")} onPress={() => setOutcome("delete")} />
+            <Button
+              size="small"
+              variant="secondary"
+              icon={PencilSimpleIcon}
+              label={t(
+                type === "poi"
+                  ? "territories.editor.movePoint"
+                  : "territories.editor.editShape",
+              )}
+              onPress={() => setOutcome("draw")}
+            />
+            <Button
+              size="small"
+              variant="destructive"
+              icon={TrashIcon}
+              label={t("common.actions.delete")}
+              onPress={() => setOutcome("delete")}
+            />
           </ButtonRow>
         )}
       </Sheet>
@@ -103,7 +149,9 @@ export function FeatureEditorSheet({ feature, isNew, onDismissed }: Props): Reac
         onClose={onDismissed}
         onConfirm={() => runOperation(deleteWithDraft)}
         icon={TrashIcon}
-        title={t("territories.editor.delete.title", { name: getFeatureTitle(feature) })}
+        title={t("territories.editor.delete.title", {
+          name: getFeatureTitle(feature),
+        })}
         message={t("territories.editor.delete.message")}
         confirmLabel={t("common.actions.delete")}
         cancelLabel={t("common.actions.keep")}

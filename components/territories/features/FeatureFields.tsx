@@ -8,7 +8,11 @@ import { FormTextField } from "@/components/common/FormTextField";
 import { OptionGrid } from "@/components/common/OptionGrid";
 import { OptionTile } from "@/components/common/OptionTile";
 import { FEATURE_CATEGORY_ICONS } from "@/components/map/featureIcons";
-import { FEATURE_CATEGORIES, MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from "@/lib/territories";
+import {
+  FEATURE_CATEGORIES,
+  MAX_NAME_LENGTH,
+  MAX_NOTES_LENGTH,
+} from "@/lib/territories";
 import type { FeatureFormValues } from "@/lib/validation/territories";
 import { spacing } from "@/theme";
 
@@ -25,11 +29,21 @@ export function FeatureFields({ control, hasCategory }: Props): ReactNode {
     <>
       <View style={styles.row}>
         <View style={styles.name}>
-          <FormTextField control={control} name="name" label={t("territories.editor.name")} maxLength={MAX_NAME_LENGTH} />
+          <FormTextField
+            control={control}
+            name="name"
+            label={t("territories.editor.name")}
+            maxLength={MAX_NAME_LENGTH}
+          />
         </View>
         {categoryField.value === "stand" && (
           <View style={styles.standNumber}>
-            <FormTextField control={control} name="standNumber" label={t("territories.editor.standNumber")} inputMode="numeric" />
+            <FormTextField
+              control={control}
+              name="standNumber"
+              label={t("territories.editor.standNumber")}
+              inputMode="numeric"
+            />
           </View>
         )}
       </View>
@@ -37,12 +51,24 @@ export function FeatureFields({ control, hasCategory }: Props): ReactNode {
         <Field label={t("territories.editor.category")}>
           <OptionGrid columnCount={3}>
             {FEATURE_CATEGORIES.map((category) => (
-              <OptionTile key={category} icon={FEATURE_CATEGORY_ICONS[category]} label={t(`territories.categories.${category}`)} isSelected={categoryField.value === category} onPress={() => categoryField.onChange(category)} />
+              <OptionTile
+                key={category}
+                icon={FEATURE_CATEGORY_ICONS[category]}
+                label={t(`territories.categories.${category}`)}
+                isSelected={categoryField.value === category}
+                onPress={() => categoryField.onChange(category)}
+              />
             ))}
           </OptionGrid>
         </Field>
       )}
-      <FormTextField control={control} name="notes" label={t("territories.editor.notes")} maxLength={MAX_NOTES_LENGTH} multiline />
+      <FormTextField
+        control={control}
+        name="notes"
+        label={t("territories.editor.notes")}
+        maxLength={MAX_NOTES_LENGTH}
+        multiline
+      />
     </>
   );
 }

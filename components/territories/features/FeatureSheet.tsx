@@ -7,7 +7,10 @@ import { Sheet } from "@/components/common/Sheet";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
 import { getFeatureTitle } from "@/lib/featureLabels";
 import { findFeature } from "@/services/database/queries/features";
-import { canEditTerritory, findTerritory } from "@/services/database/queries/territories";
+import {
+  canEditTerritory,
+  findTerritory,
+} from "@/services/database/queries/territories";
 
 import { FeatureEditorSheet } from "./FeatureEditorSheet";
 import { FeatureSummaryRow } from "./FeatureSummaryRow";
@@ -21,7 +24,11 @@ interface Props {
 }
 
 /** Opens on mount: the editor for an owner or editor, otherwise the feature's details. */
-export function FeatureSheet({ featureId, isNew = false, onDismissed }: Props): ReactNode {
+export function FeatureSheet({
+  featureId,
+  isNew = false,
+  onDismissed,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const [isVisible, setIsVisible] = useState(true);
   const feature = useDatabaseQuery(findFeature, featureId);
@@ -31,7 +38,14 @@ export function FeatureSheet({ featureId, isNew = false, onDismissed }: Props): 
     return null;
   }
   if (canEditTerritory(territory)) {
-    return <FeatureEditorSheet key={featureId} feature={feature} isNew={isNew} onDismissed={onDismissed} />;
+    return (
+      <FeatureEditorSheet
+        key={featureId}
+        feature={feature}
+        isNew={isNew}
+        onDismissed={onDismissed}
+      />
+    );
   }
   return (
     <Sheet
@@ -40,7 +54,13 @@ export function FeatureSheet({ featureId, isNew = false, onDismissed }: Props): 
       onDismissed={onDismissed}
       title={getFeatureTitle(feature)}
       isTitleHidden
-      footer={<Button variant="secondary" label={t("common.actions.close")} onPress={() => setIsVisible(false)} />}
+      footer={
+        <Button
+          variant="secondary"
+          label={t("common.actions.close")}
+          onPress={() => setIsVisible(false)}
+        />
+      }
     >
       <FeatureSummaryRow feature={feature} />
       {feature.notes ? <AppText>{feature.notes}</AppText> : null}

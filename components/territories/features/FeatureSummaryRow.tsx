@@ -23,7 +23,10 @@ export function FeatureSummaryRow({ feature, ...rowProps }: Props): ReactNode {
   return (
     <ListRow
       title={getFeatureTitle(feature)}
-      subtitle={joinDetails(feature.name && getFeatureKindLabel(feature), feature.type !== "poi" && formatHectares(feature.areaHectares, locale))}
+      subtitle={joinDetails(
+        feature.name && getFeatureKindLabel(feature),
+        feature.type !== "poi" && formatHectares(feature.areaHectares, locale),
+      )}
       leading={<FeatureIcon feature={feature} />}
       trailing={<SyncBadge state={isInUnsentBatch ? "pending" : state} />}
       {...rowProps}

@@ -12,13 +12,32 @@ import { countFeatures } from "@/services/database/queries/features";
 import { useUnfinishedDrawingTarget } from "@/stores/drawingDrafts";
 
 /** Offers to resume an unfinished drawing, or explains how to start the first one. */
-export function DrawingPrompt({ territoryId }: { territoryId: string }): ReactNode {
+export function DrawingPrompt({
+  territoryId,
+}: {
+  territoryId: string;
+}): ReactNode {
   const { t } = useTranslation();
   const target = useUnfinishedDrawingTarget(useSession().userId, territoryId);
   const featureCount = useDatabaseQuery(countFeatures, territoryId);
 
   if (target) {
-    return <Button size="small" icon={PencilSimpleIcon} label={t("territories.map.resumeDrawing")} onPress={() => openDrawing(target)} />;
+    return (
+      <Button
+        size="small"
+        icon={PencilSimpleIcon}
+        label={t("territories.map.resumeDrawing")}
+        onPress={() => openDrawing(target)}
+      />
+    );
   }
-  return featureCount === 0 && <Notice tone="primary" icon={InfoIcon} message={t("territories.map.firstStep")} />;
+  return (
+    featureCount === 0 && (
+      <Notice
+        tone="primary"
+        icon={InfoIcon}
+        message={t("territories.map.firstStep")}
+      />
+    )
+  );
 }

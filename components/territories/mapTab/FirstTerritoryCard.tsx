@@ -24,9 +24,15 @@ export function FirstTerritoryCard({ loadState, onCreate }: Props): ReactNode {
         <AppText role="heading" variant="cardTitle">
           {t("territories.list.empty.title")}
         </AppText>
-        <AppText color="textSecondary">{t("territories.list.empty.message")}</AppText>
+        <AppText color="textSecondary">
+          {t("territories.list.empty.message")}
+        </AppText>
         <ButtonRow>
-          <Button variant="secondary" label={t("territories.map.import")} onPress={() => router.push("/territories/import")} />
+          <Button
+            variant="secondary"
+            label={t("territories.map.import")}
+            onPress={() => router.push("/territories/import")}
+          />
           <Button label={t("territories.map.create")} onPress={onCreate} />
         </ButtonRow>
       </LoadFallback>

@@ -27,11 +27,21 @@ export function MapHeader({ territory, mapRef }: Props): ReactNode {
           <View style={styles.bar}>
             <TerritoryBar territory={territory} />
           </View>
-          <RoundButton icon={ListMagnifyingGlassIcon} label={t("territories.features.search")} size={sizes.touchTarget} isFloating onPress={() => router.push(`/territories/${territory.id}/features`)} />
+          <RoundButton
+            icon={ListMagnifyingGlassIcon}
+            label={t("territories.features.search")}
+            size={sizes.touchTarget}
+            isFloating
+            onPress={() => router.push(`/territories/${territory.id}/features`)}
+          />
         </View>
       )}
       <OfflineBanner style={styles.banner} />
-      <MapControls mapRef={mapRef} territoryId={territory?.id ?? null} style={styles.controls} />
+      <MapControls
+        mapRef={mapRef}
+        territoryId={territory?.id ?? null}
+        style={styles.controls}
+      />
     </>
   );
 }

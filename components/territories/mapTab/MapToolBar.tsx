@@ -21,13 +21,30 @@ interface Props {
 function TerritoryTools({ territory }: Props): ReactNode {
   const { t } = useTranslation();
   if (!territory) {
-    return <ToolButton icon={MapTrifoldIcon} label={t("territories.list.title")} onPress={() => router.push("/territories")} />;
+    return (
+      <ToolButton
+        icon={MapTrifoldIcon}
+        label={t("territories.list.title")}
+        onPress={() => router.push("/territories")}
+      />
+    );
   }
   if (!canEditTerritory(territory)) {
-    return <ToolButton icon={InfoIcon} label={t("territories.map.details")} onPress={() => router.push(`/territories/${territory.id}`)} />;
+    return (
+      <ToolButton
+        icon={InfoIcon}
+        label={t("territories.map.details")}
+        onPress={() => router.push(`/territories/${territory.id}`)}
+      />
+    );
   }
   return FEATURE_TYPES.map((type) => (
-    <ToolButton key={type} icon={FEATURE_TYPE_ICONS[type]} label={t(`territories.types.${type}`)} onPress={() => openDrawing({ territoryId: territory.id, type })} />
+    <ToolButton
+      key={type}
+      icon={FEATURE_TYPE_ICONS[type]}
+      label={t(`territories.types.${type}`)}
+      onPress={() => openDrawing({ territoryId: territory.id, type })}
+    />
   ));
 }
 
@@ -36,11 +53,22 @@ export function MapToolBar({ territory }: Props): ReactNode {
   return (
     <View style={styles.bar}>
       <TerritoryTools territory={territory} />
-      <ToolButton icon={BinocularsIcon} label={t("territories.map.sentinel")} onPress={() => router.push("/observations/new")} />
+      <ToolButton
+        icon={BinocularsIcon}
+        label={t("territories.map.sentinel")}
+        onPress={() => router.push("/observations/new")}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", paddingHorizontal: 4, paddingVertical: 8, borderRadius: radii.card, backgroundColor: colors.surface, ...floatingShadow },
+  bar: {
+    flexDirection: "row",
+    paddingHorizontal: 4,
+    paddingVertical: 8,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    ...floatingShadow,
+  },
 });

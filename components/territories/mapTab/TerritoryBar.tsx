@@ -42,7 +42,12 @@ function TerritoryStatus({ territory }: { territory: Territory }): ReactNode {
         </AppText>
       )}
       <CheckCircleIcon size={16} weight="fill" color={colors.primary} />
-      <AppText variant="secondary" color="primary" numberOfLines={1} style={styles.texts}>
+      <AppText
+        variant="secondary"
+        color="primary"
+        numberOfLines={1}
+        style={styles.texts}
+      >
         {t("territories.map.availableOffline")}
       </AppText>
     </View>
@@ -50,10 +55,16 @@ function TerritoryStatus({ territory }: { territory: Territory }): ReactNode {
 }
 
 /** Shows the Map tab's territory, and opens the picker. */
-export function TerritoryBar({ territory }: { territory: Territory }): ReactNode {
+export function TerritoryBar({
+  territory,
+}: {
+  territory: Territory;
+}): ReactNode {
   const { t } = useTranslation();
   const { database } = useSession();
-  const [pickerState, setPickerState] = useState<"open" | "closed" | "closedForList">("closed");
+  const [pickerState, setPickerState] = useState<
+    "open" | "closed" | "closedForList"
+  >("closed");
 
   function openListIfRequested(): void {
     if (pickerState === "closedForList") {
@@ -63,7 +74,11 @@ export function TerritoryBar({ territory }: { territory: Territory }): ReactNode
 
   return (
     <>
-      <Touchable accessibilityHint={t("territories.picker.title")} onPress={() => setPickerState("open")} style={styles.bar}>
+      <Touchable
+        accessibilityHint={t("territories.picker.title")}
+        onPress={() => setPickerState("open")}
+        style={styles.bar}
+      >
         <View style={styles.texts}>
           <AppText variant="bodyStrong" numberOfLines={1}>
             {territory.name}
@@ -78,14 +93,30 @@ export function TerritoryBar({ territory }: { territory: Territory }): ReactNode
         onDismissed={openListIfRequested}
         selectedId={territory.id}
         onSelect={(territoryId) => setSelectedTerritory(database, territoryId)}
-        footer={<Button variant="secondary" label={t("territories.picker.manage")} onPress={() => setPickerState("closedForList")} />}
+        footer={
+          <Button
+            variant="secondary"
+            label={t("territories.picker.manage")}
+            onPress={() => setPickerState("closedForList")}
+          />
+        }
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", alignItems: "center", gap: spacing.gap, minHeight: sizes.row, paddingHorizontal: 14, paddingVertical: 6, borderRadius: radii.card, backgroundColor: colors.surface, ...floatingShadow },
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.gap,
+    minHeight: sizes.row,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    ...floatingShadow,
+  },
   texts: { flex: 1 },
   status: { flexDirection: "row", alignItems: "center", gap: 4 },
 });

@@ -30,30 +30,63 @@ export function LinkCard({ territory }: { territory: Territory }): ReactNode {
   const session = useSession();
   const timeMs = useCurrentTimeMs(MINUTE_MS);
   const storedLink = useDatabaseQuery(findLink, territory.id);
-  const link = storedLink && Date.parse(storedLink.expiresAt) > timeMs ? storedLink : null;
+  const link =
+    storedLink && Date.parse(storedLink.expiresAt) > timeMs ? storedLink : null;
   const syncStatus = useSyncStatus(getLinkKey(territory.id));
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const { runAction: shareLink, errorMessage } = useAsyncAction(async () => {
     const { id } = link ?? createLink(session, territory);
-    await session.adapters.shareSheet.shareText(t("territories.link.message", { name: territory.name, url: createURL(`territory-link/${id}`) }));
+    await session.adapters.shareSheet.shareText(
+      t("territories.link.message", {
+        name: territory.name,
+        url: createURL(`territory-link/${id}`),
+      }),
+    );
   });
 
   return (
     <Card>
       <AppText role="heading" variant="bodyStrong">
-        {link ? t("territories.link.active", { date: formatDate(link.expiresAt, locale) }) : t("territories.link.title")}
+        {link
+          ? t("territories.link.active", {
+              date: formatDate(link.expiresAt, locale),
+            })
+          : t("territories.link.title")}
       </AppText>
       <AppText variant="secondary" color="textSecondary">
         {t("territories.link.description")}
       </AppText>
-      {syncStatus.state === "pending" && <Notice message={t(link ? "territories.link.pendingCreation" : "territories.link.pendingRevocation")} />}
+      {syncStatus.state === "pending" && (
+        <Notice
+          message={t(
+            link
+              ? "territories.link.pendingCreation"
+              : "territories.link.pendingRevocation",
+          )}
+        />
+      )}
       {errorMessage && <Notice tone="danger" message={errorMessage} />}
       {syncStatus.state === "failed" ? (
         <SyncFailure item={syncStatus.failedItem} />
       ) : (
         <ButtonRow>
-          {link && <Button size="small" variant="destructive" label={t("territories.link.revoke.action")} onPress={() => setIsDialogVisible(true)} />}
-          <Button size="small" variant="secondary" icon={LinkSimpleIcon} label={t(link ? "territories.link.send" : "territories.link.create")} onPress={shareLink} />
+          {link && (
+            <Button
+              size="small"
+              variant="destructive"
+              label={t("territories.link.revoke.action")}
+              onPress={() => setIsDialogVisible(true)}
+            />
+          )}
+          <Button
+            size="small"
+            variant="secondary"
+            icon={LinkSimpleIcon}
+            label={t(
+              link ? "territories.link.send" : "territories.link.create",
+            )}
+            onPress={shareLink}
+          />
         </ButtonRow>
       )}
       <ConfirmDialog

@@ -15,8 +15,14 @@ import { SyncBadge } from "@/components/sync/SyncBadge";
 import { SyncFailure } from "@/components/sync/SyncFailure";
 import { useSession } from "@/hooks/useSession";
 import { useSyncStatus } from "@/hooks/useSyncStatus";
-import { getRecipientName, type ShareWithUser } from "@/services/database/queries/territoryShares";
-import { changeShareRole, revokeShare } from "@/services/operations/territorySharing";
+import {
+  getRecipientName,
+  type ShareWithUser,
+} from "@/services/database/queries/territoryShares";
+import {
+  changeShareRole,
+  revokeShare,
+} from "@/services/operations/territorySharing";
 import { getShareKey } from "@/services/sync/features/territories/keys";
 
 export function ShareRow({ share }: { share: ShareWithUser }): ReactNode {
@@ -32,12 +38,28 @@ export function ShareRow({ share }: { share: ShareWithUser }): ReactNode {
     <View style={syncStatus.state === "failed" && styles.failedRow}>
       <ListRow
         title={name}
-        subtitle={share.isActive ? t(`territories.roles.${share.role}`) : t("territories.sharing.suspended")}
-        leading={share.user ? <Avatar user={share.user} size={36} /> : <IconTile icon={UsersThreeIcon} tone="neutral" />}
-        trailing={syncStatus.state === "synced" ? undefined : <SyncBadge state={syncStatus.state} />}
+        subtitle={
+          share.isActive
+            ? t(`territories.roles.${share.role}`)
+            : t("territories.sharing.suspended")
+        }
+        leading={
+          share.user ? (
+            <Avatar user={share.user} size={36} />
+          ) : (
+            <IconTile icon={UsersThreeIcon} tone="neutral" />
+          )
+        }
+        trailing={
+          syncStatus.state === "synced" ? undefined : (
+            <SyncBadge state={syncStatus.state} />
+          )
+        }
         onPress={() => setIsSheetVisible(true)}
       />
-      {syncStatus.state === "failed" && <SyncFailure item={syncStatus.failedItem} />}
+      {syncStatus.state === "failed" && (
+        <SyncFailure item={syncStatus.failedItem} />
+      )}
       <ActionSheet
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
@@ -49,7 +71,12 @@ export function ShareRow({ share }: { share: ShareWithUser }): ReactNode {
             icon: otherRole === "viewer" ? EyeIcon : PencilSimpleIcon,
             onPress: () => changeShareRole(session, share, otherRole),
           },
-          { label: t("territories.sharing.revoke.action"), icon: UserMinusIcon, isDestructive: true, onPress: () => setIsDialogVisible(true) },
+          {
+            label: t("territories.sharing.revoke.action"),
+            icon: UserMinusIcon,
+            isDestructive: true,
+            onPress: () => setIsDialogVisible(true),
+          },
         ]}
       />
       <ConfirmDialog

@@ -158,7 +158,15 @@ export function countFeatures(database: Database, territoryId: string): number {
 }
 
 /** Returns null once MAX_STAND_NUMBER is used. */
-export function getNextStandNumber(database: Database, territoryId: string): number | null {
-  const lastNumber = database.select({ lastNumber: max(features.standNumber) }).from(features).where(isInTerritory(territoryId)).get()?.lastNumber ?? 0;
+export function getNextStandNumber(
+  database: Database,
+  territoryId: string,
+): number | null {
+  const lastNumber =
+    database
+      .select({ lastNumber: max(features.standNumber) })
+      .from(features)
+      .where(isInTerritory(territoryId))
+      .get()?.lastNumber ?? 0;
   return lastNumber < MAX_STAND_NUMBER ? lastNumber + 1 : null;
 }

@@ -4,12 +4,20 @@ import { getUnsentItems } from "@/services/database/queries/outboxItems";
 import { getTerritories } from "@/services/database/queries/territories";
 import { createFeature } from "@/services/operations/features";
 import { answerInvitation } from "@/services/operations/invitations";
-import { createTerritory, removeTerritory } from "@/services/operations/territories";
+import {
+  createTerritory,
+  removeTerritory,
+} from "@/services/operations/territories";
 import { territoriesPull } from "@/services/sync/features/territories";
 import { createErrorResponse } from "@/test/fakeServer/fakeServer";
 import { createHuntDay, startLiveHunt } from "@/test/support/api/hunts";
 import * as api from "@/test/support/api/territories";
-import { advanceTime, createServerUser, createSignedInPhone, type Phone } from "@/test/support/phone";
+import {
+  advanceTime,
+  createServerUser,
+  createSignedInPhone,
+  type Phone,
+} from "@/test/support/phone";
 
 function getRoles({ session }: Phone) {
   return getTerritories(session.database).map(({ role }) => role);
@@ -26,9 +34,12 @@ async function createForeignTerritory() {
 /** The hunt starts in one hour and lasts eight. */
 async function createGuestPhone() {
   const { phone, owner, territoryId } = await createForeignTerritory();
-  const huntDay = await createHuntDay(owner, { territoryId, inviteeIds: [phone.user.id] });
+  const huntDay = await createHuntDay(owner, {
+    territoryId,
+    inviteeIds: [phone.user.id],
+  });
   await phone.session.pulls.runWatchedPulls();
-  answerInvitation(phone.session, huntDay, "accepted");
+  answerInvitation(phone.session, huntDay.id, "accepted");
   await advanceTime();
   return { phone, owner, territoryId, huntDay };
 }
@@ -37,7 +48,11 @@ test("a territory and its feature created offline are sent after a restart", asy
   const phone = await createSignedInPhone();
   await phone.setConnected(false);
   const territoryId = createTerritory(phone.session, "Le Grand Bois");
-  createFeature(phone.session, territoryId, { type: "boundary", name: "", geometry: api.SQUARE });
+  createFeature(phone.session, territoryId, {
+    type: "boundary",
+    name: "",
+    geometry: api.SQUARE,
+  });
 
   await phone.restartApp();
   await phone.setConnected(true);
@@ -50,7 +65,10 @@ test("a pull does not restore a territory whose deletion is unsent", async () =>
   const phone = await createSignedInPhone();
   createTerritory(phone.session, "Le Grand Bois");
   await advanceTime();
-  phone.transport.interceptor = ({ method }, forwardRequest) => (method === "DELETE" ? createErrorResponse(503, "server_error") : forwardRequest());
+  phone.transport.interceptor = ({ method }, forwardRequest) =>
+    method === "DELETE"
+      ? createErrorResponse(503, "server_error")
+      : forwardRequest();
   removeTerritory(phone.session, getTerritories(phone.session.database)[0]);
 
   await phone.session.pulls.runPull(territoriesPull);
@@ -78,20 +96,23 @@ test("accepting an invitation prefetches the territory's features", async () => 
 test.each([
   { elapsedHours: 8.9, expectedRoles: ["guest"] },
   { elapsedHours: 9.1, expectedRoles: [] },
-])("an offline guest of an unstarted hunt has roles $expectedRoles after $elapsedHours hours", async ({ elapsedHours, expectedRoles }) => {
-  const { phone } = await createGuestPhone();
-  await phone.setConnected(false);
+])(
+  "an offline guest of an unstarted hunt has roles $expectedRoles after $elapsedHours hours",
+  async ({ elapsedHours, expectedRoles }) => {
+    const { phone } = await createGuestPhone();
+    await phone.setConnected(false);
 
-  await advanceTime(elapsedHours * HOUR_MS);
+    await advanceTime(elapsedHours * HOUR_MS);
 
-  expect(getRoles(phone)).toEqual(expectedRoles);
-});
+    expect(getRoles(phone)).toEqual(expectedRoles);
+  },
+);
 
 test("declining offline removes the guest's copy", async () => {
   const { phone, huntDay } = await createGuestPhone();
   await phone.setConnected(false);
 
-  answerInvitation(phone.session, huntDay, "declined");
+  answerInvitation(phone.session, huntDay.id, "declined");
   await advanceTime(MINUTE_MS);
 
   expect(getRoles(phone)).toEqual([]);

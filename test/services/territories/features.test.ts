@@ -1,21 +1,41 @@
 import { HOUR_MS, MINUTE_MS } from "@/lib/time";
 import { findFeature, getFeatures } from "@/services/database/queries/features";
 import { getUnsentItems } from "@/services/database/queries/outboxItems";
-import { createFeature, deleteFeature, type FeatureInput, saveFeatures, updateFeature } from "@/services/operations/features";
+import {
+  createFeature,
+  deleteFeature,
+  type FeatureInput,
+  saveFeatures,
+  updateFeature,
+} from "@/services/operations/features";
 import { discardOutboxItem } from "@/services/sync/discardOutboxItem";
 import { territoriesPull } from "@/services/sync/features/territories";
 import { createFakeServer } from "@/test/fakeServer/createFakeServer";
 import * as api from "@/test/support/api/territories";
-import { advanceTime, createPhone, createServerUser, type Phone } from "@/test/support/phone";
+import {
+  advanceTime,
+  createPhone,
+  createServerUser,
+  type Phone,
+} from "@/test/support/phone";
 
-const DRIVE: FeatureInput = { type: "drive", name: "La Combe", geometry: api.SQUARE };
+const DRIVE: FeatureInput = {
+  type: "drive",
+  name: "La Combe",
+  geometry: api.SQUARE,
+};
 
 /** Returns the phones of an owner and an editor, which have both pulled one feature. */
 async function createSharedFeature() {
   const server = createFakeServer();
-  const [owner, editor] = [await createServerUser(server), await createServerUser(server)];
+  const [owner, editor] = [
+    await createServerUser(server),
+    await createServerUser(server),
+  ];
   const { id: territoryId } = await api.createTerritory(owner);
-  const { id: featureId } = await api.createFeature(owner, territoryId, { name: "Original" });
+  const { id: featureId } = await api.createFeature(owner, territoryId, {
+    name: "Original",
+  });
   await api.shareTerritory(owner, territoryId, { userId: editor.id }, "editor");
   const [phone, otherPhone] = [createPhone(server), createPhone(server)];
   await phone.signIn(owner);
@@ -41,7 +61,11 @@ function discardFirstItem({ session }: Phone) {
 }
 
 /** Runs `action` while the device clock, but not the server's, is off by `skewMs`. */
-async function runWithClockSkew({ server }: Phone, skewMs: number, action: () => unknown) {
+async function runWithClockSkew(
+  { server }: Phone,
+  skewMs: number,
+  action: () => unknown,
+) {
   jest.setSystemTime(Date.now() + skewMs);
   server.clockOffsetMs = -skewMs;
   await action();
@@ -54,8 +78,14 @@ describe.each([
   { order: "slow phone first", isFastFirst: false },
 ])("clocks an hour fast and slow, $order", ({ isFastFirst }) => {
   /** The fast phone renames the feature offline, and the slow phone runs `writeLater` a minute later. */
-  async function getConvergedFeatures(writeLater: (phone: Phone, featureId: string) => void) {
-    const { phone: fastPhone, otherPhone: slowPhone, featureId } = await createSharedFeature();
+  async function getConvergedFeatures(
+    writeLater: (phone: Phone, featureId: string) => void,
+  ) {
+    const {
+      phone: fastPhone,
+      otherPhone: slowPhone,
+      featureId,
+    } = await createSharedFeature();
     const fast = { phone: fastPhone, skewMs: HOUR_MS };
     const slow = { phone: slowPhone, skewMs: -HOUR_MS };
     const devices = isFastFirst ? [fast, slow] : [slow, fast];
@@ -64,9 +94,13 @@ describe.each([
       await phone.setConnected(false);
     }
 
-    await runWithClockSkew(fastPhone, fast.skewMs, () => renameFeature(fastPhone, featureId, "Earlier"));
+    await runWithClockSkew(fastPhone, fast.skewMs, () =>
+      renameFeature(fastPhone, featureId, "Earlier"),
+    );
     await advanceTime(MINUTE_MS);
-    await runWithClockSkew(slowPhone, slow.skewMs, () => writeLater(slowPhone, featureId));
+    await runWithClockSkew(slowPhone, slow.skewMs, () =>
+      writeLater(slowPhone, featureId),
+    );
     await advanceTime(MINUTE_MS);
 
     for (const { phone, skewMs } of devices) {
@@ -77,13 +111,17 @@ describe.each([
   }
 
   test("both keep the later edit", async () => {
-    const features = await getConvergedFeatures((phone, featureId) => renameFeature(phone, featureId, "Later"));
+    const features = await getConvergedFeatures((phone, featureId) =>
+      renameFeature(phone, featureId, "Later"),
+    );
 
     expect(features).toMatchObject([{ name: "Later" }, { name: "Later" }]);
   });
 
   test("an older edit does not undo a deletion", async () => {
-    const features = await getConvergedFeatures((phone, featureId) => deleteFeature(phone.session, getStoredFeature(phone, featureId)));
+    const features = await getConvergedFeatures((phone, featureId) =>
+      deleteFeature(phone.session, getStoredFeature(phone, featureId)),
+    );
 
     expect(features).toMatchObject([{ deleted: true }, { deleted: true }]);
   });
@@ -95,11 +133,14 @@ test("a pull requests no features of an unchanged territory", async () => {
 
   await pullTerritories(phone);
 
-  expect(phone.getRequests("GET", `/territories/${territoryId}/features`)).toEqual([]);
+  expect(
+    phone.getRequests("GET", `/territories/${territoryId}/features`),
+  ).toEqual([]);
 });
 
 test("a pull keeps a refused edit until it is discarded", async () => {
-  const { phone, otherPhone, owner, editor, territoryId, featureId } = await createSharedFeature();
+  const { phone, otherPhone, owner, editor, territoryId, featureId } =
+    await createSharedFeature();
   await api.shareTerritory(owner, territoryId, { userId: editor.id }, "viewer");
   renameFeature(otherPhone, featureId, "Refused");
   renameFeature(phone, featureId, "Accepted");
@@ -139,18 +180,29 @@ test("2,000 saved features reach another phone", async () => {
   await advanceTime();
   await pullTerritories(otherPhone);
 
-  expect(getFeatures(otherPhone.session.database, territoryId)).toHaveLength(2001);
+  expect(getFeatures(otherPhone.session.database, territoryId)).toHaveLength(
+    2001,
+  );
 });
 
 test("every batch of the largest features stays below 2 MB", async () => {
   const { phone, territoryId } = await createSharedFeature();
-  const ring = Array.from({ length: 10_000 }, (_, index) => [Math.cos(index / 1600), Math.sin(index / 1600)]);
-  const input = { ...DRIVE, notes: "🦌".repeat(1000), geometry: { type: "Polygon", coordinates: [ring] } };
+  const ring = Array.from({ length: 10_000 }, (_, index) => [
+    Math.cos(index / 1600),
+    Math.sin(index / 1600),
+  ]);
+  const input = {
+    ...DRIVE,
+    notes: "🦌".repeat(1000),
+    geometry: { type: "Polygon", coordinates: [ring] },
+  };
 
   saveFeatures(phone.session, territoryId, Array(6).fill(input));
   await advanceTime();
 
-  const byteCounts = phone.getRequests("POST", "/features/batch").map(({ body }) => Buffer.byteLength(JSON.stringify(body)));
+  const byteCounts = phone
+    .getRequests("POST", "/features/batch")
+    .map(({ body }) => Buffer.byteLength(JSON.stringify(body)));
   expect(byteCounts.length).toBeGreaterThan(1);
   expect(Math.max(...byteCounts)).toBeLessThan(2_000_000);
 });
@@ -158,5 +210,7 @@ test("every batch of the largest features stays below 2 MB", async () => {
 test("saveFeatures refuses to exceed 5,000 features", async () => {
   const { phone, territoryId } = await createSharedFeature();
 
-  expect(() => saveFeatures(phone.session, territoryId, Array(5000).fill(DRIVE))).toThrow("at most 5000 features");
+  expect(() =>
+    saveFeatures(phone.session, territoryId, Array(5000).fill(DRIVE)),
+  ).toThrow("at most 5000 features");
 });

@@ -8,14 +8,23 @@ import { DrawingView } from "@/components/territories/drawing/DrawingView";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
 import { FEATURE_TYPES, type FeatureType } from "@/lib/territories";
 import { findFeature } from "@/services/database/queries/features";
-import { canEditTerritory, findTerritory } from "@/services/database/queries/territories";
+import {
+  canEditTerritory,
+  findTerritory,
+} from "@/services/database/queries/territories";
 
 export default function DrawingScreen(): ReactNode {
-  const { territoryId, type, featureId } = useLocalSearchParams<{ territoryId: string; type: FeatureType; featureId?: string }>();
+  const { territoryId, type, featureId } = useLocalSearchParams<{
+    territoryId: string;
+    type: FeatureType;
+    featureId?: string;
+  }>();
   const territory = useDatabaseQuery(findTerritory, territoryId);
   // A tombstone keeps the drawing open: saving it is a newer write, which restores the feature.
   const feature = useDatabaseQuery(findFeature, featureId ?? "");
-  const isValidTarget = featureId ? feature?.type === type : FEATURE_TYPES.includes(type);
+  const isValidTarget = featureId
+    ? feature?.type === type
+    : FEATURE_TYPES.includes(type);
 
   if (!territory || !canEditTerritory(territory) || !isValidTarget) {
     return (
@@ -25,5 +34,7 @@ export default function DrawingScreen(): ReactNode {
       </Screen>
     );
   }
-  return <DrawingView target={{ territoryId, type, featureId }} feature={feature} />;
+  return (
+    <DrawingView target={{ territoryId, type, featureId }} feature={feature} />
+  );
 }

@@ -36,7 +36,13 @@ function TerritorySections({ territory }: { territory: Territory }): ReactNode {
           <SyncFailure item={syncStatus.failedItem} />
         </Card>
       )}
-      {territory.role !== "owner" && <Notice tone="primary" icon={InfoIcon} message={t(`territories.access.${territory.role}`)} />}
+      {territory.role !== "owner" && (
+        <Notice
+          tone="primary"
+          icon={InfoIcon}
+          message={t(`territories.access.${territory.role}`)}
+        />
+      )}
       <TerritoryContentRows territory={territory} />
       {territory.role === "owner" && (
         <>
@@ -58,15 +64,37 @@ export default function TerritoryScreen(): ReactNode {
     <Screen>
       <ScreenHeader
         title={t("territories.title")}
-        action={territory?.role === "owner" && <RoundButton icon={PencilSimpleIcon} label={t("territories.actions.rename")} onPress={() => setIsRenaming(true)} />}
+        action={
+          territory?.role === "owner" && (
+            <RoundButton
+              icon={PencilSimpleIcon}
+              label={t("territories.actions.rename")}
+              onPress={() => setIsRenaming(true)}
+            />
+          )
+        }
       />
-      <CardStack loadState={loadState}>{territory ? <TerritorySections territory={territory} /> : <LoadFallback loadState={loadState} />}</CardStack>
+      <CardStack loadState={loadState}>
+        {territory ? (
+          <TerritorySections territory={territory} />
+        ) : (
+          <LoadFallback loadState={loadState} />
+        )}
+      </CardStack>
       {territory && (
         <PinnedFooter>
-          <Button label={t("territories.actions.openMap")} onPress={() => openTerritoryMap(territory.id)} />
+          <Button
+            label={t("territories.actions.openMap")}
+            onPress={() => openTerritoryMap(territory.id)}
+          />
         </PinnedFooter>
       )}
-      {territory && isRenaming && <TerritoryNameSheet territory={territory} onDismissed={() => setIsRenaming(false)} />}
+      {territory && isRenaming && (
+        <TerritoryNameSheet
+          territory={territory}
+          onDismissed={() => setIsRenaming(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -139,7 +139,12 @@ function storePulledTerritory(
 ): void {
   const { territory, role, guestHuntStartsAt, guestAccessEndsAt } = listing;
   if (guard.canOverwrite(getTerritoryKey(territory.id))) {
-    storeTerritory(database, { ...territory, role, guestHuntStartsAt, guestAccessEndsAt });
+    storeTerritory(database, {
+      ...territory,
+      role,
+      guestHuntStartsAt,
+      guestAccessEndsAt,
+    });
   }
   const hasUnsentDeletion = !findTerritory(database, territory.id);
   if (hasUnsentDeletion) {
@@ -151,7 +156,11 @@ function storePulledTerritory(
   }
 }
 
-function removeUnlistedTerritory(session: Session, territoryId: string, guard: PullGuard): void {
+function removeUnlistedTerritory(
+  session: Session,
+  territoryId: string,
+  guard: PullGuard,
+): void {
   if (!guard.canDelete(getTerritoryKey(territoryId))) {
     return;
   }
@@ -168,7 +177,7 @@ export const territoriesPull: Pull<PulledTerritory[]> = {
   key: "territories",
   fetchData: fetchTerritoriesWithChanges,
   storeData(session, pulledTerritories, guard) {
- const { database } = session;
+    const { database } = session;
     const listings = pulledTerritories.map(({ listing }) => listing);
     storeUsers(
       database,

@@ -1,0 +1,286 @@
+import type { Page } from "@playwright/test";
+
+import { DAY_MS } from "@/lib/time";
+import { test } from "@/test/e2e/support/fixtures";
+import { expectTilesDrawn } from "@/test/e2e/support/map";
+import {
+  disableAirplaneMode,
+  enableAirplaneMode,
+  getVisibleText,
+  openTab,
+  pressButton,
+  restartApp,
+} from "@/test/e2e/support/phone";
+import { createGroup } from "@/test/support/api/groups";
+import { createAcceptedHuntDay } from "@/test/support/api/hunts";
+import {
+  createDemoTerritory,
+  createFeature,
+  createTerritory,
+  createTerritoryLink,
+  shareTerritory,
+} from "@/test/support/api/territories";
+import type { ApiUser } from "@/test/support/apiUsers";
+
+import { captureScreen, SMALL_VIEWPORT } from "./support/captureScreen";
+
+const LONG_NAME = "Forêt domaniale de Saint-Hubert-les-Bois";
+const HEXAGON = [
+  [200, 215],
+  [300, 285],
+  [296, 450],
+  [195, 510],
+  [80, 440],
+  [70, 285],
+];
+
+function capturePage(page: Page, name: string) {
+  return captureScreen(page, `territories/${name}`);
+}
+
+async function captureMap(page: Page, name: string) {
+  await expectTilesDrawn(page);
+  await capturePage(page, name);
+}
+
+async function tapScreen(page: Page, points: number[][]) {
+  await expectTilesDrawn(page);
+  for (const [x, y] of points) {
+    await page.mouse.click(x, y);
+  }
+}
+
+function createWavyRing(lon: number, radius: number, vertexCount: number) {
+  return Array.from({ length: vertexCount }, (_, index) => {
+    const angle = (2 * Math.PI * index) / vertexCount;
+    const distance = radius * (1 + 0.15 * Math.sin(5 * angle));
+    return [
+      lon + 1.4 * distance * Math.cos(angle),
+      47 + distance * Math.sin(angle),
+    ];
+  });
+}
+
+/** Two parts and a hole, with 9,000 vertices. */
+async function createComplexTerritory(owner: ApiUser, name: string) {
+  const territory = await createTerritory(owner, name);
+  const coordinates = [
+    [createWavyRing(5, 0.01, 8000), createWavyRing(5, 0.003, 500)],
+    [createWavyRing(5.025, 0.004, 500)],
+  ];
+  await createFeature(owner, territory.id, {
+    name,
+    geometry: { type: "MultiPolygon", coordinates },
+  });
+  return territory;
+}
+
+async function createClub(createUser: (name?: string) => Promise<ApiUser>) {
+  const user = await createUser();
+  const yann = await createUser("Yann Berthet");
+  const claire = await createUser("Marie-Hélène de La Rochefoucauld-Doudeau");
+  const territory = await createDemoTerritory(user);
+  await shareTerritory(user, territory.id, { userId: yann.id }, "editor");
+  await shareTerritory(user, territory.id, { userId: claire.id });
+  await createGroup(user, { name: "ACCA de Saint-Hubert" });
+  await createTerritory(user, "Étang des Aulnes");
+  const sharedTerritory = await createDemoTerritory(yann, "Crêt de la Dôle");
+  await shareTerritory(yann, sharedTerritory.id, { userId: user.id });
+  await createFeature(yann, sharedTerritory.id, {
+    ...sharedTerritory.features[3],
+    notes: "Accès par le layon nord. Tir interdit vers la route.",
+    updatedAt: new Date().toISOString(),
+  });
+  const { id: territoryId } = await createComplexTerritory(claire, LONG_NAME);
+  await createAcceptedHuntDay(claire, [user], { territoryId });
+  return { user, territory };
+}
+
+test("first territory and drawing", async ({ openPhone, createUser }) => {
+  const page = await openPhone(await createUser());
+  await openTab(page, "Carte");
+  await captureMap(page, "map-first-run");
+  await pressButton(page, "Territoires");
+  await capturePage(page, "list-empty");
+  await pressButton(page, "Nouveau territoire");
+  await pressButton(page, "Créer le territoire");
+  await capturePage(page, "name-invalid");
+  await page.getByLabel("Nom du territoire").fill("Le Grand Bois");
+  await pressButton(page, "Créer le territoire");
+  await getVisibleText(page, /Cadrez/).waitFor();
+  await captureMap(page, "map-empty");
+  await pressButton(page, "Rechercher un élément");
+  await capturePage(page, "features-empty");
+  await pressButton(page, "Ouvrir la carte");
+
+  await pressButton(page, "Limite");
+  await tapScreen(page, HEXAGON);
+  await captureMap(page, "drawing");
+  await tapScreen(page, [[350, 380]]);
+  await pressButton(page, "Enregistrer");
+  await captureMap(page, "drawing-crossing");
+  await pressButton(page, "Annuler la dernière action");
+  await pressButton(page, "Parties");
+  await capturePage(page, "drawing-parts");
+  await pressButton(page, /Ajouter une enclave/);
+  await tapScreen(page, [
+    [150, 320],
+    [240, 330],
+    [190, 420],
+  ]);
+  await pressButton(page, "Fermer");
+  await capturePage(page, "drawing-discard");
+  await pressButton(page, "Continuer");
+  await page.goBack();
+  await captureMap(page, "map-unfinished-drawing");
+  await pressButton(page, /Reprendre/);
+  await pressButton(page, "Enregistrer");
+  await pressButton(page, "Point");
+  await tapScreen(page, [[120, 300]]);
+  await captureMap(page, "drawing-point");
+  await pressButton(page, "Enregistrer");
+  await capturePage(page, "editor-new");
+});
+
+test("map, features and roles", async ({ openPhone, createUser, apiUrl }) => {
+  const page = await openPhone((await createClub(createUser)).user);
+  await openTab(page, "Carte");
+  await captureMap(page, "map");
+  await tapScreen(page, [[200, 560]]);
+  await capturePage(page, "editor-drive");
+  await pressButton(page, "Supprimer");
+  await capturePage(page, "editor-delete");
+  await pressButton(page, "Garder");
+  await pressButton(page, "Rechercher un élément");
+  await page.route(`${apiUrl}/features`, (route) =>
+    route.fulfill({ status: 403, json: { code: "territory_read_only" } }),
+  );
+  await pressButton(page, /Carrefour Poste/);
+  await pressButton(page, "Enregistrer");
+  await capturePage(page, "features");
+  await pressButton(page, /Carrefour Poste/);
+  await page.getByLabel("N° du poste").fill("0");
+  await pressButton(page, "Enregistrer");
+  await capturePage(page, "editor-failed");
+  await restartApp(page, "/map");
+  await pressButton(page, /Le Grand Bois/);
+  await capturePage(page, "picker");
+  await page.getByRole("radio", { name: "Crêt de la Dôle" }).click();
+  await captureMap(page, "map-viewer");
+  await pressButton(page, /Le gros chêne/);
+  await capturePage(page, "feature-viewer");
+  await restartApp(page, "/territories");
+  await getVisibleText(page, LONG_NAME).waitFor();
+  await capturePage(page, "list");
+  await pressButton(page, /Forêt domaniale/);
+  await capturePage(page, "territory-guest");
+  await page.goBack();
+  await pressButton(page, /Crêt de la Dôle/);
+  await pressButton(page, "Quitter le territoire");
+  await capturePage(page, "leave-dialog");
+});
+
+test("sharing", async ({ openPhone, createUser }) => {
+  const { user, territory } = await createClub(createUser);
+  const page = await openPhone(user);
+  await restartApp(page, `/territories/${territory.id}`);
+  await getVisibleText(page, "Yann Berthet").waitFor();
+  await capturePage(page, "territory");
+  await pressButton(page, /Yann Berthet/);
+  await capturePage(page, "share-actions");
+  await pressButton(page, "Retirer l’accès");
+  await capturePage(page, "share-revoke");
+  await pressButton(page, "Retirer");
+  await enableAirplaneMode(page);
+  await pressButton(page, "Partager avec un groupe");
+  await page.getByRole("radio", { name: "ACCA" }).click();
+  await pressButton(page, "Créer un lien");
+  await getVisibleText(
+    page,
+    "Supprimer le territoire",
+  ).scrollIntoViewIfNeeded();
+  await capturePage(page, "sharing-pending");
+  await disableAirplaneMode(page);
+  await pressButton(page, "Désactiver");
+  await capturePage(page, "link-revoke");
+  await pressButton(page, "Garder");
+  await pressButton(page, "Supprimer le territoire");
+  await capturePage(page, "delete-dialog");
+});
+
+test("links and load failures", async ({ openPhone, createUser, apiUrl }) => {
+  const owner = await createUser();
+  const { id } = await createTerritory(owner);
+  const revokedLink = await createTerritoryLink(owner, id);
+  const expiredLink = await createTerritoryLink(owner, id, {
+    createdAt: new Date(Date.now() - 8 * DAY_MS).toISOString(),
+  });
+  const page = await openPhone(null, {
+    previewSettings: { account: (await createUser()).account },
+  });
+  await page.route(`${apiUrl}/territories`, () => undefined);
+
+  await page.goto(`/territory-link/${expiredLink.id}`);
+  await getVisibleText(page, /Connectez-vous/).waitFor();
+  await capturePage(page, "link-sign-in");
+  await pressButton(page, /Google/);
+  await getVisibleText(page, /expiré/).waitFor();
+  await capturePage(page, "link-expired");
+  await enableAirplaneMode(page);
+  await restartApp(page, `/territory-link/${revokedLink.id}`);
+  await getVisibleText(page, /besoin du réseau/).waitFor();
+  await capturePage(page, "link-offline");
+  await disableAirplaneMode(page);
+  await getVisibleText(page, /désactivé/).waitFor();
+  await capturePage(page, "link-revoked");
+
+  await restartApp(page, "/map");
+  await captureMap(page, "map-loading");
+  await page.route(`${apiUrl}/territories`, (route) =>
+    route.fulfill({ status: 500 }),
+  );
+  await restartApp(page, "/map");
+  await captureMap(page, "map-error");
+  await pressButton(page, "Territoires");
+  await capturePage(page, "list-error");
+  await page.unroute(`${apiUrl}/territories`);
+  await restartApp(page, `/territories/${id}`);
+  await getVisibleText(page, /plus disponible/).waitFor();
+  await capturePage(page, "territory-unavailable");
+});
+
+test("a shape of 9,000 vertices on a small phone", async ({
+  openPhone,
+  createUser,
+}) => {
+  const user = await createUser();
+  await createComplexTerritory(user, LONG_NAME);
+  const page = await openPhone(user, { viewport: SMALL_VIEWPORT });
+  await openTab(page, "Carte");
+  await expectTilesDrawn(page);
+  await enableAirplaneMode(page);
+  await capturePage(page, "map-offline-320");
+  await disableAirplaneMode(page);
+  await pressButton(page, "Rechercher un élément");
+  await pressButton(page, /^Forêt/);
+  await pressButton(page, "Retracer");
+  await getVisibleText(page, /Zoomez/).waitFor();
+  await captureMap(page, "drawing-dense-320");
+});
+
+test("English on a small phone", async ({ openPhone, createUser }) => {
+  const page = await openPhone((await createClub(createUser)).user, {
+    locale: "en-GB",
+    viewport: SMALL_VIEWPORT,
+  });
+  await openTab(page, "Map");
+  await captureMap(page, "map-en-320");
+  await pressButton(page, "Search map items");
+  await pressButton(page, /Carrefour Stand/);
+  await capturePage(page, "editor-en-320");
+  await restartApp(page, "/territories");
+  await getVisibleText(page, "Shared with me").waitFor();
+  await capturePage(page, "list-en-320");
+  await pressButton(page, /Le Grand Bois/);
+  await capturePage(page, "territory-en-320");
+});
