@@ -1,0 +1,48 @@
+from typing import Unpack
+from uuid import UUID
+
+from layon.accounts.events import register_event
+from layon.accounts.socket_sessions import get_socket_id
+from layon.core.database import commit_transaction
+from layon.live import operations, positions, rooms, schemas
+from layon.live.position_broadcasts import Fix
+
+PAYLOAD_SCHEMAS = [
+    schemas.HuntRoomSchema,
+    schemas.HuntRevisionSchema,
+    schemas.PositionEventSchema,
+    schemas.PositionBroadcastSchema,
+]
+
+receipt_schema = schemas.PositionReceiptSchema()
+
+
+@register_event("hunt:join", schemas.HuntRoomSchema())
+def join_hunt_room(user_id: UUID, hunt_day_id: UUID) -> object:
+    return rooms.build_revision_payload(hunt_day_id, rooms.join_hunt_room(user_id, hunt_day_id, get_socket_id()))
+
+
+@register_event("hunt:leave", schemas.HuntRoomSchema())
+def leave_hunt_room(_user_id: UUID, hunt_day_id: UUID) -> None:
+    rooms.leave_hunt_room(hunt_day_id, get_socket_id())
+
+
+@register_event("position", schemas.PositionEventSchema())
+def record_positions(user_id: UUID, hunt_day_id: UUID, fixes: list[Fix]) -> object:
+    receipt = positions.record_positions(user_id, hunt_day_id, fixes)
+    commit_transaction()
+    return receipt_schema.dump(receipt)
+
+
+@register_event("message", schemas.LiveMessageCreationSchema())
+def create_message(user_id: UUID, **fields: Unpack[operations.MessageFields]) -> object:
+    message, _is_created = operations.create_message(user_id, fields)
+    commit_transaction()
+    return operations.message_schema.dump(message)
+
+
+@register_event("report", schemas.AnimalReportCreationSchema())
+def create_report(user_id: UUID, **fields: Unpack[operations.ReportFields]) -> object:
+    report, _is_created = operations.create_report(user_id, fields)
+    commit_transaction()
+    return operations.report_schema.dump(report)

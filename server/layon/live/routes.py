@@ -1,0 +1,51 @@
+from http import HTTPStatus
+from uuid import UUID
+
+from flask_smorest import Blueprint
+
+from layon.accounts.authentication import get_current_user
+from layon.core.database import commit_transaction
+from layon.core.replays import get_creation_status
+from layon.live import operations, positions, schemas
+from layon.live.models import AnimalReport, LiveMessage
+from layon.live.position_broadcasts import Fix
+
+blueprint = Blueprint("live", __name__)
+
+
+@blueprint.post("/hunt-days/<uuid:hunt_day_id>/positions")
+@blueprint.arguments(schemas.PositionBatchSchema, as_kwargs=True)
+@blueprint.response(HTTPStatus.OK, schemas.PositionReceiptSchema)
+def record_positions(hunt_day_id: UUID, fixes: list[Fix]) -> positions.PositionReceipt:
+    """Store a batch of fixes, like the `position` socket event."""
+    receipt = positions.record_positions(get_current_user().id, hunt_day_id, fixes)
+    commit_transaction()
+    return receipt
+
+
+@blueprint.post("/messages")
+@blueprint.arguments(schemas.LiveMessageCreationSchema)
+@blueprint.response(HTTPStatus.CREATED, schemas.LiveMessageSchema)
+@blueprint.alt_response(HTTPStatus.OK, schema=schemas.LiveMessageSchema, description="Replay", success=True)
+def create_message(fields: operations.MessageFields) -> tuple[LiveMessage, HTTPStatus]:
+    message, is_created = operations.create_message(get_current_user().id, fields)
+    commit_transaction()
+    return message, get_creation_status(is_created)
+
+
+@blueprint.post("/reports")
+@blueprint.arguments(schemas.AnimalReportCreationSchema)
+@blueprint.response(HTTPStatus.CREATED, schemas.AnimalReportSchema)
+@blueprint.alt_response(HTTPStatus.OK, schema=schemas.AnimalReportSchema, description="Replay", success=True)
+def create_report(fields: operations.ReportFields) -> tuple[AnimalReport, HTTPStatus]:
+    report, is_created = operations.create_report(get_current_user().id, fields)
+    commit_transaction()
+    return report, get_creation_status(is_created)
+
+
+@blueprint.get("/hunt-days/<uuid:hunt_day_id>/history")
+@blueprint.arguments(schemas.HuntHistoryQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(HTTPStatus.OK, schemas.HuntHistorySchema)
+def get_hunt_history(hunt_day_id: UUID, after_revision: int) -> operations.HuntHistory:
+    """Return the messages and reports written after a revision, and a live hunt's last positions."""
+    return operations.get_hunt_history(get_current_user().id, hunt_day_id, after_revision)

@@ -1,0 +1,98 @@
+from marshmallow import fields, validate
+
+from layon.accounts.schemas import UserSummarySchema
+from layon.core.schemas import BaseSchema, Latitude, Longitude, Text, Timestamp
+from layon.live.models import MAX_ANIMAL_COUNT, MAX_MESSAGE_LENGTH, MAX_NOTE_LENGTH, MAX_SPECIES_LENGTH, ReportKind
+
+MAX_BATCH_FIX_COUNT = 500
+MAX_REVISION = 2**31 - 1
+
+
+class HuntRoomSchema(BaseSchema):
+    hunt_day_id = fields.UUID(required=True)
+
+
+class HuntRevisionSchema(HuntRoomSchema):
+    revision = fields.Integer(required=True)
+
+
+class PositionFixSchema(BaseSchema):
+    lat = Latitude(required=True)
+    lon = Longitude(required=True)
+    accuracy_m = fields.Float(required=True, validate=validate.Range(min=0))
+    recorded_at = Timestamp(required=True)
+
+
+class ParticipantPositionSchema(PositionFixSchema):
+    user_id = fields.UUID(required=True)
+
+
+class PositionBatchSchema(BaseSchema):
+    fixes = fields.List(
+        fields.Nested(PositionFixSchema), required=True, validate=validate.Length(max=MAX_BATCH_FIX_COUNT)
+    )
+
+
+class PositionEventSchema(HuntRoomSchema, PositionBatchSchema):
+    """The `position` event from a phone."""
+
+
+class PositionReceiptSchema(BaseSchema):
+    """Acknowledges a stored batch, on the route and on the socket."""
+
+    revision = fields.Integer(required=True)
+
+
+class PositionBroadcastSchema(HuntRevisionSchema):
+    """The `position` event to a room. It is most of a phone's traffic, and arrays halve the size of a position."""
+
+    positions = fields.Dict(
+        keys=fields.String(),
+        values=fields.List(fields.Float()),
+        required=True,
+        metadata={"description": "[lat, lon, accuracyM, recordedAt in milliseconds since the epoch] by user id"},
+    )
+
+
+class LiveMessageCreationSchema(HuntRoomSchema):
+    id = fields.UUID(required=True)
+    text = Text(min_length=1, max_length=MAX_MESSAGE_LENGTH, required=True)
+    created_at = Timestamp()
+
+
+class LiveMessageSchema(HuntRevisionSchema):
+    id = fields.UUID(required=True)
+    author_id = fields.UUID(required=True)
+    author = fields.Nested(UserSummarySchema, required=True)
+    text = fields.String(required=True)
+    created_at = Timestamp(required=True)
+
+
+class AnimalReportCreationSchema(HuntRoomSchema):
+    id = fields.UUID(required=True)
+    kind = fields.Enum(ReportKind, by_value=True, required=True)
+    species = Text(min_length=1, max_length=MAX_SPECIES_LENGTH, required=True)
+    count = fields.Integer(required=True, strict=True, validate=validate.Range(1, MAX_ANIMAL_COUNT))
+    lat = Latitude(required=True)
+    lon = Longitude(required=True)
+    note = Text(max_length=MAX_NOTE_LENGTH, allow_none=True)
+    created_at = Timestamp()
+
+
+class AnimalReportSchema(AnimalReportCreationSchema, HuntRevisionSchema):
+    user_id = fields.UUID(required=True)
+    user = fields.Nested(UserSummarySchema, required=True)
+    note = Text(max_length=MAX_NOTE_LENGTH, required=True, allow_none=True)
+    created_at = Timestamp(required=True)
+
+
+class HuntHistoryQuerySchema(BaseSchema):
+    after_revision = fields.Integer(load_default=0, validate=validate.Range(0, MAX_REVISION))
+
+
+class HuntHistorySchema(BaseSchema):
+    revision = fields.Integer(required=True, metadata={"description": "The afterRevision of the next request"})
+    has_more = fields.Boolean(required=True)
+    messages = fields.List(fields.Nested(LiveMessageSchema), required=True)
+    reports = fields.List(fields.Nested(AnimalReportSchema), required=True)
+    positions = fields.List(fields.Nested(ParticipantPositionSchema), required=True)
