@@ -2,6 +2,7 @@ import "./preview.css";
 
 import { registerRootComponent } from "expo";
 
+import { defineLocationTask } from "@/services/live/defineLocationTask";
 import { createServices } from "@/services/services";
 
 import { createBrowserAdapters } from "./adapters";
@@ -19,5 +20,6 @@ const services = createServices(
     contactEmail: "contact@example.org",
   }),
 );
+defineLocationTask(services);
 
 registerRootComponent(() => <DevRoot services={services} />);

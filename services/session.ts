@@ -4,6 +4,7 @@ import type { TokenManager } from "./authentication/tokenManager";
 import type { Database } from "./database/database";
 import type { Adapters } from "./device/interfaces";
 import type { AppSocket } from "./device/interfaces/transport";
+import { createLiveService, type LiveService } from "./live/liveService";
 import { type Clock, createClock } from "./sync/clock";
 import {
   type ConnectivityStore,
@@ -27,6 +28,7 @@ export interface Session extends SessionResources {
   clock: Clock;
   sender: OutboxSender;
   pulls: PullRunner;
+  live: LiveService;
 }
 
 export function createSession(resources: SessionResources): Session {
@@ -46,6 +48,7 @@ export function createSession(resources: SessionResources): Session {
     clock: createClock(database),
     sender: createOutboxSender(() => session),
     pulls: createPullRunner(() => session),
+    live: createLiveService(database, () => session),
   };
   return session;
 }

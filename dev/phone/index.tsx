@@ -6,6 +6,7 @@ import { getDevApiUrl } from "@/dev/getDevApiUrl";
 import { createTestLogin } from "@/dev/testLogin/testLogin";
 import { createDeviceAdapters } from "@/services/device/adapters";
 import { readAppConfiguration } from "@/services/device/configuration";
+import { defineLocationTask } from "@/services/live/defineLocationTask";
 import { createServices } from "@/services/services";
 
 // The API runs on the computer that serves this bundle.
@@ -16,5 +17,6 @@ const services = createServices({
   ...createDeviceAdapters({ ...readAppConfiguration(), apiUrl }),
   identityProvider: createTestLogin(apiUrl),
 });
+defineLocationTask(services);
 
 registerRootComponent(() => <DevRoot services={services} />);

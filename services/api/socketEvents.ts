@@ -1,7 +1,29 @@
 import type { ApiSchemas } from "./types";
 
+/** The server acknowledges an event with its result, or with the same error body as a route's. */
+type AcknowledgedEvent<Payload, Result> = (
+  payload: Payload,
+  acknowledge: (response: Result | ApiSchemas["Error"]) => void,
+) => void;
+
 export interface ServerEvents {
   push: (payload: ApiSchemas["PushPayload"]) => void;
+  position: (payload: ApiSchemas["PositionBroadcast"]) => void;
+  message: (payload: ApiSchemas["LiveMessage"]) => void;
+  report: (payload: ApiSchemas["AnimalReport"]) => void;
+  "hunt:changed": (payload: ApiSchemas["HuntRevision"]) => void;
+  "hunt:ended": (payload: ApiSchemas["HuntRevision"]) => void;
+  "hunt:evicted": (payload: ApiSchemas["HuntRoom"]) => void;
 }
 
-export type ClientEvents = Record<string, never>;
+export interface ClientEvents {
+  "hunt:join": AcknowledgedEvent<
+    ApiSchemas["HuntRoom"],
+    ApiSchemas["HuntRevision"]
+  >;
+  "hunt:leave": (payload: ApiSchemas["HuntRoom"]) => void;
+  position: AcknowledgedEvent<
+    ApiSchemas["PositionEvent"],
+    ApiSchemas["PositionReceipt"]
+  >;
+}

@@ -1,0 +1,20 @@
+import type { Services } from "@/services/services";
+
+/** Each entry point calls this at module scope, because the system also starts the app without any screen. */
+export function defineLocationTask({
+  adapters,
+  authentication,
+}: Services): void {
+  const { locationTask, crashReporter } = adapters;
+
+  locationTask.defineTask(async (positions) => {
+    const session = await authentication.restoreSession();
+    if (session) {
+      await session.live
+        .handlePositions(positions)
+        .catch(crashReporter.reportError);
+    } else if (authentication.store.getState().status !== "restoreFailed") {
+      await locationTask.stopUpdates();
+    }
+  });
+}
