@@ -1,13 +1,19 @@
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 
+import { LiveHuntBars } from "@/components/live/LiveHuntBars";
 import { TabBar } from "@/components/navigation/TabBar";
 
 export default function TabsLayout(): ReactNode {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => (
+        <>
+          <LiveHuntBars />
+          <TabBar {...props} />
+        </>
+      )}
     />
   );
 }

@@ -1,0 +1,129 @@
+import { useKeepAwake } from "expo-keep-awake";
+import { type ReactNode, useEffect, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Screen } from "@/components/common/Screen";
+import { MapControls } from "@/components/map/MapControls";
+import { OwnPositionMarker } from "@/components/map/OwnPositionMarker";
+import { TerritoryMap } from "@/components/map/TerritoryMap";
+import { useMapStatusBarStyle } from "@/hooks/map/useBaseLayer";
+import type { MapHandle } from "@/hooks/map/useMapCamera";
+import { useBottomPadding } from "@/hooks/useBottomPadding";
+import { useSession } from "@/hooks/useSession";
+import type { Coordinate } from "@/lib/geometry/types";
+import type { LiveHunt } from "@/services/database/queries/liveHunts";
+import { openLiveMode } from "@/services/operations/live";
+import { spacing } from "@/theme";
+
+import { ChatDrawer } from "./chat/ChatDrawer";
+import { LiveHeader } from "./LiveHeader";
+import { ParticipantMarkers } from "./markers/ParticipantMarkers";
+import { ReportMarkers } from "./markers/ReportMarkers";
+import { NoNetworkNotice } from "./NoNetworkNotice";
+import { ParticipantsSheet } from "./ParticipantsSheet";
+import { ReportSheet } from "./report/ReportSheet";
+import { SharingExplanationSheet } from "./SharingExplanationSheet";
+import { SharingNotice } from "./SharingNotice";
+
+const HEADER_HEIGHT = 72;
+const ESTIMATED_DRAWER_HEIGHT = 148;
+const OVERLAY_MARGIN = 12;
+
+export function LiveHuntScreen({ hunt }: { hunt: LiveHunt }): ReactNode {
+  // The release rejects if Android has already destroyed the activity.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const session = useSession();
+  const insets = useSafeAreaInsets();
+  const bottomPadding = useBottomPadding();
+  const statusBarStyle = useMapStatusBarStyle();
+  const mapRef = useRef<MapHandle>(null);
+  const [drawerHeight, setDrawerHeight] = useState(
+    ESTIMATED_DRAWER_HEIGHT + bottomPadding,
+  );
+  const [isChatExpanded, setIsChatExpanded] = useState(false);
+  const [visibleSheet, setVisibleSheet] = useState<
+    "participants" | "report" | null
+  >(null);
+
+  useEffect(() => openLiveMode(session, hunt.id), [session, hunt.id]);
+
+  function showOnMap(coordinate: Coordinate): void {
+    setVisibleSheet(null);
+    setIsChatExpanded(false);
+    mapRef.current?.moveTo(coordinate);
+  }
+
+  return (
+    <Screen isEdgeToEdge statusBarStyle={statusBarStyle}>
+      <TerritoryMap
+        ref={mapRef}
+        territoryId={hunt.territoryId}
+        padding={{ top: insets.top + HEADER_HEIGHT, bottom: drawerHeight }}
+        hasScale
+      >
+        <ReportMarkers huntDayId={hunt.id} />
+        <OwnPositionMarker />
+        <ParticipantMarkers huntDayId={hunt.id} />
+      </TerritoryMap>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={spacing.gap - bottomPadding}
+        style={[styles.overlay, { paddingTop: insets.top }]}
+      >
+        <View style={styles.header}>
+          <LiveHeader
+            hunt={hunt}
+            onTitlePress={() => setVisibleSheet("participants")}
+          />
+          {!isChatExpanded && <NoNetworkNotice />}
+          {!isChatExpanded && <SharingNotice hunt={hunt} />}
+        </View>
+        <View style={styles.mapArea}>
+          {!isChatExpanded && (
+            <MapControls
+              mapRef={mapRef}
+              territoryId={hunt.territoryId}
+              style={styles.controls}
+            />
+          )}
+        </View>
+        <ChatDrawer
+          huntDayId={hunt.id}
+          isExpanded={isChatExpanded}
+          onExpandedChange={setIsChatExpanded}
+          collapsedHeight={drawerHeight}
+          onCollapsedHeightChange={setDrawerHeight}
+          onParticipantsPress={() => setVisibleSheet("participants")}
+          onNewReportPress={() => setVisibleSheet("report")}
+          onReportPress={showOnMap}
+        />
+      </KeyboardAvoidingView>
+      <SharingExplanationSheet hunt={hunt} />
+      <ParticipantsSheet
+        hunt={hunt}
+        isVisible={visibleSheet === "participants"}
+        onClose={() => setVisibleSheet(null)}
+        onPositionPress={showOnMap}
+      />
+      <ReportSheet
+        hunt={hunt}
+        isVisible={visibleSheet === "report"}
+        onClose={() => setVisibleSheet(null)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: "absolute", inset: 0, pointerEvents: "box-none" },
+  header: {
+    gap: spacing.gap,
+    paddingHorizontal: OVERLAY_MARGIN,
+    paddingVertical: spacing.gap,
+    pointerEvents: "box-none",
+  },
+  mapArea: { flexGrow: 1, pointerEvents: "box-none" },
+  controls: { position: "absolute", right: OVERLAY_MARGIN, bottom: 20 },
+});

@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/common/AppText";
+import { Avatar } from "@/components/common/Avatar";
+import { useEntryByline } from "@/hooks/live/useEntryByline";
+import type { MessageEntry } from "@/services/database/queries/chatEntries";
+import { colors, radii } from "@/theme";
+
+export function MessageBubble({
+  message,
+}: {
+  message: MessageEntry;
+}): ReactNode {
+  const { isOwn, authorName, time } = useEntryByline(message);
+
+  if (isOwn) {
+    return (
+      <View accessible style={[styles.bubble, styles.ownBubble]}>
+        <AppText color="surface">{message.text}</AppText>
+        <AppText variant="caption" color="primarySoft" style={styles.ownTime}>
+          {time}
+        </AppText>
+      </View>
+    );
+  }
+  return (
+    <View style={styles.row}>
+      <Avatar user={message.author} size={32} />
+      <View accessible style={styles.bubble}>
+        <AppText variant="secondary" color="textSecondary">
+          <AppText variant="secondaryStrong" color="textSecondary">
+            {authorName}
+          </AppText>{" "}
+          · {time}
+        </AppText>
+        <AppText>{message.text}</AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "flex-end", gap: 10 },
+  bubble: {
+    maxWidth: "82%",
+    paddingHorizontal: 13,
+    paddingVertical: 9,
+    borderRadius: radii.field,
+    backgroundColor: colors.background,
+  },
+  ownBubble: {
+    alignSelf: "flex-end",
+    borderBottomRightRadius: 4,
+    backgroundColor: colors.primary,
+  },
+  ownTime: { textAlign: "right" },
+});

@@ -1,0 +1,152 @@
+import * as KeepAwake from "expo-keep-awake";
+import { act, fireEvent, screen } from "expo-router/testing-library";
+
+import * as chatHooks from "@/hooks/live/useEntryByline";
+import { MINUTE_MS } from "@/lib/time";
+import { createErrorResponse } from "@/test/fakeServer/fakeServer";
+import { createAcceptedHuntDay } from "@/test/support/api/hunts";
+import { createMessage, createReport, sendFix } from "@/test/support/api/live";
+import {
+  createInviteePhone,
+  createSharingPhone,
+} from "@/test/support/liveHunt";
+import {
+  advanceAppTime,
+  pressButton,
+  pressElement,
+  renderApp,
+} from "@/test/support/renderApp";
+
+jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
+
+async function openLiveScreen(
+  context?: Awaited<ReturnType<typeof createInviteePhone>>,
+) {
+  const liveContext = context ?? (await createSharingPhone());
+  await renderApp(liveContext.phone, `/live/${liveContext.huntDayId}`);
+  return liveContext;
+}
+
+test("the bar on the tabs opens the live hunt, which keeps the screen awake", async () => {
+  await renderApp((await createInviteePhone()).phone);
+
+  await pressButton(/Revenir à la chasse/);
+
+  expect(KeepAwake.useKeepAwake).toHaveBeenCalled();
+});
+
+test("background location is requested only after its explanation is accepted", async () => {
+  const { locationTask } = await openLiveScreen(await createInviteePhone());
+  expect(locationTask.isBackgroundPermissionRequested).toBe(false);
+
+  await pressButton("Continuer");
+
+  expect(locationTask).toMatchObject({
+    isBackgroundPermissionRequested: true,
+    isStarted: true,
+  });
+});
+
+test.each([
+  ["blocked", /Lecture seule/],
+  ["approximate", /Position approximative/],
+] as const)(
+  "a %s location permission shows its banner",
+  async (permission, expectedText) => {
+    const context = await createInviteePhone();
+    context.phone.adapters.positionProvider.permission = permission;
+    await openLiveScreen(context);
+
+    await pressButton("Continuer");
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  },
+);
+
+test("an invitee waits for the start of a scheduled hunt", async () => {
+  await openLiveScreen(await createSharingPhone(createAcceptedHuntDay));
+
+  expect(screen.getByText(/En attente du lancement par/)).toBeVisible();
+});
+
+test("a participant stops counting as located after 5 minutes", async () => {
+  const { organiser, huntDayId } = await openLiveScreen();
+  await act(() => sendFix(organiser, huntDayId));
+  expect(screen.getByText("1 localisé sur 2")).toBeVisible();
+
+  jest.setSystemTime(Date.now() + 5 * MINUTE_MS);
+  await advanceAppTime(2000);
+
+  expect(screen.getByText("0 localisé sur 2")).toBeVisible();
+});
+
+test("a position update renders neither the chat nor the map", async () => {
+  const context = await createSharingPhone();
+  const { phone, organiser, huntDayId } = context;
+  await createMessage(organiser, huntDayId);
+  await createReport(organiser, huntDayId);
+  const renderSpies = [
+    jest.spyOn(chatHooks, "useEntryByline"),
+    jest.spyOn(phone.adapters.mapEngine, "MapView"),
+  ];
+  const getRenderCounts = () => renderSpies.map((spy) => spy.mock.calls.length);
+  await openLiveScreen(context);
+  await pressButton("Discussion");
+  const expectedRenderCounts = getRenderCounts();
+
+  await act(() => sendFix(organiser, huntDayId));
+
+  expect(screen.getByLabelText(/Claire Martin, il y a/)).toBeVisible();
+  expect(getRenderCounts()).not.toContain(0);
+  expect(getRenderCounts()).toEqual(expectedRenderCounts);
+});
+
+test("a report without a shared position is placed with a pin", async () => {
+  const { phone } = await openLiveScreen(await createInviteePhone());
+  await pressButton("Pas maintenant");
+
+  await pressButton("Annoncer");
+  await pressElement(screen.getByRole("radio", { name: "Sanglier" }));
+  await pressButton("Annoncer 1 sanglier vu");
+  act(() => phone.adapters.mapEngine.panTo({ lat: 46.5, lon: 5.5 }));
+  await advanceAppTime();
+  await pressButton("Valider la position");
+
+  expect([...phone.server.getTable("reports").values()]).toMatchObject([
+    { species: "wild_boar", lat: 46.5, lon: 5.5 },
+  ]);
+});
+
+test("a message that is too long is kept, and the limit is named", async () => {
+  await openLiveScreen();
+  await pressButton("Discussion");
+
+  fireEvent.changeText(screen.getByLabelText("Message"), "a".repeat(501));
+  await pressButton("Envoyer");
+
+  expect(screen.getByText("Ne dépassez pas 500 caractères.")).toBeVisible();
+  expect(screen.getByLabelText("Message")).toHaveDisplayValue("a".repeat(501));
+});
+
+test("a refused quick reply shows its reason", async () => {
+  const { phone } = await openLiveScreen();
+  await pressButton("Discussion");
+  phone.transport.interceptor = () => createErrorResponse(409, "live_not_open");
+
+  await pressButton("Promeneur en vue");
+
+  expect(screen.getByText(/annulée ou reportée/)).toBeVisible();
+});
+
+test("a removed participant sees that the hunt is unavailable", async () => {
+  const { phone, organiser, huntDayId } = await openLiveScreen();
+
+  await act(() =>
+    organiser.api.delete(
+      `/hunt-days/${huntDayId}/invitations/${phone.user.id}`,
+    ),
+  );
+  await advanceAppTime();
+
+  expect(screen.getByText("Ce contenu n’est plus disponible")).toBeVisible();
+});

@@ -1,0 +1,213 @@
+import { randomUUID } from "node:crypto";
+
+import { expect, test } from "@/test/e2e/support/fixtures";
+import { joinLiveHunt } from "@/test/e2e/support/live";
+import { expectTilesDrawn } from "@/test/e2e/support/map";
+import {
+  disableAirplaneMode,
+  enableAirplaneMode,
+  getVisibleText,
+  pressButton,
+  restartApp,
+  setPreviewSetting,
+} from "@/test/e2e/support/phone";
+import { createAcceptedHuntDay, startLiveHunt } from "@/test/support/api/hunts";
+import { createMessage, createReport, sendFix } from "@/test/support/api/live";
+import { createDemoTerritory } from "@/test/support/api/territories";
+
+import { captureScreen, SMALL_VIEWPORT } from "./support/captureScreen";
+
+const HUNTERS = [
+  { name: "Claire Martin", lat: 46.7135, lon: 5.6625, ageS: 2 },
+  { name: "Luc Perrin", lat: 46.7052, lon: 5.6655, ageS: 0 },
+  { name: "Yann Bertrand", lat: 46.7128, lon: 5.6775, ageS: 70 },
+  { name: "Henri Dumas", lat: 46.7048, lon: 5.6745, ageS: 420 },
+  { name: "Marie-Bernadette de La Tour-Châteauneuf" },
+];
+
+function getPastTimestamp(ageS: number) {
+  return new Date(Date.now() - ageS * 1000).toISOString();
+}
+
+async function createBusyHunt(createUser) {
+  const organiser = await createUser("Mathieu Roche");
+  const invitees = await Promise.all(
+    HUNTERS.map(({ name }) => createUser(name)),
+  );
+  const [claire, luc, yann] = invitees;
+  const territory = await createDemoTerritory(organiser);
+  const { id } = await createAcceptedHuntDay(organiser, invitees, {
+    territoryId: territory.id,
+  });
+  await startLiveHunt(organiser, id, getPastTimestamp(3000));
+  await createMessage(
+    organiser,
+    id,
+    "Tout le monde est en place ? Les traqueurs partent de la route forestière.",
+    { createdAt: getPastTimestamp(2400) },
+  );
+  await createMessage(claire, id, "Je suis postée", {
+    createdAt: getPastTimestamp(2300),
+  });
+  await createReport(yann, id, {
+    lat: 46.7168,
+    lon: 5.6745,
+    note: "Brocard, au bord du layon",
+    createdAt: getPastTimestamp(900),
+  });
+  await createReport(claire, id, {
+    kind: "seen",
+    species: "wild_boar",
+    count: 3,
+    lat: 46.7078,
+    lon: 5.6712,
+    createdAt: getPastTimestamp(200),
+  });
+  await createMessage(luc, id, "Ça monte vers les postes 3 et 4");
+  for (const [index, { lat, lon, ageS }] of HUNTERS.slice(0, -1).entries()) {
+    await sendFix(invitees[index], id, {
+      lat,
+      lon,
+      recordedAt: getPastTimestamp(ageS),
+    });
+  }
+  return { organiser, invitee: claire, huntDayId: id };
+}
+
+test("a live hunt from its opening to its end", async ({
+  createUser,
+  openPhone,
+}) => {
+  const page = await openPhone((await createBusyHunt(createUser)).organiser);
+  await getVisibleText(page, /touchez pour rejoindre/).waitFor();
+  await captureScreen(page, "live/bar");
+  await pressButton(page, /Revenir à la chasse/);
+  await expectTilesDrawn(page);
+  await captureScreen(page, "live/explanation");
+  await pressButton(page, "Continuer");
+  await captureScreen(page, "live/map");
+
+  await pressButton(page, "Annoncer");
+  await page.getByRole("tab", { name: "Prélevé" }).click();
+  await pressButton(page.getByRole("dialog"), "Annoncer");
+  await captureScreen(page, "live/report-invalid");
+  await page.getByRole("radio", { name: "Autre" }).click();
+  await captureScreen(page, "live/species-list");
+  await page.getByRole("searchbox").fill("canard");
+  await captureScreen(page, "live/species-search");
+  await pressButton(page, "Colvert");
+  await page.getByRole("radio", { name: "Chevreuil" }).click();
+  await captureScreen(page, "live/report");
+  await pressButton(page, "Annoncer 1 chevreuil prélevé");
+
+  await page.getByRole("button", { name: "Ouvrir la discussion" }).hover();
+  await page.mouse.down();
+  await page.mouse.move(195, 450, { steps: 5 });
+  await page.mouse.up();
+  await expect(page.getByRole("textbox", { name: "Message" })).toBeVisible();
+  await captureScreen(page, "live/chat");
+  await enableAirplaneMode(page);
+  await pressButton(page, "Promeneur en vue");
+  await captureScreen(page, "live/chat-offline");
+  await pressButton(page, "Réduire la discussion");
+  await captureScreen(page, "live/map-offline");
+  await page.route("**/messages", (route) =>
+    route.fulfill({ status: 409, json: { code: "live_not_open" } }),
+  );
+  await disableAirplaneMode(page);
+  await pressButton(page, "Discussion");
+  await getVisibleText(page, "Réessayer").waitFor();
+  await captureScreen(page, "live/chat-failed");
+  await pressButton(page, /^3 sangliers vus Claire/);
+  await expectTilesDrawn(page);
+  await captureScreen(page, "live/map-report");
+
+  await pressButton(page, "Participants");
+  await captureScreen(page, "live/participants");
+  await pressButton(page, "Terminer la chasse");
+  await getVisibleText(page, "Pas encore").waitFor();
+  await captureScreen(page, "live/end-dialog");
+  await pressButton(page, "Terminer");
+  await captureScreen(page, "live/ended");
+  await pressButton(page, "Relire la discussion");
+  await captureScreen(page, "live/history");
+});
+
+test("a view-only hunt in English on a small phone", async ({
+  createUser,
+  openPhone,
+}) => {
+  const page = await openPhone((await createBusyHunt(createUser)).invitee, {
+    viewport: SMALL_VIEWPORT,
+    locale: "en-GB",
+    previewSettings: { locationPermission: "blocked" },
+  });
+  await pressButton(page, /Back to the hunt/);
+  await expectTilesDrawn(page);
+  await captureScreen(page, "live/small-explanation");
+  await pressButton(page, "Continue");
+  await captureScreen(page, "live/small-view-only");
+  await pressButton(page, "Report");
+  await page.getByRole("radio", { name: "Wild boar" }).click();
+  await captureScreen(page, "live/small-report");
+  await pressButton(page, "Report 1 wild boar seen");
+  await getVisibleText(page, "Where was the animal?").waitFor();
+  await expectTilesDrawn(page);
+  await captureScreen(page, "live/small-pin");
+  await pressButton(page.getByRole("dialog"), /Confirm/);
+  await pressButton(page, "Chat");
+  await captureScreen(page, "live/small-chat");
+  await pressButton(page, /located/);
+  await captureScreen(page, "live/small-participants");
+});
+
+test("a hunt that has not started", async ({ createUser, openPhone }) => {
+  const [organiser, invitee] = [
+    await createUser(),
+    await createUser("Claire Martin"),
+  ];
+  const huntDay = await createAcceptedHuntDay(organiser, [invitee], {
+    title: "Battue intercommunale de la Saint-Hubert aux Grandes Combes",
+  });
+  const laterHuntDay = await createAcceptedHuntDay(organiser, [invitee], {
+    startsAt: getPastTimestamp(-86_400),
+  });
+  const page = await openPhone(invitee);
+  await restartApp(page, `/live/${huntDay.id}`);
+  await pressButton(page, "Pas maintenant");
+  await expectTilesDrawn(page);
+  await captureScreen(page, "live/paused");
+  await pressButton(page, /Partager ma position/);
+  await captureScreen(page, "live/waiting");
+  await pressButton(page, "Discussion");
+  await captureScreen(page, "live/chat-empty");
+  await setPreviewSetting(page, "locationPermission", "approximate");
+  await restartApp(page, `/live/${huntDay.id}`);
+  await expectTilesDrawn(page);
+  await captureScreen(page, "live/approximate");
+  await organiser.api.post(`/hunt-days/${huntDay.id}/cancel`);
+  await getVisibleText(page, "Cette chasse est annulée").waitFor();
+  await captureScreen(page, "live/cancelled");
+
+  for (const [name, path, text] of [
+    ["not-open", `/live/${laterHuntDay.id}`, "Le direct n’est pas ouvert"],
+    ["unavailable", `/live/${randomUUID()}`, "plus disponible"],
+    ["history-empty", `/chat/${laterHuntDay.id}`, "Aucun message"],
+  ]) {
+    await restartApp(page, path);
+    await getVisibleText(page, text).waitFor();
+    await captureScreen(page, `live/${name}`);
+  }
+  await page.route("**/history?*", () => undefined);
+  await restartApp(page, `/chat/${randomUUID()}`);
+  await getVisibleText(page, "Discussion").waitFor();
+  await captureScreen(page, "live/history-loading");
+  await page.route("**/history?*", (route) => route.fulfill({ status: 500 }));
+  await restartApp(page, `/chat/${randomUUID()}`);
+  await getVisibleText(page, "Chargement impossible").waitFor();
+  await captureScreen(page, "live/history-error");
+  await enableAirplaneMode(page);
+  await restartApp(page, `/live/${randomUUID()}`);
+  await getVisibleText(page, /pas encore sur votre téléphone/).waitFor();
+  await captureScreen(page, "live/unknown-offline");
+});
