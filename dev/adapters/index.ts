@@ -11,6 +11,7 @@ import { createDeviceMonitor } from "./deviceMonitor";
 import { createDocumentPicker } from "./documentPicker";
 import { createFileStore } from "./fileStore";
 import { createIdentityProvider } from "./identityProvider";
+import { createLocationTask } from "./locationTask";
 import { createMapEngine } from "./mapEngine";
 import { createMapboxPacks } from "./mapboxPacks";
 import { createPositionProvider } from "./positionProvider";
@@ -33,6 +34,7 @@ export function createBrowserAdapters(
     haptics: createHaptics(),
     idGenerator: createIdGenerator(),
     identityProvider: createIdentityProvider(configuration),
+    locationTask: createLocationTask(),
     mapEngine: createMapEngine(),
     mapboxPacks: createMapboxPacks(),
     photoPicker: createPhotoPicker(),

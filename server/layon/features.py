@@ -11,6 +11,9 @@ from layon.friends import routes as friends_routes
 from layon.groups import routes as groups_routes
 from layon.health import routes as health_routes
 from layon.hunts import routes as hunts_routes
+from layon.live import events as live_events
+from layon.live import routes as live_routes
+from layon.live import tasks as live_tasks
 from layon.maps import routes as maps_routes
 from layon.media import routes as media_routes
 from layon.media import tasks as media_tasks
@@ -28,6 +31,7 @@ ROUTE_MODULES: list[ModuleType] = [
     groups_routes,
     health_routes,
     hunts_routes,
+    live_routes,
     maps_routes,
     media_routes,
     moderation_routes,
@@ -42,8 +46,10 @@ COMMAND_MODULES: list[ModuleType] = [
 # Importing these modules registers their socket handlers and Celery tasks.
 EVENT_MODULES: list[ModuleType] = [
     accounts_events,
+    live_events,
 ]
 TASK_MODULES: list[ModuleType] = [
+    live_tasks,
     media_tasks,
     notifications_tasks,
 ]

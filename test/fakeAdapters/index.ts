@@ -6,6 +6,7 @@ import { createFakeFileStore } from "./fileStore";
 import { createFakeHaptics } from "./haptics";
 import { createFakeIdGenerator } from "./idGenerator";
 import { createFakeIdentityProvider } from "./identityProvider";
+import { createFakeLocationTask } from "./locationTask";
 import { createFakeMapEngine } from "./mapEngine";
 import { createFakeMapboxPacks } from "./mapboxPacks";
 import { createFakePhotoPicker } from "./photoPicker";
@@ -25,6 +26,7 @@ export function createFakeAdapters() {
     haptics: createFakeHaptics(),
     idGenerator: createFakeIdGenerator(),
     identityProvider: createFakeIdentityProvider(),
+    locationTask: createFakeLocationTask(),
     mapEngine: createFakeMapEngine(),
     mapboxPacks: createFakeMapboxPacks(),
     photoPicker: createFakePhotoPicker(),

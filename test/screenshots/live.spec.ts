@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 
 import { expect, test } from "@/test/e2e/support/fixtures";
-import { joinLiveHunt } from "@/test/e2e/support/live";
 import { expectTilesDrawn } from "@/test/e2e/support/map";
 import {
   disableAirplaneMode,

@@ -2,6 +2,7 @@ import { MapPinIcon } from "phosphor-react-native/src/icons/MapPin";
 import { type ReactNode, useRef, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import * as v from "valibot";
 
 import { Button } from "@/components/common/Button";
 import { Notice } from "@/components/common/Notice";
@@ -65,17 +66,16 @@ export function ReportSheet({ hunt, isVisible, onClose }: Props): ReactNode {
     submitForm();
   }
 
-  function requestPin(): void {
-    setStep("pinRequested");
-    onClose();
-  }
-
   function handleSubmitPress(): void {
     const ownFix = isSharing && findReliableOwnFix(session, hunt.id);
     if (ownFix) {
       submitReport(ownFix);
+    } else if (v.is(reportFormSchema, form.getValues())) {
+      setStep("pinRequested");
+      onClose();
     } else {
-      void form.handleSubmit(requestPin)();
+      // Shows the validation errors.
+      submitForm();
     }
   }
 

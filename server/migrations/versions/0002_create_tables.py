@@ -513,6 +513,46 @@ def upgrade() -> None:
     op.create_index(op.f("ix_territory_shares_group_id"), "territory_shares", ["group_id"], unique=False)
     op.create_index(op.f("ix_territory_shares_user_id"), "territory_shares", ["user_id"], unique=False)
     op.create_table(
+        "animal_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("hunt_day_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "seen",
+                "shot",
+                "wounded",
+                "missed",
+                name="reportkind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("species", sa.String(length=40), nullable=False),
+        sa.Column("count", sa.Integer(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column("note", sa.String(length=500), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("count BETWEEN 1 AND 50", name=op.f("ck_animal_reports_count_range")),
+        sa.CheckConstraint(
+            "lat BETWEEN -90 AND 90 AND lon BETWEEN -180 AND 180", name=op.f("ck_animal_reports_coordinate_range")
+        ),
+        sa.ForeignKeyConstraint(
+            ["hunt_day_id"], ["hunt_days.id"], name=op.f("fk_animal_reports_hunt_day_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_animal_reports_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_animal_reports")),
+    )
+    op.create_index(
+        op.f("ix_animal_reports_hunt_day_id_revision"), "animal_reports", ["hunt_day_id", "revision"], unique=False
+    )
+    op.create_index(op.f("ix_animal_reports_user_id"), "animal_reports", ["user_id"], unique=False)
+    op.create_table(
         "comments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("post_id", sa.Uuid(), nullable=False),
@@ -576,6 +616,44 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_likes_user_id"), "likes", ["user_id"], unique=False)
     op.create_table(
+        "live_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("hunt_day_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.String(length=500), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_live_messages_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["hunt_day_id"], ["hunt_days.id"], name=op.f("fk_live_messages_hunt_day_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_live_messages")),
+    )
+    op.create_index(op.f("ix_live_messages_author_id"), "live_messages", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_live_messages_hunt_day_id_revision"), "live_messages", ["hunt_day_id", "revision"], unique=False
+    )
+    op.create_table(
+        "position_fixes",
+        sa.Column("hunt_day_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lon", sa.Double(), nullable=False),
+        sa.Column("accuracy_m", sa.Double(), nullable=False),
+        sa.CheckConstraint(
+            "lat BETWEEN -90 AND 90 AND lon BETWEEN -180 AND 180", name=op.f("ck_position_fixes_coordinate_range")
+        ),
+        sa.ForeignKeyConstraint(
+            ["hunt_day_id"], ["hunt_days.id"], name=op.f("fk_position_fixes_hunt_day_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_position_fixes_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("hunt_day_id", "user_id", "recorded_at", name=op.f("pk_position_fixes")),
+    )
+    op.create_index(op.f("ix_position_fixes_user_id"), "position_fixes", ["user_id"], unique=False)
+    op.create_table(
         "content_flags",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("reporter_id", sa.Uuid(), nullable=True),
@@ -632,6 +710,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_content_flags_user_id"), table_name="content_flags")
     op.drop_index(op.f("ix_content_flags_reporter_id"), table_name="content_flags")
     op.drop_table("content_flags")
+    op.drop_index(op.f("ix_position_fixes_user_id"), table_name="position_fixes")
+    op.drop_table("position_fixes")
+    op.drop_index(op.f("ix_live_messages_hunt_day_id_revision"), table_name="live_messages")
+    op.drop_index(op.f("ix_live_messages_author_id"), table_name="live_messages")
+    op.drop_table("live_messages")
     op.drop_index(op.f("ix_likes_user_id"), table_name="likes")
     op.drop_table("likes")
     op.drop_index(op.f("ix_invitations_user_id"), table_name="invitations")
@@ -642,6 +725,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_comments_post_id"), table_name="comments")
     op.drop_index(op.f("ix_comments_author_id"), table_name="comments")
     op.drop_table("comments")
+    op.drop_index(op.f("ix_animal_reports_user_id"), table_name="animal_reports")
+    op.drop_index(op.f("ix_animal_reports_hunt_day_id_revision"), table_name="animal_reports")
+    op.drop_table("animal_reports")
     op.drop_index(op.f("ix_territory_shares_user_id"), table_name="territory_shares")
     op.drop_index(op.f("ix_territory_shares_group_id"), table_name="territory_shares")
     op.drop_table("territory_shares")

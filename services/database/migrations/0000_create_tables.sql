@@ -72,6 +72,62 @@ CREATE TABLE `invitations` (
 );
 --> statement-breakpoint
 CREATE INDEX `invitations_user_index` ON `invitations` (`user_id`);--> statement-breakpoint
+CREATE TABLE `animal_reports` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hunt_day_id` text NOT NULL,
+	`user_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`species` text NOT NULL,
+	`count` integer NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`note` text,
+	`revision` integer,
+	`created_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `animal_reports_hunt_index` ON `animal_reports` (`hunt_day_id`,`revision`);--> statement-breakpoint
+CREATE TABLE `buffered_fixes` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`hunt_day_id` text NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`accuracy_m` real NOT NULL,
+	`recorded_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `history_cursors` (
+	`hunt_day_id` text PRIMARY KEY NOT NULL,
+	`stored_revision` integer DEFAULT 0 NOT NULL,
+	`read_revision` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `live_messages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hunt_day_id` text NOT NULL,
+	`author_id` text NOT NULL,
+	`text` text NOT NULL,
+	`revision` integer,
+	`created_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `live_messages_hunt_index` ON `live_messages` (`hunt_day_id`,`revision`);--> statement-breakpoint
+CREATE TABLE `opened_hunts` (
+	`hunt_day_id` text PRIMARY KEY NOT NULL,
+	`opened_at` text NOT NULL,
+	`sharing` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `participant_positions` (
+	`user_id` text NOT NULL,
+	`hunt_day_id` text NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`accuracy_m` real NOT NULL,
+	`recorded_at` text NOT NULL,
+	PRIMARY KEY(`hunt_day_id`, `user_id`)
+);
+--> statement-breakpoint
 CREATE TABLE `map_rasters` (
 	`id` text PRIMARY KEY NOT NULL,
 	`layer` text NOT NULL,

@@ -9,4 +9,4 @@ import m0000 from './0000_create_tables.sql';
       m0000
     }
   }
-// 2461f0d514d43b1fcba0bab7f4dc304f77d08ddd
+// 664a0bb2c0ab18fe1d5aa429e83fb85caa610260

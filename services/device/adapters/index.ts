@@ -9,6 +9,7 @@ import { createFileStore } from "./fileStore";
 import { createHaptics } from "./haptics";
 import { createIdGenerator } from "./idGenerator";
 import { createIdentityProvider } from "./identityProvider";
+import { createLocationTask } from "./locationTask";
 import { createMapEngine } from "./mapEngine";
 import { createMapboxPacks } from "./mapboxPacks";
 import { createPhotoPicker } from "./photoPicker";
@@ -33,6 +34,7 @@ export function createDeviceAdapters(
     haptics: createHaptics(),
     idGenerator: createIdGenerator(),
     identityProvider: createIdentityProvider(configuration),
+    locationTask: createLocationTask(),
     mapEngine: createMapEngine(configuration),
     mapboxPacks: createMapboxPacks(configuration),
     photoPicker: createPhotoPicker(),

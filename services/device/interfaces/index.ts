@@ -7,6 +7,7 @@ import type { FileStore } from "./fileStore";
 import type { Haptics } from "./haptics";
 import type { IdGenerator } from "./idGenerator";
 import type { IdentityProvider } from "./identityProvider";
+import type { LocationTask } from "./locationTask";
 import type { MapEngine } from "./mapEngine";
 import type { MapboxPacks } from "./mapboxPacks";
 import type { PhotoPicker } from "./photoPicker";
@@ -28,6 +29,7 @@ export interface Adapters {
   haptics: Haptics;
   idGenerator: IdGenerator;
   identityProvider: IdentityProvider;
+  locationTask: LocationTask;
   mapEngine: MapEngine;
   mapboxPacks: MapboxPacks;
   photoPicker: PhotoPicker;

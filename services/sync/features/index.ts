@@ -2,6 +2,7 @@ export { accountsSync } from "./accounts";
 export { friendsSync } from "./friends";
 export { groupsSync } from "./groups";
 export { huntsSync } from "./hunts";
+export { liveSync } from "./live";
 export { mapsSync } from "./maps";
 export { notificationsSync } from "./notifications";
 export { observationsSync } from "./observations";

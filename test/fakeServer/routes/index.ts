@@ -2,6 +2,7 @@ export { registerAccountsRoutes } from "./accounts";
 export { registerFriendsRoutes } from "./friends";
 export { registerGroupsRoutes } from "./groups";
 export { registerHuntsRoutes } from "./hunts";
+export { registerLiveRoutes } from "./live";
 export { registerMapsRoutes } from "./maps";
 export { registerMediaRoutes } from "./media";
 export { registerNotificationsRoutes } from "./notifications";
