@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { RoundButton } from "@/components/common/RoundButton";
+import { AnswerButtons } from "@/components/hunts/AnswerButtons";
 import { useSession } from "@/hooks/useSession";
 import { getFriendshipKey } from "@/services/database/queries/friendships";
 import type { User } from "@/services/database/schema/accounts";
@@ -13,7 +14,6 @@ import {
 } from "@/services/operations/friends";
 
 import { HunterRow } from "./HunterRow";
-import { RequestButtons } from "./RequestButtons";
 
 interface Props {
   hunter: User;
@@ -41,8 +41,9 @@ export function FriendRow({ hunter, state }: Props): ReactNode {
       }
     >
       {state === "incoming" && (
-        <RequestButtons
-          requesterName={hunter.displayName}
+        <AnswerButtons
+          size="small"
+          name={hunter.displayName}
           onAccept={() => acceptFriendRequest(session, hunter)}
           onDecline={() => removeFriendship(session, hunter)}
         />

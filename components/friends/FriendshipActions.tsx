@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/common/Button";
+import { AnswerButtons } from "@/components/hunts/AnswerButtons";
 import { useOperationRunner } from "@/hooks/useOperationRunner";
 import type { User } from "@/services/database/schema/accounts";
 import type { FriendshipState } from "@/services/database/schema/friends";
@@ -11,8 +12,6 @@ import {
   removeFriendship,
   sendFriendRequest,
 } from "@/services/operations/friends";
-
-import { RequestButtons } from "./RequestButtons";
 
 interface Props {
   hunter: User;
@@ -48,8 +47,9 @@ export function FriendshipActions({ hunter, state }: Props): ReactNode {
       );
     case "incoming":
       return (
-        <RequestButtons
-          requesterName={hunter.displayName}
+        <AnswerButtons
+          size="small"
+          name={hunter.displayName}
           onAccept={() =>
             runOperation((session) => acceptFriendRequest(session, hunter))
           }

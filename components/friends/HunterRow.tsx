@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { ClockIcon } from "phosphor-react-native/src/icons/Clock";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -10,6 +11,14 @@ import { SyncFailure } from "@/components/sync/SyncFailure";
 import { useSyncStatus } from "@/hooks/useSyncStatus";
 import { joinDetails } from "@/lib/formatting";
 import type { User } from "@/services/database/schema/accounts";
+import { colors } from "@/theme";
+
+const SYNC_INDICATORS = {
+  synced: undefined,
+  // A pending row keeps its action, and a badge beside it would leave no width for the name.
+  pending: <ClockIcon size={20} weight="bold" color={colors.accentText} />,
+  failed: <SyncBadge state="failed" />,
+};
 
 interface Props {
   hunter: User;
@@ -33,6 +42,7 @@ export function HunterRow({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const syncStatus = useSyncStatus(entityKey);
+  const country = hunter.country && t(`common.countries.${hunter.country}`);
   const hasFailed = syncStatus.state === "failed";
   const controls = hasFailed ? (
     <SyncFailure item={syncStatus.failedItem} />
@@ -45,15 +55,11 @@ export function HunterRow({
       <ListRow
         title={hunter.displayName}
         subtitle={joinDetails(
-          hunter.country && t(`common.countries.${hunter.country}`),
+          syncStatus.state === "pending" ? t("friends.unsent") : country,
           detail,
         )}
         leading={<Avatar user={hunter} />}
-        trailing={
-          syncStatus.state === "synced" ? undefined : (
-            <SyncBadge state={syncStatus.state} />
-          )
-        }
+        trailing={SYNC_INDICATORS[syncStatus.state]}
         action={!hasFailed && action}
         onPress={() => router.push(`/hunters/${hunter.id}`)}
       />

@@ -1,5 +1,5 @@
 import { GlobeIcon } from "phosphor-react-native/src/icons/Globe";
-import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
+import { LockIcon } from "phosphor-react-native/src/icons/Lock";
 import { type ReactNode, useState } from "react";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -24,7 +24,7 @@ import {
 import type { Group } from "@/services/database/schema/groups";
 
 const ACCESS_OPTIONS = [
-  { access: "approval", requiresApproval: true, icon: LockSimpleIcon },
+  { access: "approval", requiresApproval: true, icon: LockIcon },
   { access: "open", requiresApproval: false, icon: GlobeIcon },
 ] as const;
 

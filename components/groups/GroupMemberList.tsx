@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { LoadFallback } from "@/components/common/LoadFallback";
 import { HunterList } from "@/components/friends/HunterList";
 import { HunterRow } from "@/components/friends/HunterRow";
-import { RequestButtons } from "@/components/friends/RequestButtons";
+import { AnswerButtons } from "@/components/hunts/AnswerButtons";
 import { useJoinRequests } from "@/hooks/groups/useJoinRequests";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
 import type { LoadState } from "@/hooks/usePull";
@@ -47,8 +47,9 @@ export function GroupMemberList({
     const reference = { groupId: group.id, userId: requester.id };
     return (
       <HunterRow hunter={requester} entityKey={getMemberKey(reference)}>
-        <RequestButtons
-          requesterName={requester.displayName}
+        <AnswerButtons
+          size="small"
+          name={requester.displayName}
           onAccept={() => approveMember(session, reference)}
           onDecline={() => removeMember(session, reference)}
         />

@@ -1,4 +1,4 @@
-import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
+import { LockIcon } from "phosphor-react-native/src/icons/Lock";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -55,7 +55,7 @@ export function GroupPickerSheet({
       {isApprovalOnly && (
         <Notice
           tone="neutral"
-          icon={LockSimpleIcon}
+          icon={LockIcon}
           message={t("groups.picker.approvalOnly")}
         />
       )}

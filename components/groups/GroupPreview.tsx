@@ -1,5 +1,5 @@
 import { HourglassIcon } from "phosphor-react-native/src/icons/Hourglass";
-import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
+import { LockIcon } from "phosphor-react-native/src/icons/Lock";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -41,7 +41,7 @@ export function GroupPreview({ group, loadState }: Props): ReactNode {
         )}
       </GroupCard>
       <EmptyState
-        icon={hasRequested ? HourglassIcon : LockSimpleIcon}
+        icon={hasRequested ? HourglassIcon : LockIcon}
         title={t(`groups.restricted.${reason}.title`)}
         message={t(`groups.restricted.${reason}.message`)}
       />

@@ -3,6 +3,7 @@ import type { friends as french } from "@/locales/fr/friends";
 export const friends: typeof french = {
   title: "Friends",
   findHunters: "Find hunters",
+  unsent: "Waiting to send",
   sections: {
     incoming: "Requests received",
     outgoing: "My requests",
@@ -22,8 +23,6 @@ export const friends: typeof french = {
     sendLabel: "Add {{name}} as a friend",
     cancel: "Cancel my request",
     cancelLabel: "Cancel my request to {{name}}",
-    acceptLabel: "Accept {{name}}",
-    declineLabel: "Decline {{name}}",
   },
   remove: {
     action: "Remove from friends",

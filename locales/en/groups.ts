@@ -5,7 +5,7 @@ export const groups: typeof french = {
   create: "Create a group",
   ownGroups: "My groups",
   discover: "Discover",
-  otherGroups: "Other groups",
+  results: "Results",
   memberCount_one: "{{count}} member",
   memberCount_other: "{{count}} members",
   requestCount_one: "{{count}} request",

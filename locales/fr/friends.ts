@@ -1,6 +1,7 @@
 export const friends = {
   title: "Amis",
   findHunters: "Trouver des chasseurs",
+  unsent: "Envoi en attente",
   sections: {
     incoming: "Demandes reçues",
     outgoing: "Mes demandes",
@@ -21,14 +22,12 @@ export const friends = {
     sendLabel: "Ajouter {{name}} en ami",
     cancel: "Annuler ma demande",
     cancelLabel: "Annuler ma demande à {{name}}",
-    acceptLabel: "Accepter {{name}}",
-    declineLabel: "Refuser {{name}}",
   },
   remove: {
     action: "Retirer de mes amis",
     title: "Retirer {{name}} de vos amis ?",
     message:
-      "Vous ne verrez plus vos publications réservées aux amis, ni l’un ni l’autre.",
+      "Vous ne verrez plus ses publications réservées aux amis, et réciproquement.",
     confirm: "Retirer",
   },
   block: {

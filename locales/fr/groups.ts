@@ -3,7 +3,7 @@ export const groups = {
   create: "Créer un groupe",
   ownGroups: "Mes groupes",
   discover: "À découvrir",
-  otherGroups: "Autres groupes",
+  results: "Résultats",
   memberCount_one: "{{count}} membre",
   memberCount_other: "{{count}} membres",
   requestCount_one: "{{count}} demande",

@@ -7,11 +7,13 @@ import type { Database } from "@/services/database/database";
 import { storeMembers } from "@/services/database/queries/groupMembers";
 import {
   deleteGroupRow,
+  findGroup,
   getGroupKey,
   getOwnGroups,
   storeGroup,
   updateGroupRow,
 } from "@/services/database/queries/groups";
+import { getSyncStatus } from "@/services/database/queries/outboxItems";
 import type { Group } from "@/services/database/schema/groups";
 import type { Session } from "@/services/session";
 import {
@@ -60,17 +62,25 @@ export function updateGroup(
   groupId: string,
   values: GroupFormValues,
 ): void {
-  const group = {
-    ...values,
+  const { database } = session;
+  const { name, requiresApproval } = values;
+  const entityKey = getGroupKey(groupId);
+  const changes = {
     id: groupId,
+    name,
     description: values.description || null,
   };
-  session.database.runTransaction(() => {
-    updateGroupRow(session.database, groupId, group);
+  // Sending an unchanged but outdated `false` would reopen the group, and delete its territory shares with no warning.
+  const canOmitApproval =
+    findGroup(database, groupId)?.requiresApproval === requiresApproval &&
+    getSyncStatus(database, entityKey).state !== "failed";
+
+  database.runTransaction(() => {
+    updateGroupRow(database, groupId, { ...changes, requiresApproval });
     enqueueWrite(session, updateGroupHandler, {
-      entityKey: getGroupKey(groupId),
-      payload: group,
-      summary: group.name,
+      entityKey,
+      payload: canOmitApproval ? changes : { ...changes, requiresApproval },
+      summary: name,
     });
   });
 }

@@ -26,7 +26,7 @@ test("a friend request sent offline is accepted on the other phone", async ({
   await pressButton(requesterPhone, "Ajouter en ami");
   await expect(getVisibleText(requesterPhone, /^En attente$/)).toBeVisible();
   await disableAirplaneMode(requesterPhone);
-  await pressButton(addresseePhone, "Accepter Gaspard Vuillemin");
+  await pressButton(addresseePhone, /^Accepter.*Gaspard Vuillemin/);
 
   await expect(getVisibleText(requesterPhone, /^Ami$/)).toBeVisible();
 });
@@ -54,7 +54,7 @@ test("a hunter sees an approval group's members once an admin accepts", async ({
     getVisibleText(requesterPhone, /^Demande en cours$/),
   ).toBeVisible();
   await pressButton(adminPhone, "1 demande d’adhésion");
-  await pressButton(adminPhone, "Accepter Claire Martin");
+  await pressButton(adminPhone, /^Accepter.*Claire Martin/);
   await openTab(requesterPhone, "Membres");
 
   await expect(getVisibleText(requesterPhone, "Luc Perrin")).toBeVisible();

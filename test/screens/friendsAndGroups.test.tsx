@@ -88,7 +88,7 @@ test("declining the only request shows the empty state", async () => {
   await requestFriendship(otherUser, phone.user);
   await renderApp(phone, "/friends");
 
-  await pressButton("Refuser Claire Martin");
+  await pressButton(/^Refuser.*Claire Martin/);
 
   expect(screen.getByText("Pas encore d’amis")).toBeOnTheScreen();
 });

@@ -143,8 +143,8 @@ test("an admin's group", async ({ createUser, openPhone }) => {
   await captureScreen(page, "groups/members");
 
   await enableAirplaneMode(page);
-  await pressButton(page, "Accepter Émile Favre");
-  await pressButton(page, "Accepter Henri Dubois");
+  await pressButton(page, /^Accepter.*Émile Favre/);
+  await pressButton(page, /^Accepter.*Henri Dubois/);
   await captureScreen(page, "groups/members-pending");
   await pressButton(page, "Gérer Claire Martin");
   await captureScreen(page, "groups/member-menu");
@@ -160,6 +160,9 @@ test("an admin's group", async ({ createUser, openPhone }) => {
   await pressButton(page, "Gérer Claire Martin");
   await pressButton(page, "Retirer le rôle d’admin");
   await captureScreen(page, "groups/demote-dialog");
+  await restartApp(page, "/posts/new");
+  await getVisibleText(page, /^Un groupe$/).click();
+  await captureScreen(page, "groups/picker");
 });
 
 test("joining and leaving", async ({ createUser, openPhone }) => {
@@ -169,7 +172,10 @@ test("joining and leaving", async ({ createUser, openPhone }) => {
     description: "Chamois et cerf, de Bagnes au Grand-Saint-Bernard.",
   });
   const page = await openPhone(user);
-  await openTab(page, "Groupes");
+  await restartApp(page, "/posts/new");
+  await getVisibleText(page, /^Un groupe$/).click();
+  await captureScreen(page, "groups/picker-empty");
+  await restartApp(page, "/groups");
   await pressButton(page, /^Diane d’Entremont/);
   await getVisibleText(page, "Réservé aux membres").waitFor();
   await captureScreen(page, "groups/page-non-member");
@@ -184,6 +190,18 @@ test("joining and leaving", async ({ createUser, openPhone }) => {
   await restartApp(page, "/groups");
   await getVisibleText(page, "Pas de réseau").waitFor();
   await captureScreen(page, "groups/list-offline");
+});
+
+test("a refused request", async ({ createUser, openPhone }) => {
+  const admin = await createUser("Luc Perrin");
+  const group = await createGroup(admin, { name: "Archers du Morvan" });
+  const page = await openPhone(await createUser());
+  await restartApp(page, `/groups/${group.id}`);
+  await getVisibleText(page, "Réservé aux membres").waitFor();
+  await admin.api.delete(`/groups/${group.id}`);
+  await pressButton(page, /^Demander à rejoindre/);
+  await getVisibleText(page, "Non envoyé").waitFor();
+  await captureScreen(page, "groups/page-failed");
 });
 
 test("in English on a small phone", async ({ createUser, openPhone }) => {
@@ -204,8 +222,8 @@ test("in English on a small phone", async ({ createUser, openPhone }) => {
   await openTab(page, "Members");
   await captureScreen(page, "groups/members-en-320");
   await enableAirplaneMode(page);
-  await pressButton(page, "Accept Émile Favre");
-  await pressButton(page, "Accept Henri Dubois");
+  await pressButton(page, /^Accept.*Émile Favre/);
+  await pressButton(page, /^Accept.*Henri Dubois/);
   await getVisibleText(page, "Marie-Hélène").scrollIntoViewIfNeeded();
   await captureScreen(page, "groups/members-pending-en-320");
 });

@@ -123,6 +123,25 @@ test("a group created and edited offline reaches the server", async () => {
   ]);
 });
 
+test("an offline renaming keeps the approval that was turned on meanwhile", async () => {
+  const phone = await createSignedInPhone();
+  const { id } = await createGroup(phone.user, { requiresApproval: false });
+  await phone.session.pulls.runPull(groupsPull);
+  await phone.setConnected(false);
+  await phone.user.api.patch(`/groups/${id}`, { requiresApproval: true });
+  operations.updateGroup(phone.session, id, {
+    ...GROUP_VALUES,
+    requiresApproval: false,
+  });
+
+  await phone.setConnected(true);
+
+  expect(findGroup(phone.session.database, id)).toMatchObject({
+    name: GROUP_VALUES.name,
+    requiresApproval: true,
+  });
+});
+
 test("pulls keep a group whose creation is unsent", async () => {
   const phone = await createSignedInPhone();
   dropWriteRequests(phone);

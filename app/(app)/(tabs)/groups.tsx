@@ -77,7 +77,7 @@ export default function GroupsScreen(): ReactNode {
           </>
         )}
         <SectionTitle
-          title={t(isSearching ? "groups.otherGroups" : "groups.discover")}
+          title={t(isSearching ? "groups.results" : "groups.discover")}
         />
         {otherGroups.map((group) => (
           <JoinableGroupCard key={group.id} group={group} />

@@ -1,5 +1,6 @@
 import { eq, getTableColumns, notInArray } from "drizzle-orm";
 
+import { sortByDisplayName } from "@/lib/sorting";
 import type { Database } from "@/services/database/database";
 import {
   accounts,
@@ -38,13 +39,12 @@ export function findUser(database: Database, userId: string): User | undefined {
 /** Omits the hunters whom the user blocks. */
 export function getOtherUsers(database: Database): User[] {
   const ownId = getProfile(database).id;
-  return database
+  const unblockedUsers = database
     .select()
     .from(users)
     .where(notInArray(users.id, database.select().from(blocks)))
-    .orderBy(users.displayName)
-    .all()
-    .filter((user) => user.id !== ownId);
+    .all();
+  return sortByDisplayName(unblockedUsers.filter((user) => user.id !== ownId));
 }
 
 /** Stores the users embedded in a response. Skips the signed-in user, whose row may have an unsent edit. */

@@ -1,24 +1,20 @@
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CardStack } from "@/components/common/CardStack";
 import { LoadFallback } from "@/components/common/LoadFallback";
 import { Screen } from "@/components/common/Screen";
 import { ScreenHeader } from "@/components/common/ScreenHeader";
-import { GroupCover } from "@/components/groups/GroupCover";
+import { GroupHeader } from "@/components/groups/GroupHeader";
 import { GroupMenu } from "@/components/groups/GroupMenu";
 import { GroupPreview } from "@/components/groups/GroupPreview";
 import { type GroupTab, GroupTabs } from "@/components/groups/GroupTabs";
 import { useGroup } from "@/hooks/groups/useGroup";
 
-const COVER_HEIGHT = 164;
-
 export default function GroupScreen(): ReactNode {
   const { groupId } = useLocalSearchParams<{ groupId: string }>();
   const { group, loadState } = useGroup(groupId);
   const [tab, setTab] = useState<GroupTab>("wall");
-  const insets = useSafeAreaInsets();
 
   if (!group) {
     return (
@@ -34,16 +30,8 @@ export default function GroupScreen(): ReactNode {
   const isMember = group.status === "active";
   return (
     <Screen>
-      <GroupCover
+      <GroupHeader
         groupId={groupId}
-        style={{
-          position: "absolute",
-          top: 0,
-          width: "100%",
-          height: insets.top + COVER_HEIGHT,
-        }}
-      />
-      <ScreenHeader
         action={
           isMember && (
             <GroupMenu group={group} onShowMembers={() => setTab("members")} />
