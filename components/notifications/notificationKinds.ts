@@ -78,5 +78,6 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindPresentation> = {
   group_request: { icon: UsersThreeIcon, openSubject: openGroup },
   group_request_accepted: { icon: CheckIcon, openSubject: openGroup },
   territory_shared: { icon: MapTrifoldIcon, openSubject: openTerritory },
+  territory_transferred: { icon: MapTrifoldIcon, openSubject: openTerritory },
   post_commented: { icon: ChatCircleIcon, openSubject: openPost },
 };

@@ -30,6 +30,7 @@ class NotificationKind(StrEnum):
     GROUP_REQUEST = "group_request"
     GROUP_REQUEST_ACCEPTED = "group_request_accepted"
     TERRITORY_SHARED = "territory_shared"
+    TERRITORY_TRANSFERRED = "territory_transferred"
     POST_COMMENTED = "post_commented"
 
 

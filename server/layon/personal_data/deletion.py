@@ -1,0 +1,133 @@
+"""Account deletion. What other hunters depend on is handed over; the foreign keys' cascades delete the rest."""
+
+from uuid import UUID, uuid4
+
+from sqlalchemy import delete, exists, select
+from sqlalchemy.orm import selectinload
+
+from layon.accounts.models import Locale, User
+from layon.authorization.hunts import select_own_hunt_day_ids
+from layon.authorization.territories import select_permanent_grants
+from layon.authorization.users import can_view_user, select_friend_ids
+from layon.core.clock import get_current_time
+from layon.core.database import db, run_after_commit
+from layon.core.errors import ConflictError
+from layon.groups.memberships import leave_all_groups
+from layon.groups.models import Group
+from layon.hunts.models import HuntDay, HuntState, InvitationStatus
+from layon.hunts.notifications import create_hunt_notifications
+from layon.hunts.transitions import cancel_hunt_day
+from layon.live.changes import record_hunt_change
+from layon.media.models import Media
+from layon.media.storage import delete_media_files
+from layon.notifications.models import Notification, NotificationKind
+from layon.notifications.operations import create_notifications, request_pull
+from layon.territories.access import announce_territory_change
+from layon.territories.models import ShareRole, Territory, TerritoryRole, TerritoryShare
+from layon.territories.sharing import delete_share, revoke_link
+
+ANONYMOUS_ORGANISER_NAMES = {Locale.FR: "Compte supprimé", Locale.EN: "Deleted account"}
+
+
+def delete_account(user: User) -> None:
+    """Delete user and their content. Raises ConflictError while a hunt that user organises is live."""
+    # The lock also keeps concurrent requests from adding rows that refer to user.
+    if db.session.scalar(select(User.id).where(User.id == user.id).with_for_update()) is None:
+        return
+
+    delete_sent_notifications(user)
+    release_hunt_days(user)
+    leave_all_groups(user)
+    release_territories(user)
+    request_pull(db.session.scalars(select_friend_ids(user.id)))
+
+    media_keys = db.session.scalars(select(Media.id).where(Media.owner_id == user.id)).all()
+    db.session.execute(delete(User).where(User.id == user.id))
+    run_after_commit(lambda: delete_media_files(media_keys))
+
+
+def delete_sent_notifications(user: User) -> None:
+    """Keep only the cancellations, which an invitee may not have read yet."""
+    db.session.execute(
+        delete(Notification).where(Notification.actor_id == user.id, Notification.kind != NotificationKind.HUNT_CANCELLED)
+    )
+
+
+def release_hunt_days(user: User) -> None:
+    hunt_days = db.session.scalars(
+        select(HuntDay)
+        .where(HuntDay.id.in_(select_own_hunt_day_ids(user.id)))
+        .options(selectinload(HuntDay.invitations))
+        .order_by(HuntDay.id)
+        .with_for_update(key_share=True)
+    ).all()
+    for hunt_day in hunt_days:
+        if hunt_day.organiser_id == user.id:
+            release_organised_hunt_day(user, hunt_day)
+        else:
+            leave_hunt_day(user, hunt_day)
+
+
+def is_unfinished(hunt_day: HuntDay) -> bool:
+    is_upcoming = hunt_day.state is HuntState.SCHEDULED and hunt_day.ends_at > get_current_time()
+    return is_upcoming or hunt_day.state is HuntState.LIVE
+
+
+def release_organised_hunt_day(user: User, hunt_day: HuntDay) -> None:
+    """Cancel an upcoming hunt_day. If it has invitees, they keep it, with their reports, under an anonymous user."""
+    if hunt_day.state is HuntState.LIVE:
+        raise ConflictError("live_hunt_in_progress", f"user_id={user.id} organises the live hunt_day_id={hunt_day.id}")
+    if is_unfinished(hunt_day):
+        cancel_hunt_day(user, hunt_day.id)
+    if hunt_day.invitations:
+        hunt_day.organiser = build_anonymous_user(user.locale)
+        hunt_day.notes = None
+        record_hunt_change(hunt_day)
+
+
+def build_anonymous_user(locale: Locale) -> User:
+    """Nobody can sign in as this user, and without a country it appears in no search."""
+    return User(
+        google_subject=f"deleted:{uuid4()}",
+        email="",
+        display_name=ANONYMOUS_ORGANISER_NAMES[locale],
+        is_mail_enabled=False,
+        created_at=get_current_time(),
+    )
+
+
+def leave_hunt_day(user: User, hunt_day: HuntDay) -> None:
+    record_hunt_change(hunt_day)
+    if is_unfinished(hunt_day) and user.id in hunt_day.get_user_ids(InvitationStatus.ACCEPTED):
+        create_hunt_notifications(user, [hunt_day.organiser_id], NotificationKind.HUNT_INVITATION_DECLINED, hunt_day)
+
+
+def release_territories(user: User) -> None:
+    territories = db.session.scalars(
+        select(Territory)
+        .where(Territory.owner_id == user.id, Territory.deleted_at.is_(None))
+        .with_for_update(key_share=True)
+    ).all()
+    for territory in territories:
+        announce_territory_change(user, territory.id)
+        if successor_id := find_territory_successor_id(territory):
+            revoke_link(user, territory.id)
+            delete_share(user, territory.id, successor_id)
+            territory.owner_id = successor_id
+            create_notifications(user, [successor_id], NotificationKind.TERRITORY_TRANSFERRED, territory.id, territory.name)
+
+
+def find_territory_successor_id(territory: Territory) -> UUID | None:
+    """Prefer a named editor, then the owner of an editing group, then its members. The oldest account wins a tie."""
+    grants = select_permanent_grants()
+    editor_share = exists().where(TerritoryShare.territory_id == territory.id, TerritoryShare.role == ShareRole.EDITOR)
+    is_named_editor = editor_share.where(TerritoryShare.user_id == User.id)
+    is_group_owner = editor_share.where(TerritoryShare.group_id == Group.id, Group.owner_id == User.id)
+    return db.session.scalar(
+        select(User.id)
+        .join(grants, grants.c.user_id == User.id)
+        .where(grants.c.territory_id == territory.id, grants.c.role == TerritoryRole.EDITOR)
+        .where(can_view_user(territory.owner_id))
+        .order_by(is_named_editor.desc(), is_group_owner.desc(), User.created_at)
+        .limit(1)
+    )

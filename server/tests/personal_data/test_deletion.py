@@ -1,0 +1,173 @@
+from datetime import UTC, datetime
+
+from layon.accounts.models import User
+from layon.core.database import Base
+from layon.hunts.models import HuntDay, HuntState
+from layon.live.models import AnimalReport
+from layon.observations.models import SentinelObservation
+from layon.posts.models import Comment, Post
+from layon.territories.models import Feature, ShareRole, Territory
+from tests.factories.accounts import UserFactory
+from tests.factories.friends import BlockFactory
+from tests.factories.groups import GroupFactory, GroupMemberFactory
+from tests.factories.hunts import HuntDayFactory, InvitationFactory
+from tests.factories.live import AnimalReportFactory
+from tests.factories.notifications import NotificationFactory
+from tests.factories.observations import ObservationFactory
+from tests.factories.posts import CommentFactory, PostFactory
+from tests.factories.territories import FeatureFactory, TerritoryShareFactory
+from tests.support.authentication import create_auth_headers
+from tests.support.concurrency import run_concurrently
+from tests.support.database import count_rows, reload_row
+from tests.support.images import upload_media
+
+
+def delete_account(client, user):
+    assert client.delete("/me", headers=create_auth_headers(user)).status_code == 204
+
+
+def get_notification_kinds(client, user):
+    return [entry["kind"] for entry in client.get("/notifications", headers=create_auth_headers(user)).json]
+
+
+def test_every_foreign_key_has_deletion_rule():
+    foreign_keys = [key for table in Base.metadata.tables.values() for key in table.foreign_keys]
+
+    assert [str(key.parent) for key in foreign_keys if key.ondelete is None] == []
+
+
+def test_deletion_removes_user_and_content(client):
+    user = UserFactory()
+    CommentFactory(author=user, post=PostFactory(author=user))
+    ObservationFactory(user=user)
+    HuntDayFactory(organiser=user, group=GroupFactory(owner=user))
+
+    delete_account(client, user)
+
+    assert [count_rows(model) for model in (User, Post, Comment, SentinelObservation, HuntDay)] == [0] * 5
+
+
+def test_deletion_removes_media_files(app, client):
+    user = UserFactory()
+    media_key = upload_media(client, user).json["mediaKey"]
+    client.patch("/me", json={"photoKey": media_key}, headers=create_auth_headers(user))
+
+    delete_account(client, user)
+
+    assert list(app.extensions["layon.settings"].media_directory.rglob(f"{media_key}*")) == []
+
+
+def test_deletion_removes_notifications_that_name_user(client):
+    notification = NotificationFactory()
+
+    delete_account(client, notification.actor)
+
+    assert get_notification_kinds(client, notification.user) == []
+
+
+def test_group_passes_to_remaining_member(client):
+    member = GroupMemberFactory()
+
+    delete_account(client, member.group.owner)
+
+    assert reload_row(member.group).owner_id == member.user_id
+
+
+def test_territory_passes_to_named_editor_before_group(client):
+    territory = TerritoryShareFactory(user=None, group=GroupFactory(), role=ShareRole.EDITOR).territory
+    editor = TerritoryShareFactory(territory=territory, role=ShareRole.EDITOR).user
+
+    delete_account(client, territory.owner)
+
+    assert reload_row(territory).owner_id == editor.id
+    assert get_notification_kinds(client, editor) == ["territory_transferred"]
+
+
+def test_territory_passes_to_owner_of_editing_group(client):
+    older_member = UserFactory()
+    group = GroupMemberFactory(user=older_member).group
+    territory = TerritoryShareFactory(user=None, group=group, role=ShareRole.EDITOR).territory
+
+    delete_account(client, territory.owner)
+
+    assert reload_row(territory).owner_id == group.owner_id
+
+
+def test_territory_with_viewers_only_is_deleted(client):
+    territory = TerritoryShareFactory(role=ShareRole.VIEWER).territory
+    FeatureFactory(territory=territory)
+
+    delete_account(client, territory.owner)
+
+    assert (count_rows(Territory), count_rows(Feature)) == (0, 0)
+
+
+def test_territory_does_not_pass_to_blocked_editor(client):
+    share = TerritoryShareFactory(role=ShareRole.EDITOR)
+    BlockFactory(blocker=share.territory.owner, blocked=share.user)
+
+    delete_account(client, share.territory.owner)
+
+    assert count_rows(Territory) == 0
+
+
+def test_upcoming_hunt_is_cancelled_with_notice(client):
+    invitation = InvitationFactory()
+
+    delete_account(client, invitation.hunt_day.organiser)
+
+    assert reload_row(invitation.hunt_day).state is HuntState.CANCELLED
+    assert get_notification_kinds(client, invitation.user) == ["hunt_cancelled"]
+
+
+def test_past_hunt_that_never_started_is_not_cancelled(client):
+    invitation = InvitationFactory(hunt_day__starts_at=datetime(2020, 1, 1, tzinfo=UTC))
+
+    delete_account(client, invitation.hunt_day.organiser)
+
+    assert get_notification_kinds(client, invitation.user) == []
+
+
+def test_past_hunt_keeps_reports_of_other_hunters_only(client):
+    invitation = InvitationFactory(hunt_day__state=HuntState.ENDED)
+    AnimalReportFactory(hunt_day=invitation.hunt_day, user=invitation.user)
+    AnimalReportFactory(hunt_day=invitation.hunt_day, user=invitation.hunt_day.organiser)
+
+    delete_account(client, invitation.hunt_day.organiser)
+
+    assert count_rows(AnimalReport) == count_rows(AnimalReport, AnimalReport.user_id == invitation.user_id) == 1
+
+
+def test_past_hunt_loses_name_and_notes_of_organiser(client):
+    hunt_day = InvitationFactory(hunt_day__state=HuntState.ENDED, hunt_day__notes="Appelez-moi").hunt_day
+
+    delete_account(client, hunt_day.organiser)
+
+    reload_row(hunt_day)
+    assert (hunt_day.organiser.display_name, hunt_day.notes) == ("Compte supprimé", None)
+
+
+def test_organiser_of_live_hunt_gets_409(client):
+    hunt_day = InvitationFactory(hunt_day__is_live=True).hunt_day
+
+    response = client.delete("/me", headers=create_auth_headers(hunt_day.organiser))
+
+    assert (response.status_code, response.json["code"]) == (409, "live_hunt_in_progress")
+
+
+def test_organiser_is_notified_when_participant_is_deleted(client):
+    invitation = InvitationFactory(hunt_day__is_live=True)
+
+    delete_account(client, invitation.user)
+
+    assert get_notification_kinds(client, invitation.hunt_day.organiser) == ["hunt_invitation_declined"]
+
+
+def test_concurrent_deletions_notify_once(app, client):
+    invitation = InvitationFactory()
+    headers = create_auth_headers(invitation.hunt_day.organiser)
+
+    statuses = run_concurrently(*[lambda: app.test_client().delete("/me", headers=headers).status_code] * 2)
+
+    assert set(statuses) <= {204, 401}
+    assert get_notification_kinds(client, invitation.user) == ["hunt_cancelled"]
