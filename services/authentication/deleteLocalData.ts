@@ -1,3 +1,4 @@
+import { deleteAllOfflineMaps } from "@/services/operations/offlineMaps";
 import type { Session } from "@/services/session";
 import { deleteUserDrafts } from "@/stores/draftStore";
 
@@ -10,5 +11,6 @@ export async function deleteLocalData(session: Session): Promise<void> {
 
   deleteUserDrafts(userId);
   await adapters.shareSheet.deleteSharedFiles().catch(reportError);
+  await deleteAllOfflineMaps(session).catch(reportError);
   await deleteUserStorage(adapters, userId).catch(reportError);
 }

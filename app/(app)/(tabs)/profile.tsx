@@ -19,6 +19,7 @@ import { ListRow } from "@/components/common/ListRow";
 import { RowGroup } from "@/components/common/RowGroup";
 import { Screen } from "@/components/common/Screen";
 import { OfflineBanner } from "@/components/sync/OfflineBanner";
+import { useOfflineMapByteCount } from "@/hooks/map/useOfflineMapByteCount";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
 import { useLocale } from "@/hooks/useLocale";
 import { useProfile } from "@/hooks/useProfile";
@@ -30,7 +31,7 @@ export default function ProfileScreen(): ReactNode {
   const locale = useLocale();
   const { role } = useProfile();
   const requestCount = useDatabaseQuery(countFriendships, "incoming");
-  const offlineMapByteCount = 0;
+  const offlineMapByteCount = useOfflineMapByteCount();
 
   return (
     <Screen hasHero>

@@ -49,7 +49,9 @@ def delete_account(user: User) -> None:
 def delete_sent_notifications(user: User) -> None:
     """Keep only the cancellations, which an invitee may not have read yet."""
     db.session.execute(
-        delete(Notification).where(Notification.actor_id == user.id, Notification.kind != NotificationKind.HUNT_CANCELLED)
+        delete(Notification).where(
+            Notification.actor_id == user.id, Notification.kind != NotificationKind.HUNT_CANCELLED
+        )
     )
 
 
@@ -114,7 +116,9 @@ def release_territories(user: User) -> None:
             revoke_link(user, territory.id)
             delete_share(user, territory.id, successor_id)
             territory.owner_id = successor_id
-            create_notifications(user, [successor_id], NotificationKind.TERRITORY_TRANSFERRED, territory.id, territory.name)
+            create_notifications(
+                user, [successor_id], NotificationKind.TERRITORY_TRANSFERRED, territory.id, territory.name
+            )
 
 
 def find_territory_successor_id(territory: Territory) -> UUID | None:
