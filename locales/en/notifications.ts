@@ -32,7 +32,8 @@ export const notifications: typeof french = {
     group_request: "asks to join “{{subjectName}}”.",
     group_request_accepted: "accepted your request to join “{{subjectName}}”.",
     territory_shared: "shared the territory “{{subjectName}}” with you.",
-    territory_transferred: "has left Layon: you now own the territory “{{subjectName}}”.",
+    territory_transferred:
+      "has left Layon: you now own the territory “{{subjectName}}”.",
     post_commented: "commented on your post.",
   },
   outbox: { markNotificationsRead: "Notifications read" },

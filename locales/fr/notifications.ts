@@ -33,7 +33,8 @@ export const notifications = {
     group_request_accepted:
       "a accepté votre demande pour rejoindre « {{subjectName}} ».",
     territory_shared: "partage le territoire « {{subjectName}} » avec vous.",
-    territory_transferred: "a quitté Layon : le territoire « {{subjectName}} » est maintenant le vôtre.",
+    territory_transferred:
+      "a quitté Layon : le territoire « {{subjectName}} » est maintenant le vôtre.",
     post_commented: "a commenté votre publication.",
   },
   outbox: { markNotificationsRead: "Notifications lues" },

@@ -22,6 +22,7 @@ from layon.moderation import routes as moderation_routes
 from layon.notifications import routes as notifications_routes
 from layon.notifications import tasks as notifications_tasks
 from layon.observations import routes as observations_routes
+from layon.personal_data import routes as personal_data_routes
 from layon.posts import routes as posts_routes
 from layon.territories import routes as territories_routes
 
@@ -37,6 +38,7 @@ ROUTE_MODULES: list[ModuleType] = [
     moderation_routes,
     notifications_routes,
     observations_routes,
+    personal_data_routes,
     posts_routes,
     territories_routes,
 ]

@@ -159,6 +159,7 @@ def upgrade() -> None:
                 "group_request",
                 "group_request_accepted",
                 "territory_shared",
+                "territory_transferred",
                 "post_commented",
                 name="notificationkind",
                 native_enum=False,

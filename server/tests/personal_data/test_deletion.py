@@ -1,11 +1,9 @@
 from datetime import UTC, datetime
 
-from layon.live.models import AnimalReport
-from tests.factories.live import AnimalReportFactory
-
 from layon.accounts.models import User
 from layon.core.database import Base
 from layon.hunts.models import HuntDay, HuntState
+from layon.live.models import AnimalReport
 from layon.observations.models import SentinelObservation
 from layon.posts.models import Comment, Post
 from layon.territories.models import Feature, ShareRole, Territory
@@ -13,6 +11,7 @@ from tests.factories.accounts import UserFactory
 from tests.factories.friends import BlockFactory
 from tests.factories.groups import GroupFactory, GroupMemberFactory
 from tests.factories.hunts import HuntDayFactory, InvitationFactory
+from tests.factories.live import AnimalReportFactory
 from tests.factories.notifications import NotificationFactory
 from tests.factories.observations import ObservationFactory
 from tests.factories.posts import CommentFactory, PostFactory

@@ -3,14 +3,13 @@ from io import BytesIO
 from uuid import uuid4
 from zipfile import ZipFile
 
-from tests.factories.live import AnimalReportFactory, PositionFixFactory
-
 from layon.accounts.models import User
 from layon.core.database import Base
 from layon.personal_data.exported_rows import EXCLUDED_MODELS, get_export_conditions
 from tests.factories.accounts import UserFactory
 from tests.factories.friends import BlockFactory
 from tests.factories.hunts import InvitationFactory
+from tests.factories.live import AnimalReportFactory, PositionFixFactory
 from tests.factories.posts import ContentFlagFactory, PostFactory
 from tests.factories.territories import SQUARE, FeatureFactory, TerritoryShareFactory
 from tests.support.authentication import create_auth_headers
