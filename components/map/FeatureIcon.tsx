@@ -74,7 +74,7 @@ export function FeatureIcon({
 const styles = StyleSheet.create({
   badge: { alignItems: "center", justifyContent: "center" },
   floating: {
-    borderWidth: 1.5,
+    borderWidth: 2,
     borderColor: colors.surface,
     ...floatingShadow,
   },

@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useLocale } from "@/hooks/useLocale";
+import { getFeatureKindLabel, getFeatureTitle } from "@/lib/featureLabels";
 import { formatHectares, joinDetails } from "@/lib/formatting";
 import { getLabelCoordinate } from "@/lib/geometry/bounds";
 import type { Feature } from "@/services/database/schema/territories";
@@ -25,28 +25,19 @@ export const FeatureMarker = memo(function FeatureMarker({
   feature,
   onPress,
 }: Props): ReactNode {
-  const { t } = useTranslation();
   const locale = useLocale();
   const isDrive = feature.type === "drive";
-  const kindName = t(
-    `maps.featureKinds.${isDrive ? "drive" : (feature.category ?? "other")}`,
-  );
 
   return (
     <MapMarker
       coordinate={getLabelCoordinate(feature.geometry)}
-      label={joinDetails(
-        feature.standNumber === null
-          ? kindName
-          : `${kindName} ${feature.standNumber}`,
-        feature.name,
-      )}
+      label={joinDetails(getFeatureKindLabel(feature), feature.name)}
       onPress={onPress && (() => onPress(feature.id))}
     >
       <View style={styles.touchTarget}>
         {isDrive ? (
           <MapLabel
-            title={feature.name || kindName}
+            title={getFeatureTitle(feature)}
             detail={formatHectares(
               feature.areaHectares,
               locale,

@@ -15,6 +15,7 @@ import { Button } from "@/components/common/Button";
 import { PinnedFooter } from "@/components/common/PinnedFooter";
 import { ScreenHeader } from "@/components/common/ScreenHeader";
 import type { MapHandle } from "@/hooks/map/useMapCamera";
+import { useServices } from "@/hooks/useServices";
 import type { Coordinate } from "@/lib/geometry/types";
 import { colors } from "@/theme";
 
@@ -66,6 +67,7 @@ function PinPickerContent({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const hasMap = useServices().adapters.mapEngine.isConfigured;
   const mapRef = useRef<MapHandle>(null);
   // initialPosition may follow the GPS, and the map must not.
   const [center] = useState(initialPosition);
@@ -106,9 +108,11 @@ function PinPickerContent({
         >
           <OwnPositionMarker />
         </TerritoryMap>
-        <View style={styles.pin}>
-          <Pin color="accent" />
-        </View>
+        {hasMap && (
+          <View style={styles.pin}>
+            <Pin color="accent" />
+          </View>
+        )}
         <MapControls
           mapRef={mapRef}
           territoryId={territoryId}
@@ -123,7 +127,11 @@ function PinPickerContent({
         >
           {t(isPrecise ? "maps.pinPicker.hint" : "maps.pinPicker.zoomHint")}
         </AppText>
-        <Button label={t("maps.pinPicker.confirm")} onPress={confirmPosition} />
+        <Button
+          label={t("maps.pinPicker.confirm")}
+          isDisabled={!hasMap && center === null}
+          onPress={confirmPosition}
+        />
       </PinnedFooter>
     </View>
   );

@@ -64,27 +64,19 @@ export function MaplibreDraggableMarker({
   coordinate,
   label,
   onPress,
-  onDrag,
   onDragEnd,
   children,
 }: DraggableMarkerProps): ReactNode {
   const marker = useMarker(coordinate, { draggable: true });
 
-  function getMarkerCoordinate(): Coordinate {
+  const handleDragEnd = useEffectEvent(() => {
     const { lat, lng } = marker.getLngLat();
-    return { lat, lon: lng };
-  }
-  const handleDrag = useEffectEvent(() => onDrag?.(getMarkerCoordinate()));
-  const handleDragEnd = useEffectEvent(() => onDragEnd(getMarkerCoordinate()));
-
-  useEffect(() => {
-    const subscriptions = [
-      marker.on("drag", () => handleDrag()),
-      marker.on("dragend", () => handleDragEnd()),
-    ];
-    return () =>
-      subscriptions.forEach((subscription) => subscription.unsubscribe());
-  }, [marker]);
+    onDragEnd({ lat, lon: lng });
+  });
+  useEffect(
+    () => marker.on("dragend", () => handleDragEnd()).unsubscribe,
+    [marker],
+  );
 
   return createPortal(
     <div role="button" aria-label={label} onClick={() => onPress?.()}>

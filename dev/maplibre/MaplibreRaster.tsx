@@ -39,5 +39,12 @@ export function MaplibreRaster({
     return () => void map.removeLayer(id).removeSource(id);
   }, [map, id]);
 
+  // Mapbox requests its failed tiles again when the network returns; maplibre does not.
+  useEffect(() => {
+    const refreshTiles = (): void => map.refreshTiles(id);
+    window.addEventListener("online", refreshTiles);
+    return () => window.removeEventListener("online", refreshTiles);
+  }, [map, id]);
+
   return null;
 }

@@ -8,17 +8,9 @@ export const maps: typeof french = {
     topographic: "1:25,000",
     relief: "Relief",
   },
-  featureKinds: {
-    drive: "Drive",
-    stand: "Stand",
-    feeder: "Feeder",
-    hide: "Hide",
-    animal: "Animal",
-    habitat: "Habitat",
-    other: "Point",
-  },
   scale: "Scale: {{distance}}",
   ownPosition: "Your position",
+  lastOwnPosition: "Your last known position",
   noToken: {
     title: "Map unavailable",
     message:

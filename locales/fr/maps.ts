@@ -6,17 +6,9 @@ export const maps = {
     topographic: "1:25\u00a0000",
     relief: "Relief",
   },
-  featureKinds: {
-    drive: "Traque",
-    stand: "Poste",
-    feeder: "Agrainoir",
-    hide: "Affût",
-    animal: "Animal",
-    habitat: "Habitat",
-    other: "Point",
-  },
   scale: "Échelle : {{distance}}",
   ownPosition: "Votre position",
+  lastOwnPosition: "Votre dernière position connue",
   noToken: {
     title: "Carte indisponible",
     message:

@@ -115,8 +115,8 @@ function getRasterSources(
           containsBounds(bounds, viewport.bounds),
     );
     return isStoredPreferred
-      ? storedSources.map((source) => ({ ...source, slot: "top" }))
-      : [{ ...remoteSource, slot: "top" }];
+      ? storedSources.map((source) => ({ ...source, slot: "overlay" }))
+      : [{ ...remoteSource, slot: "overlay" }];
   }
 
   // The engine replaces a missing remote tile with a blurred parent, so the stored tiles are also drawn above it.

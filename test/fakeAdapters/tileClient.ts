@@ -11,7 +11,6 @@ export const FAKE_TILE = Uint8Array.from(
 interface TileResponse {
   status: number;
   bytes?: Uint8Array;
-  headers?: Record<string, string>;
 }
 
 export function createFakeTileClient() {
@@ -23,16 +22,12 @@ export function createFakeTileClient() {
           setTimeout(resolve, tileClient.latencyMs),
         );
       }
-      const {
-        status,
-        bytes = FAKE_TILE,
-        headers = {},
-      } = tileClient.getResponse(config.url);
+      const { status, bytes = FAKE_TILE } = tileClient.getResponse(config.url);
       const response = {
         status,
         statusText: "",
         data: bytes.buffer,
-        headers,
+        headers: {},
         config,
       };
       if (!config.validateStatus(status)) {

@@ -4,7 +4,7 @@ import type { ComponentType, ReactElement, ReactNode, Ref } from "react";
 import type { Bounds, Coordinate } from "@/lib/geometry/types";
 import type { MapCamera } from "@/lib/maps/camera";
 
-export const RASTER_SLOTS = ["bottom", "middle", "top"] as const;
+export const RASTER_SLOTS = ["bottom", "middle", "top", "overlay"] as const;
 
 export type RasterSlot = (typeof RASTER_SLOTS)[number];
 
@@ -85,7 +85,6 @@ export interface DraggableMarkerProps {
   coordinate: Coordinate;
   label: string;
   onPress?(): void;
-  onDrag?(coordinate: Coordinate): void;
   onDragEnd(coordinate: Coordinate): void;
   /** Centred on `coordinate`. A phone draws it as a bitmap, so it cannot hold a control. */
   children: ReactElement;

@@ -34,7 +34,6 @@ export function MapboxDraggableMarker({
   coordinate,
   label,
   onPress,
-  onDrag,
   onDragEnd,
   children,
 }: DraggableMarkerProps): ReactNode {
@@ -62,7 +61,6 @@ export function MapboxDraggableMarker({
       coordinate={toPosition(coordinate)}
       draggable
       onSelected={handleSelected}
-      onDrag={({ geometry }) => onDrag?.(toCoordinate(geometry.coordinates))}
       onDragEnd={({ geometry }) =>
         onDragEnd(toCoordinate(geometry.coordinates))
       }
