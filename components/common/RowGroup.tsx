@@ -14,6 +14,9 @@ interface Props {
 /** A card whose children are separated by dividers. */
 export function RowGroup({ children, isOutlined = false }: Props): ReactNode {
   const rows = Children.toArray(children).filter(isValidElement);
+  if (rows.length === 0) {
+    return null;
+  }
   return (
     <View style={isOutlined && styles.outline}>
       {rows.map((row, rowIndex) => (

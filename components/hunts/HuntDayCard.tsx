@@ -49,7 +49,7 @@ export function HuntDayCard({ entry, hasFullDate }: Props): ReactNode {
           ? t("hunts.card.ownOrganiser")
           : t("hunts.card.organiser", { name: huntDay.organiser.displayName }),
       )}
-      trailing={
+      badge={
         <SyncBadge state={syncStatus.state}>
           <HuntStatusBadge huntDay={huntDay} phase={phase} />
         </SyncBadge>

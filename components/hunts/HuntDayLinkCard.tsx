@@ -1,6 +1,7 @@
 import { router } from "expo-router";
+import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
 import { Card } from "@/components/common/Card";
@@ -10,11 +11,15 @@ import { createMoment } from "@/lib/time";
 import type { HuntDay } from "@/services/database/schema/hunts";
 import { colors, radii, type Tone, tones } from "@/theme";
 
+// On a narrower screen, or with larger text, the badge goes below the title.
+const MIN_WIDTH_FOR_TRAILING_BADGE = 350;
+
 interface Props {
   huntDay: HuntDay;
   tone: Tone;
   subtitle: string;
-  trailing: ReactNode;
+  /** Replaces the caret. */
+  badge?: ReactNode;
   /** Buttons below the pressable area. */
   children?: ReactNode;
 }
@@ -24,11 +29,13 @@ export function HuntDayLinkCard({
   huntDay,
   tone,
   subtitle,
-  trailing,
+  badge,
   children,
 }: Props): ReactNode {
   const start = createMoment(huntDay.startsAt, useLocale(), huntDay.timeZone);
   const { fill, content } = tones[tone];
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_TRAILING_BADGE;
 
   return (
     <Card style={styles.card}>
@@ -45,14 +52,23 @@ export function HuntDayLinkCard({
           </AppText>
         </View>
         <View style={styles.texts}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
+          <AppText variant="bodyStrong" numberOfLines={2} style={styles.text}>
             {huntDay.title}
           </AppText>
-          <AppText variant="secondary" color="textSecondary" numberOfLines={3}>
+          <AppText
+            variant="secondary"
+            color="textSecondary"
+            numberOfLines={3}
+            style={styles.text}
+          >
             {subtitle}
           </AppText>
+          {isNarrow && badge}
         </View>
-        {trailing}
+        {!isNarrow && badge}
+        {!badge && (
+          <CaretRightIcon size={16} weight="bold" color={colors.text} />
+        )}
       </Touchable>
       {children}
     </Card>
@@ -70,5 +86,6 @@ const styles = StyleSheet.create({
     padding: 4,
     borderRadius: radii.tile,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, alignItems: "flex-start", gap: 2 },
+  text: { alignSelf: "stretch" },
 });

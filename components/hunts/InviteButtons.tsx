@@ -46,6 +46,8 @@ export function InviteButtons({ inviteeIds, onInvite }: Props): ReactNode {
       exceedsLimit(newInvitees)
     ) {
       showToast(t("hunts.errors.too_many_participants"));
+    } else if (members.length < group.memberCount) {
+      showToast(t("hunts.invitees.membersMissing"));
     } else {
       onInvite(newInvitees);
       showToast(t("hunts.invitees.groupAdded", { count: newInvitees.length }));

@@ -1,4 +1,3 @@
-import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import type { ReactNode } from "react";
 
 import { useCurrentTimeMs } from "@/hooks/useCurrentTimeMs";
@@ -9,7 +8,6 @@ import { formatRelativeDayAndTime } from "@/lib/huntFormatting";
 import { getHuntPhase, isOpenPhase, isParticipant } from "@/lib/huntTiming";
 import { MINUTE_MS } from "@/lib/time";
 import { getOwnHuntDays } from "@/services/database/queries/huntDays";
-import { colors } from "@/theme";
 
 import { HuntDayLinkCard } from "./HuntDayLinkCard";
 import { HuntStatusBadge } from "./HuntStatusBadge";
@@ -18,10 +16,12 @@ import { HuntStatusBadge } from "./HuntStatusBadge";
 export function NextHuntCard(): ReactNode {
   const locale = useLocale();
   const timeMs = useCurrentTimeMs(MINUTE_MS);
-  const huntDay = useDatabaseQuery(getOwnHuntDays).find(
+  const openHuntDays = useDatabaseQuery(getOwnHuntDays).filter(
     (candidate) =>
       isParticipant(candidate) && isOpenPhase(getHuntPhase(candidate, timeMs)),
   );
+  const huntDay =
+    openHuntDays.find(({ state }) => state === "live") ?? openHuntDays.at(0);
   if (!huntDay) {
     return null;
   }
@@ -40,13 +40,7 @@ export function NextHuntCard(): ReactNode {
         ),
         huntDay.territoryName,
       )}
-      trailing={
-        isLive ? (
-          <HuntStatusBadge huntDay={huntDay} phase="live" />
-        ) : (
-          <CaretRightIcon size={16} weight="bold" color={colors.text} />
-        )
-      }
+      badge={isLive && <HuntStatusBadge huntDay={huntDay} phase="live" />}
     />
   );
 }

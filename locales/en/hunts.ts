@@ -101,6 +101,7 @@ export const hunts: typeof french = {
     communityEvent: "open to the community",
     organiser: "Organiser",
     notes: "Notes",
+    openMap: "View the territory",
     chat: "Chat",
     private: "Only invitees see the territory, the notes and who is invited.",
     mapAfterAcceptance: "map shown once you accept",
@@ -120,7 +121,7 @@ export const hunts: typeof french = {
   liveMode: {
     start: "Start live",
     join: "Join live",
-    opensAt: "Available 2\u00a0h before the start.\n{{time}}",
+    opensAt: "Available 2\u00a0h before the start, from {{time}}.",
     waiting:
       "You are taking part. Live mode opens when the organiser starts it.",
     offline:
@@ -143,6 +144,8 @@ export const hunts: typeof french = {
     groupAdded_zero: "This group has nobody else to invite.",
     groupAdded_one: "{{count}} member added to the invitees.",
     groupAdded_other: "{{count}} members added to the invitees.",
+    membersMissing:
+      "This group’s members are not on this phone yet. Try again with a network.",
     unsent: "Not sent yet",
     openProfile: "View profile",
     remove: "Remove from the hunt day",

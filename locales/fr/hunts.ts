@@ -99,6 +99,7 @@ export const hunts = {
     communityEvent: "ouverte à la communauté",
     organiser: "Organise cette journée",
     notes: "Notes",
+    openMap: "Voir le territoire",
     chat: "Discussion",
     private:
       "Le territoire, les notes et la liste des invités sont réservés aux invités.",
@@ -120,7 +121,7 @@ export const hunts = {
   liveMode: {
     start: "Lancer le direct",
     join: "Rejoindre le direct",
-    opensAt: "Le direct se lance dès 2\u00a0h avant le début.\n{{time}}",
+    opensAt: "Possible 2\u00a0h avant le début, dès {{time}}.",
     waiting:
       "Vous participez. Le direct s’ouvrira quand l’organisateur le lancera.",
     offline:
@@ -143,6 +144,8 @@ export const hunts = {
     groupAdded_zero: "Ce groupe n’a personne d’autre à inviter.",
     groupAdded_one: "{{count}} membre ajouté aux invités.",
     groupAdded_other: "{{count}} membres ajoutés aux invités.",
+    membersMissing:
+      "Les membres de ce groupe ne sont pas encore sur ce téléphone. Réessayez avec du réseau.",
     unsent: "Pas encore envoyé",
     openProfile: "Voir son profil",
     remove: "Retirer de la journée",

@@ -143,15 +143,15 @@ export function updateHuntDay(
       ...input,
     });
     if (syncStatus.state === "failed" && syncStatus.failedItem.isCreation) {
+      // Replaces the refused values, which would block the update.
       enqueueCreation(session, huntDayId, input);
-    } else {
-      enqueueWrite(session, updateHuntDayHandler, {
-        entityKey,
-        parentKeys: getParentKeys(input),
-        payload: { huntDayId, changes: input },
-        summary: input.title,
-      });
     }
+    enqueueWrite(session, updateHuntDayHandler, {
+      entityKey,
+      parentKeys: getParentKeys(input),
+      payload: { huntDayId, changes: input },
+      summary: input.title,
+    });
   });
 }
 

@@ -7,7 +7,7 @@ import { Button } from "@/components/common/Button";
 import { ConfirmDialog } from "@/components/common/ConfirmDialog";
 import { useLocale } from "@/hooks/useLocale";
 import { useSession } from "@/hooks/useSession";
-import { formatRelativeDayAndTime } from "@/lib/huntFormatting";
+import { formatTime } from "@/lib/formatting";
 import { getStartWindowOpeningMs } from "@/lib/huntTiming";
 import type { HuntDay } from "@/services/database/schema/hunts";
 import { startLiveHunt } from "@/services/operations/huntDays";
@@ -38,12 +38,7 @@ export function StartLiveButton({
       {isTooEarly && (
         <FooterHint
           text={t("hunts.liveMode.opensAt", {
-            time: formatRelativeDayAndTime(
-              openingMs,
-              timeMs,
-              locale,
-              huntDay.timeZone,
-            ),
+            time: formatTime(openingMs, locale, huntDay.timeZone),
           })}
         />
       )}

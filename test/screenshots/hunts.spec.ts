@@ -1,0 +1,283 @@
+import type { Page } from "@playwright/test";
+import moment from "moment-timezone";
+
+import { test } from "@/test/e2e/support/fixtures";
+import { expectTilesDrawn } from "@/test/e2e/support/map";
+import {
+  disableAirplaneMode,
+  enableAirplaneMode,
+  getVisibleText,
+  openTab,
+  pressButton,
+  restartApp,
+} from "@/test/e2e/support/phone";
+import { addGroupMember, createGroup } from "@/test/support/api/groups";
+import {
+  answerInvitation,
+  createAcceptedHuntDay,
+  createHuntDay,
+  createLiveHunt,
+  endHunt,
+  startLiveHunt,
+} from "@/test/support/api/hunts";
+import {
+  createDemoTerritory,
+  createTerritory,
+} from "@/test/support/api/territories";
+import type { ApiUser } from "@/test/support/apiUsers";
+
+import { captureScreen, SMALL_VIEWPORT } from "./support/captureScreen";
+
+const MEMBER_NAMES = [
+  "Claire Martin",
+  "Sophie Aubert",
+  "Yann Berthet",
+  "Paul Girard",
+  "Henri Dumas",
+  "Marie-Hélène de La Rochefoucauld-Doudeau",
+];
+
+function getStartTimestamp(dayOffset: number) {
+  return moment
+    .tz("Europe/Paris")
+    .add(dayOffset, "days")
+    .startOf("day")
+    .hour(8)
+    .minute(30)
+    .toISOString();
+}
+
+async function createClubAgenda(
+  createUser: (name: string) => Promise<ApiUser>,
+) {
+  const [user, anne, ...members] = await Promise.all(
+    ["Mathieu Roche", "Anne Lejeune", ...MEMBER_NAMES].map((name) =>
+      createUser(name),
+    ),
+  );
+  const { id: territoryId } = await createDemoTerritory(user);
+  const { id: groupId } = await createGroup(user);
+  await Promise.all(
+    members.map((member) => addGroupMember(user, groupId, member)),
+  );
+
+  const drivenHunt = await createAcceptedHuntDay(user, members.slice(0, 3), {
+    startsAt: getStartTimestamp(1),
+    territoryId,
+    groupId,
+    inviteeIds: members.map(({ id }) => id),
+    notes:
+      "Café à la cabane dès 7 h 45. Gilet orange obligatoire, repas tiré du sac.",
+  });
+  await answerInvitation(members[3], drivenHunt.id, "declined");
+  const openDay = await createHuntDay(user, {
+    title: "Journée découverte",
+    startsAt: getStartTimestamp(16),
+    groupId,
+    isCommunityEvent: true,
+  });
+  await answerInvitation(anne, openDay.id, "requested");
+  const pastHunt = await createAcceptedHuntDay(user, members, {
+    title: "Battue du Nouvel An",
+    startsAt: getStartTimestamp(-5),
+    territoryId,
+  });
+  await startLiveHunt(user, pastHunt.id, pastHunt.startsAt);
+  await endHunt(user, pastHunt.id, pastHunt.endsAt);
+
+  await createHuntDay(anne, {
+    title: "Poussée en Ardenne",
+    startsAt: getStartTimestamp(8),
+    territoryId: (await createTerritory(anne, "Bois de Freyr")).id,
+    inviteeIds: [user.id],
+  });
+  await createHuntDay(anne, {
+    title:
+      "Grande battue de la Saint-Hubert des chasseurs de la Haute-Lesse et de la Semois",
+    startsAt: getStartTimestamp(2),
+    groupId: (
+      await createGroup(anne, { name: "Conseil cynégétique de la Haute-Lesse" })
+    ).id,
+    isCommunityEvent: true,
+  });
+  const cancelledHunt = await createAcceptedHuntDay(anne, [user], {
+    title: "Passée aux canards",
+    startsAt: getStartTimestamp(30),
+  });
+  await anne.api.post(`/hunt-days/${cancelledHunt.id}/cancel`);
+  return user;
+}
+
+async function scrollToEnd(page: Page) {
+  await page.mouse.move(4, 400);
+  await page.mouse.wheel(0, 2000);
+}
+
+/** Other tests on the same server publish events with the same titles. */
+function openHuntDay(page: Page, title: string) {
+  return page.getByRole("button", { name: title }).first().click();
+}
+
+test("agenda and invitee's hunt days", async ({ createUser, openPhone }) => {
+  const page = await openPhone(await createClubAgenda(createUser));
+  await captureScreen(page, "hunts/next-hunt-card");
+  await openTab(page, "Groupes");
+  await page.getByRole("button", { name: "ACCA du Val" }).first().click();
+  await openTab(page, "Chasses");
+  await captureScreen(page, "hunts/group-hunts");
+  await pressButton(page, "Retour");
+  await openTab(page, "Agenda");
+  await getVisibleText(page, "Poussée en Ardenne").waitFor();
+  await captureScreen(page, "hunts/agenda");
+  await page.getByRole("radio", { name: "Aujourd’hui" }).click();
+  await captureScreen(page, "hunts/agenda-day");
+  await pressButton(page, "Voir tout le mois");
+  await openHuntDay(page, "Poussée en Ardenne");
+  await captureScreen(page, "hunts/hunt-day-invited");
+  await pressButton(page, /^Accepter/);
+  await captureScreen(page, "hunts/hunt-day-accepted");
+  await pressButton(page, "Je ne viens plus");
+  await captureScreen(page, "hunts/leave-dialog");
+  await pressButton(page.getByRole("dialog"), "Je ne viens plus");
+  await captureScreen(page, "hunts/hunt-day-declined");
+  await pressButton(page, "Retour");
+  await scrollToEnd(page);
+  await captureScreen(page, "hunts/agenda-scrolled");
+  await openHuntDay(page, "Passée aux canards");
+  await captureScreen(page, "hunts/hunt-day-cancelled");
+  await pressButton(page, "Retour");
+  await openHuntDay(page, "Nouvel An");
+  await expectTilesDrawn(page);
+  await captureScreen(page, "hunts/hunt-day-ended");
+  await pressButton(page, "Retour");
+  await openTab(page, "Communauté");
+  await getVisibleText(page, "Saint-Hubert").first().waitFor();
+  await captureScreen(page, "hunts/community");
+  await openHuntDay(page, "Saint-Hubert");
+  await captureScreen(page, "hunts/event");
+  await pressButton(page, "Demander à participer");
+  await captureScreen(page, "hunts/event-requested");
+});
+
+test("organiser's hunt days", async ({ createUser, openPhone }) => {
+  const page = await openPhone(await createClubAgenda(createUser));
+  await openTab(page, "Agenda");
+  await openHuntDay(page, "Journée découverte");
+  await captureScreen(page, "hunts/hunt-day-requests");
+  await pressButton(page, "Retour");
+  await openHuntDay(page, "Battue du Grand Bois");
+  await expectTilesDrawn(page);
+  await captureScreen(page, "hunts/hunt-day");
+  await scrollToEnd(page);
+  await captureScreen(page, "hunts/hunt-day-invitees");
+  await pressButton(page, /Paul Girard/);
+  await captureScreen(page, "hunts/invitee-sheet");
+  await pressButton(page, "Retirer de la journée");
+  await captureScreen(page, "hunts/remove-dialog");
+  await pressButton(page, "Garder");
+  await pressButton(page, "Plus d’options");
+  await captureScreen(page, "hunts/menu");
+  await pressButton(page, "Annuler la journée");
+  await captureScreen(page, "hunts/cancel-dialog");
+  await pressButton(page, "Garder");
+  await pressButton(page, "Plus d’options");
+  await pressButton(page, /^Dupliquer/);
+  await captureScreen(page, "hunts/form-duplicate");
+  await scrollToEnd(page);
+  await captureScreen(page, "hunts/form-invitees");
+});
+
+test("form, pending and failed", async ({ createUser, openPhone, apiUrl }) => {
+  const page = await openPhone(await createUser());
+  await openTab(page, "Agenda");
+  await getVisibleText(page, "Aucune chasse").waitFor();
+  await captureScreen(page, "hunts/agenda-empty");
+  await pressButton(page, "Nouvelle journée");
+  await captureScreen(page, "hunts/form");
+  await pressButton(page, /^Date/);
+  await captureScreen(page, "hunts/date-sheet");
+  await pressButton(page, "Valider");
+  await pressButton(page, /^Fuseau/);
+  await captureScreen(page, "hunts/time-zone-sheet");
+  await page.getByRole("radio", { name: "Paris" }).click();
+  await pressButton(page, /^Début/);
+  await page.getByRole("radio", { name: "21" }).click();
+  await captureScreen(page, "hunts/time-sheet");
+  await pressButton(page, "Valider");
+  await enableAirplaneMode(page);
+  await pressButton(page, "Créer la journée");
+  await captureScreen(page, "hunts/form-invalid");
+  await pressButton(page, "Effacer le brouillon");
+  await captureScreen(page, "hunts/reset-dialog");
+  await pressButton(page, "Garder");
+  await page.getByLabel("Titre").fill("Nuit à la hutte");
+  await page.getByRole("switch", { name: "lendemain" }).click();
+  await pressButton(page, "Créer la journée");
+  await captureScreen(page, "hunts/hunt-day-pending");
+  await pressButton(page, "Retour");
+  await captureScreen(page, "hunts/agenda-pending");
+  await openTab(page, "Communauté");
+  await captureScreen(page, "hunts/community-offline");
+
+  await page.route(`${apiUrl}/community-events*`, (route) =>
+    route.fulfill({ status: 500 }),
+  );
+  await page.route(`${apiUrl}/hunt-days`, (route) =>
+    route.fulfill({ status: 422, json: { code: "organiser_not_in_group" } }),
+  );
+  await disableAirplaneMode(page);
+  await getVisibleText(page, "Chargement impossible").waitFor();
+  await captureScreen(page, "hunts/community-error");
+  await page.route(`${apiUrl}/community-events*`, () => undefined);
+  await pressButton(page, "Mois suivant");
+  await captureScreen(page, "hunts/community-loading");
+  await pressButton(page, "Mois précédent");
+  await openTab(page, "Mes chasses");
+  await openHuntDay(page, "Nuit à la hutte");
+  await captureScreen(page, "hunts/hunt-day-failed");
+  await restartApp(page, "/hunt-days/00000000-0000-4000-8000-000000000000");
+  await getVisibleText(page, "plus disponible").waitFor();
+  await captureScreen(page, "hunts/hunt-day-unavailable");
+});
+
+test("starting and joining live mode", async ({ createUser, openPhone }) => {
+  const user = await createUser();
+  await createHuntDay(user, {
+    territoryId: (await createDemoTerritory(user)).id,
+  });
+  await createLiveHunt(await createUser("Anne Lejeune"), [user], {
+    title: "Poussée en Ardenne",
+  });
+  const page = await openPhone(user);
+  await openTab(page, "Agenda");
+  await openHuntDay(page, "par Anne Lejeune");
+  await captureScreen(page, "hunts/hunt-day-live");
+  await pressButton(page, "Retour");
+  await openHuntDay(page, "Battue du Grand Bois");
+  await expectTilesDrawn(page);
+  await captureScreen(page, "hunts/hunt-day-startable");
+  await pressButton(page, "Lancer le direct");
+  await captureScreen(page, "hunts/start-dialog");
+});
+
+test("English on a small phone", async ({ createUser, openPhone }) => {
+  const user = await createClubAgenda(createUser);
+  await user.api.patch("/me", { locale: "en" });
+  const page = await openPhone(user, {
+    locale: "en-GB",
+    viewport: SMALL_VIEWPORT,
+  });
+  await openTab(page, "Agenda");
+  await getVisibleText(page, "Poussée en Ardenne").waitFor();
+  await captureScreen(page, "hunts/agenda-en-320");
+  await openHuntDay(page, "Battue du Grand Bois");
+  await expectTilesDrawn(page);
+  await captureScreen(page, "hunts/hunt-day-en-320");
+  await scrollToEnd(page);
+  await captureScreen(page, "hunts/hunt-day-invitees-en-320");
+  await pressButton(page, "Back");
+  await scrollToEnd(page);
+  await captureScreen(page, "hunts/agenda-scrolled-en-320");
+  await pressButton(page, "New hunt day");
+  await captureScreen(page, "hunts/form-en-320");
+});
