@@ -43,10 +43,12 @@ export function LiveHeader({ hunt, onTitlePress }: Props): ReactNode {
             color="textSecondary"
             style={styles.statusText}
           >
-            {t("live.header.located", {
-              count: participants.filter(isLocated).length,
-              participantCount: participants.length,
-            })}
+            {hunt.state === "scheduled"
+              ? t("live.bar.waiting")
+              : t("live.header.located", {
+                  count: participants.filter(isLocated).length,
+                  participantCount: participants.length,
+                })}
           </AppText>
         </View>
       </Touchable>

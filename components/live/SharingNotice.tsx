@@ -1,13 +1,15 @@
+import type { Icon } from "phosphor-react-native";
 import { ClockIcon } from "phosphor-react-native/src/icons/Clock";
 import { EyeSlashIcon } from "phosphor-react-native/src/icons/EyeSlash";
 import { GpsSlashIcon } from "phosphor-react-native/src/icons/GpsSlash";
 import { PauseCircleIcon } from "phosphor-react-native/src/icons/PauseCircle";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
+import { Linking, StyleSheet } from "react-native";
 
-import { Button } from "@/components/common/Button";
+import { AppText } from "@/components/common/AppText";
 import { Notice } from "@/components/common/Notice";
+import { Touchable } from "@/components/common/Touchable";
 import {
   isLocated,
   useLiveParticipants,
@@ -15,6 +17,29 @@ import {
 import { usePositionSharing } from "@/hooks/live/usePositionSharing";
 import { useSession } from "@/hooks/useSession";
 import type { LiveHunt } from "@/services/database/queries/liveHunts";
+import { isLocationPermitted } from "@/services/device/interfaces/positionProvider";
+
+interface ActionNoticeProps {
+  icon?: Icon;
+  message: string;
+  action: { label: string; onPress: () => void };
+}
+
+/** The whole notice is the button, so that it covers less of the map. */
+function ActionNotice({ icon, message, action }: ActionNoticeProps): ReactNode {
+  return (
+    <Touchable
+      aria-label={`${message} ${action.label}`}
+      onPress={action.onPress}
+    >
+      <Notice icon={icon} message={message}>
+        <AppText variant="secondaryStrong" style={styles.actionLabel}>
+          {action.label}
+        </AppText>
+      </Notice>
+    </Touchable>
+  );
+}
 
 /** The first reason, if any, why the others do not see this phone's exact position. */
 export function SharingNotice({ hunt }: { hunt: LiveHunt }): ReactNode {
@@ -24,47 +49,42 @@ export function SharingNotice({ hunt }: { hunt: LiveHunt }): ReactNode {
   const hasRecentFix = useLiveParticipants(hunt.id).some(
     (participant) => participant.user.id === userId && isLocated(participant),
   );
-  const shareButton = (
-    <Button
-      size="small"
-      variant="accent"
-      label={t("live.participants.sharing")}
-      onPress={requestSharing}
-    />
-  );
-  const settingsButton = (
-    <Button
-      size="small"
-      variant="accent"
-      label={t("common.actions.openSettings")}
-      onPress={() => void Linking.openSettings()}
-    />
-  );
+  const shareAction = {
+    label: t("live.participants.sharing"),
+    onPress: requestSharing,
+  };
+  const settingsAction = {
+    label: t("common.actions.openSettings"),
+    onPress: () => void Linking.openSettings(),
+  };
 
   if (permission === null || hunt.sharing === "unanswered") {
     return null;
   }
-  if (
-    permission === "denied" ||
-    permission === "blocked" ||
-    permission === "undetermined"
-  ) {
+  if (!isLocationPermitted(permission)) {
     return (
-      <Notice icon={EyeSlashIcon} message={t("live.notices.viewOnly")}>
-        {permission === "blocked" ? settingsButton : shareButton}
-      </Notice>
+      <ActionNotice
+        icon={EyeSlashIcon}
+        message={t("live.notices.viewOnly")}
+        action={permission === "blocked" ? settingsAction : shareAction}
+      />
     );
   }
   if (!isSharing) {
     return (
-      <Notice icon={PauseCircleIcon} message={t("live.notices.paused")}>
-        {shareButton}
-      </Notice>
+      <ActionNotice
+        icon={PauseCircleIcon}
+        message={t("live.notices.paused")}
+        action={shareAction}
+      />
     );
   }
   if (permission === "approximate") {
     return (
-      <Notice message={t("live.notices.approximate")}>{settingsButton}</Notice>
+      <ActionNotice
+        message={t("live.notices.approximate")}
+        action={settingsAction}
+      />
     );
   }
   if (hunt.state === "scheduled") {
@@ -76,3 +96,11 @@ export function SharingNotice({ hunt }: { hunt: LiveHunt }): ReactNode {
     )
   );
 }
+
+const styles = StyleSheet.create({
+  actionLabel: {
+    marginTop: -8,
+    marginLeft: 32,
+    textDecorationLine: "underline",
+  },
+});

@@ -140,3 +140,16 @@ describe.each(BACKENDS)("$name", ({ createUser, createSocket }) => {
     });
   });
 });
+
+test("Flask declines the compression that a socket offers", async () => {
+  const { createUser, createSocket } = BACKENDS.find(
+    ({ name }) => name === "Flask",
+  );
+  const socket = createSocket((await createUser()).accessToken);
+
+  await waitForEvent(socket.connect(), "connect");
+  const { extensions } = socket.io.engine.transport.ws;
+  socket.disconnect();
+
+  expect(extensions).toBe("");
+});

@@ -13,13 +13,13 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
-import { Touchable } from "@/components/common/Touchable";
+import { AppText } from "@/components/common/AppText";
 import { useBottomPadding } from "@/hooks/useBottomPadding";
-import { colors, durationsMs, floatingShadow, radii } from "@/theme";
+import { colors, durationsMs, floatingShadow, radii, sizes } from "@/theme";
 
 const EXPANDED_HEIGHT_RATIO = 0.56;
 const MIN_EXPANDED_HEIGHT = 420;
-const HANDLE_HEIGHT = 28;
+const COLLAPSED_HANDLE_HEIGHT = 28;
 const MIN_DRAG_DISTANCE = 8;
 const TIMING = { duration: durationsMs.sheet };
 
@@ -72,6 +72,8 @@ export function Drawer({
     return () => subscription.remove();
   }, [isExpanded, onExpandedChange]);
 
+  const toggleDrawer = (): void => onExpandedChange(!isExpanded);
+  const tapGesture = Gesture.Tap().runOnJS(true).onStart(toggleDrawer);
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .minDistance(MIN_DRAG_DISTANCE)
@@ -93,17 +95,26 @@ export function Drawer({
 
   return (
     <Animated.View style={[styles.drawer, heightStyle]}>
-      <GestureDetector gesture={dragGesture}>
-        <View collapsable={false}>
-          <Touchable
-            aria-label={handleLabel}
-            aria-expanded={isExpanded}
-            onPress={() => onExpandedChange(!isExpanded)}
-            hitSlop={10}
-            style={styles.handleArea}
-          >
-            <View style={styles.handle} />
-          </Touchable>
+      <GestureDetector gesture={Gesture.Race(dragGesture, tapGesture)}>
+        <View
+          accessible
+          role="button"
+          aria-label={handleLabel}
+          aria-expanded={isExpanded}
+          accessibilityActions={[{ name: "activate" }]}
+          onAccessibilityAction={toggleDrawer}
+          style={[styles.handleArea, isExpanded && styles.expandedHandleArea]}
+        >
+          <View style={styles.handle} />
+          {isExpanded && (
+            <AppText
+              variant="label"
+              color="textSecondary"
+              maxFontSizeMultiplier={1.3}
+            >
+              {handleLabel}
+            </AppText>
+          )}
         </View>
       </GestureDetector>
       {isExpanded ? (
@@ -118,7 +129,7 @@ export function Drawer({
           key="collapsed"
           onLayout={({ nativeEvent: { layout } }) =>
             layout.height > 0 &&
-            onCollapsedHeightChange(HANDLE_HEIGHT + layout.height)
+            onCollapsedHeightChange(COLLAPSED_HANDLE_HEIGHT + layout.height)
           }
           style={{ paddingBottom }}
         >
@@ -137,7 +148,12 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     ...floatingShadow,
   },
-  handleArea: { height: HANDLE_HEIGHT, alignItems: "center", paddingTop: 10 },
+  handleArea: {
+    height: COLLAPSED_HANDLE_HEIGHT,
+    alignItems: "center",
+    paddingTop: 10,
+  },
+  expandedHandleArea: { height: sizes.touchTarget, gap: 5 },
   handle: {
     width: 40,
     height: 5,

@@ -35,26 +35,21 @@ const DOT_LAYERS: ShapeLayer[] = [
 function ReportMarker({ report }: { report: ReportEntry }): ReactNode {
   const { time } = useEntryByline(report);
   const [isDetailed, setIsDetailed] = useState(false);
-  const isSighting = report.kind === "seen";
   const caption = isDetailed ? (
     <MapLabel title={formatAnimalCount(report)} detail={time} />
   ) : (
-    !isSighting && <MapLabel title={formatReportKind(report.kind)} />
+    report.kind !== "seen" && <MapLabel title={formatReportKind(report.kind)} />
   );
 
   return (
     <RoundMarker
       coordinate={report}
       label={`${formatAnimalCount(report)}, ${time}`}
-      color={isSighting ? "surface" : "accentText"}
+      color="surface"
       caption={caption}
       onPress={() => setIsDetailed(!isDetailed)}
     >
-      <SpeciesIcon
-        species={report.species}
-        size={22}
-        color={isSighting ? "accentText" : "surface"}
-      />
+      <SpeciesIcon species={report.species} size={22} color="accentText" />
     </RoundMarker>
   );
 }

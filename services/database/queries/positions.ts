@@ -9,6 +9,8 @@ import {
 } from "@/services/database/schema/live";
 import { upsertRows } from "@/services/database/upsertRows";
 
+import { getProfile } from "./users";
+
 const POSITION_KEY_COLUMNS = [
   participantPositions.huntDayId,
   participantPositions.userId,
@@ -43,14 +45,16 @@ export function findPosition(
     .get();
 }
 
-/** Keeps each participant's greatest `recordedAt`, since a backlog arrives after the newest fix. */
+/** Keeps each other participant's greatest `recordedAt`. The user's own position comes only from this phone. */
 export function storeReceivedPositions(
   database: Database,
   huntDayId: string,
   positions: Omit<ParticipantPosition, "huntDayId">[],
 ): void {
   const storedPositions = getPositionsByUserId(database, huntDayId);
+  const ownId = getProfile(database).id;
   const newerPositions = positions
+    .filter(({ userId }) => userId !== ownId)
     .filter(
       ({ userId, recordedAt }) =>
         recordedAt > (storedPositions.get(userId)?.recordedAt ?? ""),
