@@ -20,7 +20,7 @@ export type GeometryValidation =
   | { isValid: true; geometry: FeatureGeometry }
   | { isValid: false; reason: InvalidGeometryReason; crossings: Position[] };
 
-export function isWgs84Position(position: Position): boolean {
+function isWgs84Position(position: Position): boolean {
   return Math.abs(position[0]) <= 180 && Math.abs(position[1]) <= 90;
 }
 

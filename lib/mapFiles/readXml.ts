@@ -1,16 +1,16 @@
 import { gpx, kml } from "@tmcw/togeojson";
 import {
   type Document,
-  DOMImplementation,
   DOMParser,
   type Element,
   onErrorStopParsing,
 } from "@xmldom/xmldom";
+import type { Feature } from "geojson";
 
 import { MapFileError } from "./errors";
 import type { SkipReason, SourceFeature } from "./types";
 
-const GPX_POINT_TAGS = { trk: "trkpt", rte: "rtept", wpt: "wpt" };
+const GPX_ITEM_TAGS = ["trk", "rte", "wpt"];
 // togeojson gives these a polygon: the extent of the image or of the linked region.
 const KML_SKIP_REASONS: Partial<Record<string, SkipReason>> = {
   groundoverlay: "image_overlay",
@@ -43,12 +43,15 @@ function hasValidKmlCoordinates(placemark: Element): boolean {
     .every(isValidKmlTuple);
 }
 
-/** Converts `item` alone, because togeojson omits an unusable item without reporting it. */
-function readGpxItem(item: Element, pointTag: string): SourceFeature {
-  const document = new DOMImplementation().createDocument(null, "");
-  document.appendChild(document.importNode(item, true));
-  const isValid = findElements(document, pointTag).every(isValidGpxPoint);
-  const [feature] = gpx(document).features;
+function readGpxItem(
+  item: Element,
+  feature: Feature | undefined,
+): SourceFeature {
+  const points =
+    item.tagName === "wpt"
+      ? [item]
+      : findElements(item, item.tagName === "trk" ? "trkpt" : "rtept");
+  const isValid = points.every(isValidGpxPoint);
   if (isValid && feature) {
     return feature;
   }
@@ -62,8 +65,24 @@ function readGpxItem(item: Element, pointTag: string): SourceFeature {
 }
 
 function readGpx(document: Document): SourceFeature[] {
-  return Object.entries(GPX_POINT_TAGS).flatMap(([itemTag, pointTag]) =>
-    findElements(document, itemTag).map((item) => readGpxItem(item, pointTag)),
+  const items = GPX_ITEM_TAGS.flatMap((tagName) =>
+    findElements(document, tagName),
+  );
+  // togeojson omits an unusable item without reporting it. To find which, each item carries its
+  // index in <keywords>, which togeojson copies to the properties and GPX allows only in metadata.
+  items.forEach((item, index) => {
+    const keywords = document.createElement("keywords");
+    keywords.textContent = String(index);
+    item.insertBefore(keywords, item.firstChild);
+  });
+  const featuresByIndex = new Map(
+    gpx(document).features.map((feature) => [
+      Number(feature.properties?.keywords),
+      feature,
+    ]),
+  );
+  return items.map((item, index) =>
+    readGpxItem(item, featuresByIndex.get(index)),
   );
 }
 
