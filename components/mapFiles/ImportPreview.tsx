@@ -12,6 +12,7 @@ import {
 import type { ParsedMapFile } from "@/lib/mapFiles/types";
 
 import { DestinationOptions } from "./DestinationOptions";
+import { DuplicateNotice } from "./DuplicateNotice";
 import { ImportChoiceSheet } from "./ImportChoiceSheet";
 import { ImportList } from "./ImportList";
 import { ImportSummaryCard } from "./ImportSummaryCard";
@@ -37,7 +38,7 @@ export function ImportPreview({
   );
   const [editedItems, setEditedItems] = useState<ImportItem[]>([]);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const { includedItems, errorMessage } = preview;
+  const { includedItems, destination, isSaved, errorMessage } = preview;
   const hasFeatures = features.length > 0;
   const truncatedCount = includedItems.filter(
     (item) => item.isTextTruncated,
@@ -66,9 +67,16 @@ export function ImportPreview({
           />
         )}
         {hasFeatures ? (
-          <DestinationOptions destination={preview.destination} />
+          <DestinationOptions destination={destination} />
         ) : (
           <Notice message={t("mapFiles.preview.nothingImportable")} />
+        )}
+        {destination.territory && !isSaved && (
+          <DuplicateNotice
+            territoryId={destination.territory.id}
+            includedItems={includedItems}
+            onExclude={(items) => preview.setChoice(items, "excluded")}
+          />
         )}
       </ImportList>
       <PinnedFooter>
@@ -77,7 +85,7 @@ export function ImportPreview({
           <Button
             label={t("mapFiles.preview.save", { count: includedItems.length })}
             isDisabled={includedItems.length === 0}
-            isLoading={preview.isSaved}
+            isLoading={isSaved}
             onPress={preview.saveItems}
           />
         ) : (

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useSession } from "@/hooks/useSession";
@@ -26,6 +26,7 @@ export function useMapFilePicker(): MapFilePicker {
   const { t } = useTranslation();
   const { documentPicker, crashReporter } = useSession().adapters;
   const [state, setState] = useState<MapFileState>({ status: "idle" });
+  const isPicking = useRef(false);
 
   function showFailure(error: unknown): void {
     if (error instanceof MapFileError) {
@@ -43,6 +44,11 @@ export function useMapFilePicker(): MapFilePicker {
   }
 
   async function pickFile(): Promise<void> {
+    // The system picker rejects a second request while it is still copying a file.
+    if (isPicking.current) {
+      return;
+    }
+    isPicking.current = true;
     try {
       const document = await documentPicker.pickDocument();
       if (!document) {
@@ -55,6 +61,8 @@ export function useMapFilePicker(): MapFilePicker {
       setState({ status: "parsed", fileName: document.fileName, mapFile });
     } catch (error) {
       showFailure(error);
+    } finally {
+      isPicking.current = false;
     }
   }
 

@@ -30,11 +30,8 @@ export function createImportItems(features: ParsedFeature[]): ImportItem[] {
   }));
 }
 
-export function getAvailableChoices(item: ImportItem): ImportChoice[] {
-  return [
-    ...(item.type === "poi" ? FEATURE_CATEGORIES : AREA_TYPES),
-    "excluded",
-  ];
+export function getTypeChoices(item: ImportItem): readonly ImportChoice[] {
+  return item.type === "poi" ? FEATURE_CATEGORIES : AREA_TYPES;
 }
 
 export function getChoice({

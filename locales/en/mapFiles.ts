@@ -2,6 +2,7 @@ import type { mapFiles as french } from "@/locales/fr/mapFiles";
 
 export const mapFiles: typeof french = {
   title: "Import a file",
+  reading: "Reading the file…",
   pickFile: "Choose a file",
   pickAnotherFile: "Choose another file",
   failureTitle: "Can’t import this file",
@@ -21,7 +22,7 @@ export const mapFiles: typeof french = {
     geojson: {
       title: "GeoJSON",
       description:
-        "Cadastre or QGIS, in WGS 84, Lambert-93, LV95, Lambert 72 or Lambert 2008",
+        "Cadastre or QGIS, in WGS\u00a084, Lambert-93, LV95, Lambert\u00a072 or Lambert\u00a02008",
     },
     limits:
       "Up to 20\u00a0MB and 5,000\u00a0items. The file is read on your phone, even with no signal.",
@@ -41,16 +42,23 @@ export const mapFiles: typeof french = {
     skippedCount_one: "{{count}} item skipped",
     skippedCount_other: "{{count}} items skipped",
     unnamed: "Unnamed",
+    exclude: "Don’t import",
     excluded: "Left out",
     editAll: "Change all",
     editSection: "Change all: {{title}}",
-    choiceHint_one: "Choose its type, or leave it out of the import.",
-    choiceHint_other: "Choose their type, or leave them out of the import.",
+    choiceHint_one: "Choose its type.",
+    choiceHint_other: "Choose their type.",
     truncatedItem: "Text shortened",
     truncated_one:
-      "One item’s text is shortened: 80 characters for the name, which is copied to the notes, and 1,000 for the notes.",
+      "One item’s text is too long. A name over 80\u00a0characters is copied to the notes, and notes are cut at 1,000\u00a0characters.",
     truncated_other:
-      "The text of {{count}} items is shortened: 80 characters for the name, which is copied to the notes, and 1,000 for the notes.",
+      "The text of {{count}} items is too long. A name over 80\u00a0characters is copied to the notes, and notes are cut at 1,000\u00a0characters.",
+    duplicates_one:
+      "{{count}} item is already on this territory, in the same spot.",
+    duplicates_other:
+      "{{count}} items are already on this territory, in the same spot.",
+    excludeDuplicates_one: "Leave out the duplicate",
+    excludeDuplicates_other: "Leave out the duplicates",
     nothingImportable:
       "Nothing in this file can be imported. Layon accepts points and closed shapes.",
     save_zero: "Nothing to import",
@@ -84,9 +92,9 @@ export const mapFiles: typeof french = {
     archive_without_kml:
       "This archive has no KML file. Unzip it, or export its contents as KML or GeoJSON.",
     unknown_crs:
-      "The {{crsName}} projection is not supported. Export the file in WGS 84, Lambert-93, LV95, Lambert 72 or Lambert 2008.",
+      "The {{crsName}} projection is not supported. Export the file in WGS\u00a084, Lambert-93, LV95, Lambert\u00a072 or Lambert\u00a02008.",
     missing_crs:
-      "This file’s coordinates are in metres, but it does not name their projection. Export it in WGS 84 (EPSG:4326).",
+      "This file’s coordinates are in metres, but it does not name their projection. Export it in WGS\u00a084 (EPSG:4326).",
     no_features: "This file has no points or outlines.",
     too_many_features:
       "This file has more than 5,000 items, the limit for a territory. Export part of it.",

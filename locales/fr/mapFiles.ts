@@ -1,5 +1,6 @@
 export const mapFiles = {
   title: "Importer un fichier",
+  reading: "Lecture du fichier…",
   pickFile: "Choisir un fichier",
   pickAnotherFile: "Choisir un autre fichier",
   failureTitle: "Import impossible",
@@ -21,7 +22,7 @@ export const mapFiles = {
     geojson: {
       title: "GeoJSON",
       description:
-        "Cadastre ou QGIS, en WGS 84, Lambert-93, MN95, Lambert 72 ou Lambert 2008",
+        "Cadastre ou QGIS, en WGS\u00a084, Lambert-93, MN95, Lambert\u00a072 ou Lambert\u00a02008",
     },
     limits:
       "Jusqu’à 20\u00a0Mo et 5\u00a0000\u00a0éléments. Le fichier est lu sur votre téléphone, même sans réseau.",
@@ -45,16 +46,23 @@ export const mapFiles = {
     skippedCount_one: "{{count}} élément ignoré",
     skippedCount_other: "{{count}} éléments ignorés",
     unnamed: "Sans nom",
+    exclude: "Ne pas importer",
     excluded: "Écarté",
     editAll: "Tout modifier",
     editSection: "Tout modifier : {{title}}",
-    choiceHint_one: "Choisissez son type, ou écartez-le de l’import.",
-    choiceHint_other: "Choisissez leur type, ou écartez-les de l’import.",
+    choiceHint_one: "Choisissez son type.",
+    choiceHint_other: "Choisissez leur type.",
     truncatedItem: "Texte raccourci",
     truncated_one:
-      "Le texte d’un élément est raccourci : 80 caractères pour le nom, recopié dans les notes, et 1\u00a0000 pour les notes.",
+      "Un élément a un texte trop long. Un nom de plus de 80\u00a0caractères est recopié dans les notes, elles-mêmes coupées à 1\u00a0000\u00a0caractères.",
     truncated_other:
-      "Le texte de {{count}} éléments est raccourci : 80 caractères pour le nom, recopié dans les notes, et 1\u00a0000 pour les notes.",
+      "{{count}} éléments ont un texte trop long. Un nom de plus de 80\u00a0caractères est recopié dans les notes, elles-mêmes coupées à 1\u00a0000\u00a0caractères.",
+    duplicates_one:
+      "{{count}} élément est déjà sur ce territoire, au même endroit.",
+    duplicates_other:
+      "{{count}} éléments sont déjà sur ce territoire, au même endroit.",
+    excludeDuplicates_one: "Écarter le doublon",
+    excludeDuplicates_other: "Écarter les doublons",
     nothingImportable:
       "Aucun élément de ce fichier ne peut être importé. Layon accepte les points et les tracés fermés.",
     save_zero: "Rien à importer",
@@ -85,13 +93,13 @@ export const mapFiles = {
     not_utf8:
       "Le texte de ce fichier n’est pas encodé en UTF-8. Exportez-le de nouveau en choisissant cet encodage.",
     malformed_file:
-      "Ce fichier est abîmé ou incomplet. Téléchargez-le ou exportez-le de nouveau.",
+      "Ce fichier est abîmé ou incomplet. Essayez de le télécharger ou de l’exporter de nouveau.",
     archive_without_kml:
       "Cette archive ne contient aucun fichier KML. Décompressez-la, ou exportez son contenu en KML ou en GeoJSON.",
     unknown_crs:
-      "La projection {{crsName}} n’est pas prise en charge. Exportez le fichier en WGS 84, Lambert-93, MN95, Lambert 72 ou Lambert 2008.",
+      "La projection {{crsName}} n’est pas prise en charge. Exportez le fichier en WGS\u00a084, Lambert-93, MN95, Lambert\u00a072 ou Lambert\u00a02008.",
     missing_crs:
-      "Les coordonnées de ce fichier sont en mètres, mais leur projection n’est pas indiquée. Exportez-le en WGS 84 (EPSG:4326).",
+      "Les coordonnées de ce fichier sont en mètres, mais leur projection n’est pas indiquée. Exportez-le en WGS\u00a084 (EPSG:4326).",
     no_features: "Ce fichier ne contient aucun point ni tracé.",
     too_many_features:
       "Ce fichier dépasse 5\u00a0000 éléments, la limite d’un territoire. Exportez-en une partie.",

@@ -24,7 +24,9 @@ export default function ImportScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader
-        title={t("mapFiles.title")}
+        title={t(
+          state.status === "reading" ? "mapFiles.reading" : "mapFiles.title",
+        )}
         action={
           state.status === "parsed" && (
             <RoundButton
