@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Pressable } from "react-native-gesture-handler";
 import {
   Carousel,
   type CarouselPanGesture,
@@ -9,7 +10,6 @@ import {
 
 import { AppText } from "@/components/common/AppText";
 import { Photo } from "@/components/common/Photo";
-import { Touchable } from "@/components/common/Touchable";
 import type { Post } from "@/services/database/schema/posts";
 import { colors, radii, spacing } from "@/theme";
 
@@ -35,18 +35,6 @@ export function PhotoCarousel({
     useWindowDimensions().width - 2 * (spacing.cardMargin + CARD_INSET);
   const size = { width, height: Math.round(width / ASPECT_RATIO) };
   const [currentIndex, setCurrentIndex] = useState(0);
-  const [isSwiping, setIsSwiping] = useState(false);
-
-  function handleSnap(index: number): void {
-    setCurrentIndex(index);
-    setIsSwiping(false);
-  }
-
-  function openViewer(index: number): void {
-    if (!isSwiping) {
-      router.push(`/posts/${id}/photos?index=${index}`);
-    }
-  }
 
   function renderPhoto({ index }: { index: number }): ReactElement {
     const label = t("posts.photos.position", {
@@ -54,13 +42,18 @@ export function PhotoCarousel({
       total: mediaKeys.length,
     });
     return (
-      <Touchable aria-label={label} onPress={() => openViewer(index)}>
+      // Unlike Touchable, gesture-handler's Pressable is cancelled by the carousel's swipe.
+      <Pressable
+        role="button"
+        aria-label={label}
+        onPress={() => router.navigate(`/posts/${id}/photos?index=${index}`)}
+      >
         <Photo
           mediaKey={mediaKeys[index]}
           label={label}
           style={[styles.photo, size]}
         />
-      </Touchable>
+      </Pressable>
     );
   }
 
@@ -74,8 +67,7 @@ export function PhotoCarousel({
             data={mediaKeys}
             renderItem={renderPhoto}
             onConfigurePanGesture={configureSwipe}
-            onScrollStart={() => setIsSwiping(true)}
-            onSnapToItem={handleSnap}
+            onSnapToItem={setCurrentIndex}
             style={size}
           />
           <View aria-hidden style={styles.counter}>

@@ -1,6 +1,13 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { router } from "expo-router";
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from "react";
 import { StyleSheet, View } from "react-native";
 
 import { LoadFallback } from "@/components/common/LoadFallback";
@@ -17,8 +24,10 @@ import { FeedFooter } from "./FeedFooter";
 import { PostCard } from "./PostCard";
 import { PostMenu } from "./PostMenu";
 
-// Within this scroll offset, new posts push the list down. Beyond it, the reader keeps their position.
-const TOP_THRESHOLD = 120;
+// FlashList keeps its first visible row in position. Unless the header is a row, a new post scrolls it out of view.
+const HEADER_ROW = { id: "header" };
+
+type FeedRow = PostWithAuthor | typeof HEADER_ROW;
 
 interface Props {
   /** Give the feed a `key` if its scope changes. */
@@ -30,6 +39,10 @@ interface Props {
   onRefresh?: () => void;
 }
 
+function isPost(row: FeedRow): row is PostWithAuthor {
+  return row !== HEADER_ROW;
+}
+
 export function PostFeed({
   scope,
   header,
@@ -38,9 +51,11 @@ export function PostFeed({
 }: Props): ReactNode {
   const { posts, loadState, nextPageStatus, loadNextPage } = usePostFeed(scope);
   const paddingBottom = useBottomPadding() + COMPOSE_BUTTON_SIZE + spacing.gap;
-  const listRef = useRef<FlashListRef<PostWithAuthor>>(null);
+  const listRef = useRef<FlashListRef<FeedRow>>(null);
   const [menuPost, setMenuPost] = useState<PostWithAuthor | null>(null);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
+  // FlashList calls onEndReached again for each new array.
+  const rows = useMemo(() => [HEADER_ROW, ...posts], [posts]);
   const unsentPostId = posts.find((post) => post.receivedAt === null)?.id;
 
   useEffect(() => {
@@ -59,26 +74,29 @@ export function PostFeed({
     setIsMenuVisible(true);
   }
 
+  function renderPost(post: PostWithAuthor): ReactElement {
+    return (
+      <View style={styles.item}>
+        <PostCard
+          post={post}
+          hasAudienceBadge={!("groupId" in scope)}
+          onComment={() => router.push(`/posts/${post.id}`)}
+          onOpenMenu={() => openMenu(post)}
+        />
+      </View>
+    );
+  }
+
   return (
     <>
       <FlashList
         ref={listRef}
-        data={posts}
-        keyExtractor={(post) => post.id}
-        getItemType={(post) => (post.mediaKeys.length > 0 ? "photo" : "text")}
-        renderItem={({ item: post }) => (
-          <View style={styles.item}>
-            <PostCard
-              post={post}
-              hasAudienceBadge={!("groupId" in scope)}
-              onComment={() => router.push(`/posts/${post.id}`)}
-              onOpenMenu={() => openMenu(post)}
-            />
-          </View>
-        )}
-        maintainVisibleContentPosition={{
-          autoscrollToTopThreshold: TOP_THRESHOLD,
-        }}
+        data={rows}
+        keyExtractor={(row) => row.id}
+        getItemType={(row) => (isPost(row) ? "post" : "header")}
+        renderItem={({ item }) =>
+          isPost(item) ? renderPost(item) : <>{header}</>
+        }
         onEndReached={loadNextPage}
         onEndReachedThreshold={1}
         contentContainerStyle={{ paddingBottom }}
@@ -86,21 +104,17 @@ export function PostFeed({
           ...loadState,
           refresh: refreshFeed,
         })}
-        ListHeaderComponent={<>{header}</>}
-        ListEmptyComponent={
-          <View style={styles.item}>
+        ListFooterComponent={
+          posts.length > 0 ? (
+            <FeedFooter status={nextPageStatus} onLoad={loadNextPage} />
+          ) : (
             <LoadFallback
               loadState={loadState}
               skeleton={<SkeletonCard rowCount={1} hasPicture />}
             >
               {emptyState}
             </LoadFallback>
-          </View>
-        }
-        ListFooterComponent={
-          posts.length > 0 ? (
-            <FeedFooter status={nextPageStatus} onLoad={loadNextPage} />
-          ) : null
+          )
         }
         ListFooterComponentStyle={styles.item}
       />

@@ -8,6 +8,7 @@ import { Chip } from "@/components/common/Chip";
 import { ChipRow } from "@/components/common/ChipRow";
 import { RoundButton } from "@/components/common/RoundButton";
 import { TabHeader } from "@/components/common/TabHeader";
+import { NextHuntCard } from "@/components/hunts/NextHuntCard";
 import { NotificationButton } from "@/components/notifications/NotificationButton";
 import { useProfile } from "@/hooks/useProfile";
 import { getFirstName } from "@/lib/text";
@@ -37,6 +38,7 @@ export function WallHeader({ filter, onFilterChange }: Props): ReactNode {
         <NotificationButton />
       </TabHeader>
       <View style={styles.content}>
+        <NextHuntCard />
         <ChipRow>
           {FEED_FILTERS.map((option) => (
             <Chip

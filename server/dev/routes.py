@@ -9,6 +9,9 @@ from flask import Blueprint, request
 from dev.demo.accounts import DEMO_ACCOUNTS
 from dev.gateways import AdjustableClock, FakeIdentityProvider, RecordingPushGateway
 from layon.accounts.authentication import allow_anonymous
+from layon.accounts.models import UserRole
+from layon.core.database import commit_transaction
+from layon.moderation.operations import set_user_role
 
 
 def create_dev_blueprint(
@@ -26,6 +29,13 @@ def create_dev_blueprint(
     def create_id_token() -> dict[str, str]:
         body = request.get_json()
         return {"idToken": identity_provider.create_id_token(body["subject"], body["email"], body["name"])}
+
+    @blueprint.post("/moderators")
+    @allow_anonymous
+    def grant_moderator_role() -> dict[str, str]:
+        set_user_role(request.get_json()["email"], UserRole.MODERATOR)
+        commit_transaction()
+        return {}
 
     @blueprint.put("/clock")
     @allow_anonymous

@@ -55,3 +55,7 @@ export async function getFeedPosts(
 ): Promise<ApiSchemas["Post"][]> {
   return (await user.api.get("/posts", { params })).data.posts;
 }
+
+export async function grantModeratorRole(user: ApiUser) {
+  await user.api.post("/dev/moderators", { email: user.account.email });
+}
