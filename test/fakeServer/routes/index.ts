@@ -8,4 +8,5 @@ export { registerMediaRoutes } from "./media";
 export { registerNotificationsRoutes } from "./notifications";
 export { registerObservationsRoutes } from "./observations";
 export { registerPersonalDataRoutes } from "./personalData";
+export { registerPostsRoutes } from "./posts";
 export { registerTerritoriesRoutes } from "./territories";

@@ -1,0 +1,22 @@
+import type { Page } from "@playwright/test";
+
+import { pickGalleryPhotos, pressButton } from "./phone";
+
+export function selectOption(page: Page, name: string) {
+  return page.getByRole("radio", { name }).click();
+}
+
+/** Opens the compose screen and fills it, without publishing. */
+export async function startPost(
+  page: Page,
+  text: string,
+  photoPaths: string[] = [],
+) {
+  await pressButton(page, "Nouvelle publication");
+  await page.getByLabel("Texte de la publication").fill(text);
+  if (photoPaths.length > 0) {
+    await pressButton(page, "Ajouter une photo");
+    await pickGalleryPhotos(page, photoPaths);
+    await page.getByLabel(`Retirer la photo ${photoPaths.length}`).waitFor();
+  }
+}
