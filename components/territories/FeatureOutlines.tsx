@@ -1,10 +1,10 @@
 import { MapTrifoldIcon } from "phosphor-react-native/src/icons/MapTrifold";
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import Svg, { Circle, Path, Rect } from "react-native-svg";
+import { StyleSheet, View } from "react-native";
+import Svg, { Circle, Path } from "react-native-svg";
 
-import { IconTile } from "@/components/common/IconTile";
-import { getBounds } from "@/lib/geometry/bounds";
+import { getDriveColors } from "@/components/map/territoryShapes";
+import { getBounds, getGeometryBounds } from "@/lib/geometry/bounds";
 import {
   createOutlinePath,
   createProjection,
@@ -13,29 +13,30 @@ import {
 } from "@/lib/thumbnail";
 import type { Feature } from "@/services/database/schema/territories";
 import { colors } from "@/theme";
-import { thumbnailColors } from "@/theme/territoryColors";
+import { thumbnailColors } from "@/theme/mapColors";
 
 type Shape = Pick<Feature, "type" | "geometry">;
 
+interface Props {
+  features: Shape[];
+  size: number;
+}
+
 interface ShapeProps {
   shape: Shape;
-  index: number;
+  color: string;
   projectPosition: Projection;
 }
 
-function ThumbnailShape({
+function ShapeOutline({
   shape: { type, geometry },
-  index,
+  color,
   projectPosition,
 }: ShapeProps): ReactNode {
   if (geometry.type === "Point") {
     const { x, y } = projectPosition(geometry.coordinates);
-    return <Circle cx={x} cy={y} r={3.5} fill={colors.surface} />;
+    return <Circle cx={x} cy={y} r={3.5} fill={color} />;
   }
-  const color =
-    type === "drive"
-      ? thumbnailColors.drives[index % thumbnailColors.drives.length]
-      : colors.surface;
   return (
     <Path
       d={createOutlinePath(geometry, projectPosition)}
@@ -50,39 +51,37 @@ function ThumbnailShape({
 }
 
 /** Decorative. Shows the areas of `features`, or their points if there is no area. */
-export function FeatureOutlines({
-  features,
-  size,
-}: {
-  features: Shape[];
-  size: number;
-}): ReactNode {
+export function FeatureOutlines({ features, size }: Props): ReactNode {
   const areas = features.filter(({ type }) => type !== "poi");
-  const shapes = areas.length > 0 ? areas : features;
+  const shapes = (areas.length > 0 ? areas : features).map((shape, index) => ({
+    ...shape,
+    ...getGeometryBounds(shape.geometry),
+    id: String(index),
+  }));
   const bounds = getBounds(shapes.map(({ geometry }) => geometry));
+  const frame = { width: size, height: size, borderRadius: size / 5 };
   if (!bounds) {
-    return <IconTile icon={MapTrifoldIcon} weight="light" size={size} />;
+    return (
+      <View style={[styles.emptyTile, frame]}>
+        <MapTrifoldIcon size={size / 2} weight="light" color={colors.primary} />
+      </View>
+    );
   }
 
   const projectPosition = createProjection(bounds);
+  const driveColors = getDriveColors(shapes, "dark");
   return (
-    <View aria-hidden>
+    <View aria-hidden style={[styles.tile, frame]}>
       <Svg
         width={size}
         height={size}
         viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}
       >
-        <Rect
-          width={VIEW_BOX_SIZE}
-          height={VIEW_BOX_SIZE}
-          rx={20}
-          fill={thumbnailColors.background}
-        />
-        {shapes.map((shape, index) => (
-          <ThumbnailShape
-            key={index}
+        {shapes.map((shape) => (
+          <ShapeOutline
+            key={shape.id}
             shape={shape}
-            index={index}
+            color={driveColors.get(shape.id) ?? colors.surface}
             projectPosition={projectPosition}
           />
         ))}
@@ -90,3 +89,12 @@ export function FeatureOutlines({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  tile: { backgroundColor: thumbnailColors.satellite.forest },
+  emptyTile: {
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: colors.primarySoft,
+  },
+});

@@ -10,7 +10,7 @@ import type { Drawing, VertexAddress } from "./drawing";
 const MAX_VERTEX_HANDLE_COUNT = 50;
 const MAX_MIDPOINT_HANDLE_COUNT = 25;
 // As fractions of the view's width.
-const MIN_VERTEX_SPACING = 0.06;
+const MIN_VERTEX_SPACING = 0.1;
 const MIN_SPLITTABLE_SEGMENT_LENGTH = 0.2;
 
 export interface Handle {

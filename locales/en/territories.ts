@@ -76,6 +76,8 @@ export const territories: typeof french = {
       zoom: "Zoom in to see every point",
       point: "Tap the map to place the point",
     },
+    vertexCount_one: "{{number}} point",
+    vertexCount_other: "{{number}} points",
     perimeter: "perimeter {{distance}}",
     vertex: "Point {{number}}",
     midpoint: "Insert a point after point {{number}}",

@@ -79,6 +79,8 @@ export const territories = {
       zoom: "Zoomez pour voir tous les points",
       point: "Touchez la carte pour placer le point",
     },
+    vertexCount_one: "{{number}} point",
+    vertexCount_other: "{{number}} points",
     perimeter: "périmètre {{distance}}",
     vertex: "Point {{number}}",
     midpoint: "Insérer un point après le point {{number}}",

@@ -83,13 +83,9 @@ function getValidGeometry(geometry: FeatureGeometry): FeatureGeometry {
 }
 
 /** Drops a category or stand number that the type or category excludes. */
-function createVersion(
-  input: FeatureInput,
-  metadata: Omit<FeatureVersion, keyof FeatureInput>,
-): FeatureVersion {
+function getContent(input: FeatureInput): Required<FeatureInput> {
   const category = input.type === "poi" ? (input.category ?? "other") : null;
   return {
-    ...metadata,
     type: input.type,
     name: input.name,
     category,
@@ -117,7 +113,7 @@ function writeFeature(
   const updatedAt = storedFeature
     ? clock.getTimestampAfter(storedFeature.updatedAt)
     : clock.getTimestamp();
-  const version = createVersion(input, { id, territoryId, updatedAt, deleted });
+  const version = { ...getContent(input), id, territoryId, updatedAt, deleted };
 
   database.runTransaction(() => {
     storeFeatures(database, [version]);
@@ -145,6 +141,7 @@ export function createFeature(
   return id;
 }
 
+/** Writes nothing if no value changes, since that would override another user's edit. */
 export function updateFeature(
   session: Session,
   feature: Feature,
@@ -153,11 +150,13 @@ export function updateFeature(
   const geometry = changes.geometry
     ? getValidGeometry(changes.geometry)
     : feature.geometry;
-  writeFeature(session, feature.territoryId, feature.id, {
-    ...feature,
-    ...changes,
-    geometry,
-  });
+  const input = { ...feature, ...changes, geometry };
+  if (
+    feature.deleted ||
+    JSON.stringify(getContent(input)) !== JSON.stringify(getContent(feature))
+  ) {
+    writeFeature(session, feature.territoryId, feature.id, input);
+  }
 }
 
 export function deleteFeature(session: Session, feature: Feature): void {
@@ -196,17 +195,14 @@ export function saveFeatures(
   const { database, adapters, clock } = session;
   const territory = getWritableTerritory(database, territoryId, inputs.length);
   const updatedAt = clock.getTimestamp();
-  const versions = inputs.map((input) =>
-    createVersion(
-      { ...input, geometry: getValidGeometry(input.geometry) },
-      {
-        id: adapters.idGenerator.createId(),
-        territoryId,
-        updatedAt,
-        deleted: false,
-      },
-    ),
-  );
+  const versions = inputs.map((input) => ({
+    ...getContent(input),
+    geometry: getValidGeometry(input.geometry),
+    id: adapters.idGenerator.createId(),
+    territoryId,
+    updatedAt,
+    deleted: false,
+  }));
 
   database.runTransaction(() => {
     storeFeatures(database, versions);

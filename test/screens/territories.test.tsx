@@ -1,11 +1,12 @@
+import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { toCoordinate } from "@/lib/geometry/positions";
 import { getFeatures } from "@/services/database/queries/features";
 import {
-  createDemoTerritory,
   createFeature,
   createTerritory,
+  createTerritoryLink,
   shareTerritory,
   SQUARE,
 } from "@/test/support/api/territories";
@@ -160,11 +161,10 @@ test("deleting a feature sends its tombstone after a confirmation", async () => 
 });
 
 test("the feature search ignores accents", async () => {
-  const phone = await createSignedInPhone();
-  const { id } = await createDemoTerritory(phone.user);
-  await renderApp(phone, `/territories/${id}/features`);
+  await openMapTab([{ name: "Le gros chêne" }, { name: "La Combe" }]);
+  await pressButton("Rechercher un élément");
 
-  fireEvent.changeText(screen.getByLabelText("Rechercher un élément"), "chene");
+  fireEvent.changeText(screen.getByRole("searchbox"), "chene");
   await advanceAppTime();
 
   expect(screen.getByLabelText(/sur la carte$/)).toHaveAccessibleName(
@@ -189,4 +189,16 @@ test("the owner shares with a hunter and makes them an editor", async () => {
   expect((await hunter.api.get("/territories")).data).toMatchObject([
     { role: "editor" },
   ]);
+});
+
+test("a link opened while the app is running shows its territory", async () => {
+  const { phone } = await openMapTab();
+  const owner = await createServerUser(phone.server);
+  const territory = await createTerritory(owner, "Bois de Freyr");
+  const link = await createTerritoryLink(owner, territory.id);
+
+  await act(async () => router.navigate(`/territory-link/${link.id}`));
+  await advanceAppTime();
+
+  expect(screen.getByText("Bois de Freyr")).toBeVisible();
 });

@@ -13,6 +13,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Notice } from "@/components/common/Notice";
+import type { BaseMapProps } from "@/components/map/BaseMap";
 import { MapControls } from "@/components/map/MapControls";
 import { OwnPositionMarker } from "@/components/map/OwnPositionMarker";
 import { TerritoryMap } from "@/components/map/TerritoryMap";
@@ -41,19 +42,26 @@ interface Props {
   onPress: (position: Position) => void;
 }
 
-/** An empty drawing opens on the Map tab's view. Bounds of zero height keep its width, and so its zoom. */
-function getInitialBounds(geometry: AreaGeometry): Bounds | null {
+/** Frames the shape below the header. An empty drawing keeps the Map tab's centre and, by bounds of zero height, its width. */
+function getInitialFrame(
+  geometry: AreaGeometry,
+  headerHeight: number,
+): Pick<BaseMapProps, "bounds" | "padding"> {
+  // The panel's rounded corners overlap the map.
+  const bottom = radii.sheet;
   if (geometry.coordinates.length > 0) {
-    return getGeometryBounds(geometry);
+    return {
+      bounds: getGeometryBounds(geometry),
+      padding: { top: headerHeight, bottom },
+    };
   }
   const { viewport } = useMapTabStore.getState();
-  return (
-    viewport && {
-      ...viewport.bounds,
-      south: viewport.center.lat,
-      north: viewport.center.lat,
-    }
-  );
+  const bounds = viewport && {
+    ...viewport.bounds,
+    south: viewport.center.lat,
+    north: viewport.center.lat,
+  };
+  return { bounds, padding: { top: bottom, bottom } };
 }
 
 export function DrawingMap({
@@ -66,7 +74,9 @@ export function DrawingMap({
   const { t } = useTranslation();
   const tone = useMapTone();
   const top = useSafeAreaInsets().top + MARGIN;
-  const [initialBounds] = useState(() => getInitialBounds(geometry));
+  const [initialFrame] = useState(() =>
+    getInitialFrame(geometry, top + sizes.touchTarget),
+  );
   const [viewBounds, setViewBounds] = useState<Bounds | null>(null);
   const { drawing, error } = editor;
   const handles = useMemo(
@@ -101,8 +111,7 @@ export function DrawingMap({
         ref={mapRef}
         territoryId={target.territoryId}
         hiddenFeatureId={target.featureId}
-        bounds={initialBounds}
-        padding={{ top: top + sizes.touchTarget, bottom: radii.sheet }}
+        {...initialFrame}
         hasScale
         onPress={(coordinate) => onPress(toPosition(coordinate))}
         onIdle={({ bounds }) => setViewBounds(bounds)}
@@ -167,5 +176,6 @@ const styles = StyleSheet.create({
     pointerEvents: "box-none",
   },
   controls: { alignSelf: "flex-end" },
-  error: { bottom: radii.sheet + MARGIN },
+  // Above the scale and the attribution.
+  error: { bottom: radii.sheet + sizes.row },
 });

@@ -4,7 +4,12 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
 import { useLocale } from "@/hooks/useLocale";
-import { formatDistance, formatHectares, joinDetails } from "@/lib/formatting";
+import {
+  formatDistance,
+  formatHectares,
+  formatNumber,
+  joinDetails,
+} from "@/lib/formatting";
 import { getAreaHectares, getPerimeterM } from "@/lib/geometry/area";
 import type { AreaGeometry } from "@/lib/geometry/types";
 import { spacing } from "@/theme";
@@ -51,7 +56,10 @@ export function DrawingSummary({
       </View>
       <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
         {joinDetails(
-          t("territories.pointCount", { count: vertexCount }),
+          t("territories.drawing.vertexCount", {
+            count: vertexCount,
+            number: formatNumber(vertexCount, locale),
+          }),
           areaHectares > 0 &&
             t("territories.drawing.perimeter", {
               distance: formatDistance(perimeterM, locale),

@@ -8,7 +8,6 @@ import { ButtonRow } from "@/components/common/ButtonRow";
 import { ConfirmDialog } from "@/components/common/ConfirmDialog";
 import { Notice } from "@/components/common/Notice";
 import { Sheet } from "@/components/common/Sheet";
-import { SyncFailure } from "@/components/sync/SyncFailure";
 import { useDraftForm } from "@/hooks/useDraftForm";
 import { useOperationRunner } from "@/hooks/useOperationRunner";
 import { useSession } from "@/hooks/useSession";
@@ -19,9 +18,11 @@ import {
   featureFormSchema,
   type FeatureFormValues,
 } from "@/lib/validation/territories";
+import { translateErrorCode } from "@/locales";
 import type { Feature } from "@/services/database/schema/territories";
 import { deleteFeature, updateFeature } from "@/services/operations/features";
 import { getFeatureKey } from "@/services/sync/features/territories/keys";
+import { retryOutboxItem } from "@/services/sync/outbox";
 import { getDraft } from "@/stores/draftStore";
 
 import { FeatureFields } from "./FeatureFields";
@@ -105,7 +106,19 @@ export function FeatureEditorSheet({
       >
         <FeatureSummaryRow feature={feature} />
         {syncStatus.state === "failed" && (
-          <SyncFailure item={syncStatus.failedItem} />
+          <Notice
+            tone="danger"
+            message={translateErrorCode(
+              syncStatus.failedItem.errorCode ?? "unknown",
+            )}
+          >
+            <Button
+              size="small"
+              variant="secondary"
+              label={t("common.actions.retry")}
+              onPress={() => retryOutboxItem(session, syncStatus.failedItem.id)}
+            />
+          </Notice>
         )}
         {feature.deleted && (
           <Notice message={t("territories.editor.deleted")} />
@@ -120,7 +133,6 @@ export function FeatureEditorSheet({
             />
           </Notice>
         )}
-        <FeatureFields control={form.control} hasCategory={type === "poi"} />
         {!isNew && (
           <ButtonRow>
             <Button
@@ -143,6 +155,7 @@ export function FeatureEditorSheet({
             />
           </ButtonRow>
         )}
+        <FeatureFields control={form.control} hasCategory={type === "poi"} />
       </Sheet>
       <ConfirmDialog
         isVisible={isDialogVisible}

@@ -1,6 +1,6 @@
 import { createURL } from "expo-linking";
-import { LinkBreakIcon } from "phosphor-react-native/src/icons/LinkBreak";
 import { LinkSimpleIcon } from "phosphor-react-native/src/icons/LinkSimple";
+import { ProhibitIcon } from "phosphor-react-native/src/icons/Prohibit";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -93,7 +93,7 @@ export function LinkCard({ territory }: { territory: Territory }): ReactNode {
         isVisible={isDialogVisible}
         onClose={() => setIsDialogVisible(false)}
         onConfirm={() => revokeLink(session, territory)}
-        icon={LinkBreakIcon}
+        icon={ProhibitIcon}
         title={t("territories.link.revoke.title")}
         message={t("territories.link.revoke.message")}
         confirmLabel={t("territories.link.revoke.action")}

@@ -1,8 +1,10 @@
 """A grant is one reason why a user has a role on a territory. The highest of a user's grants wins."""
 
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import Select, Subquery, Text, and_, case, cast, exists, null, or_, select, union_all
+from sqlalchemy.orm import QueryableAttribute
 
 from layon.core.clock import get_current_time
 from layon.groups.models import Group, GroupMember, MembershipStatus
@@ -31,15 +33,11 @@ def select_permanent_grants() -> Subquery:
     ).subquery()
 
 
-def select_guest_grants() -> Subquery:
-    """Select (territory_id, user_id, role, hunt_starts_at, expires_at) for the participants of unfinished hunts.
+def select_guest_grants(user_id: QueryableAttribute[UUID]) -> Select[UUID | None, UUID, str, datetime, datetime]:
+    """Select (territory_id, user_id, role, hunt_starts_at, expires_at) from the unfinished hunts.
 
     A scheduled hunt stops granting access if its organiser loses the editor role. A live hunt keeps its map.
     """
-    participants = union_all(
-        select(HuntDay.id.label("hunt_day_id"), HuntDay.organiser_id.label("user_id")),
-        select(Invitation.hunt_day_id, Invitation.user_id).where(Invitation.status == InvitationStatus.ACCEPTED),
-    ).subquery()
     grants = select_permanent_grants()
     can_organiser_edit = exists().where(
         grants.c.territory_id == HuntDay.territory_id,
@@ -48,26 +46,27 @@ def select_guest_grants() -> Subquery:
     )
     is_live = HuntDay.state == HuntState.LIVE
     expires_at = case((is_live, HuntDay.live_started_at + MAX_LIVE_DURATION), else_=HuntDay.ends_at)
-    return (
-        select(
-            HuntDay.territory_id,
-            participants.c.user_id,
-            cast(TerritoryRole.GUEST.value, Text).label("role"),
-            HuntDay.starts_at.label("hunt_starts_at"),
-            expires_at.label("expires_at"),
-        )
-        .join(participants, participants.c.hunt_day_id == HuntDay.id)
-        .where(
-            or_(is_live, and_(HuntDay.state == HuntState.SCHEDULED, can_organiser_edit)),
-            expires_at > get_current_time(),
-        )
-        .subquery()
+    return select(
+        HuntDay.territory_id,
+        user_id.label("user_id"),
+        cast(TerritoryRole.GUEST.value, Text).label("role"),
+        HuntDay.starts_at.label("hunt_starts_at"),
+        expires_at.label("expires_at"),
+    ).where(
+        or_(is_live, and_(HuntDay.state == HuntState.SCHEDULED, can_organiser_edit)),
+        expires_at > get_current_time(),
     )
 
 
 def select_grants() -> Subquery:
     """Select every grant, with the columns of select_guest_grants."""
-    return union_all(select(select_guest_grants()), select(select_permanent_grants(), null(), null())).subquery()
+    return union_all(
+        select_guest_grants(HuntDay.organiser_id),
+        select_guest_grants(Invitation.user_id)
+        .join(HuntDay.invitations)
+        .where(Invitation.status == InvitationStatus.ACCEPTED),
+        select(select_permanent_grants(), null(), null()),
+    ).subquery()
 
 
 def select_territory_user_ids(territory_id: UUID) -> Select[UUID]:

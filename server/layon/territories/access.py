@@ -74,8 +74,13 @@ def get_owned_territory(user: User, territory_id: UUID) -> Territory:
 
 def lock_territory(territory: Territory) -> None:
     """Reload territory and hold its row lock until the commit."""
-    db.session.refresh(territory, with_for_update={"key_share": True})
-    if territory.deleted_at is not None:
+    statement = (
+        select(Territory)
+        .where(Territory.id == territory.id, Territory.deleted_at.is_(None))
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    if db.session.scalar(statement) is None:
         raise NotFoundError("territory_not_found", f"territory_id={territory.id} was deleted")
 
 

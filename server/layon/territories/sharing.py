@@ -98,11 +98,13 @@ def share_with_group(user: User, territory_id: UUID, group_id: UUID, role: Share
 
 def delete_share(user: User, territory_id: UUID, recipient_id: UUID) -> None:
     """The owner may delete any share, and a recipient their own. Idempotent."""
-    if find_territory_access(user, territory_id) is None:
+    access = find_territory_access(user, territory_id)
+    if access is None:
         return
     if recipient_id != user.id:
         get_owned_territory(user, territory_id)
 
+    lock_territory(access.territory)
     if share := find_share(territory_id, recipient_id):
         request_pull({*get_recipient_user_ids(share), share.territory.owner_id} - {user.id})
         db.session.delete(share)

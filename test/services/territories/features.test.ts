@@ -214,3 +214,11 @@ test("saveFeatures refuses to exceed 5,000 features", async () => {
     saveFeatures(phone.session, territoryId, Array(5000).fill(DRIVE)),
   ).toThrow("at most 5000 features");
 });
+
+test("saving unchanged values sends nothing", async () => {
+  const { phone, featureId } = await createSharedFeature();
+
+  renameFeature(phone, featureId, "Original");
+
+  expect(getUnsentItems(phone.session.database)).toEqual([]);
+});

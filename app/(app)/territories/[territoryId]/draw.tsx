@@ -20,10 +20,10 @@ export default function DrawingScreen(): ReactNode {
     featureId?: string;
   }>();
   const territory = useDatabaseQuery(findTerritory, territoryId);
-  // A tombstone keeps the drawing open: saving it is a newer write, which restores the feature.
+  // The drawing outlives its feature: saving restores a tombstone, and creates a feature that was discarded.
   const feature = useDatabaseQuery(findFeature, featureId ?? "");
-  const isValidTarget = featureId
-    ? feature?.type === type
+  const isValidTarget = feature
+    ? feature.type === type
     : FEATURE_TYPES.includes(type);
 
   if (!territory || !canEditTerritory(territory) || !isValidTarget) {

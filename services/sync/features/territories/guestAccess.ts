@@ -1,10 +1,10 @@
 import { getHuntPhase, isOpenPhase, isParticipant } from "@/lib/huntTiming";
 import { MINUTE_MS } from "@/lib/time";
-import type { Database } from "@/services/database/database";
+import { getOwnHuntDays } from "@/services/database/queries/huntDays";
 import {
-  getOwnHuntDays,
-  type HuntDayView,
-} from "@/services/database/queries/huntDays";
+  getLiveHunts,
+  isLiveModeActive,
+} from "@/services/database/queries/liveHunts";
 import {
   deleteTerritoryRows,
   getTerritories,
@@ -14,23 +14,14 @@ import type { Session } from "@/services/session";
 
 const CHECK_INTERVAL_MS = MINUTE_MS;
 
-function getTerritoryHuntDays(
-  database: Database,
-  territoryId: string,
-): HuntDayView[] {
-  return getOwnHuntDays(database).filter(
-    (huntDay) => huntDay.territoryId === territoryId,
-  );
-}
-
 export function isUsedByLiveMode(
   { database, clock }: Session,
   territoryId: string,
 ): boolean {
-  return getTerritoryHuntDays(database, territoryId).some(
-    (huntDay) =>
-      isParticipant(huntDay) &&
-      getHuntPhase(huntDay, clock.getTimeMs()) === "live",
+  return getLiveHunts(database).some(
+    (hunt) =>
+      hunt.territoryId === territoryId &&
+      isLiveModeActive(hunt, clock.getTimeMs()),
   );
 }
 
@@ -39,7 +30,9 @@ function hasGuestAccess(
   { database, clock }: Session,
   { id, guestAccessEndsAt }: Territory,
 ): boolean {
-  const huntDays = getTerritoryHuntDays(database, id);
+  const huntDays = getOwnHuntDays(database).filter(
+    ({ territoryId }) => territoryId === id,
+  );
   if (huntDays.length === 0) {
     return (
       guestAccessEndsAt !== null && guestAccessEndsAt > clock.getTimestamp()
