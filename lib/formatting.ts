@@ -36,10 +36,19 @@ export function formatHectares(
   return formatQuantity(areaHectares, "ha", locale, fractionDigitCount);
 }
 
-export function formatDistance(distanceM: number, locale: Locale): string {
+export function formatDistance(
+  distanceM: number,
+  locale: Locale,
+  kilometreFractionDigitCount = 1,
+): string {
   return Math.round(distanceM) < 1000
     ? formatQuantity(distanceM, "m", locale)
-    : formatQuantity(distanceM / 1000, "km", locale, 1);
+    : formatQuantity(
+        distanceM / 1000,
+        "km",
+        locale,
+        kilometreFractionDigitCount,
+      );
 }
 
 export function formatMegabytes(byteCount: number, locale: Locale): string {

@@ -3,8 +3,8 @@ import type { BaseLayer } from "@/lib/maps/baseLayers";
 import { colors } from "./colors";
 
 export const mapColors = {
-  /** Shown where no tile is drawn. */
-  blank: "#E4E7E0",
+  /** Shown where no tile is drawn. It has the tone of the base layer, so that the outlines keep their contrast. */
+  blank: { dark: "#3B4A3D", light: "#E4E7E0" },
   ownPositionHalo: "rgba(47, 123, 245, 0.24)",
   attributionFill: "rgba(255, 255, 255, 0.78)",
 } as const;

@@ -16,6 +16,7 @@ import {
 } from "react-native";
 
 import { EmptyState } from "@/components/common/EmptyState";
+import { useMapTone } from "@/hooks/map/useBaseLayer";
 import { type MapHandle, useMapCamera } from "@/hooks/map/useMapCamera";
 import { useMapTiles } from "@/hooks/map/useMapTiles";
 import { MapViewportContext } from "@/hooks/map/useMapViewport";
@@ -30,6 +31,7 @@ import {
 import { mapColors } from "@/theme/mapColors";
 
 import { ATTRIBUTION_HEIGHT, MapAttribution } from "./MapAttribution";
+import { MapLabel } from "./MapLabel";
 import { MAX_SCALE_WIDTH, ScaleBar } from "./ScaleBar";
 
 // France, Switzerland and Belgium.
@@ -86,6 +88,7 @@ export function BaseMap({
     () => getViewport(idleCamera, size),
     [idleCamera, size],
   );
+  const tone = useMapTone();
   const tiles = useMapTiles(viewport);
 
   const reportIdle = useEffectEvent(() => onIdle?.(viewport));
@@ -128,6 +131,7 @@ export function BaseMap({
           ref={viewRef}
           initialCamera={idleCamera}
           mapboxStyle={tiles.mapboxStyle}
+          backgroundColor={mapColors.blank[tone]}
           rasters={tiles.rasters}
           isInteractive={isInteractive}
           logoPosition={{
@@ -145,26 +149,30 @@ export function BaseMap({
         </MapView>
       </MapViewportContext>
       <View style={[styles.ornaments, { left, right, bottom }]}>
+        {tiles.isCadastreMissing && (
+          <MapLabel title={t("maps.noCadastre.label")} />
+        )}
+        {isInteractive && tiles.offlineAlternative && (
+          <MapLabel
+            title={t(`maps.layers.${tiles.offlineAlternative}`)}
+            detail={t("maps.offline.alternative")}
+          />
+        )}
         {hasScale && <ScaleBar camera={idleCamera} />}
-        <MapAttribution
-          attributions={
-            tiles.isCadastreMissing
-              ? [t("maps.noCadastre.label")]
-              : tiles.attributions
-          }
-        />
+        <MapAttribution attributions={tiles.attributions} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1, overflow: "hidden", backgroundColor: mapColors.blank },
+  map: { flex: 1, overflow: "hidden", backgroundColor: mapColors.blank.light },
   staticMap: { pointerEvents: "none" },
   explanation: { justifyContent: "center" },
   ornaments: {
     position: "absolute",
     alignItems: "flex-start",
+    gap: 2,
     paddingHorizontal: ORNAMENT_MARGIN,
     pointerEvents: "none",
   },

@@ -1,4 +1,5 @@
 import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useLocale } from "@/hooks/useLocale";
@@ -25,6 +26,8 @@ export const FeatureMarker = memo(function FeatureMarker({
   feature,
   onPress,
 }: Props): ReactNode {
+  // The label functions read the current language, so a change of it must render this memoised component.
+  useTranslation();
   const locale = useLocale();
   const isDrive = feature.type === "drive";
 

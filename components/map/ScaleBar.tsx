@@ -15,7 +15,7 @@ export function ScaleBar({ camera }: { camera: MapCamera }): ReactNode {
   const { t } = useTranslation();
   const color = useMapTone() === "dark" ? "surface" : "text";
   const { distanceM, width } = getScaleBar(camera, MAX_SCALE_WIDTH);
-  const distance = formatDistance(distanceM, useLocale());
+  const distance = formatDistance(distanceM, useLocale(), 0);
 
   return (
     <View accessible role="img" aria-label={t("maps.scale", { distance })}>

@@ -58,7 +58,8 @@ function createMap(
 
 /** Draws the rasters, shapes and markers. Mapbox styles need Mapbox's own SDK, so `mapboxStyle` is ignored. */
 export function MaplibreView(props: MapViewProps): ReactNode {
-  const { ref, rasters, onCameraChange, onPress, children } = props;
+  const { ref, backgroundColor, rasters, onCameraChange, onPress, children } =
+    props;
   const containerRef = useRef<HTMLDivElement>(null);
   const mapRef = useRef<MaplibreMap>(null);
   const [instance, setInstance] = useState<MaplibreInstance | null>(null);
@@ -108,7 +109,12 @@ export function MaplibreView(props: MapViewProps): ReactNode {
     <>
       <div
         ref={containerRef}
-        style={{ position: "absolute", inset: 0, isolation: "isolate" }}
+        style={{
+          position: "absolute",
+          inset: 0,
+          isolation: "isolate",
+          backgroundColor,
+        }}
       />
       {instance && (
         <MaplibreContext value={instance}>

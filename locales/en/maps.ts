@@ -24,6 +24,7 @@ export const maps: typeof french = {
   offline: {
     map: "Offline map",
     ready: "Map ready offline",
+    alternative: "is the layer to use offline",
     territoryTitle: "{{name}} offline",
     download: "Download for offline",
     estimate: "{{layerName}} · about {{size}}",

@@ -22,6 +22,7 @@ export const maps = {
   offline: {
     map: "Carte hors ligne",
     ready: "Carte prête hors ligne",
+    alternative: "est le fond à choisir sans réseau",
     territoryTitle: "{{name}} hors ligne",
     download: "Télécharger la carte",
     estimate: "{{layerName}} · environ {{size}}",

@@ -1,3 +1,4 @@
+import type { BaseLayer } from "@/lib/maps/baseLayers";
 import { intersectBounds } from "@/lib/maps/boundsRelations";
 import { getMapRasters } from "@/services/database/queries/mapRasters";
 import { getOfflineMaps } from "@/services/database/queries/offlineMaps";
@@ -18,6 +19,25 @@ export interface MapTiles {
   attributions: string[];
   /** True for the cadastre layer where no raster provides it. */
   isCadastreMissing: boolean;
+  /** While offline, a layer that is downloaded for this view if the current one is not. */
+  offlineAlternative: BaseLayer | undefined;
+}
+
+function findOfflineAlternative({
+  layer,
+  viewport,
+  storedRegions,
+  isOffline,
+}: DrawingContext): BaseLayer | undefined {
+  const downloadedLayers = storedRegions
+    .filter(
+      (region) =>
+        region.isComplete && intersectBounds(region.bounds, viewport.bounds),
+    )
+    .map((region) => region.layer);
+  return isOffline && !downloadedLayers.includes(layer)
+    ? downloadedLayers.at(0)
+    : undefined;
 }
 
 export function getMapTiles(
@@ -43,5 +63,6 @@ export function getMapTiles(
       ...new Set(visibleRasters.map((raster) => raster.attribution)),
     ],
     isCadastreMissing: view.layer === "cadastre" && visibleRasters.length === 0,
+    offlineAlternative: findOfflineAlternative(context),
   };
 }

@@ -40,6 +40,7 @@ async function renderMap(
       ref={null}
       initialCamera={{ center: COORDINATE, zoom: 14 }}
       mapboxStyle={MAPBOX_STYLES.satellite}
+      backgroundColor="white"
       rasters={[]}
       isInteractive
       logoPosition={{ left: 0, bottom: 0 }}

@@ -31,7 +31,7 @@ def test_list_map_rasters_returns_401_without_token(client):
 
 
 def test_example_file_has_a_cadastre_per_country():
-    assert [raster["id"] for raster in load_map_rasters(EXAMPLE_FILE)] == ["fr-cadastre", "ch-cadastre", "be-cadastre"]
+    assert [raster["id"] for raster in load_map_rasters(EXAMPLE_FILE)] == ["ch-cadastre", "fr-cadastre", "be-cadastre"]
 
 
 @pytest.mark.parametrize(

@@ -46,8 +46,9 @@ export interface MapViewProps {
   ref: Ref<MapViewHandle>;
   /** Read whenever the engine creates its map, which it may do again for another style. */
   initialCamera: MapCamera;
-  /** Null draws a plain background, which needs no network. */
+  /** Null draws `backgroundColor`, which needs no network. */
   mapboxStyle: MapboxStyle | null;
+  backgroundColor: string;
   rasters: RasterSource[];
   isInteractive: boolean;
   /** The position of the provider's logo. */

@@ -231,3 +231,18 @@ describe("the raster TileSource", () => {
     });
   });
 });
+
+test.each([
+  { layer: "satellite", isOffline: true, expectedLayer: "topographic" },
+  { layer: "satellite", isOffline: false, expectedLayer: undefined },
+  { layer: "topographic", isOffline: true, expectedLayer: undefined },
+] as const)(
+  "the alternative to $layer is $expectedLayer when isOffline is $isOffline",
+  async ({ expectedLayer, ...view }) => {
+    const phone = await createMapPhone();
+
+    await phone.downloadLayer("topographic");
+
+    expect(getSquareTiles(phone, view).offlineAlternative).toBe(expectedLayer);
+  },
+);

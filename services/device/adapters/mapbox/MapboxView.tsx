@@ -10,28 +10,31 @@ import { StyleSheet } from "react-native";
 import { toCoordinate, toPosition } from "@/lib/geometry/positions";
 import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from "@/lib/maps/camera";
 import type { MapViewProps } from "@/services/device/interfaces/mapEngine";
-import { mapColors } from "@/theme/mapColors";
 
 import { MapboxRasters } from "./MapboxRasters";
 
 const LOGO_WIDTH = 90;
-// An unreachable style URL prevents all rendering, shapes and markers included.
-const BLANK_STYLE_JSON = JSON.stringify({
-  version: 8,
-  sources: {},
-  layers: [
-    {
-      id: "background",
-      type: "background",
-      paint: { "background-color": mapColors.blank },
-    },
-  ],
-});
+
+/** An unreachable style URL prevents all rendering, shapes and markers included. This style needs no request. */
+function createBlankStyleJson(backgroundColor: string): string {
+  return JSON.stringify({
+    version: 8,
+    sources: {},
+    layers: [
+      {
+        id: "background",
+        type: "background",
+        paint: { "background-color": backgroundColor },
+      },
+    ],
+  });
+}
 
 export function MapboxView({
   ref,
   initialCamera,
   mapboxStyle,
+  backgroundColor,
   rasters,
   isInteractive,
   logoPosition,
@@ -55,9 +58,11 @@ export function MapboxView({
   return (
     <MapView
       // iOS hides every MarkerView after a style change, so each style gets a new map.
-      key={mapboxStyle?.url ?? "blank"}
+      key={mapboxStyle?.url ?? backgroundColor}
       styleURL={mapboxStyle?.url}
-      styleJSON={mapboxStyle ? undefined : BLANK_STYLE_JSON}
+      styleJSON={
+        mapboxStyle ? undefined : createBlankStyleJson(backgroundColor)
+      }
       style={styles.map}
       projection="mercator"
       // On Android, a MarkerView is invisible over a SurfaceView in an edge-to-edge window.
