@@ -24,6 +24,19 @@ function getMarkerCircle(page: Page, displayName: string) {
     .locator("..");
 }
 
+/** Starts a hunt, and opens the phones of its organiser and its invitee. */
+async function openTwoPhones(createUser, openPhone) {
+  const organiser = await createUser("Mathieu Roche");
+  const invitee = await createUser("Claire Martin");
+  const huntDay = await createLiveHunt(organiser, [invitee]);
+  const pages: Page[] = await Promise.all([
+    openPhone(organiser),
+    openPhone(invitee),
+  ]);
+  const [organiserPage, inviteePage] = pages;
+  return { organiser, invitee, huntDay, pages, organiserPage, inviteePage };
+}
+
 test.afterEach(({ request, apiUrl }) =>
   request.put(`${apiUrl}/dev/clock`, { data: { offsetMs: 0 } }),
 );
@@ -32,13 +45,10 @@ test("acceptance 8: markers appear, turn grey after 6 minutes offline, then upda
   createUser,
   openPhone,
 }) => {
-  const [organiser, invitee] = [
-    await createUser("Mathieu Roche"),
-    await createUser("Claire Martin"),
-  ];
-  await createLiveHunt(organiser, [invitee]);
-  const pages = [await openPhone(organiser), await openPhone(invitee)];
-  const [organiserPage, inviteePage] = pages;
+  const { organiser, pages, organiserPage, inviteePage } = await openTwoPhones(
+    createUser,
+    openPhone,
+  );
   for (const page of pages) {
     await page.clock.install();
     await restartApp(page);
@@ -69,13 +79,7 @@ test("acceptance 9: a report in four taps gives every participant a marker and a
   createUser,
   openPhone,
 }) => {
-  const [organiser, invitee] = [
-    await createUser("Mathieu Roche"),
-    await createUser("Claire Martin"),
-  ];
-  await createLiveHunt(organiser, [invitee]);
-  const pages = [await openPhone(organiser), await openPhone(invitee)];
-  const [, inviteePage] = pages;
+  const { pages, inviteePage } = await openTwoPhones(createUser, openPhone);
   await Promise.all(pages.map(joinLiveHunt));
   await expect(getVisibleText(inviteePage, "2 localisés sur 2")).toBeVisible();
 
@@ -99,13 +103,8 @@ test("acceptance 11: no position is accepted after the organiser ends the hunt",
   createUser,
   openPhone,
 }) => {
-  const [organiser, invitee] = [
-    await createUser("Mathieu Roche"),
-    await createUser("Claire Martin"),
-  ];
-  const huntDay = await createLiveHunt(organiser, [invitee]);
-  const pages = [await openPhone(organiser), await openPhone(invitee)];
-  const [organiserPage, inviteePage] = pages;
+  const { invitee, huntDay, pages, organiserPage, inviteePage } =
+    await openTwoPhones(createUser, openPhone);
   await Promise.all(pages.map(joinLiveHunt));
 
   await pressButton(organiserPage, "Participants");

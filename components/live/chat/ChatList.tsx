@@ -37,10 +37,10 @@ export function ChatList({
 
   // The user's own entry comes into view even if they had scrolled up.
   useEffect(() => {
-    if (lastUnsentId) {
+    if (isLive && lastUnsentId) {
       listRef.current?.scrollToEnd();
     }
-  }, [lastUnsentId]);
+  }, [isLive, lastUnsentId]);
 
   return (
     // The drawer's animation and the keyboard both change the list's height.

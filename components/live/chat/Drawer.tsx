@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { type ReactNode, useEffect } from "react";
 import {
   BackHandler,
@@ -45,6 +46,7 @@ export function Drawer({
   handleLabel,
   children,
 }: Props): ReactNode {
+  const isFocused = useIsFocused();
   const paddingBottom = useBottomPadding();
   const expandedHeight = Math.max(
     useWindowDimensions().height * EXPANDED_HEIGHT_RATIO,
@@ -59,7 +61,7 @@ export function Drawer({
   }, [height, restingHeight]);
 
   useEffect(() => {
-    if (!isExpanded || Platform.OS !== "android") {
+    if (!isExpanded || !isFocused || Platform.OS !== "android") {
       return undefined;
     }
     const subscription = BackHandler.addEventListener(
@@ -70,7 +72,7 @@ export function Drawer({
       },
     );
     return () => subscription.remove();
-  }, [isExpanded, onExpandedChange]);
+  }, [isExpanded, isFocused, onExpandedChange]);
 
   const toggleDrawer = (): void => onExpandedChange(!isExpanded);
   const tapGesture = Gesture.Tap().runOnJS(true).onStart(toggleDrawer);

@@ -1,8 +1,10 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
 import { Avatar } from "@/components/common/Avatar";
+import { Touchable } from "@/components/common/Touchable";
 import { useEntryByline } from "@/hooks/live/useEntryByline";
 import type { MessageEntry } from "@/services/database/queries/chatEntries";
 import { colors, radii } from "@/theme";
@@ -26,7 +28,14 @@ export function MessageBubble({
   }
   return (
     <View style={styles.row}>
-      <Avatar user={message.author} size={32} />
+      <Touchable
+        role="link"
+        aria-label={message.author.displayName}
+        hitSlop={8}
+        onPress={() => router.navigate(`/hunters/${message.authorId}`)}
+      >
+        <Avatar user={message.author} size={32} />
+      </Touchable>
       <View accessible style={styles.bubble}>
         <AppText variant="secondary" color="textSecondary">
           <AppText variant="secondaryStrong" color="textSecondary">

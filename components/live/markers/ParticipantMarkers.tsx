@@ -1,8 +1,10 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
 import { MapLabel } from "@/components/map/MapLabel";
+import { MapMarker } from "@/components/map/MapMarker";
 import {
   type AgedPosition,
   useLiveParticipants,
@@ -14,7 +16,7 @@ import { formatAge, formatPoorAccuracy } from "@/lib/liveFormatting";
 import { getFirstName, getInitials } from "@/lib/text";
 import type { User } from "@/services/database/schema/accounts";
 
-import { RoundMarker } from "./RoundMarker";
+import { MARKER_RADIUS, MarkerCircle } from "./MarkerCircle";
 
 function ParticipantMarker({
   user,
@@ -24,6 +26,8 @@ function ParticipantMarker({
   position: AgedPosition;
 }): ReactNode {
   const { t } = useTranslation();
+  // Measured, so that the circle stays centred on the fix at any text size.
+  const [height, setHeight] = useState(2 * MARKER_RADIUS);
   const accuracy = formatPoorAccuracy(position, useLocale());
   const age = formatAge(position.ageMs);
   const labelKey = position.isStale
@@ -31,22 +35,30 @@ function ParticipantMarker({
     : "live.participants.marker";
 
   return (
-    <RoundMarker
+    <MapMarker
       coordinate={position}
       label={t(labelKey, { name: user.displayName, age })}
-      color={position.isStale ? "stalePosition" : "primary"}
-      caption={
+      anchor={{ x: 0.5, y: MARKER_RADIUS / height }}
+      isOnTop
+    >
+      <View
+        // A hidden screen has no size.
+        onLayout={({ nativeEvent }) =>
+          setHeight(nativeEvent.layout.height || height)
+        }
+        style={styles.marker}
+      >
+        <MarkerCircle color={position.isStale ? "stalePosition" : "primary"}>
+          <AppText variant="badge" color="surface" allowFontScaling={false}>
+            {getInitials(user.displayName)}
+          </AppText>
+        </MarkerCircle>
         <MapLabel
           title={getFirstName(user.displayName)}
           detail={joinDetails(age, accuracy)}
         />
-      }
-      isOnTop
-    >
-      <AppText variant="badge" color="surface" allowFontScaling={false}>
-        {getInitials(user.displayName)}
-      </AppText>
-    </RoundMarker>
+      </View>
+    </MapMarker>
   );
 }
 
@@ -70,3 +82,7 @@ export function ParticipantMarkers({
       )
   );
 }
+
+const styles = StyleSheet.create({
+  marker: { alignItems: "center", gap: 2 },
+});

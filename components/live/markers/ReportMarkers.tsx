@@ -1,7 +1,9 @@
 import type { MultiPoint } from "geojson";
 import { type ReactNode, useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { MapLabel } from "@/components/map/MapLabel";
+import { MapMarker } from "@/components/map/MapMarker";
 import { MapShapes } from "@/components/map/MapShapes";
 import { SpeciesIcon } from "@/components/species/SpeciesIcon";
 import { useEntryByline } from "@/hooks/live/useEntryByline";
@@ -13,12 +15,13 @@ import {
   type ReportEntry,
 } from "@/services/database/queries/chatEntries";
 import type { ShapeLayer } from "@/services/device/interfaces/mapEngine";
-import { colors } from "@/theme";
+import { colors, sizes } from "@/theme";
 
-import { RoundMarker } from "./RoundMarker";
+import { MARKER_RADIUS, MarkerCircle } from "./MarkerCircle";
 
 // A map holds about 100 marker views, and the participants come first. Older reports are dots.
 const MAX_MARKER_COUNT = 20;
+const STEM_TIP_ANCHOR = { x: 0.5, y: 1 };
 const DOT_LAYERS: ShapeLayer[] = [
   {
     id: "dot",
@@ -42,15 +45,18 @@ function ReportMarker({ report }: { report: ReportEntry }): ReactNode {
   );
 
   return (
-    <RoundMarker
+    <MapMarker
       coordinate={report}
       label={`${formatAnimalCount(report)}, ${time}`}
-      color="surface"
-      caption={caption}
+      anchor={STEM_TIP_ANCHOR}
       onPress={() => setIsDetailed(!isDetailed)}
     >
-      <SpeciesIcon species={report.species} size={22} color="accentText" />
-    </RoundMarker>
+      <View style={styles.caption}>{caption}</View>
+      <MarkerCircle color="surface">
+        <SpeciesIcon species={report.species} size={22} color="accentText" />
+      </MarkerCircle>
+      <View style={styles.stem} />
+    </MapMarker>
   );
 }
 
@@ -75,3 +81,20 @@ export function ReportMarkers({ huntDayId }: { huntDayId: string }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  caption: {
+    minWidth: sizes.touchTarget,
+    alignItems: "center",
+    paddingBottom: 2,
+  },
+  // A report is made at its author's position. The stem raises it above their marker.
+  stem: {
+    marginTop: -2,
+    borderTopWidth: MARKER_RADIUS,
+    borderLeftWidth: 6,
+    borderRightWidth: 6,
+    borderColor: colors.transparent,
+    borderTopColor: colors.surface,
+  },
+});

@@ -2,6 +2,7 @@ import { HOUR_MS, SECOND_MS } from "@/lib/time";
 import { findHuntDay } from "@/services/database/queries/huntDays";
 import { bufferedFixes } from "@/services/database/schema/live";
 import { defineLocationTask } from "@/services/live/defineLocationTask";
+import { answerInvitation } from "@/services/operations/invitations";
 import {
   openLiveMode,
   pauseSharing,
@@ -266,6 +267,34 @@ describe("stopping", () => {
 
     expect(locationTask.isStarted).toBe(false);
     expect(getBufferedFixes(phone)).toEqual([]);
+  });
+
+  test("a phone in the background learns of its removal from its upload", async () => {
+    const { phone, organiser, huntDayId, locationTask, deliverPositions } =
+      await createSharingPhone();
+    phone.adapters.deviceMonitor.setForeground(false);
+    await organiser.api.delete(
+      `/hunt-days/${huntDayId}/invitations/${phone.user.id}`,
+    );
+
+    await deliverPositions(1);
+
+    expect(locationTask.isStarted).toBe(false);
+  });
+
+  test("a 404 keeps the buffer while the acceptance is still in the outbox", async () => {
+    const { phone, huntDayId, deliverPositions } = await createInviteePhone(
+      (organiser, [invitee]) =>
+        createLiveHunt(organiser, [], { inviteeIds: [invitee.id] }),
+    );
+    phone.transport.interceptor = (request, forwardRequest) =>
+      request.path === "/invitations" ? null : forwardRequest();
+    answerInvitation(phone.session, huntDayId, "accepted");
+    startSharing(phone.session, huntDayId);
+
+    await deliverPositions(2);
+
+    expect(getBufferedFixes(phone)).toHaveLength(2);
   });
 
   test("hunt:ended ends the hunt although requests fail", async () => {
