@@ -10,7 +10,8 @@ export function formatTimeZone(timeZone: string): string {
   const city = timeZone
     .slice(timeZone.lastIndexOf("/") + 1)
     .replaceAll("_", " ");
-  return i18next.t("hunts.form.timeZoneName", { city });
+  // Zone names are English; `context` selects the translation of a city that has one.
+  return i18next.t("hunts.form.timeZoneName", { city, context: city });
 }
 
 /** "Samedi 9 janvier", with the year if it is not that of `timeMs`. */

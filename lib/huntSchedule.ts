@@ -9,6 +9,7 @@ import { moment } from "./time";
 
 const DEFAULT_START_TIME = "08:30";
 const DEFAULT_END_TIME = "17:00";
+const SAME_DAY_CUTOFF_TIME = "16:00";
 
 /** A hunt day's times as the form shows them: a "YYYY-MM-DD" date and "HH:mm" times, local to `timeZone`. */
 export interface HuntSchedule {
@@ -55,17 +56,18 @@ export function convertPeriodToSchedule({
   };
 }
 
-/** Uses `date` if it is valid. Otherwise today, or tomorrow once the default end time has passed. */
+/** Uses `date` if it is valid. Otherwise today, or tomorrow from SAME_DAY_CUTOFF_TIME. */
 export function getDefaultSchedule(
   date: string | undefined,
   timeMs: number,
 ): HuntSchedule {
-  const isEvening = moment(timeMs).format(TIME_FORMAT) >= DEFAULT_END_TIME;
+  const isPastCutoff =
+    moment(timeMs).format(TIME_FORMAT) >= SAME_DAY_CUTOFF_TIME;
   return {
     date:
       date && moment(date, DATE_FORMAT, true).isValid()
         ? date
-        : addDays(getLocalDate(timeMs), isEvening ? 1 : 0),
+        : addDays(getLocalDate(timeMs), isPastCutoff ? 1 : 0),
     startTime: DEFAULT_START_TIME,
     endTime: DEFAULT_END_TIME,
     endsNextDay: false,

@@ -1,7 +1,7 @@
 import { HOUR_MS } from "./time";
 
 const START_WINDOW_LEAD_TIME_MS = 2 * HOUR_MS;
-export const MAX_LIVE_DURATION_MS = 12 * HOUR_MS;
+const MAX_LIVE_DURATION_MS = 12 * HOUR_MS;
 
 export interface HuntTimes {
   state: "scheduled" | "live" | "ended" | "cancelled";

@@ -73,6 +73,7 @@ export const hunts: typeof french = {
     endsNextDay: "Ends the next day",
     timeZone: "Time zone",
     timeZoneName: "{{city}} time",
+    timeZoneName_Brussels: "Brussels time",
     pastSchedule: "This hunt day is in the past.",
     confirm: "Done",
     territory: "Territory",

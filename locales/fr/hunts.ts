@@ -71,6 +71,7 @@ export const hunts = {
     endsNextDay: "Se termine le lendemain",
     timeZone: "Fuseau horaire",
     timeZoneName: "Heure de {{city}}",
+    timeZoneName_Brussels: "Heure de Bruxelles",
     pastSchedule: "Cette journée est déjà passée.",
     confirm: "Valider",
     territory: "Territoire",

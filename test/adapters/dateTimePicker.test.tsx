@@ -7,6 +7,13 @@ import { Platform } from "react-native";
 import { createDateTimePicker } from "@/services/device/adapters/dateTimePicker";
 import type { DateTimePickerOptions } from "@/services/device/interfaces/dateTimePicker";
 
+// On Android, importing the library requires its native modules.
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 /** Returns what reaches the library: the dialog's options on Android, the view's props on iOS. */
 function getLibraryProps(
   mode: DateTimePickerOptions["mode"],
@@ -16,9 +23,8 @@ function getLibraryProps(
   const options = { mode, value, onChange, locale: "fr" } as const;
   const { openDialog, InlinePicker } = createDateTimePicker();
   if (Platform.OS === "android") {
-    const open = jest.spyOn(DateTimePickerAndroid, "open").mockImplementation();
     openDialog(options);
-    return open.mock.lastCall[0];
+    return jest.mocked(DateTimePickerAndroid.open).mock.lastCall[0];
   }
   render(<InlinePicker {...options} />);
   return screen.UNSAFE_getByType(NativePicker).props;

@@ -80,6 +80,15 @@ test("the start button becomes enabled when the start window opens", async () =>
   ).toBeEnabled();
 });
 
+test("a confirmed start opens live mode", async () => {
+  await openOrganisedHuntDay();
+  await pressButton("Lancer le direct");
+
+  await pressButton("Lancer");
+
+  expect(screen).toHaveSegments(["(app)", "live", "[huntDayId]"]);
+});
+
 test("an accepted invitee may join before the start once offline", async () => {
   const phone = await createSignedInPhone();
   const huntDay = await createAcceptedHuntDay(

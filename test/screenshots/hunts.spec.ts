@@ -120,6 +120,7 @@ function openHuntDay(page: Page, title: string) {
 
 test("agenda and invitee's hunt days", async ({ createUser, openPhone }) => {
   const page = await openPhone(await createClubAgenda(createUser));
+  await getVisibleText(page, "Demain").waitFor();
   await captureScreen(page, "hunts/next-hunt-card");
   await openTab(page, "Groupes");
   await page.getByRole("button", { name: "ACCA du Val" }).first().click();

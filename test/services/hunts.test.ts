@@ -38,7 +38,7 @@ function buildInput(overrides = {}) {
     title: "Battue",
     notes: null,
     startsAt: new Date().toISOString(),
-    endsAt: new Date(Date.now() + 8 * HOUR_MS).toISOString(),
+    endsAt: new Date(Date.now() + HOUR_MS).toISOString(),
     timeZone: "Europe/Paris",
     territoryId: null,
     groupId: null,
@@ -73,9 +73,9 @@ test("a hunt created, started and ended offline keeps its times", async () => {
   const input = buildInput();
   const huntDayId = createHuntDay(phone.session, input, []);
   startLiveHunt(phone.session, huntDayId);
-  await advanceTime(8 * HOUR_MS);
-  endHunt(phone.session, huntDayId);
   await advanceTime(HOUR_MS);
+  endHunt(phone.session, huntDayId);
+  await advanceTime(SECOND_MS);
 
   await phone.setConnected(true);
 
