@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/common/Button";
 import { CardStack } from "@/components/common/CardStack";
 import { EmptyState } from "@/components/common/EmptyState";
+import { useGroupSyncStatus } from "@/hooks/groups/useGroupSyncStatus";
 import type { LoadState } from "@/hooks/usePull";
 import { useSession } from "@/hooks/useSession";
 import type { GroupWithMembership } from "@/services/database/queries/groups";
@@ -24,6 +25,7 @@ export function GroupPreview({ group, loadState }: Props): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
   const hasRequested = group.status === "requested";
+  const hasFailed = useGroupSyncStatus(group.id).state === "failed";
   const reason = hasRequested ? "requested" : "nonMember";
 
   return (
@@ -40,11 +42,13 @@ export function GroupPreview({ group, loadState }: Props): ReactNode {
           <JoinButton group={group} />
         )}
       </GroupCard>
-      <EmptyState
-        icon={hasRequested ? HourglassIcon : LockIcon}
-        title={t(`groups.restricted.${reason}.title`)}
-        message={t(`groups.restricted.${reason}.message`)}
-      />
+      {!hasFailed && (
+        <EmptyState
+          icon={hasRequested ? HourglassIcon : LockIcon}
+          title={t(`groups.restricted.${reason}.title`)}
+          message={t(`groups.restricted.${reason}.message`)}
+        />
+      )}
     </CardStack>
   );
 }

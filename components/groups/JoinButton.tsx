@@ -5,9 +5,13 @@ import { Button } from "@/components/common/Button";
 import { useOperationRunner } from "@/hooks/useOperationRunner";
 import type { NewGroup } from "@/services/database/schema/groups";
 import { joinGroup } from "@/services/operations/groupMembers";
-import { showToast } from "@/stores/toastStore";
 
-export function JoinButton({ group }: { group: NewGroup }): ReactNode {
+interface Props {
+  group: NewGroup;
+  onJoined?: () => void;
+}
+
+export function JoinButton({ group, onJoined }: Props): ReactNode {
   const { t } = useTranslation();
   const runOperation = useOperationRunner();
   const { name, requiresApproval } = group;
@@ -22,12 +26,7 @@ export function JoinButton({ group }: { group: NewGroup }): ReactNode {
       onPress={() =>
         runOperation((session) => {
           joinGroup(session, group);
-          showToast(
-            t(
-              requiresApproval ? "groups.join.requested" : "groups.join.joined",
-              { name },
-            ),
-          );
+          onJoined?.();
         })
       }
     />

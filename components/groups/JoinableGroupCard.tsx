@@ -8,6 +8,7 @@ import { Card } from "@/components/common/Card";
 import { ListRow } from "@/components/common/ListRow";
 import { joinDetails } from "@/lib/formatting";
 import type { ApiSchemas } from "@/services/api/types";
+import { showToast } from "@/stores/toastStore";
 
 import { GroupCover } from "./GroupCover";
 import { JoinButton } from "./JoinButton";
@@ -18,6 +19,10 @@ export function JoinableGroupCard({
   group: ApiSchemas["Group"];
 }): ReactNode {
   const { t } = useTranslation();
+  const toastKey = group.requiresApproval
+    ? "groups.join.requested"
+    : "groups.join.joined";
+
   return (
     <Card style={styles.card}>
       <View>
@@ -41,7 +46,10 @@ export function JoinableGroupCard({
           </AppText>
         ) : null}
       </View>
-      <JoinButton group={group} />
+      <JoinButton
+        group={group}
+        onJoined={() => showToast(t(toastKey, { name: group.name }))}
+      />
     </Card>
   );
 }

@@ -25,8 +25,10 @@ export async function fetchJoinableGroups(
 export async function fetchGroup(
   api: ApiClient,
   groupId: string,
+  knownRevision: number | null = null,
 ): Promise<ApiSchemas["GroupDetail"]> {
-  return (await api.get(`/groups/${groupId}`)).data;
+  return (await api.get(`/groups/${groupId}`, { params: { knownRevision } }))
+    .data;
 }
 
 export async function postGroup(

@@ -73,9 +73,11 @@ def get_group(user: User, group_id: UUID) -> RowMapping:
     return rows[0]
 
 
-def get_group_detail(user: User, group_id: UUID) -> dict[str, Any]:
+def get_group_detail(user: User, group_id: UUID, known_revision: int | None) -> dict[str, Any]:
     # The group is read first: a concurrent change then leaves member_revision behind, and the app fetches again.
     group = get_group(user, group_id)
+    if group["member_revision"] == known_revision:
+        return {**group, "members": None}
     members = db.session.scalars(
         select(GroupMember)
         .where(GroupMember.group_id == group_id, can_view_group_member(user.id))

@@ -41,10 +41,11 @@ def create_group(id: UUID, **values: Any) -> tuple[RowMapping, HTTPStatus]:
 
 
 @blueprint.get("/groups/<uuid:group_id>")
+@blueprint.arguments(schemas.GroupDetailQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(HTTPStatus.OK, schemas.GroupDetailSchema)
-def get_group(group_id: UUID) -> dict[str, Any]:
+def get_group(group_id: UUID, known_revision: int | None = None) -> dict[str, Any]:
     """Get a group. `members` has the caller's own row, the others for an active member, and requests for an admin."""
-    return queries.get_group_detail(get_current_user(), group_id)
+    return queries.get_group_detail(get_current_user(), group_id, known_revision)
 
 
 @blueprint.patch("/groups/<uuid:group_id>")

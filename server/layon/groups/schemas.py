@@ -51,7 +51,11 @@ class GroupMemberSchema(BaseSchema):
 
 
 class GroupDetailSchema(GroupSchema):
-    members = fields.List(fields.Nested(GroupMemberSchema), required=True)
+    members = fields.List(fields.Nested(GroupMemberSchema), required=True, allow_none=True)
+
+
+class GroupDetailQuerySchema(BaseSchema):
+    known_revision = fields.Integer(metadata={"description": "If it equals memberRevision, members is null."})
 
 
 class GroupJoinSchema(BaseSchema):

@@ -82,3 +82,14 @@ def test_list_runs_constant_number_of_statements(client, path, create_row):
         client.get(path.format(group_id=group.id), headers=headers)
 
     assert len(statements) == len(expected_statements)
+
+
+@pytest.mark.parametrize(("known_revision", "are_members_expected"), [(2, True), (3, False)])
+def test_members_are_omitted_at_known_revision(client, known_revision, are_members_expected):
+    group = GroupFactory(member_revision=3)
+
+    response = client.get(
+        f"/groups/{group.id}?knownRevision={known_revision}", headers=create_auth_headers(group.owner)
+    )
+
+    assert (response.json["members"] is not None) == are_members_expected

@@ -102,6 +102,9 @@ function storeGroupDetail(
     return;
   }
   storeGroup(database, group);
+  if (group.members === null) {
+    return;
+  }
   storeUsers(
     database,
     group.members.map((member) => member.user),
@@ -140,7 +143,16 @@ export function createGroupPull(
 ): Pull<ApiSchemas["GroupDetail"]> {
   return {
     key: getGroupKey(groupId),
-    fetchData: ({ api }) => fetchGroup(api, groupId),
+    fetchData({ api, database }) {
+      // A small group's members are always fetched, since a new name or photo leaves memberRevision unchanged.
+      const group = findGroup(database, groupId);
+      const isLarge = group && group.memberCount > MAX_PREFETCHED_MEMBER_COUNT;
+      return fetchGroup(
+        api,
+        groupId,
+        isLarge ? group.storedMemberRevision : null,
+      );
+    },
     storeData: storeGroupDetail,
     deleteUnavailableData({ database }, guard) {
       clearMembers(database, groupId, guard);
