@@ -8,9 +8,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ContactRow } from "@/components/accounts/ContactRow";
+import { ExplanationRow } from "@/components/accounts/ExplanationRow";
 import { CardStack } from "@/components/common/CardStack";
 import { IconTile } from "@/components/common/IconTile";
-import { ListRow } from "@/components/common/ListRow";
 import { RowGroup } from "@/components/common/RowGroup";
 import { Screen } from "@/components/common/Screen";
 import { ScreenHeader } from "@/components/common/ScreenHeader";
@@ -36,10 +36,10 @@ export default function CommunityRulesScreen(): ReactNode {
       <CardStack>
         <RowGroup>
           {RULES.map(({ name, icon }) => (
-            <ListRow
+            <ExplanationRow
               key={name}
               title={t(`about.rules.${name}.title`)}
-              subtitle={t(`about.rules.${name}.message`)}
+              message={t(`about.rules.${name}.message`)}
               leading={<IconTile icon={icon} />}
             />
           ))}

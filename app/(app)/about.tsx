@@ -7,6 +7,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppIcon } from "@/components/accounts/AppIcon";
 import { ContactRow } from "@/components/accounts/ContactRow";
+import { ExplanationRow } from "@/components/accounts/ExplanationRow";
 import { AppText } from "@/components/common/AppText";
 import { CardStack } from "@/components/common/CardStack";
 import { IconTile } from "@/components/common/IconTile";
@@ -46,10 +47,10 @@ export default function AboutScreen(): ReactNode {
         <SectionTitle title={t("about.credits.title")} />
         <RowGroup>
           {CREDITS.map((name) => (
-            <ListRow
+            <ExplanationRow
               key={name}
               title={t(`about.credits.${name}.title`)}
-              subtitle={t(`about.credits.${name}.message`)}
+              message={t(`about.credits.${name}.message`)}
             />
           ))}
         </RowGroup>

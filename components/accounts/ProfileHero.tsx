@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
 import { Avatar } from "@/components/common/Avatar";
@@ -22,6 +22,8 @@ import { getTerritories } from "@/services/database/queries/territories";
 import { PROFILE_ENTITY_KEY } from "@/services/sync/features/accounts";
 import { colors, radii, spacing } from "@/theme";
 
+// In a narrower window, a long name beside the avatar breaks inside its words.
+const MIN_INLINE_NAME_WIDTH = 360;
 const COUNT_NAMES = ["outingCount", "territoryCount", "friendCount"] as const;
 
 export function ProfileHero(): ReactNode {
@@ -34,38 +36,45 @@ export function ProfileHero(): ReactNode {
     friendCount: useDatabaseQuery(countFriendships, "accepted"),
   };
   const syncStatus = useSyncStatus(PROFILE_ENTITY_KEY);
+  const { width, fontScale } = useWindowDimensions();
+  const isNameInline = width / fontScale >= MIN_INLINE_NAME_WIDTH;
+
+  const nameBlock = (
+    <View style={styles.texts}>
+      <AppText role="heading" variant="cardTitle">
+        {profile.displayName}
+      </AppText>
+      <AppText variant="secondary" color="textSecondary">
+        {joinDetails(
+          profile.country && t(`common.countries.${profile.country}`),
+          t("accounts.profile.memberSince", {
+            year: new Date(profile.createdAt).getFullYear(),
+          }),
+        )}
+      </AppText>
+      <View style={styles.syncBadge}>
+        <SyncBadge state={syncStatus.state} />
+      </View>
+    </View>
+  );
 
   return (
     <View style={styles.hero}>
       <View aria-hidden style={styles.motif}>
-        <Logo size={250} color="surface" opacity={0.5} />
+        <Logo size={224} color="surface" opacity={0.5} />
       </View>
       <View style={styles.identity}>
         <View style={styles.avatar}>
           <Avatar user={profile} size={68} />
         </View>
-        <View style={styles.texts}>
-          <AppText role="heading" variant="cardTitle">
-            {profile.displayName}
-          </AppText>
-          <AppText variant="secondary" color="textSecondary">
-            {joinDetails(
-              profile.country && t(`common.countries.${profile.country}`),
-              t("accounts.profile.memberSince", {
-                year: new Date(profile.createdAt).getFullYear(),
-              }),
-            )}
-          </AppText>
-          <View style={styles.syncBadge}>
-            <SyncBadge state={syncStatus.state} />
-          </View>
-        </View>
+        <View style={styles.inlineName}>{isNameInline && nameBlock}</View>
         <RoundButton
           icon={PencilSimpleIcon}
           label={t("accounts.profile.edit")}
           onPress={() => router.push("/account/edit")}
         />
       </View>
+      {!isNameInline && nameBlock}
       <NumeralRow
         figures={COUNT_NAMES.map((name) => ({
           value: counts[name],
@@ -85,13 +94,14 @@ const styles = StyleSheet.create({
     paddingTop: 22,
     paddingBottom: 10,
   },
-  motif: { position: "absolute", right: -50, bottom: -32 },
+  motif: { position: "absolute", right: -44, bottom: -26 },
   identity: { flexDirection: "row", alignItems: "center", gap: 12 },
   avatar: {
     padding: 3,
     borderRadius: radii.round,
     backgroundColor: colors.surface,
   },
-  texts: { flex: 1, gap: 2 },
+  inlineName: { flex: 1 },
+  texts: { gap: 2 },
   syncBadge: { flexDirection: "row" },
 });

@@ -1,10 +1,15 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { SyncFailure } from "@/components/sync/SyncFailure";
+import { useSession } from "@/hooks/useSession";
 import { useSyncStatus } from "@/hooks/useSyncStatus";
 import { getObservationKey } from "@/services/database/queries/observations";
 import type { Observation } from "@/services/database/schema/observations";
+import { moveObservationToDraft } from "@/services/operations/observations";
+import { showToast } from "@/stores/toastStore";
 import { spacing } from "@/theme";
 
 import { ObservationCard } from "./ObservationCard";
@@ -14,12 +19,25 @@ export function OwnObservationCard({
 }: {
   observation: Observation;
 }): ReactNode {
+  const { t } = useTranslation();
+  const session = useSession();
   const syncStatus = useSyncStatus(getObservationKey(observation.id));
+
+  function editObservation(outboxItemId: number): void {
+    if (!moveObservationToDraft(session, observation, outboxItemId)) {
+      showToast(t("observations.form.draftInProgress"));
+    }
+    router.push("/observations/new");
+  }
+
   return (
     <View style={styles.item}>
       <ObservationCard observation={observation} syncState={syncStatus.state}>
         {syncStatus.state === "failed" && (
-          <SyncFailure item={syncStatus.failedItem} />
+          <SyncFailure
+            item={syncStatus.failedItem}
+            onEdit={() => editObservation(syncStatus.failedItem.id)}
+          />
         )}
       </ObservationCard>
     </View>

@@ -60,6 +60,7 @@ export function PositionPreview({ position, onMove }: Props): ReactNode {
           />
         )}
         <PinMarker
+          color="danger"
           coordinate={position}
           label={t("observations.position.pin")}
         />

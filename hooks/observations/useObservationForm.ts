@@ -7,6 +7,7 @@ import { useSession } from "@/hooks/useSession";
 import { MINUTE_MS } from "@/lib/time";
 import {
   hasUserInput,
+  OBSERVATION_DRAFT_KEY,
   observationFormSchema,
   type ObservationFormValues,
   type ObservationPosition,
@@ -59,7 +60,7 @@ export function useObservationForm(onSaved: () => void): ObservationForm {
   const { position: gpsPosition } = useOwnPosition();
   const { form, submitForm, discardDraft } =
     useDraftForm<ObservationFormValues>({
-      draftKey: "observation",
+      draftKey: OBSERVATION_DRAFT_KEY,
       schema: observationFormSchema,
       defaultValues: DEFAULT_VALUES,
       onSubmit: saveObservation,

@@ -2,6 +2,7 @@ import * as v from "valibot";
 
 import { createTextSchema } from "./text";
 
+export const OBSERVATION_DRAFT_KEY = "observation";
 export const MAX_DESCRIPTION_LENGTH = 1000;
 export const OBSERVATION_CATEGORIES = [
   "wildlife_damage",

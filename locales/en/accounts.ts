@@ -85,7 +85,7 @@ export const accounts: typeof french = {
           "Another member becomes their admin. A group with no other member is erased.",
       },
       phone: {
-        title: "Layon is emptied on this phone",
+        title: "Local copies are erased",
         message: "Drafts, unsent items, photos and offline maps.",
       },
     },

@@ -23,6 +23,8 @@ export const observations: typeof french = {
     description: "Description",
     descriptionHint: "What did you see?",
     changePhoto: "Change or remove the photo",
+    recipients: "For Layon’s moderators, not the authorities.",
+    draftInProgress: "Send or delete this draft first.",
     advice: {
       disease_or_death:
         "Do not touch the animal. Tell your federation or the wildlife service yourself.",

@@ -84,7 +84,7 @@ export const accounts = {
           "Un autre membre les administre. Un groupe sans autre membre est effacé.",
       },
       phone: {
-        title: "Layon est vidé sur ce téléphone",
+        title: "Les copies locales sont effacées",
         message: "Brouillons, envois en attente, photos et cartes hors ligne.",
       },
     },

@@ -25,6 +25,8 @@ export const observations = {
     description: "Description",
     descriptionHint: "Qu’avez-vous observé ?",
     changePhoto: "Changer ou retirer la photo",
+    recipients: "Pour les modérateurs de Layon, pas les autorités.",
+    draftInProgress: "Envoyez ou supprimez d’abord ce brouillon.",
     advice: {
       disease_or_death:
         "Ne touchez pas l’animal. Prévenez vous-même votre fédération ou le service de la faune.",

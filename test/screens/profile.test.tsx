@@ -69,6 +69,31 @@ test("a restored observation draft keeps its position", async () => {
   ]);
 });
 
+test("a draft keeps its position after the app was in the background", async () => {
+  const phone = await createSignedInPhone();
+  await fillObservationForm(phone);
+  act(() => phone.adapters.deviceMonitor.setForeground(false));
+  act(() => phone.adapters.deviceMonitor.setForeground(true));
+
+  await setGpsPosition(phone, { ...GPS_POSITION, lat: 47 });
+  await pressButton("Envoyer");
+
+  expect(await fetchOwnObservations(phone.user)).toMatchObject([GPS_POSITION]);
+});
+
+test("a refused observation can be edited and sent again", async () => {
+  const phone = await createSignedInPhone();
+  await fillObservationForm(phone);
+  phone.transport.interceptor = () => createErrorResponse(422, "invalid_input");
+  await pressButton("Envoyer");
+  phone.transport.interceptor = null;
+
+  await pressButton("Modifier");
+  await pressButton("Envoyer");
+
+  expect(await fetchOwnObservations(phone.user)).toMatchObject([GPS_POSITION]);
+});
+
 test("a fix after submission stores no new draft", async () => {
   const phone = await createSignedInPhone();
   await fillObservationForm(phone);

@@ -89,6 +89,7 @@ test("profile, account and About", async ({
   );
   await pressButton(page.getByRole("dialog"), "Supprimer");
   await captureScreen(page, "profile/deletion-refused");
+  await page.unroute(`${apiUrl}/me`);
   await pressButton(page, "Retour");
   await enableAirplaneMode(page);
   await page.getByRole("switch").click();

@@ -7,11 +7,11 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DataExportCard } from "@/components/accounts/DataExportCard";
+import { ExplanationRow } from "@/components/accounts/ExplanationRow";
 import { Button } from "@/components/common/Button";
 import { CardStack } from "@/components/common/CardStack";
 import { ConfirmDialog } from "@/components/common/ConfirmDialog";
 import { IconTile } from "@/components/common/IconTile";
-import { ListRow } from "@/components/common/ListRow";
 import { Notice } from "@/components/common/Notice";
 import { PinnedFooter } from "@/components/common/PinnedFooter";
 import { RowGroup } from "@/components/common/RowGroup";
@@ -49,10 +49,10 @@ export default function DeleteAccountScreen(): ReactNode {
       <CardStack>
         <RowGroup>
           {CONSEQUENCES.map(({ name, icon }) => (
-            <ListRow
+            <ExplanationRow
               key={name}
               title={t(`accounts.deletion.consequences.${name}.title`)}
-              subtitle={t(`accounts.deletion.consequences.${name}.message`)}
+              message={t(`accounts.deletion.consequences.${name}.message`)}
               leading={<IconTile icon={icon} tone="accent" />}
             />
           ))}

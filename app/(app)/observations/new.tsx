@@ -39,16 +39,18 @@ export default function NewObservationScreen(): ReactNode {
 
   const footer = (
     <>
-      {missingInput && (
-        <AppText
-          variant="secondary"
-          color="textSecondary"
-          isCentered
-          aria-live="polite"
-        >
-          {t(`observations.form.missing.${missingInput}`)}
-        </AppText>
-      )}
+      <AppText
+        variant="label"
+        color="textSecondary"
+        isCentered
+        aria-live="polite"
+      >
+        {t(
+          missingInput
+            ? `observations.form.missing.${missingInput}`
+            : "observations.form.recipients",
+        )}
+      </AppText>
       <Button
         label={t("common.actions.send")}
         isDisabled={missingInput !== null}
@@ -103,9 +105,6 @@ export default function NewObservationScreen(): ReactNode {
             </View>
           </View>
         </Field>
-        <AppText variant="secondary" color="textSecondary">
-          {t("observations.recipients")}
-        </AppText>
       </FormBody>
       <ConfirmDialog
         isVisible={isDiscardDialogVisible}

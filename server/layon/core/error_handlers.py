@@ -6,7 +6,8 @@ from typing import Any
 from flask import Flask
 from flask.typing import ResponseReturnValue
 from marshmallow import ValidationError
-from sqlalchemy.exc import OperationalError
+from psycopg.errors import ForeignKeyViolation
+from sqlalchemy.exc import IntegrityError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
@@ -56,8 +57,18 @@ def handle_database_outage(error: Exception) -> ResponseReturnValue:
     return handle_api_error(ServiceUnavailableError("server_error", "The database is unavailable"))
 
 
+def handle_integrity_error(error: IntegrityError) -> ResponseReturnValue:
+    """Answer 503 when a concurrent request deleted a referenced row. The retry then gets its 401 or 404."""
+    if not isinstance(error.orig, ForeignKeyViolation):
+        raise error
+    message = f"The row that constraint={error.orig.diag.constraint_name} refers to was deleted"
+    logger.warning(message)
+    return handle_api_error(ServiceUnavailableError("server_error", message))
+
+
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(HTTPException, handle_http_exception)
+    app.register_error_handler(IntegrityError, handle_integrity_error)
     app.register_error_handler(OperationalError, handle_database_outage)
     app.register_error_handler(PoolTimeoutError, handle_database_outage)

@@ -20,6 +20,7 @@ from layon.notifications.tasks import send_pending_mail
 from tests.factories.friends import BlockFactory
 from tests.factories.hunts import InvitationFactory
 from tests.factories.notifications import NotificationFactory
+from tests.support.authentication import create_auth_headers
 from tests.support.database import count_rows
 from tests.support.smtp import SMTP_HOST, RecordingSmtpServer, create_certificate_pem
 
@@ -141,6 +142,14 @@ def test_cancellation_by_blocked_organiser_is_mailed_to_participant_only(app, sm
     assert len(smtp_server.messages) == expected_count
 
 
+def test_cancellation_by_account_deletion_is_mailed(client, smtp_server):
+    invitation = InvitationFactory()
+
+    client.delete("/me", headers=create_auth_headers(invitation.hunt_day.organiser))
+
+    assert get_recipients(smtp_server) == [invitation.user.email]
+
+
 def test_other_kinds_are_not_mailed(app, smtp_server):
     notify_invitee(app, InvitationFactory(), NotificationKind.HUNT_CHANGED)
 
@@ -153,14 +162,16 @@ def test_server_without_mail_settings_queues_no_mail(app):
     assert count_rows(Notification, Notification.is_mail_pending) == 0
 
 
-def test_periodic_task_sends_once_what_broker_outage_left(app, smtp_server):
+def test_periodic_task_sends_once_what_broker_outage_left(client, smtp_server):
     invitation = InvitationFactory()
+    headers = create_auth_headers(invitation.hunt_day.organiser)
     with patch.object(send_pending_mail, "delay", side_effect=OperationalError("Redis is down")):
-        notify_invitee(app, invitation)
+        response = client.post(f"/hunt-days/{invitation.hunt_day_id}/cancel", headers=headers)
 
     send_pending_mail()
     send_pending_mail()
 
+    assert response.status_code == 200
     assert get_recipients(smtp_server) == [invitation.user.email]
 
 

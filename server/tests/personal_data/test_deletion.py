@@ -1,4 +1,5 @@
 from datetime import UTC, datetime
+from uuid import uuid4
 
 from layon.accounts.models import User
 from layon.core.database import Base
@@ -171,3 +172,16 @@ def test_concurrent_deletions_notify_once(app, client):
 
     assert set(statuses) <= {204, 401}
     assert get_notification_kinds(client, invitation.user) == ["hunt_cancelled"]
+
+
+def test_write_concurrent_with_deletion_returns_503(app, client, monkeypatch):
+    headers = create_auth_headers(UserFactory())
+
+    def delete_account_before_insert(_timestamp):
+        run_concurrently(lambda: app.test_client().delete("/me", headers=headers))
+        return datetime.now(UTC)
+
+    monkeypatch.setattr("layon.observations.operations.cap_at_current_time", delete_account_before_insert)
+    body = {"id": str(uuid4()), "category": "other", "lat": 46, "lon": 5}
+
+    assert client.post("/observations", json=body, headers=headers).status_code == 503
