@@ -2,10 +2,11 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
-from typing import NamedTuple
+from functools import cache
+from typing import NamedTuple, cast
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select, true, tuple_, union
+from sqlalchemy import ColumnElement, DateTime, Integer, Select, Uuid, bindparam, select, true, tuple_, union
 
 from layon.accounts.models import User
 from layon.authorization.posts import PostGrant, get_post_grants
@@ -16,6 +17,16 @@ from layon.posts.queries import select_posts
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
 NEWEST_FIRST = (Post.received_at.desc(), Post.id.desc())
+
+# The authorization functions only pass their user_id on to SQL, so a bound parameter can replace it.
+VIEWER_ID = cast(UUID, bindparam("viewer_id", type_=Uuid))
+ROW_COUNT = bindparam("row_count", type_=Integer)
+OPTIONAL_CONDITIONS = {
+    "group_id": Post.group_id == bindparam("group_id"),
+    "author_id": Post.author_id == bindparam("author_id"),
+    "cursor": tuple_(Post.received_at, Post.id)
+    < tuple_(bindparam("received_at", type_=DateTime(timezone=True)), bindparam("post_id", type_=Uuid)),
+}
 
 
 class FeedFilter(StrEnum):
@@ -45,17 +56,18 @@ class FeedPage:
 
 
 def get_feed_page(user: User, query: FeedQuery) -> FeedPage:
-    """Return the posts after query.cursor that user may see, newest first.
-
-    Each grant is a branch of a UNION that reads its own partial index in order. With can_view_post's OR, PostgreSQL
-    would instead scan the posts of every user until it has filled the page.
-    """
+    """Return the posts after query.cursor that user may see, newest first."""
     # The extra row tells whether a next page exists.
     row_count = query.limit + 1
-    conditions = build_query_conditions(query)
-    branches = union(*(select_newest(grant, conditions, row_count) for grant in get_filter_grants(user, query.filter)))
-    page = branches.order_by(*(column.desc() for column in branches.selected_columns)).limit(row_count).subquery()
-    posts = db.session.scalars(select_posts(user.id).join(page, page.c.id == Post.id).order_by(*NEWEST_FIRST)).all()
+    condition_names = tuple(name for name in OPTIONAL_CONDITIONS if getattr(query, name) is not None)
+    parameters = {
+        "viewer_id": user.id,
+        "row_count": row_count,
+        "group_id": query.group_id,
+        "author_id": query.author_id,
+        **(query.cursor._asdict() if query.cursor else {}),
+    }
+    posts = db.session.scalars(build_feed_statement(query.filter, condition_names), parameters).all()
 
     if len(posts) < row_count:
         return FeedPage(posts, next_cursor=None)
@@ -63,8 +75,22 @@ def get_feed_page(user: User, query: FeedQuery) -> FeedPage:
     return FeedPage(posts[: query.limit], FeedCursor(last_post.received_at, last_post.id))
 
 
-def get_filter_grants(user: User, feed_filter: FeedFilter) -> list[PostGrant]:
-    grants = get_post_grants(user.id)
+# Building this statement takes longer than running it.
+@cache
+def build_feed_statement(feed_filter: FeedFilter, condition_names: tuple[str, ...]) -> Select[Post]:
+    """Select the newest ROW_COUNT posts that VIEWER_ID may see.
+
+    Each grant is a branch of a UNION that reads its own partial index in order. With can_view_post's OR, PostgreSQL
+    would instead scan the posts of every user until it has filled the page.
+    """
+    conditions = [OPTIONAL_CONDITIONS[name] for name in condition_names]
+    branches = union(*(select_newest(grant, conditions) for grant in get_filter_grants(feed_filter)))
+    page = branches.order_by(*(column.desc() for column in branches.selected_columns)).limit(ROW_COUNT).subquery()
+    return select_posts(VIEWER_ID).join(page, page.c.id == Post.id).order_by(*NEWEST_FIRST)
+
+
+def get_filter_grants(feed_filter: FeedFilter) -> list[PostGrant]:
+    grants = get_post_grants(VIEWER_ID)
     match feed_filter:
         case FeedFilter.ALL:
             return grants.get_all()
@@ -74,23 +100,18 @@ def get_filter_grants(user: User, feed_filter: FeedFilter) -> list[PostGrant]:
             return [grants.groups, PostGrant(grants.own.condition & (Post.audience == Audience.GROUP))]
 
 
-def build_query_conditions(query: FeedQuery) -> list[ColumnElement[bool]]:
-    conditions = []
-    if query.group_id is not None:
-        conditions.append(Post.group_id == query.group_id)
-    if query.author_id is not None:
-        conditions.append(Post.author_id == query.author_id)
-    if query.cursor is not None:
-        conditions.append(tuple_(Post.received_at, Post.id) < query.cursor)
-    return conditions
-
-
-def select_newest(grant: PostGrant, conditions: list[ColumnElement[bool]], row_count: int) -> Select[datetime, UUID]:
-    """Select the newest row_count posts of grant; of each friend or group, if grant has keys."""
+def select_newest(grant: PostGrant, conditions: list[ColumnElement[bool]]) -> Select[datetime, UUID]:
+    """Select grant's newest ROW_COUNT posts. If it has keys, reads at most that many of each friend or group."""
     newest = select(Post.received_at, Post.id).where(grant.condition, *conditions)
-    newest = newest.order_by(*NEWEST_FIRST).limit(row_count)
+    newest = newest.order_by(*NEWEST_FIRST).limit(ROW_COUNT)
     if grant.keys is None:
         return newest
     keys = grant.keys.values.subquery()
     newest_of_key = newest.where(grant.keys.column == keys.c[0]).correlate(keys).lateral()
-    return select(newest_of_key.c.received_at, newest_of_key.c.id).join_from(keys, newest_of_key, true())
+    received_at, post_id = newest_of_key.c
+    return (
+        select(received_at, post_id)
+        .join_from(keys, newest_of_key, true())
+        .order_by(received_at.desc(), post_id.desc())
+        .limit(ROW_COUNT)
+    )
