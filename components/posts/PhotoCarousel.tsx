@@ -1,8 +1,13 @@
 import { router } from "expo-router";
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { Pressable } from "react-native-gesture-handler";
+import {
+  type GestureResponderEvent,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import {
   Carousel,
   type CarouselPanGesture,
@@ -11,7 +16,7 @@ import {
 import { AppText } from "@/components/common/AppText";
 import { Photo } from "@/components/common/Photo";
 import type { Post } from "@/services/database/schema/posts";
-import { colors, radii, spacing } from "@/theme";
+import { colors, PRESSED_OPACITY, radii, spacing } from "@/theme";
 
 const ASPECT_RATIO = 3 / 2;
 const CARD_INSET = 8;
@@ -35,6 +40,20 @@ export function PhotoCarousel({
     useWindowDimensions().width - 2 * (spacing.cardMargin + CARD_INSET);
   const size = { width, height: Math.round(width / ASPECT_RATIO) };
   const [currentIndex, setCurrentIndex] = useState(0);
+  const pressStartX = useRef(0);
+
+  function recordPressStart(event: GestureResponderEvent): void {
+    pressStartX.current = event.nativeEvent.pageX;
+  }
+
+  function openViewer(event: GestureResponderEvent, index: number): void {
+    // The photo follows the finger, so a swipe also ends inside it.
+    const isSwipe =
+      Math.abs(event.nativeEvent.pageX - pressStartX.current) > SWIPE_THRESHOLD;
+    if (!isSwipe) {
+      router.navigate(`/posts/${id}/photos?index=${index}`);
+    }
+  }
 
   function renderPhoto({ index }: { index: number }): ReactElement {
     const label = t("posts.photos.position", {
@@ -42,11 +61,12 @@ export function PhotoCarousel({
       total: mediaKeys.length,
     });
     return (
-      // Unlike Touchable, gesture-handler's Pressable is cancelled by the carousel's swipe.
       <Pressable
         role="button"
         aria-label={label}
-        onPress={() => router.navigate(`/posts/${id}/photos?index=${index}`)}
+        onPressIn={recordPressStart}
+        onPress={(event) => openViewer(event, index)}
+        style={({ pressed }) => pressed && styles.pressed}
       >
         <Photo
           mediaKey={mediaKeys[index]}
@@ -89,6 +109,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.skeleton,
   },
   photo: { pointerEvents: "none" },
+  pressed: { opacity: PRESSED_OPACITY },
   counter: {
     position: "absolute",
     top: 10,
