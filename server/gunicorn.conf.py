@@ -1,0 +1,26 @@
+"""Production settings, which gunicorn reads from its working directory. WEB_CONCURRENCY sets the worker count."""
+
+import gc
+
+# The number of generation 1 collections between two full collections. Python's default is 10.
+FULL_COLLECTION_THRESHOLD = 1000
+
+wsgi_app = "layon.wsgi:app"
+worker_class = "gevent"
+# Each socket holds one connection. The limit on open files must be higher.
+worker_connections = 10_000
+# Imported before gevent patches the worker, psycopg would block the process on each query.
+preload_app = False
+# Longer than the 60 s for which a proxy reuses an idle connection.
+keepalive = 75
+# A worker with an open socket always waits this long before it exits.
+graceful_timeout = 10
+# Its default path is in the home directory, which every instance shares.
+control_socket_disable = True
+
+
+def post_worker_init(_worker: object) -> None:
+    """Make full garbage collections rarer and shorter: each one blocks every socket of the worker."""
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(*gc.get_threshold()[:2], FULL_COLLECTION_THRESHOLD)
