@@ -8,3 +8,8 @@
 div:has(> input[role="switch"]) > div:nth-child(2) {
   background-color: white !important;
 }
+
+/* On a phone, a multiline TextInput grows with its text. */
+textarea {
+  field-sizing: content;
+}

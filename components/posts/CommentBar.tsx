@@ -59,7 +59,7 @@ export function CommentBar({ postId, inputRef, onSent }: Props): ReactNode {
             cursorColor={colors.primary}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             multiline
-            style={[styles.input, text === "" && styles.emptyInput]}
+            style={styles.input}
           />
           <View style={styles.trailing}>
             {text.length >= MIN_COUNTED_LENGTH && (
@@ -103,6 +103,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
     textAlignVertical: "top",
   },
-  emptyInput: { height: sizes.touchTarget },
   trailing: { alignItems: "flex-end", gap: 4 },
 });

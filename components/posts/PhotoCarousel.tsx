@@ -18,6 +18,8 @@ import { Photo } from "@/components/common/Photo";
 import type { Post } from "@/services/database/schema/posts";
 import { colors, PRESSED_OPACITY, radii, spacing } from "@/theme";
 
+import { CAROUSEL_SNAPPING } from "./carouselSnapping";
+
 const ASPECT_RATIO = 3 / 2;
 const CARD_INSET = 8;
 const SWIPE_THRESHOLD = 10;
@@ -84,6 +86,7 @@ export function PhotoCarousel({
       ) : (
         <>
           <Carousel
+            {...CAROUSEL_SNAPPING}
             data={mediaKeys}
             renderItem={renderPhoto}
             onConfigurePanGesture={configureSwipe}

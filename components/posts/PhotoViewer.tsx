@@ -17,6 +17,7 @@ import { Screen } from "@/components/common/Screen";
 import { useBottomPadding } from "@/hooks/useBottomPadding";
 import { colors, radii } from "@/theme";
 
+import { CAROUSEL_SNAPPING } from "./carouselSnapping";
 import { ZoomablePhoto } from "./ZoomablePhoto";
 
 interface Props {
@@ -49,6 +50,7 @@ export function PhotoViewer({ mediaKeys, initialIndex }: Props): ReactNode {
     <Screen backgroundColor="text" statusBarStyle="light" isEdgeToEdge>
       <Carousel
         ref={carouselRef}
+        {...CAROUSEL_SNAPPING}
         data={mediaKeys}
         defaultIndex={initialIndex}
         scrollEnabled={!isZoomedByIndex[currentIndex]}

@@ -5,6 +5,7 @@ import {
   createPost,
   getFeedPosts,
   grantModeratorRole,
+  uploadPhoto,
 } from "@/test/support/api/posts";
 
 import { expect, test } from "./support/fixtures";
@@ -16,7 +17,7 @@ import {
   pressButton,
   restartApp,
 } from "./support/phone";
-import { selectOption, startPost } from "./support/posts";
+import { selectOption, startPost, swipeLeft } from "./support/posts";
 
 const TEXT = 'Miradors vérifiés 🦌 à 100% : <b>l\'affût_nord</b> est "prêt"';
 
@@ -108,6 +109,23 @@ test("scrolling to the end of the wall loads the next page", async ({
     await page.mouse.wheel(0, 3000);
     expect(await getVisibleText(page, "Sortie 1.").count()).toBe(1);
   }).toPass({ intervals: [100] });
+});
+
+test("a swipe shows the next photo, which opens in the viewer", async ({
+  openPhone,
+  createUser,
+}) => {
+  const user = await createUser();
+  await createPost(user, {
+    audience: "friends",
+    mediaKeys: [await uploadPhoto(user), await uploadPhoto(user)],
+  });
+  const page = await openPhone(user);
+
+  await swipeLeft(page, page.getByRole("img", { name: "Photo 1 sur 2" }));
+  await pressButton(page, "Photo 2 sur 2");
+
+  await expect(getVisibleText(page, "Photo 2 sur 2")).toBeVisible();
 });
 
 test("a moderator restores a post that three flags have hidden", async ({

@@ -141,3 +141,16 @@ test("the moderation screen is unavailable to a member", async () => {
 
   expect(screen.getByText("Ce contenu n’est plus disponible")).toBeVisible();
 });
+
+test("the comment bar empties after each comment", async () => {
+  const { phone, post } = await createPhoneWithPost();
+  await renderApp(phone, `/posts/${post.id}`);
+
+  for (const text of ["Bravo", "Merci"]) {
+    fireEvent.changeText(screen.getByLabelText("Votre commentaire"), text);
+    await pressButton("Envoyer le commentaire");
+  }
+
+  expect(phone.getRequests("POST", "/comments")).toHaveLength(2);
+  expect(screen.getByLabelText("Votre commentaire")).toHaveDisplayValue("");
+});

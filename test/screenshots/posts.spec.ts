@@ -7,7 +7,7 @@ import {
   pressButton,
   restartApp,
 } from "@/test/e2e/support/phone";
-import { selectOption, startPost } from "@/test/e2e/support/posts";
+import { selectOption, startPost, swipeLeft } from "@/test/e2e/support/posts";
 import { createFriendship } from "@/test/support/api/friends";
 import { addGroupMember, createGroup } from "@/test/support/api/groups";
 import { createHuntDay } from "@/test/support/api/hunts";
@@ -80,18 +80,10 @@ test("wall, post and photos", async ({ openPhone, createUser }) => {
   const page = await openPhone(mathieu);
   await page.getByRole("img", { name: "Photo 1 sur 3" }).waitFor();
   await captureScreen(page, "posts/wall");
-  await page
-    .getByRole("button", { name: "Photo 1 sur 3" })
-    .hover({ position: { x: 330, y: 100 } });
-  await page.mouse.down();
-  const photoBox = await page
-    .getByRole("button", { name: "Photo 1 sur 3" })
-    .boundingBox();
-  await page.mouse.move(40, photoBox.y + 100, { steps: 12 });
-  await page.mouse.up();
+  await swipeLeft(page, page.getByRole("img", { name: "Photo 1 sur 3" }));
   await page.mouse.wheel(0, 400);
   await captureScreen(page, "posts/wall-scrolled");
-  await pressButton(page, /^Photo \d sur 3/);
+  await pressButton(page, "Photo 2 sur 3");
   await captureScreen(page, "posts/viewer");
   await pressButton(page, "Photo suivante");
   await captureScreen(page, "posts/viewer-last-photo");

@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 
 import { pickGalleryPhotos, pressButton } from "./phone";
 
@@ -19,4 +19,12 @@ export async function startPost(
     await pickGalleryPhotos(page, photoPaths);
     await page.getByLabel(`Retirer la photo ${photoPaths.length}`).waitFor();
   }
+}
+
+export async function swipeLeft(page: Page, photo: Locator) {
+  const { x, y, width, height } = await photo.boundingBox();
+  await page.mouse.move(x + width * 0.9, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width * 0.25, y + height / 2, { steps: 12 });
+  await page.mouse.up();
 }
