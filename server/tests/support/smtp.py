@@ -1,4 +1,5 @@
 import ssl
+from contextlib import suppress
 from datetime import UTC, datetime, timedelta
 from email import message_from_bytes, policy
 from ipaddress import ip_address
@@ -33,8 +34,10 @@ class SmtpHandler(BaseRequestHandler):
             self.reader.read()
             return
         self.send_reply(220)
-        while command := self.reader.readline().decode().lower():
-            self.handle_command(command)
+        # A client that does not trust the certificate aborts the handshake.
+        with suppress(ssl.SSLError):
+            while command := self.reader.readline().decode().lower():
+                self.handle_command(command)
 
     def handle_command(self, command):
         if command.startswith("ehlo"):
