@@ -41,7 +41,7 @@ const ORNAMENT_MARGIN = 14;
 
 export interface BaseMapProps {
   ref?: Ref<MapHandle>;
-  /** Kept framed until the user or `ref` moves the camera. */
+  /** Kept framed until the user touches the map or `ref` moves the camera. */
   bounds?: Bounds | null;
   /** A new value frames `bounds` again. */
   frameKey?: string | null;
@@ -72,18 +72,20 @@ export function BaseMap({
   const { t } = useTranslation();
   const { isConfigured, MapView } = useServices().adapters.mapEngine;
   const [size, setSize] = useState<MapSize>(useWindowDimensions());
-  const { viewRef, idleCamera, handleCameraChange } = useMapCamera({
-    ref,
-    bounds: bounds ?? DEFAULT_BOUNDS,
-    frameKey,
-    size,
-    padding: {
-      top: top + FRAMING_MARGIN,
-      right: right + FRAMING_MARGIN,
-      bottom: bottom + FRAMING_MARGIN,
-      left: left + FRAMING_MARGIN,
+  const { viewRef, idleCamera, handleCameraChange, stopFraming } = useMapCamera(
+    {
+      ref,
+      bounds: bounds ?? DEFAULT_BOUNDS,
+      frameKey,
+      size,
+      padding: {
+        top: top + FRAMING_MARGIN,
+        right: right + FRAMING_MARGIN,
+        bottom: bottom + FRAMING_MARGIN,
+        left: left + FRAMING_MARGIN,
+      },
     },
-  });
+  );
   const viewport = useMemo(
     () => getViewport(idleCamera, size),
     [idleCamera, size],
@@ -101,6 +103,12 @@ export function BaseMap({
     if (layout.width > 0 && layout.height > 0) {
       setSize(layout);
     }
+  }
+
+  function handlePress(coordinate: Coordinate): void {
+    // The map must not move between two presses that draw a shape.
+    stopFraming();
+    onPress?.(coordinate);
   }
 
   if (!isConfigured) {
@@ -143,7 +151,7 @@ export function BaseMap({
           }}
           onStyleLoad={tiles.handleStyleLoad}
           onCameraChange={handleCameraChange}
-          onPress={(coordinate) => onPress?.(coordinate)}
+          onPress={handlePress}
         >
           {children}
         </MapView>

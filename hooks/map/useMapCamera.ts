@@ -48,9 +48,10 @@ interface CameraControl {
   /** The camera when it last came to rest. No state is set during a movement. */
   idleCamera: MapCamera;
   handleCameraChange(camera: MapCamera, isGesture: boolean): void;
+  stopFraming(): void;
 }
 
-/** Keeps `bounds` framed until a gesture or `ref` moves the camera, and again for each new `frameKey`. */
+/** Keeps `bounds` framed until a gesture, a call on `ref` or `stopFraming`, and again for each new `frameKey`. */
 export function useMapCamera({
   ref,
   bounds,
@@ -65,13 +66,17 @@ export function useMapCamera({
   );
   const viewRef = useRef<MapViewHandle>(null);
   const currentCamera = useRef(idleCamera);
-  const hasMoved = useRef(false);
+  const isFraming = useRef(true);
   const idleTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  function stopFraming(): void {
+    isFraming.current = false;
+  }
 
   function handleCameraChange(camera: MapCamera, isGesture: boolean): void {
     currentCamera.current = camera;
     if (isGesture) {
-      hasMoved.current = true;
+      stopFraming();
     }
     clearTimeout(idleTimer.current);
     idleTimer.current = setTimeout(
@@ -82,7 +87,7 @@ export function useMapCamera({
   useEffect(() => () => clearTimeout(idleTimer.current), []);
 
   function animateCamera(camera: MapCamera): void {
-    hasMoved.current = true;
+    stopFraming();
     viewRef.current?.setCamera(camera, durationMs);
   }
 
@@ -99,22 +104,28 @@ export function useMapCamera({
   }));
 
   useEffect(() => {
-    hasMoved.current = false;
+    isFraming.current = true;
   }, [frameKey]);
 
+  const framingCamera = getFramingCamera(bounds, size, padding);
   const frameBounds = useEffectEvent(() => {
-    currentCamera.current = getFramingCamera(bounds, size, padding);
+    currentCamera.current = framingCamera;
     // A native map that does not exist yet reads idleCamera when it is created.
     setIdleCamera(currentCamera.current);
     viewRef.current?.setCamera(currentCamera.current, 0);
   });
-  const { west, south, east, north } = bounds;
   useEffect(() => {
     // iOS drops camera updates on an inactive screen.
-    if (isFocused && !hasMoved.current) {
+    if (isFocused && isFraming.current) {
       frameBounds();
     }
-  }, [isFocused, frameKey, west, south, east, north, size.width, size.height]);
+  }, [
+    isFocused,
+    frameKey,
+    framingCamera.center.lat,
+    framingCamera.center.lon,
+    framingCamera.zoom,
+  ]);
 
-  return { viewRef, idleCamera, handleCameraChange };
+  return { viewRef, idleCamera, handleCameraChange, stopFraming };
 }
