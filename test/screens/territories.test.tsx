@@ -202,3 +202,31 @@ test("a link opened while the app is running shows its territory", async () => {
 
   expect(screen.getByText("Bois de Freyr")).toBeVisible();
 });
+
+test("the owner renames a territory", async () => {
+  const phone = await createSignedInPhone();
+  const { id } = await createTerritory(phone.user);
+  await renderApp(phone, `/territories/${id}`);
+
+  await pressButton("Renommer");
+  fireEvent.changeText(
+    screen.getByLabelText("Nom du territoire"),
+    "Les Aulnes",
+  );
+  await pressButton("Enregistrer");
+
+  expect(phone.server.getTable("territories").get(id).name).toBe("Les Aulnes");
+});
+
+test("a viewer leaves a territory", async () => {
+  const phone = await createSignedInPhone();
+  const owner = await createServerUser(phone.server);
+  const { id } = await createTerritory(owner);
+  await shareTerritory(owner, id, { userId: phone.user.id });
+  await renderApp(phone, `/territories/${id}`);
+
+  await pressButton("Quitter le territoire");
+  await pressButton("Quitter");
+
+  expect((await phone.user.api.get("/territories")).data).toEqual([]);
+});

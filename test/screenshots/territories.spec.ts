@@ -156,6 +156,7 @@ test("map, features and roles", async ({ openPhone, createUser, apiUrl }) => {
     route.fulfill({ status: 403, json: { code: "territory_read_only" } }),
   );
   await pressButton(page, /Carrefour Poste/);
+  await page.getByLabel("Notes").fill("Échelle à réparer.");
   await pressButton(page, "Enregistrer");
   await capturePage(page, "features");
   await pressButton(page, /Carrefour Poste/);
