@@ -29,7 +29,16 @@ export default function MapScreen(): ReactNode {
   const mapRef = useRef<MapHandle>(null);
   const territory = useSelectedTerritory(mapRef);
   const loadState = usePull(territoriesPull);
-  const [footerHeight, setFooterHeight] = useState(TOOL_BAR_HEIGHT);
+  const hasTerritory = territory !== undefined;
+  const [footerLayout, setFooterLayout] = useState({
+    hasTerritory,
+    height: TOOL_BAR_HEIGHT,
+  });
+  // The first territory is framed before the footer is measured without FirstTerritoryCard.
+  const footerHeight =
+    footerLayout.hasTerritory === hasTerritory
+      ? footerLayout.height
+      : TOOL_BAR_HEIGHT;
   const [openFeatureId, setOpenFeatureId] = useState<string | null>(null);
   const [isCreating, setIsCreating] = useState(false);
 
@@ -50,7 +59,10 @@ export default function MapScreen(): ReactNode {
       </View>
       <View
         onLayout={(event) =>
-          setFooterHeight(event.nativeEvent.layout.height || TOOL_BAR_HEIGHT)
+          setFooterLayout({
+            hasTerritory,
+            height: event.nativeEvent.layout.height || TOOL_BAR_HEIGHT,
+          })
         }
         style={[styles.overlay, styles.footer]}
       >
