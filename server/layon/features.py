@@ -24,6 +24,7 @@ from layon.notifications import tasks as notifications_tasks
 from layon.observations import routes as observations_routes
 from layon.personal_data import routes as personal_data_routes
 from layon.posts import routes as posts_routes
+from layon.rosters import routes as rosters_routes
 from layon.territories import routes as territories_routes
 
 ROUTE_MODULES: list[ModuleType] = [
@@ -40,6 +41,7 @@ ROUTE_MODULES: list[ModuleType] = [
     observations_routes,
     personal_data_routes,
     posts_routes,
+    rosters_routes,
     territories_routes,
 ]
 COMMAND_MODULES: list[ModuleType] = [

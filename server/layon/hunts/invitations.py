@@ -18,6 +18,7 @@ from layon.hunts.transitions import require_open_hunt
 from layon.live.changes import record_hunt_change
 from layon.notifications.models import NotificationKind
 from layon.notifications.operations import request_pull
+from layon.rosters.queries import count_guests
 
 MAX_REQUEST_COUNT = 200
 ANSWER_NOTIFICATION_KINDS = {
@@ -30,9 +31,9 @@ def find_invitation(hunt_day: HuntDay, user_id: UUID) -> Invitation | None:
     return next((invitation for invitation in hunt_day.invitations if invitation.user_id == user_id), None)
 
 
-def validate_participant_count(hunt_day: HuntDay, new_invitee_ids: set[UUID], field_name: str) -> None:
-    """Invitees who have declined count too, since they may change their answer."""
-    participant_count = len({hunt_day.organiser_id} | hunt_day.invitee_ids | new_invitee_ids)
+def validate_participant_count(hunt_day: HuntDay, new_person_ids: set[UUID], field_name: str) -> None:
+    """Guests count, and so do invitees who have declined, since they may change their answer."""
+    participant_count = len({hunt_day.organiser_id} | hunt_day.invitee_ids | new_person_ids) + count_guests(hunt_day.id)
     if participant_count > MAX_PARTICIPANT_COUNT:
         message = f"participant_count={participant_count} exceeds the limit of {MAX_PARTICIPANT_COUNT}"
         raise InvalidFieldError("too_many_participants", field_name, message)

@@ -22,6 +22,7 @@ from layon.media.models import Media
 from layon.media.storage import delete_media_files
 from layon.notifications.models import Notification, NotificationKind
 from layon.notifications.operations import create_notifications, request_pull
+from layon.rosters.models import Briefing
 from layon.territories.access import announce_territory_change
 from layon.territories.models import ShareRole, Territory, TerritoryRole, TerritoryShare
 from layon.territories.sharing import delete_share, revoke_link
@@ -84,6 +85,7 @@ def release_organised_hunt_day(user: User, hunt_day: HuntDay) -> None:
     if hunt_day.invitations:
         hunt_day.organiser = build_anonymous_user(user.locale)
         hunt_day.notes = None
+        db.session.execute(delete(Briefing).where(Briefing.hunt_day_id == hunt_day.id))
         record_hunt_change(hunt_day)
 
 

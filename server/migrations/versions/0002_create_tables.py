@@ -554,6 +554,34 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_animal_reports_user_id"), "animal_reports", ["user_id"], unique=False)
     op.create_table(
+        "briefing_acknowledgements",
+        sa.Column("hunt_day_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("briefing_updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["hunt_day_id"], ["hunt_days.id"], name=op.f("fk_briefing_acknowledgements_hunt_day_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_briefing_acknowledgements_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("hunt_day_id", "user_id", name=op.f("pk_briefing_acknowledgements")),
+    )
+    op.create_index(
+        op.f("ix_briefing_acknowledgements_user_id"), "briefing_acknowledgements", ["user_id"], unique=False
+    )
+    op.create_table(
+        "briefings",
+        sa.Column("hunt_day_id", sa.Uuid(), nullable=False),
+        sa.Column("meeting_point", sa.String(length=120), nullable=False),
+        sa.Column("instructions", sa.String(length=4000), nullable=False),
+        sa.Column("horn_code", sa.String(length=1000), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["hunt_day_id"], ["hunt_days.id"], name=op.f("fk_briefings_hunt_day_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("hunt_day_id", name=op.f("pk_briefings")),
+    )
+    op.create_table(
         "comments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("post_id", sa.Uuid(), nullable=False),
@@ -567,6 +595,20 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_comments_author_id"), "comments", ["author_id"], unique=False)
     op.create_index(op.f("ix_comments_post_id"), "comments", ["post_id"], unique=False)
+    op.create_table(
+        "drive_sessions",
+        sa.Column("hunt_day_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("drive_id", sa.Uuid(), nullable=False),
+        sa.Column("drive_name", sa.String(length=80), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("ended_at >= started_at", name=op.f("ck_drive_sessions_time_order")),
+        sa.ForeignKeyConstraint(
+            ["hunt_day_id"], ["hunt_days.id"], name=op.f("fk_drive_sessions_hunt_day_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("hunt_day_id", "id", name=op.f("pk_drive_sessions")),
+    )
     op.create_table(
         "invitation_writes",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -655,6 +697,54 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_position_fixes_user_id"), "position_fixes", ["user_id"], unique=False)
     op.create_table(
+        "roster_entries",
+        sa.Column("hunt_day_id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("guest_name", sa.String(length=40), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "shooter",
+                "beater",
+                "dog_handler",
+                "companion",
+                name="huntrole",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "attendance",
+            sa.Enum(
+                "unknown", "present", "absent", name="attendance", native_enum=False, create_constraint=True, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_licence_checked", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("num_nonnulls(user_id, guest_name) = 1", name=op.f("ck_roster_entries_user_or_guest")),
+        sa.CheckConstraint("user_id = person_id", name=op.f("ck_roster_entries_person_is_user")),
+        sa.ForeignKeyConstraint(
+            ["hunt_day_id"], ["hunt_days.id"], name=op.f("fk_roster_entries_hunt_day_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_roster_entries_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("hunt_day_id", "person_id", name=op.f("pk_roster_entries")),
+    )
+    op.create_index(op.f("ix_roster_entries_user_id"), "roster_entries", ["user_id"], unique=False)
+    op.create_table(
+        "stand_plans",
+        sa.Column("hunt_day_id", sa.Uuid(), nullable=False),
+        sa.Column("drive_id", sa.Uuid(), nullable=False),
+        sa.Column("drive_name", sa.String(length=80), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["hunt_day_id"], ["hunt_days.id"], name=op.f("fk_stand_plans_hunt_day_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("hunt_day_id", "drive_id", name=op.f("pk_stand_plans")),
+    )
+    op.create_table(
         "content_flags",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("reporter_id", sa.Uuid(), nullable=True),
@@ -701,16 +791,62 @@ def upgrade() -> None:
         unique=True,
         postgresql_where="resolved_at IS NULL",
     )
+    op.create_table(
+        "stand_assignments",
+        sa.Column("hunt_day_id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("drive_id", sa.Uuid(), nullable=False),
+        sa.Column("stand_id", sa.Uuid(), nullable=False),
+        sa.Column("stand_number", sa.Integer(), nullable=False),
+        sa.Column("stand_name", sa.String(length=80), nullable=False),
+        sa.Column("is_manual", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["hunt_day_id", "drive_id"],
+            ["stand_plans.hunt_day_id", "stand_plans.drive_id"],
+            name=op.f("fk_stand_assignments_hunt_day_id_drive_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["hunt_day_id", "person_id"],
+            ["roster_entries.hunt_day_id", "roster_entries.person_id"],
+            name=op.f("fk_stand_assignments_hunt_day_id_person_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("hunt_day_id", "person_id", "drive_id", name=op.f("pk_stand_assignments")),
+        sa.UniqueConstraint(
+            "hunt_day_id", "drive_id", "stand_id", name=op.f("uq_stand_assignments_hunt_day_id_drive_id_stand_id")
+        ),
+    )
+    op.create_table(
+        "stand_check_ins",
+        sa.Column("hunt_day_id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("drive_id", sa.Uuid(), nullable=False),
+        sa.Column("stand_id", sa.Uuid(), nullable=True),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["hunt_day_id", "person_id"],
+            ["roster_entries.hunt_day_id", "roster_entries.person_id"],
+            name=op.f("fk_stand_check_ins_hunt_day_id_person_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("hunt_day_id", "person_id", "drive_id", name=op.f("pk_stand_check_ins")),
+    )
     # users and media refer to each other, so this key follows both tables.
     op.create_foreign_key(op.f("fk_users_photo_key"), "users", "media", ["photo_key"], ["id"], ondelete="SET NULL")
 
 
 def downgrade() -> None:
     op.drop_constraint(op.f("fk_users_photo_key"), "users")
+    op.drop_table("stand_check_ins")
+    op.drop_table("stand_assignments")
     op.drop_index("uq_content_flags_open_user", table_name="content_flags", postgresql_where="resolved_at IS NULL")
     op.drop_index(op.f("ix_content_flags_user_id"), table_name="content_flags")
     op.drop_index(op.f("ix_content_flags_reporter_id"), table_name="content_flags")
     op.drop_table("content_flags")
+    op.drop_table("stand_plans")
+    op.drop_index(op.f("ix_roster_entries_user_id"), table_name="roster_entries")
+    op.drop_table("roster_entries")
     op.drop_index(op.f("ix_position_fixes_user_id"), table_name="position_fixes")
     op.drop_table("position_fixes")
     op.drop_index(op.f("ix_live_messages_hunt_day_id_revision"), table_name="live_messages")
@@ -723,9 +859,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_invitation_writes_hunt_day_id"), table_name="invitation_writes")
     op.drop_index(op.f("ix_invitation_writes_author_id"), table_name="invitation_writes")
     op.drop_table("invitation_writes")
+    op.drop_table("drive_sessions")
     op.drop_index(op.f("ix_comments_post_id"), table_name="comments")
     op.drop_index(op.f("ix_comments_author_id"), table_name="comments")
     op.drop_table("comments")
+    op.drop_table("briefings")
+    op.drop_index(op.f("ix_briefing_acknowledgements_user_id"), table_name="briefing_acknowledgements")
+    op.drop_table("briefing_acknowledgements")
     op.drop_index(op.f("ix_animal_reports_user_id"), table_name="animal_reports")
     op.drop_index(op.f("ix_animal_reports_hunt_day_id_revision"), table_name="animal_reports")
     op.drop_table("animal_reports")

@@ -1,0 +1,119 @@
+from datetime import datetime
+from typing import TypedDict
+from uuid import UUID
+
+from sqlalchemy import delete, func, select
+
+from layon.accounts.models import User
+from layon.core.clock import cap_at_current_time, get_current_time
+from layon.core.database import db
+from layon.core.errors import ConflictError, InvalidFieldError
+from layon.hunts.models import HuntDay, HuntState, InvitationStatus
+from layon.hunts.notifications import create_hunt_notifications
+from layon.hunts.queries import lock_organised_hunt_day, require_organiser
+from layon.live.changes import record_hunt_change
+from layon.live.participation import get_participant_hunt_day
+from layon.notifications.models import Notification, NotificationKind
+from layon.notifications.operations import request_pull
+from layon.rosters.entries import get_or_create_entries, get_or_create_entry
+from layon.rosters.models import MAX_DRIVE_COUNT, DriveSession, StandAssignment, StandCheckIn, StandPlan
+
+
+class AssignmentFields(TypedDict):
+    person_id: UUID
+    stand_id: UUID
+    stand_number: int
+    stand_name: str
+    is_manual: bool
+
+
+class PlanFields(TypedDict):
+    drive_name: str
+    assignments: list[AssignmentFields]
+    updated_at: datetime
+
+
+def validate_drive_count(model: type[StandPlan | DriveSession], hunt_day_id: UUID) -> None:
+    """Raise ConflictError unless hunt_day_id can have one more row of model."""
+    if db.session.scalars(select(func.count()).where(model.hunt_day_id == hunt_day_id)).one() >= MAX_DRIVE_COUNT:
+        raise ConflictError("too_many_drives", f"hunt_day_id={hunt_day_id} has {MAX_DRIVE_COUNT} {model.__tablename__}")
+
+
+def validate_unique_assignments(assignments: list[AssignmentFields]) -> None:
+    person_ids = {assignment["person_id"] for assignment in assignments}
+    stand_ids = {assignment["stand_id"] for assignment in assignments}
+    if not len(person_ids) == len(stand_ids) == len(assignments):
+        raise InvalidFieldError("invalid_input", "assignments", "assignments must not repeat a personId or a standId")
+
+
+def notify_reassigned_users(user: User, hunt_day: HuntDay, person_ids: set[UUID]) -> None:
+    """A new inbox entry replaces the previous one, so that each participant has at most one per hunt day."""
+    if hunt_day.state in (HuntState.ENDED, HuntState.CANCELLED) or hunt_day.ends_at < get_current_time():
+        return
+    recipient_ids = person_ids & hunt_day.get_user_ids(InvitationStatus.ACCEPTED)
+    db.session.execute(
+        delete(Notification).where(
+            Notification.user_id.in_(recipient_ids),
+            Notification.kind == NotificationKind.HUNT_STAND_ASSIGNED,
+            Notification.subject_id == hunt_day.id,
+        )
+    )
+    create_hunt_notifications(user, recipient_ids, NotificationKind.HUNT_STAND_ASSIGNED, hunt_day)
+
+
+def save_stand_plan(user: User, hunt_day_id: UUID, drive_id: UUID, fields: PlanFields) -> None:
+    """Replace drive_id's plan with a newer one. People who have left are skipped; user must be the organiser."""
+    hunt_day = lock_organised_hunt_day(user, hunt_day_id)
+    validate_unique_assignments(fields["assignments"])
+    plan = db.session.get(StandPlan, (hunt_day_id, drive_id))
+    if plan is None:
+        validate_drive_count(StandPlan, hunt_day_id)
+        plan = StandPlan(hunt_day_id=hunt_day_id, drive_id=drive_id)
+    elif plan.updated_at >= fields["updated_at"]:
+        return
+
+    entries = get_or_create_entries(hunt_day, [assignment["person_id"] for assignment in fields["assignments"]])
+    previous_stand_ids = {assignment.person_id: assignment.stand_id for assignment in plan.assignments}
+    plan.drive_name = fields["drive_name"]
+    plan.updated_at = cap_at_current_time(fields["updated_at"])
+    plan.assignments = []
+    db.session.add(plan)
+    # A single flush would insert before it deletes, which violates the unique constraints on a swap.
+    db.session.flush()
+    plan.assignments = [
+        StandAssignment(**assignment) for assignment in fields["assignments"] if assignment["person_id"] in entries
+    ]
+
+    record_hunt_change(hunt_day)
+    reassigned_ids = {
+        assignment.person_id
+        for assignment in plan.assignments
+        if assignment.stand_id != previous_stand_ids.get(assignment.person_id)
+    }
+    notify_reassigned_users(user, hunt_day, reassigned_ids)
+    request_pull(hunt_day.get_user_ids(InvitationStatus.ACCEPTED) - reassigned_ids)
+
+
+def save_check_in(
+    user: User, hunt_day_id: UUID, drive_id: UUID, person_id: UUID, stand_id: UUID | None, recorded_at: datetime
+) -> None:
+    """Record that person_id is at stand_id, unless a later check-in exists. user must be person_id or the organiser."""
+    hunt_day = get_participant_hunt_day(user.id, hunt_day_id, should_lock=True)
+    if person_id != user.id:
+        require_organiser(user, hunt_day)
+    get_or_create_entry(hunt_day, person_id)
+    check_in = db.session.get(StandCheckIn, (hunt_day_id, person_id, drive_id))
+    if check_in and check_in.recorded_at >= recorded_at:
+        return
+
+    db.session.merge(
+        StandCheckIn(
+            hunt_day_id=hunt_day_id,
+            person_id=person_id,
+            drive_id=drive_id,
+            stand_id=stand_id,
+            recorded_at=cap_at_current_time(recorded_at),
+        )
+    )
+    record_hunt_change(hunt_day)
+    request_pull({hunt_day.organiser_id} - {user.id})
