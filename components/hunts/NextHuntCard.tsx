@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 
 import { useCurrentTimeMs } from "@/hooks/useCurrentTimeMs";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
@@ -8,12 +9,14 @@ import { formatRelativeDayAndTime } from "@/lib/huntFormatting";
 import { getHuntPhase, isOpenPhase, isParticipant } from "@/lib/huntTiming";
 import { MINUTE_MS } from "@/lib/time";
 import { getOwnHuntDays } from "@/services/database/queries/huntDays";
+import { getCurrentOwnAssignments } from "@/services/database/queries/standPlans";
 
 import { HuntDayLinkCard } from "./HuntDayLinkCard";
 import { HuntStatusBadge } from "./HuntStatusBadge";
 
 /** The live or next hunt day in which the user takes part. Renders nothing if there is none. */
 export function NextHuntCard(): ReactNode {
+  const { t } = useTranslation();
   const locale = useLocale();
   const timeMs = useCurrentTimeMs(MINUTE_MS);
   const openHuntDays = useDatabaseQuery(getOwnHuntDays).filter(
@@ -22,6 +25,10 @@ export function NextHuntCard(): ReactNode {
   );
   const huntDay =
     openHuntDays.find(({ state }) => state === "live") ?? openHuntDays.at(0);
+  const standNumbers = useDatabaseQuery(
+    getCurrentOwnAssignments,
+    huntDay?.id ?? "",
+  ).map(({ standNumber }) => standNumber);
   if (!huntDay) {
     return null;
   }
@@ -38,7 +45,12 @@ export function NextHuntCard(): ReactNode {
           locale,
           huntDay.timeZone,
         ),
-        huntDay.territoryName,
+        standNumbers.length > 0
+          ? t("rosters.ownStand.numbers", {
+              count: standNumbers.length,
+              numbers: standNumbers.join(", "),
+            })
+          : huntDay.territoryName,
       )}
       badge={isLive && <HuntStatusBadge huntDay={huntDay} phase="live" />}
     />

@@ -21,7 +21,12 @@ interface Props {
 
 export function LiveHeader({ hunt, onTitlePress }: Props): ReactNode {
   const { t } = useTranslation();
-  const participants = useLiveParticipants(hunt.id);
+  const participants = useLiveParticipants(hunt.id).filter(
+    ({ isCounted }) => isCounted,
+  );
+  const isRollCallComplete =
+    participants.length > 1 &&
+    participants.every(({ user }) => user.attendance !== "unknown");
 
   return (
     <View style={styles.header}>
@@ -45,10 +50,15 @@ export function LiveHeader({ hunt, onTitlePress }: Props): ReactNode {
           >
             {hunt.state === "scheduled"
               ? t("live.bar.waiting")
-              : t("live.header.located", {
-                  count: participants.filter(isLocated).length,
-                  participantCount: participants.length,
-                })}
+              : t(
+                  isRollCallComplete
+                    ? "rosters.live.located"
+                    : "live.header.located",
+                  {
+                    count: participants.filter(isLocated).length,
+                    participantCount: participants.length,
+                  },
+                )}
           </AppText>
         </View>
       </Touchable>

@@ -8,12 +8,17 @@ import { Screen } from "@/components/common/Screen";
 import { MapControls } from "@/components/map/MapControls";
 import { OwnPositionMarker } from "@/components/map/OwnPositionMarker";
 import { TerritoryMap } from "@/components/map/TerritoryMap";
+import { DrivePill } from "@/components/rosters/drives/DrivePill";
+import { LiveStandCard } from "@/components/rosters/stands/LiveStandCard";
+import { OwnStandMarker } from "@/components/rosters/stands/OwnStandMarker";
 import { useMapStatusBarStyle } from "@/hooks/map/useBaseLayer";
 import type { MapHandle } from "@/hooks/map/useMapCamera";
 import { useBottomPadding } from "@/hooks/useBottomPadding";
+import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
 import { useSession } from "@/hooks/useSession";
 import type { Coordinate } from "@/lib/geometry/types";
 import type { LiveHunt } from "@/services/database/queries/liveHunts";
+import { getCurrentOwnAssignments } from "@/services/database/queries/standPlans";
 import { openLiveMode } from "@/services/operations/live";
 import { spacing } from "@/theme";
 
@@ -38,6 +43,7 @@ export function LiveHuntScreen({ hunt }: { hunt: LiveHunt }): ReactNode {
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   const statusBarStyle = useMapStatusBarStyle();
+  const ownAssignments = useDatabaseQuery(getCurrentOwnAssignments, hunt.id);
   const mapRef = useRef<MapHandle>(null);
   const [drawerHeight, setDrawerHeight] = useState(
     ESTIMATED_DRAWER_HEIGHT + bottomPadding,
@@ -63,6 +69,9 @@ export function LiveHuntScreen({ hunt }: { hunt: LiveHunt }): ReactNode {
         padding={{ top: insets.top + HEADER_HEIGHT, bottom: drawerHeight }}
         hasScale
       >
+        {ownAssignments.map((assignment) => (
+          <OwnStandMarker key={assignment.driveId} stand={assignment} />
+        ))}
         <ReportMarkers huntDayId={hunt.id} />
         <OwnPositionMarker />
         <ParticipantMarkers huntDayId={hunt.id} />
@@ -79,6 +88,13 @@ export function LiveHuntScreen({ hunt }: { hunt: LiveHunt }): ReactNode {
           />
           {!isChatExpanded && <NoNetworkNotice />}
           {!isChatExpanded && <SharingNotice hunt={hunt} />}
+          {!isChatExpanded && <DrivePill hunt={hunt} />}
+          {!isChatExpanded && ownAssignments.length > 0 && (
+            <LiveStandCard
+              assignments={ownAssignments}
+              timeZone={hunt.timeZone}
+            />
+          )}
         </View>
         <View style={styles.mapArea}>
           {!isChatExpanded && (

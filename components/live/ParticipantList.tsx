@@ -27,7 +27,11 @@ interface Props {
   onPositionPress: (coordinate: Coordinate) => void;
 }
 
-/** Those without a recent position come first, since the map does not show where they are. */
+/** Those without a recent position come first, since the map does not show where they are. Absent people come last. */
+function getSortRank(participant: LiveParticipant): number {
+  return participant.isCounted ? Number(isLocated(participant)) : 2;
+}
+
 export function ParticipantList({
   huntDayId,
   onPositionPress,
@@ -37,12 +41,23 @@ export function ParticipantList({
   const { userId } = useSession();
   const ownFix = useOwnFix(huntDayId);
   const participants = [...useLiveParticipants(huntDayId)].sort(
-    (first, second) => Number(isLocated(first)) - Number(isLocated(second)),
+    (first, second) => getSortRank(first) - getSortRank(second),
   );
 
-  function describePosition({ user, position }: LiveParticipant): string {
+  function describePosition({
+    user,
+    position,
+    isCounted,
+  }: LiveParticipant): string {
+    if (!isCounted) {
+      return t("rosters.live.markedAbsent");
+    }
     if (!position) {
-      return t("live.participants.noPosition");
+      return t(
+        user.isGuest
+          ? "rosters.live.withoutApp"
+          : "live.participants.noPosition",
+      );
     }
     return joinDetails(
       position.isStale && t("live.participants.stale"),
@@ -55,7 +70,7 @@ export function ParticipantList({
 
   return (
     <View>
-      {participants.map(({ user, position }) => (
+      {participants.map(({ user, position, isCounted }) => (
         <ListRow
           key={user.id}
           title={
@@ -63,7 +78,13 @@ export function ParticipantList({
               ? t("live.participants.ownName", { name: user.displayName })
               : user.displayName
           }
-          subtitle={capitalizeText(describePosition({ user, position }))}
+          subtitle={capitalizeText(
+            joinDetails(
+              describePosition({ user, position, isCounted }),
+              user.role !== "shooter" &&
+                t(`rosters.roles.${user.role}`).toLowerCase(),
+            ),
+          )}
           leading={<Avatar user={user} />}
           trailing={
             position && (

@@ -10,6 +10,7 @@ import { IconTile } from "@/components/common/IconTile";
 import { Notice } from "@/components/common/Notice";
 import { Sheet } from "@/components/common/Sheet";
 import { SwitchRow } from "@/components/common/SwitchRow";
+import { RosterRows } from "@/components/rosters/RosterRows";
 import { usePositionSharing } from "@/hooks/live/usePositionSharing";
 import { useSession } from "@/hooks/useSession";
 import type { Coordinate } from "@/lib/geometry/types";
@@ -83,6 +84,12 @@ export function ParticipantsSheet({
         <ParticipantList
           huntDayId={hunt.id}
           onPositionPress={onPositionPress}
+        />
+        <RosterRows
+          huntDay={hunt}
+          canPrepare={hunt.ownStatus === "organiser"}
+          isOutlined
+          onBeforeNavigate={onClose}
         />
       </Sheet>
       <ConfirmDialog

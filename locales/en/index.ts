@@ -11,6 +11,7 @@ export { moderation } from "./moderation";
 export { notifications } from "./notifications";
 export { observations } from "./observations";
 export { posts } from "./posts";
+export { rosters } from "./rosters";
 export { species } from "./species";
 export { sync } from "./sync";
 export { territories } from "./territories";

@@ -10,6 +10,7 @@ import {
   type InvitationId,
   upsertInvitations,
 } from "@/services/database/queries/invitations";
+import { getGuests } from "@/services/database/queries/rosters";
 import { findUser, storeUsers } from "@/services/database/queries/users";
 import type { User } from "@/services/database/schema/accounts";
 import type { Invitation } from "@/services/database/schema/hunts";
@@ -30,6 +31,7 @@ function enqueueInvitationWrite<Payload extends InvitationId>(
   session: Session,
   handler: OutboxHandler<Payload>,
   payload: NoInfer<Payload>,
+  { isCreation = false } = {},
 ): void {
   const { database } = session;
   const { huntDayId, userId } = payload;
@@ -38,6 +40,7 @@ function enqueueInvitationWrite<Payload extends InvitationId>(
   enqueueWrite(session, handler, {
     entityKey: getInvitationKey(payload),
     parentKeys: [getHuntDayKey(huntDayId)],
+    isCreation,
     payload,
     summary: joinDetails(
       userId !== session.userId && findUser(database, userId)?.displayName,
@@ -60,7 +63,11 @@ export function inviteHunters(
   const newInvitees = hunters.filter(
     ({ id }) => id !== session.userId && !inviteeIds.includes(id),
   );
-  validateInviteeCount(inviteeIds.length + newInvitees.length);
+  validateInviteeCount(
+    inviteeIds.length +
+      newInvitees.length +
+      getGuests(database, huntDayId).length,
+  );
 
   database.runTransaction(() => {
     storeUsers(database, newInvitees);
@@ -80,6 +87,7 @@ export function inviteHunters(
           userId,
           status: "invited",
         },
+        { isCreation: true },
       );
     }
   });
@@ -94,11 +102,17 @@ export function answerInvitation(
   const invitation = { huntDayId, userId, status };
   database.runTransaction(() => {
     upsertInvitations(database, [invitation]);
-    enqueueInvitationWrite(session, answerInvitationHandler, {
-      id: adapters.idGenerator.createId(),
-      ...invitation,
-      answeredAt: clock.getTimestamp(),
-    });
+    enqueueInvitationWrite(
+      session,
+      answerInvitationHandler,
+      {
+        id: adapters.idGenerator.createId(),
+        ...invitation,
+        answeredAt: clock.getTimestamp(),
+      },
+      // A check-in or an acknowledgement waits for the acceptance.
+      { isCreation: status === "accepted" },
+    );
   });
 }
 

@@ -1,4 +1,5 @@
 import { CalendarDotsIcon } from "phosphor-react-native/src/icons/CalendarDots";
+import { MapPinIcon } from "phosphor-react-native/src/icons/MapPin";
 import { MapTrifoldIcon } from "phosphor-react-native/src/icons/MapTrifold";
 import { SunHorizonIcon } from "phosphor-react-native/src/icons/SunHorizon";
 import { UsersThreeIcon } from "phosphor-react-native/src/icons/UsersThree";
@@ -10,11 +11,13 @@ import { AppText } from "@/components/common/AppText";
 import { Card } from "@/components/common/Card";
 import { HuntStatusBadge } from "@/components/hunts/HuntStatusBadge";
 import { useHuntLocation } from "@/hooks/hunts/useHuntLocation";
+import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
 import { useLocale } from "@/hooks/useLocale";
 import { formatTime, joinDetails } from "@/lib/formatting";
 import { formatHuntPeriod } from "@/lib/huntFormatting";
 import { type HuntPhase, isOpenPhase } from "@/lib/huntTiming";
 import { getSunTimes } from "@/lib/sunTimes";
+import { findBriefing } from "@/services/database/queries/briefings";
 import type { HuntDayView } from "@/services/database/queries/huntDays";
 import { spacing } from "@/theme";
 
@@ -32,6 +35,7 @@ export function HuntDayInfoCard({ huntDay, phase, timeMs }: Props): ReactNode {
   const { startsAt, timeZone, territoryName, groupName } = huntDay;
   const location = useHuntLocation(huntDay);
   const sunTimes = location && getSunTimes(startsAt, timeZone, location);
+  const meetingPoint = useDatabaseQuery(findBriefing, huntDay.id)?.meetingPoint;
   const isMapWithheld =
     !location && huntDay.ownStatus === "invited" && isOpenPhase(phase);
 
@@ -58,6 +62,12 @@ export function HuntDayInfoCard({ huntDay, phase, timeMs }: Props): ReactNode {
           })}
         />
       )}
+      {meetingPoint ? (
+        <InfoLine
+          icon={MapPinIcon}
+          text={t("rosters.briefing.meetingPointLine", { meetingPoint })}
+        />
+      ) : null}
       {territoryName !== null && (
         <InfoLine
           icon={MapTrifoldIcon}

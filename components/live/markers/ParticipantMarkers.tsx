@@ -12,17 +12,19 @@ import {
 import { useLocale } from "@/hooks/useLocale";
 import { useSession } from "@/hooks/useSession";
 import { joinDetails } from "@/lib/formatting";
+import { isBeater } from "@/lib/huntRoles";
 import { formatAge, formatPoorAccuracy } from "@/lib/liveFormatting";
 import { getFirstName, getInitials } from "@/lib/text";
-import type { User } from "@/services/database/schema/accounts";
+import type { RosterPerson } from "@/services/database/queries/rosters";
 
 import { MARKER_RADIUS, MarkerCircle } from "./MarkerCircle";
+import { MarkerDiamond } from "./MarkerDiamond";
 
 function ParticipantMarker({
   user,
   position,
 }: {
-  user: User;
+  user: RosterPerson;
   position: AgedPosition;
 }): ReactNode {
   const { t } = useTranslation();
@@ -33,11 +35,17 @@ function ParticipantMarker({
   const labelKey = position.isStale
     ? "live.participants.staleMarker"
     : "live.participants.marker";
+  const MarkerShape = isBeater(user) ? MarkerDiamond : MarkerCircle;
+  const roleColor = isBeater(user) ? "accent" : "primary";
+  const color = position.isStale ? "stalePosition" : roleColor;
 
   return (
     <MapMarker
       coordinate={position}
-      label={t(labelKey, { name: user.displayName, age })}
+      label={joinDetails(
+        t(labelKey, { name: user.displayName, age }),
+        isBeater(user) && t(`rosters.roles.${user.role}`),
+      )}
       anchor={{ x: 0.5, y: MARKER_RADIUS / height }}
       isOnTop
     >
@@ -48,11 +56,15 @@ function ParticipantMarker({
         }
         style={styles.marker}
       >
-        <MarkerCircle color={position.isStale ? "stalePosition" : "primary"}>
-          <AppText variant="badge" color="surface" allowFontScaling={false}>
+        <MarkerShape color={color}>
+          <AppText
+            variant="badge"
+            color={color === "accent" ? "text" : "surface"}
+            allowFontScaling={false}
+          >
             {getInitials(user.displayName)}
           </AppText>
-        </MarkerCircle>
+        </MarkerShape>
         <MapLabel
           title={getFirstName(user.displayName)}
           detail={joinDetails(age, accuracy)}

@@ -224,6 +224,64 @@ CREATE TABLE `posts` (
 	`comment_count` integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `briefing_acknowledgements` (
+	`hunt_day_id` text NOT NULL,
+	`user_id` text NOT NULL,
+	`briefing_updated_at` text NOT NULL,
+	PRIMARY KEY(`hunt_day_id`, `user_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `briefings` (
+	`hunt_day_id` text PRIMARY KEY NOT NULL,
+	`meeting_point` text NOT NULL,
+	`instructions` text NOT NULL,
+	`horn_code` text NOT NULL,
+	`updated_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `drive_sessions` (
+	`hunt_day_id` text NOT NULL,
+	`id` text NOT NULL,
+	`drive_id` text NOT NULL,
+	`drive_name` text NOT NULL,
+	`started_at` text NOT NULL,
+	`ended_at` text,
+	PRIMARY KEY(`hunt_day_id`, `id`)
+);
+--> statement-breakpoint
+CREATE TABLE `roster_entries` (
+	`hunt_day_id` text NOT NULL,
+	`person_id` text NOT NULL,
+	`guest_name` text,
+	`role` text NOT NULL,
+	`attendance` text NOT NULL,
+	`is_licence_checked` integer NOT NULL,
+	PRIMARY KEY(`hunt_day_id`, `person_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `roster_revisions` (
+	`hunt_day_id` text PRIMARY KEY NOT NULL,
+	`revision` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `stand_check_ins` (
+	`hunt_day_id` text NOT NULL,
+	`drive_id` text NOT NULL,
+	`person_id` text NOT NULL,
+	`stand_id` text,
+	`recorded_at` text NOT NULL,
+	PRIMARY KEY(`hunt_day_id`, `drive_id`, `person_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `stand_plans` (
+	`hunt_day_id` text NOT NULL,
+	`drive_id` text NOT NULL,
+	`drive_name` text NOT NULL,
+	`assignments` text NOT NULL,
+	`updated_at` text NOT NULL,
+	PRIMARY KEY(`hunt_day_id`, `drive_id`)
+);
+--> statement-breakpoint
 CREATE TABLE `clock_offsets` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`offset_ms` integer NOT NULL

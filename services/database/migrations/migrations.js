@@ -9,4 +9,4 @@ import m0000 from './0000_create_tables.sql';
       m0000
     }
   }
-// 664a0bb2c0ab18fe1d5aa429e83fb85caa610260
+// 0d7f01575844040bbbdba7c59a5f0977dea30c3e

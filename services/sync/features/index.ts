@@ -7,4 +7,5 @@ export { mapsSync } from "./maps";
 export { notificationsSync } from "./notifications";
 export { observationsSync } from "./observations";
 export { postsSync } from "./posts";
+export { rostersSync } from "./rosters";
 export { territoriesSync } from "./territories";

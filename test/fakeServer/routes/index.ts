@@ -9,4 +9,5 @@ export { registerNotificationsRoutes } from "./notifications";
 export { registerObservationsRoutes } from "./observations";
 export { registerPersonalDataRoutes } from "./personalData";
 export { registerPostsRoutes } from "./posts";
+export { registerRostersRoutes } from "./rosters";
 export { registerTerritoriesRoutes } from "./territories";

@@ -6,7 +6,7 @@ import { HuntDayForm } from "@/components/hunts/form/HuntDayForm";
 import { HuntDayFallback } from "@/components/hunts/HuntDayFallback";
 import { useRouteHuntDay } from "@/hooks/hunts/useRouteHuntDay";
 import { useSession } from "@/hooks/useSession";
-import { createHuntDay } from "@/services/operations/huntDays";
+import { duplicateHuntDay } from "@/services/operations/rosters";
 
 export default function DuplicateHuntDayScreen(): ReactNode {
   const session = useSession();
@@ -21,7 +21,7 @@ export default function DuplicateHuntDayScreen(): ReactNode {
       sourceId={huntDay.id}
       defaultValues={getDuplicateValues(session, huntDay)}
       onSubmit={(input, invitees) => {
-        const copyId = createHuntDay(session, input, invitees);
+        const copyId = duplicateHuntDay(session, huntDay.id, input, invitees);
         router.replace(`/hunt-days/${copyId}`);
       }}
     />

@@ -8,9 +8,14 @@ import { HuntDayRows } from "@/components/hunts/detail/HuntDayRows";
 import { HuntDaySyncNotice } from "@/components/hunts/detail/HuntDaySyncNotice";
 import { ParticipationRequests } from "@/components/hunts/detail/ParticipationRequests";
 import { HuntDayFallback } from "@/components/hunts/HuntDayFallback";
+import { HuntDayRoster } from "@/components/rosters/HuntDayRoster";
 import { useRouteHuntDay } from "@/hooks/hunts/useRouteHuntDay";
 import { useCurrentTimeMs } from "@/hooks/useCurrentTimeMs";
-import { canManageInvitees, getHuntPhase } from "@/lib/huntTiming";
+import {
+  canManageInvitees,
+  getHuntPhase,
+  isParticipant,
+} from "@/lib/huntTiming";
 import { SECOND_MS } from "@/lib/time";
 
 const PHASE_UPDATE_INTERVAL_MS = 15 * SECOND_MS;
@@ -34,6 +39,9 @@ export default function HuntDayScreen(): ReactNode {
       <HuntDaySyncNotice huntDay={huntDay} />
       {canManageInvitees(huntDay, phase) && (
         <ParticipationRequests huntDay={huntDay} />
+      )}
+      {isParticipant(huntDay) && (
+        <HuntDayRoster huntDay={huntDay} phase={phase} />
       )}
       <HuntDayRows huntDay={huntDay} phase={phase} />
       <HuntDayNotes huntDay={huntDay} />

@@ -15,6 +15,7 @@ import {
   getInvitations,
   upsertInvitations,
 } from "@/services/database/queries/invitations";
+import { deleteRoster } from "@/services/database/queries/rosterTables";
 import { storeUsers } from "@/services/database/queries/users";
 import type { Invitation } from "@/services/database/schema/hunts";
 import type { PullGuard } from "@/services/sync/pullGuard";
@@ -103,6 +104,7 @@ export function revokeHuntDay(database: Database, huntDay: HuntDayView): void {
     return;
   }
   deleteInvitations(database, huntDay.id);
+  deleteRoster(database, huntDay.id);
   updateHuntDayRow(database, huntDay.id, {
     territoryId: null,
     territoryName: null,

@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { TerritoryMap } from "@/components/map/TerritoryMap";
+import type { StandPlanState } from "@/hooks/rosters/useStandPlan";
+import { useSession } from "@/hooks/useSession";
+import { getBounds } from "@/lib/geometry/bounds";
+import type { Drive } from "@/services/database/queries/drives";
+import { radii } from "@/theme";
+
+import { OwnStandMarker } from "./OwnStandMarker";
+
+interface Props {
+  territoryId: string | null;
+  drive: Drive;
+  plan: StandPlanState;
+}
+
+export function PlanMap({ territoryId, drive, plan }: Props): ReactNode {
+  const { userId } = useSession();
+  const ownStand = plan.stands.find(({ person }) => person?.id === userId);
+  const geometries = [drive, ...plan.driveStands].flatMap(
+    ({ geometry }) => geometry ?? [],
+  );
+
+  return (
+    <View style={styles.map}>
+      <TerritoryMap
+        territoryId={territoryId}
+        bounds={getBounds(geometries)}
+        frameKey={drive.id}
+        isInteractive={false}
+      >
+        {ownStand && <OwnStandMarker stand={ownStand} />}
+      </TerritoryMap>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: 230, overflow: "hidden", borderRadius: radii.card },
+});

@@ -1,0 +1,134 @@
+import { and, eq, type SQL } from "drizzle-orm";
+
+import { getFeatureTitle } from "@/lib/featureLabels";
+import { getLabelCoordinate } from "@/lib/geometry/bounds";
+import { isNearArea } from "@/lib/geometry/proximity";
+import type { FeatureGeometry } from "@/lib/geometry/types";
+import { isBeater } from "@/lib/huntRoles";
+import { compareNames } from "@/lib/sorting";
+import type { Stand } from "@/lib/standAssignments";
+import type { Database } from "@/services/database/database";
+import { type Feature, features } from "@/services/database/schema/territories";
+
+import { findHuntDay } from "./huntDays";
+import { getRoster } from "./rosters";
+import { getStandPlans } from "./standPlans";
+
+// Stands line the rides around a drive, so they often lie just outside its polygon.
+const MAX_STAND_DISTANCE_M = 100;
+
+export interface Drive {
+  id: string;
+  name: string;
+  /** Null for the whole territory, and for a planned drive that is no longer on the map. */
+  geometry: FeatureGeometry | null;
+}
+
+export interface MappedStand extends Stand {
+  geometry: FeatureGeometry;
+  isInDrive: boolean;
+}
+
+function selectFeatures(
+  database: Database,
+  huntDayId: string,
+  condition: SQL,
+): Feature[] {
+  const territoryId = findHuntDay(database, huntDayId)?.territoryId ?? "";
+  return database
+    .select()
+    .from(features)
+    .where(
+      and(
+        eq(features.territoryId, territoryId),
+        eq(features.deleted, false),
+        condition,
+      ),
+    )
+    .orderBy(features.standNumber)
+    .all();
+}
+
+/** Returns at least one drive: a territory without any counts as one, whose id is `huntDayId`. */
+export function getDrives(database: Database, huntDayId: string): Drive[] {
+  const drives: Drive[] = selectFeatures(
+    database,
+    huntDayId,
+    eq(features.type, "drive"),
+  )
+    .map((feature) => ({
+      id: feature.id,
+      name: getFeatureTitle(feature),
+      geometry: feature.geometry,
+    }))
+    .sort((first, second) => compareNames(first.name, second.name));
+  for (const { driveId, driveName, assignments } of getStandPlans(
+    database,
+    huntDayId,
+  )) {
+    if (assignments.length > 0 && !drives.some(({ id }) => id === driveId)) {
+      drives.push({ id: driveId, name: driveName, geometry: null });
+    }
+  }
+  if (drives.length > 0) {
+    return drives;
+  }
+  const huntDay = findHuntDay(database, huntDayId);
+  return [
+    {
+      id: huntDayId,
+      name: huntDay?.territoryName ?? huntDay?.title ?? "",
+      geometry: null,
+    },
+  ];
+}
+
+/** Returns the territory's numbered stands, by number. If none is near `driveId`, they all belong to it. */
+export function getMappedStands(
+  database: Database,
+  huntDayId: string,
+  driveId: string,
+): MappedStand[] {
+  const drive = selectFeatures(
+    database,
+    huntDayId,
+    eq(features.id, driveId),
+  ).at(0);
+  const stands = selectFeatures(
+    database,
+    huntDayId,
+    eq(features.category, "stand"),
+  ).flatMap(({ id, name, standNumber, geometry }) => {
+    if (standNumber === null) {
+      return [];
+    }
+    const isInDrive =
+      drive !== undefined &&
+      isNearArea(
+        getLabelCoordinate(geometry),
+        drive.geometry,
+        MAX_STAND_DISTANCE_M,
+      );
+    return { standId: id, standName: name, standNumber, geometry, isInDrive };
+  });
+  return stands.some(({ isInDrive }) => isInDrive)
+    ? stands
+    : stands.map((stand) => ({ ...stand, isInDrive: true }));
+}
+
+export function hasNumberedStands(
+  database: Database,
+  huntDayId: string,
+): boolean {
+  return getMappedStands(database, huntDayId, huntDayId).length > 0;
+}
+
+/** Whether the hunt has a mapped drive, a stand plan or a beater. */
+export function isDrivenHunt(database: Database, huntDayId: string): boolean {
+  return (
+    selectFeatures(database, huntDayId, eq(features.type, "drive")).length >
+      0 ||
+    getStandPlans(database, huntDayId).length > 0 ||
+    getRoster(database, huntDayId).some(isBeater)
+  );
+}
