@@ -4,10 +4,12 @@ from datetime import timedelta
 from operator import itemgetter
 from uuid import UUID
 
-from sqlalchemy import DateTime, Double, Executable, Uuid, and_, bindparam, func, select, true
+from sqlalchemy import DateTime, Double, Executable, Uuid, and_, bindparam, exists, func, select, true
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.orm import aliased
 
+from layon.alerts.models import EmergencyAlert
+from layon.alerts.queries import is_awaiting_acknowledgement, list_unacknowledged_alerts
 from layon.authorization.hunts import is_hunt_participant, select_participant_ids
 from layon.core.clock import get_current_time
 from layon.core.database import db, run_after_commit
@@ -25,6 +27,7 @@ class PositionReceipt:
     """The response to a batch, which is all that a phone in the background receives."""
 
     revision: int
+    alerts: Sequence[EmergencyAlert]
 
 
 def build_guarded_insert() -> Executable:
@@ -58,7 +61,8 @@ def build_guarded_insert() -> Executable:
         .from_select(["hunt_day_id", "user_id", *fixes.c.keys()], accepted_fixes)
         .on_conflict_do_nothing()
     )
-    return select(hunt).add_cte(insertion.cte("insertion"))
+    has_alert = exists().where(EmergencyAlert.hunt_day_id == hunt.c.id, is_awaiting_acknowledgement(user_id))
+    return select(hunt, has_alert.label("has_alert")).add_cte(insertion.cte("insertion"))
 
 
 # Built once, because building it costs more CPU than running it.
@@ -92,7 +96,7 @@ def record_positions(user_id: UUID, hunt_day_id: UUID, fixes: list[Fix]) -> Posi
     newest_fix = max(past_fixes, key=itemgetter("recorded_at"), default=None)
     if newest_fix is not None and newest_fix["recorded_at"] >= hunt.live_started_at:
         run_after_commit(lambda: queue_position_broadcast(hunt_day_id, hunt.revision, user_id, newest_fix))
-    return PositionReceipt(hunt.revision)
+    return PositionReceipt(hunt.revision, list_unacknowledged_alerts(user_id, hunt_day_id) if hunt.has_alert else [])
 
 
 def get_last_positions(hunt_day: HuntDay) -> Sequence[PositionFix]:

@@ -1,7 +1,9 @@
 from marshmallow import fields, validate
 
 from layon.accounts.schemas import UserSummarySchema
+from layon.alerts.schemas import EmergencyAlertSchema
 from layon.core.schemas import BaseSchema, Latitude, Longitude, Text, Timestamp
+from layon.live.fix_schema import PositionFixSchema
 from layon.live.models import MAX_ANIMAL_COUNT, MAX_MESSAGE_LENGTH, MAX_NOTE_LENGTH, MAX_SPECIES_LENGTH, ReportKind
 
 MAX_BATCH_FIX_COUNT = 500
@@ -14,13 +16,6 @@ class HuntRoomSchema(BaseSchema):
 
 class HuntRevisionSchema(HuntRoomSchema):
     revision = fields.Integer(required=True)
-
-
-class PositionFixSchema(BaseSchema):
-    lat = Latitude(required=True)
-    lon = Longitude(required=True)
-    accuracy_m = fields.Float(required=True, validate=validate.Range(min=0))
-    recorded_at = Timestamp(required=True)
 
 
 class ParticipantPositionSchema(PositionFixSchema):
@@ -41,6 +36,11 @@ class PositionReceiptSchema(BaseSchema):
     """Acknowledges a stored batch, on the route and on the socket."""
 
     revision = fields.Integer(required=True)
+    alerts = fields.List(
+        fields.Nested(EmergencyAlertSchema),
+        required=True,
+        metadata={"description": "The hunt's open alerts that the caller has neither sent nor acknowledged"},
+    )
 
 
 class PositionBroadcastSchema(HuntRevisionSchema):

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, or_, select
 
 from layon.accounts.models import AuthSession, User
+from layon.alerts.models import AlertAcknowledgement, EmergencyAlert
 from layon.authorization.notifications import can_view_notification
 from layon.core.database import Base
 from layon.friends.models import Block, Friendship
@@ -48,6 +49,8 @@ def get_export_conditions(user_id: UUID) -> dict[type[Base], ColumnElement[bool]
         PositionFix: PositionFix.user_id == user_id,
         LiveMessage: LiveMessage.author_id == user_id,
         AnimalReport: AnimalReport.user_id == user_id,
+        EmergencyAlert: EmergencyAlert.sender_id == user_id,
+        AlertAcknowledgement: AlertAcknowledgement.user_id == user_id,
         SentinelObservation: SentinelObservation.user_id == user_id,
         Notification: can_view_notification(user_id),
     }
