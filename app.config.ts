@@ -31,6 +31,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    // Lets an emergency alert through a Focus mode.
+    entitlements: {
+      "com.apple.developer.usernotifications.time-sensitive": true,
+    },
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
       CFBundleDevelopmentRegion: "fr",
@@ -49,6 +53,7 @@ const config: ExpoConfig = {
   plugins: [
     "expo-router",
     "expo-font",
+    "expo-notifications",
     "expo-sqlite",
     "expo-web-browser",
     "@rnmapbox/maps",

@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 
 import { SessionGate } from "@/components/accounts/SessionGate";
+import { AlertOverlay } from "@/components/alerts/AlertOverlay";
 import { usePendingTerritoryLink } from "@/hooks/territories/usePendingTerritoryLink";
 
 // A deep link opens its screen above the tabs.
@@ -12,6 +13,7 @@ export default function SignedInLayout(): ReactNode {
   return (
     <SessionGate>
       <Stack screenOptions={{ headerShown: false }} />
+      <AlertOverlay />
     </SessionGate>
   );
 }

@@ -1,3 +1,4 @@
+import { BellRingingIcon } from "phosphor-react-native/src/icons/BellRinging";
 import { NavigationArrowIcon } from "phosphor-react-native/src/icons/NavigationArrow";
 import { TimerIcon } from "phosphor-react-native/src/icons/Timer";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
@@ -17,6 +18,7 @@ const TERMS = [
   { labelKey: "live.explanation.audience", icon: UsersThreeIcon },
   { labelKey: "live.explanation.duration", icon: TimerIcon },
   { labelKey: "live.explanation.retention", icon: TrashIcon },
+  { labelKey: "alerts.reception.term", icon: BellRingingIcon },
 ] as const;
 
 /** Asks once per hunt, before any system prompt and before any position is recorded. */

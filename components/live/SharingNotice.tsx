@@ -1,4 +1,5 @@
 import type { Icon } from "phosphor-react-native";
+import { BellSlashIcon } from "phosphor-react-native/src/icons/BellSlash";
 import { ClockIcon } from "phosphor-react-native/src/icons/Clock";
 import { EyeSlashIcon } from "phosphor-react-native/src/icons/EyeSlash";
 import { GpsSlashIcon } from "phosphor-react-native/src/icons/GpsSlash";
@@ -10,6 +11,7 @@ import { Linking, StyleSheet } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { Notice } from "@/components/common/Notice";
 import { Touchable } from "@/components/common/Touchable";
+import { useNotificationPermission } from "@/hooks/alerts/useNotificationPermission";
 import {
   isLocated,
   useLiveParticipants,
@@ -41,11 +43,12 @@ function ActionNotice({ icon, message, action }: ActionNoticeProps): ReactNode {
   );
 }
 
-/** The first reason, if any, why the others do not see this phone's exact position. */
+/** The first reason, if any, why the others do not see this phone's exact position, or cannot alert it. */
 export function SharingNotice({ hunt }: { hunt: LiveHunt }): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
   const { permission, isSharing, requestSharing } = usePositionSharing(hunt);
+  const notifications = useNotificationPermission();
   const hasRecentFix = useLiveParticipants(hunt.id).some(
     (participant) => participant.user.id === userId && isLocated(participant),
   );
@@ -65,7 +68,7 @@ export function SharingNotice({ hunt }: { hunt: LiveHunt }): ReactNode {
     return (
       <ActionNotice
         icon={EyeSlashIcon}
-        message={t("live.notices.viewOnly")}
+        message={`${t("live.notices.viewOnly")} ${t("alerts.reception.notSharing")}`}
         action={permission === "blocked" ? settingsAction : shareAction}
       />
     );
@@ -74,8 +77,27 @@ export function SharingNotice({ hunt }: { hunt: LiveHunt }): ReactNode {
     return (
       <ActionNotice
         icon={PauseCircleIcon}
-        message={t("live.notices.paused")}
+        message={`${t("live.notices.paused")} ${t("alerts.reception.notSharing")}`}
         action={shareAction}
+      />
+    );
+  }
+  if (
+    notifications.permission !== null &&
+    notifications.permission !== "granted"
+  ) {
+    return (
+      <ActionNotice
+        icon={BellSlashIcon}
+        message={t("alerts.reception.notPermitted")}
+        action={
+          notifications.permission === "blocked"
+            ? settingsAction
+            : {
+                label: t("alerts.reception.permit"),
+                onPress: notifications.requestPermission,
+              }
+        }
       />
     );
   }

@@ -5,9 +5,11 @@ import { createTransport } from "@/services/device/adapters/transport";
 import type { AppConfiguration } from "@/services/device/configuration";
 import type { Adapters } from "@/services/device/interfaces";
 
+import { createAlertNotifier } from "./alertNotifier";
 import { createCrashReporter } from "./crashReporter";
 import { createDateTimePicker } from "./dateTimePicker";
 import { createDeviceMonitor } from "./deviceMonitor";
+import { createDialer } from "./dialer";
 import { createDocumentPicker } from "./documentPicker";
 import { createFileStore } from "./fileStore";
 import { createIdentityProvider } from "./identityProvider";
@@ -19,6 +21,7 @@ import { createSecureStore } from "./secureStore";
 import { createShareSheet } from "./shareSheet";
 import { createSqliteDriver } from "./sqliteDriver";
 import { createTileClient } from "./tileClient";
+import { createVibrator } from "./vibrator";
 
 /** Browser stand-ins, and the phone's adapters whose library also runs in a browser. */
 export function createBrowserAdapters(
@@ -26,9 +29,11 @@ export function createBrowserAdapters(
 ): Adapters {
   return {
     configuration,
+    alertNotifier: createAlertNotifier(),
     crashReporter: createCrashReporter(),
     dateTimePicker: createDateTimePicker(),
     deviceMonitor: createDeviceMonitor(),
+    dialer: createDialer(),
     documentPicker: createDocumentPicker(),
     fileStore: createFileStore(),
     haptics: createHaptics(),
@@ -44,5 +49,6 @@ export function createBrowserAdapters(
     sqliteDriver: createSqliteDriver(),
     tileClient: createTileClient(),
     transport: createTransport(configuration),
+    vibrator: createVibrator(),
   };
 }

@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 
+import { useNotificationPermission } from "@/hooks/alerts/useNotificationPermission";
 import { useLocationPermission } from "@/hooks/map/useLocationPermission";
 import { useSession } from "@/hooks/useSession";
 import type { LiveHunt } from "@/services/database/queries/liveHunts";
@@ -23,6 +24,7 @@ export function usePositionSharing(hunt: LiveHunt): PositionSharing {
   const { locationTask, crashReporter } = session.adapters;
   const { permission, isPermitted, requestPermission } =
     useLocationPermission();
+  const notifications = useNotificationPermission();
 
   useEffect(() => {
     if (isPermitted) {
@@ -35,6 +37,7 @@ export function usePositionSharing(hunt: LiveHunt): PositionSharing {
     if (isLocationPermitted(await requestPermission())) {
       await locationTask.requestBackgroundPermission();
     }
+    await notifications.requestPermission();
   }
 
   return {

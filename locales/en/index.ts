@@ -1,5 +1,6 @@
 export { about } from "./about";
 export { accounts } from "./accounts";
+export { alerts } from "./alerts";
 export { common } from "./common";
 export { friends } from "./friends";
 export { groups } from "./groups";

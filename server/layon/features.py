@@ -7,6 +7,7 @@ from flask_smorest import Api
 
 from layon.accounts import events as accounts_events
 from layon.accounts import routes as accounts_routes
+from layon.alerts import routes as alerts_routes
 from layon.friends import routes as friends_routes
 from layon.groups import routes as groups_routes
 from layon.health import routes as health_routes
@@ -29,6 +30,7 @@ from layon.territories import routes as territories_routes
 
 ROUTE_MODULES: list[ModuleType] = [
     accounts_routes,
+    alerts_routes,
     friends_routes,
     groups_routes,
     health_routes,

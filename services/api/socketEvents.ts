@@ -11,6 +11,7 @@ export interface ServerEvents {
   position: (payload: ApiSchemas["PositionBroadcast"]) => void;
   message: (payload: ApiSchemas["LiveMessage"]) => void;
   report: (payload: ApiSchemas["AnimalReport"]) => void;
+  alert: (payload: ApiSchemas["EmergencyAlert"]) => void;
   "hunt:changed": (payload: ApiSchemas["HuntRevision"]) => void;
   "hunt:ended": (payload: ApiSchemas["HuntRevision"]) => void;
   "hunt:evicted": (payload: ApiSchemas["HuntRoom"]) => void;

@@ -11,6 +11,7 @@ import {
   getNewestBufferedFixes,
 } from "@/services/database/queries/positions";
 import type { Session } from "@/services/session";
+import { alertsPull } from "@/services/sync/features/alerts";
 import { huntDaysPull } from "@/services/sync/features/hunts/pulls";
 
 import { ACKNOWLEDGEMENT_TIMEOUT_MS } from "./huntConnection";
@@ -100,6 +101,10 @@ export function createFixUploader(
       await sendBuffer(session, huntDayId);
     } catch (error) {
       const { code } = reportFailure(session.adapters.crashReporter, error);
+      // A refusal has no receipt, yet an alert may be open before the start and after the end.
+      if (code === "hunt_not_started" || code === "position_sharing_ended") {
+        await session.pulls.runPull(alertsPull);
+      }
       const isRemoved = code === "hunt_day_not_found" && isParticipationKnown;
       if (code === "position_sharing_ended" || isRemoved) {
         endSharing(session, huntDayId);

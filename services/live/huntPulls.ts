@@ -1,8 +1,13 @@
+import { alertsPull } from "@/services/sync/features/alerts";
 import { createHuntDayPull } from "@/services/sync/features/hunts/pulls";
 import { createHistoryPull } from "@/services/sync/features/live/historyPull";
 import type { Pull } from "@/services/sync/types";
 
 /** Everything that a hunt's revision covers. These pulls run on joining its room, and whenever the phone is behind. */
 export function createHuntPulls(huntDayId: string): Pull[] {
-  return [createHuntDayPull(huntDayId), createHistoryPull(huntDayId)];
+  return [
+    alertsPull,
+    createHuntDayPull(huntDayId),
+    createHistoryPull(huntDayId),
+  ];
 }

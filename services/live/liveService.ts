@@ -4,6 +4,11 @@ import type { Database } from "@/services/database/database";
 import { createLiveQuery } from "@/services/database/liveQuery";
 import { deleteOrphanedHistory } from "@/services/database/queries/chatEntries";
 import {
+  getUnacknowledgedAlerts,
+  hasPendingAlert,
+  storeAlert,
+} from "@/services/database/queries/emergencyAlerts";
+import {
   deleteOpenedHuntsExcept,
   getLiveHunts,
   isLiveModeActive,
@@ -11,17 +16,21 @@ import {
 } from "@/services/database/queries/liveHunts";
 import { deletePositionsExcept } from "@/services/database/queries/positions";
 import type { DevicePosition } from "@/services/device/interfaces/positionProvider";
+import { updateOwnAlertPositions } from "@/services/operations/alerts";
 import type { Session } from "@/services/session";
+import { alertsPull } from "@/services/sync/features/alerts";
 
+import { createAlarm } from "./alarm";
 import { createFixUploader } from "./fixUploader";
 import { createHuntConnection } from "./huntConnection";
 import { listenToHuntEvents } from "./huntEvents";
-import { createLocationTracker } from "./locationTracker";
-import { recordFix } from "./recordFix";
+import { createLocationTracker, type TrackingPurpose } from "./locationTracker";
+import { convertToFix, recordFix } from "./recordFix";
+import { watchLiveQuery } from "./watchLiveQuery";
 
 const RETRY_INTERVAL_MS = 15 * SECOND_MS;
 
-/** Makes the location task, the rooms and the uploads follow the hunts in the database, with or without a screen. */
+/** Makes the location task, the rooms, the uploads and the alarm follow the database, with or without a screen. */
 export interface LiveService {
   /** Returns the function that stops it. */
   startService(): () => void;
@@ -36,6 +45,10 @@ export function createLiveService(
   getSession: () => Session,
 ): LiveService {
   const liveHunts = createLiveQuery(database, () => getLiveHunts(database));
+  const isAlertPending = createLiveQuery(database, () =>
+    hasPendingAlert(database),
+  );
+  const alarm = createAlarm(database, getSession);
   const connection = createHuntConnection(getSession);
   const tracker = createLocationTracker(getSession);
   const uploader = createFixUploader(getSession, handleReceipt);
@@ -43,9 +56,22 @@ export function createLiveService(
 
   function handleReceipt(
     huntDayId: string,
-    { revision }: ApiSchemas["PositionReceipt"],
+    { revision, alerts }: ApiSchemas["PositionReceipt"],
   ): void {
+    alerts.forEach((alert) => storeAlert(database, alert));
+    const storedAlerts = getUnacknowledgedAlerts(database).filter(
+      (alert) => alert.huntDayId === huntDayId,
+    );
+    // The receipt omits a resolved alert, whose notification must stop.
+    if (storedAlerts.length > alerts.length) {
+      void getSession().pulls.runPull(alertsPull);
+    }
     connection.pullIfBehind({ huntDayId, revision });
+  }
+
+  function handleAlertEvent(alert: ApiSchemas["EmergencyAlert"]): void {
+    storeAlert(database, alert);
+    connection.recordStoredChange(alert);
   }
 
   function getActiveHunts(): LiveHunt[] {
@@ -59,9 +85,17 @@ export function createLiveService(
     return getActiveHunts().find((hunt) => hunt.sharing === "on");
   }
 
+  function getTrackingPurpose(): TrackingPurpose | null {
+    if (findSharedHunt()) {
+      return "sharing";
+    }
+    // Only the location task runs the app once the sender has switched to a call.
+    return isStarted && isAlertPending.getSnapshot() ? "sendingAlert" : null;
+  }
+
   function applyActiveHunts(): void {
     const huntDayIds = getActiveHunts().map((hunt) => hunt.id);
-    void tracker.setTracking(findSharedHunt() !== undefined);
+    void tracker.setTracking(getTrackingPurpose());
     connection.updateRooms(huntDayIds);
     // After a sign-out, the buffer waits for the next sign-in.
     if (isStarted) {
@@ -69,17 +103,6 @@ export function createLiveService(
       deletePositionsExcept(database, huntDayIds);
       huntDayIds.forEach((huntDayId) => void uploader.uploadFixes(huntDayId));
     }
-  }
-
-  function watchLiveHunts(): () => void {
-    let appliedHunts = liveHunts.getSnapshot();
-    return liveHunts.subscribe(() => {
-      if (liveHunts.getSnapshot() !== appliedHunts) {
-        appliedHunts = liveHunts.getSnapshot();
-        // Deferred, because it writes to the database that is notifying.
-        void Promise.resolve().then(applyActiveHunts);
-      }
-    });
   }
 
   /** Applies a deadline that has passed, and repeats a start, join or upload that has failed. */
@@ -95,10 +118,16 @@ export function createLiveService(
     isStarted = true;
     deleteOrphanedHistory(database);
     listenToHuntEvents(session, connection);
+    session.socket.on("alert", handleAlertEvent);
     session.socket.on("connect", applyActiveHunts);
     session.socket.on("disconnect", connection.handleDisconnect);
     const retryTimer = setInterval(retryActiveHunts, RETRY_INTERVAL_MS);
-    const unwatchLiveHunts = watchLiveHunts();
+    const unwatchLiveHunts = watchLiveQuery(liveHunts, applyActiveHunts);
+    const unwatchPendingAlert = watchLiveQuery(
+      isAlertPending,
+      applyActiveHunts,
+    );
+    const unwatchAlerts = alarm.watchAlerts();
     const unwatchForeground = session.connectivity.subscribe(
       (state, previousState) => {
         if (state.isForeground && !previousState.isForeground) {
@@ -113,6 +142,8 @@ export function createLiveService(
       isStarted = false;
       clearInterval(retryTimer);
       unwatchLiveHunts();
+      unwatchPendingAlert();
+      unwatchAlerts();
       unwatchForeground();
       applyActiveHunts();
     };
@@ -121,20 +152,25 @@ export function createLiveService(
   async function handlePositions(positions: DevicePosition[]): Promise<void> {
     const session = getSession();
     const { connectivity, sender } = session;
+    const fixes = positions.flatMap(
+      (position) => convertToFix(session.clock, position) ?? [],
+    );
+    fixes.forEach((fix) => updateOwnAlertPositions(session, fix));
+
     // Checked on each fix, since no timer fires in the background on Android.
     const hunt = findSharedHunt();
     if (!hunt) {
-      await tracker.setTracking(false);
+      await sender.flushQueues(["emergency"]);
+      await tracker.setTracking(getTrackingPurpose());
       return;
     }
 
     const wasServerReachable = connectivity.getState().isServerReachable;
-    const recordedPositions = positions.filter((position) =>
-      recordFix(session, hunt, position),
-    );
-    if (recordedPositions.length > 0) {
+    const recordedFixes = fixes.filter((fix) => recordFix(session, hunt, fix));
+    if (recordedFixes.length > 0) {
       await uploader.uploadFixes(hunt.id);
     }
+    await alarm.updateSignals();
     const { isForeground, isServerReachable } = connectivity.getState();
     if (isServerReachable && !wasServerReachable) {
       sender.sendWithoutBackoff();

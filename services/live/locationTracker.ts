@@ -2,22 +2,29 @@ import { i18next } from "@/locales";
 import { isLocationPermitted } from "@/services/device/interfaces/positionProvider";
 import type { Session } from "@/services/session";
 
+const NOTIFICATION_KEYS = {
+  sharing: "live.trackingNotification",
+  sendingAlert: "alerts.trackingNotification",
+} as const;
+
+export type TrackingPurpose = keyof typeof NOTIFICATION_KEYS;
+
 export interface LocationTracker {
-  /** Starts or stops the location task, one call at a time. A start that is not possible yet needs another call. */
-  setTracking(shouldTrack: boolean): Promise<void>;
+  /** Starts the location task, or stops it for null, one call at a time. A start that is not possible yet needs another call. */
+  setTracking(purpose: TrackingPurpose | null): Promise<void>;
 }
 
 export function createLocationTracker(
   getSession: () => Session,
 ): LocationTracker {
   // Unknown at launch: the registration outlives the process, but Android's foreground service does not.
-  let state: "unknown" | "started" | "stopped" = "unknown";
+  let state: TrackingPurpose | "unknown" | "stopped" = "unknown";
   let lastChange = Promise.resolve();
 
-  async function startTracking(): Promise<void> {
+  async function startTracking(purpose: TrackingPurpose): Promise<void> {
     const { adapters, connectivity } = getSession();
     if (
-      state === "started" ||
+      state === purpose ||
       !connectivity.getState().isForeground ||
       !isLocationPermitted(await adapters.positionProvider.getPermission())
     ) {
@@ -26,9 +33,9 @@ export function createLocationTracker(
     try {
       await adapters.locationTask.startUpdates({
         title: i18next.t("live.title"),
-        body: i18next.t("live.trackingNotification"),
+        body: i18next.t(NOTIFICATION_KEYS[purpose]),
       });
-      state = "started";
+      state = purpose;
     } catch {
       // Location is turned off. The live screen says so, since no fix arrives.
     }
@@ -42,9 +49,9 @@ export function createLocationTracker(
   }
 
   return {
-    setTracking(shouldTrack) {
+    setTracking(purpose) {
       lastChange = lastChange
-        .then(shouldTrack ? startTracking : stopTracking)
+        .then(() => (purpose ? startTracking(purpose) : stopTracking()))
         .catch(getSession().adapters.crashReporter.reportError);
       return lastChange;
     },

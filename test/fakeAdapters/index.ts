@@ -1,6 +1,8 @@
+import { createFakeAlertNotifier } from "./alertNotifier";
 import { createFakeCrashReporter } from "./crashReporter";
 import { createFakeDateTimePicker } from "./dateTimePicker";
 import { createFakeDeviceMonitor } from "./deviceMonitor";
+import { createFakeDialer } from "./dialer";
 import { createFakeDocumentPicker } from "./documentPicker";
 import { createFakeFileStore } from "./fileStore";
 import { createFakeHaptics } from "./haptics";
@@ -15,12 +17,15 @@ import { createFakeSecureStore } from "./secureStore";
 import { createFakeShareSheet } from "./shareSheet";
 import { createFakeSqliteDriver } from "./sqliteDriver";
 import { createFakeTileClient } from "./tileClient";
+import { createFakeVibrator } from "./vibrator";
 
 export function createFakeAdapters() {
   return {
+    alertNotifier: createFakeAlertNotifier(),
     crashReporter: createFakeCrashReporter(),
     dateTimePicker: createFakeDateTimePicker(),
     deviceMonitor: createFakeDeviceMonitor(),
+    dialer: createFakeDialer(),
     documentPicker: createFakeDocumentPicker(),
     fileStore: createFakeFileStore(),
     haptics: createFakeHaptics(),
@@ -35,5 +40,6 @@ export function createFakeAdapters() {
     shareSheet: createFakeShareSheet(),
     sqliteDriver: createFakeSqliteDriver(),
     tileClient: createFakeTileClient(),
+    vibrator: createFakeVibrator(),
   };
 }

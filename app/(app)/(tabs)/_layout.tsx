@@ -1,6 +1,7 @@
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 
+import { AlertBars } from "@/components/alerts/AlertBars";
 import { LiveHuntBars } from "@/components/live/LiveHuntBars";
 import { TabBar } from "@/components/navigation/TabBar";
 
@@ -10,6 +11,7 @@ export default function TabsLayout(): ReactNode {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => (
         <>
+          <AlertBars />
           <LiveHuntBars />
           <TabBar {...props} />
         </>

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { SosButton } from "@/components/alerts/SosButton";
 import { CardStack } from "@/components/common/CardStack";
 import { LoadFallback } from "@/components/common/LoadFallback";
 import { Screen } from "@/components/common/Screen";
@@ -40,7 +41,16 @@ export default function LiveHuntRoute(): ReactNode {
   }
   return (
     <Screen>
-      <ScreenHeader title={hunt?.title ?? t("live.title")} />
+      <ScreenHeader
+        title={hunt?.title ?? t("live.title")}
+        action={
+          hunt &&
+          isParticipant(hunt) &&
+          getHuntPhase(hunt, timeMs) === "over" && (
+            <SosButton huntDayId={hunt.id} />
+          )
+        }
+      />
       <CardStack>
         {hunt && isParticipant(hunt) ? (
           <ClosedLiveState

@@ -610,6 +610,34 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("hunt_day_id", "id", name=op.f("pk_drive_sessions")),
     )
     op.create_table(
+        "emergency_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("hunt_day_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lon", sa.Double(), nullable=True),
+        sa.Column("accuracy_m", sa.Double(), nullable=True),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "lat BETWEEN -90 AND 90 AND lon BETWEEN -180 AND 180", name=op.f("ck_emergency_alerts_coordinate_range")
+        ),
+        sa.CheckConstraint(
+            "num_nulls(lat, lon, accuracy_m, recorded_at) IN (0, 4)", name=op.f("ck_emergency_alerts_complete_position")
+        ),
+        sa.ForeignKeyConstraint(
+            ["hunt_day_id"], ["hunt_days.id"], name=op.f("fk_emergency_alerts_hunt_day_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["users.id"], name=op.f("fk_emergency_alerts_sender_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_emergency_alerts")),
+    )
+    op.create_index(op.f("ix_emergency_alerts_hunt_day_id"), "emergency_alerts", ["hunt_day_id"], unique=False)
+    op.create_index(op.f("ix_emergency_alerts_sender_id"), "emergency_alerts", ["sender_id"], unique=False)
+    op.create_table(
         "invitation_writes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("hunt_day_id", sa.Uuid(), nullable=False),
@@ -745,6 +773,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("hunt_day_id", "drive_id", name=op.f("pk_stand_plans")),
     )
     op.create_table(
+        "alert_acknowledgements",
+        sa.Column("alert_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["alert_id"], ["emergency_alerts.id"], name=op.f("fk_alert_acknowledgements_alert_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_alert_acknowledgements_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("alert_id", "user_id", name=op.f("pk_alert_acknowledgements")),
+    )
+    op.create_index(op.f("ix_alert_acknowledgements_user_id"), "alert_acknowledgements", ["user_id"], unique=False)
+    op.create_table(
         "content_flags",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("reporter_id", sa.Uuid(), nullable=True),
@@ -844,6 +886,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_content_flags_user_id"), table_name="content_flags")
     op.drop_index(op.f("ix_content_flags_reporter_id"), table_name="content_flags")
     op.drop_table("content_flags")
+    op.drop_index(op.f("ix_alert_acknowledgements_user_id"), table_name="alert_acknowledgements")
+    op.drop_table("alert_acknowledgements")
     op.drop_table("stand_plans")
     op.drop_index(op.f("ix_roster_entries_user_id"), table_name="roster_entries")
     op.drop_table("roster_entries")
@@ -859,6 +903,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_invitation_writes_hunt_day_id"), table_name="invitation_writes")
     op.drop_index(op.f("ix_invitation_writes_author_id"), table_name="invitation_writes")
     op.drop_table("invitation_writes")
+    op.drop_index(op.f("ix_emergency_alerts_sender_id"), table_name="emergency_alerts")
+    op.drop_index(op.f("ix_emergency_alerts_hunt_day_id"), table_name="emergency_alerts")
+    op.drop_table("emergency_alerts")
     op.drop_table("drive_sessions")
     op.drop_index(op.f("ix_comments_post_id"), table_name="comments")
     op.drop_index(op.f("ix_comments_author_id"), table_name="comments")

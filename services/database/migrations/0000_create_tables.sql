@@ -14,6 +14,19 @@ CREATE TABLE `users` (
 	`photo_key` text
 );
 --> statement-breakpoint
+CREATE TABLE `emergency_alerts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`hunt_day_id` text NOT NULL,
+	`sender_id` text NOT NULL,
+	`sender_name` text NOT NULL,
+	`position` text,
+	`acknowledgement_count` integer NOT NULL,
+	`is_acknowledged` integer NOT NULL,
+	`revision` integer,
+	`created_at` text NOT NULL,
+	`resolved_at` text
+);
+--> statement-breakpoint
 CREATE TABLE `blocks` (
 	`user_id` text PRIMARY KEY NOT NULL
 );

@@ -9,4 +9,4 @@ import m0000 from './0000_create_tables.sql';
       m0000
     }
   }
-// 0d7f01575844040bbbdba7c59a5f0977dea30c3e
+// 5ed98bba17b9a61e3614e82b4186be47d8ab2851

@@ -1,9 +1,11 @@
 import type { AppConfiguration } from "@/services/device/configuration";
 import type { Adapters } from "@/services/device/interfaces";
 
+import { createAlertNotifier } from "./alertNotifier";
 import { createCrashReporter } from "./crashReporter";
 import { createDateTimePicker } from "./dateTimePicker";
 import { createDeviceMonitor } from "./deviceMonitor";
+import { createDialer } from "./dialer";
 import { createDocumentPicker } from "./documentPicker";
 import { createFileStore } from "./fileStore";
 import { createHaptics } from "./haptics";
@@ -19,6 +21,7 @@ import { createShareSheet } from "./shareSheet";
 import { createSqliteDriver } from "./sqliteDriver";
 import { createTileClient } from "./tileClient";
 import { createTransport } from "./transport";
+import { createVibrator } from "./vibrator";
 
 /** The adapters over the phone's native modules. */
 export function createDeviceAdapters(
@@ -26,9 +29,11 @@ export function createDeviceAdapters(
 ): Adapters {
   return {
     configuration,
+    alertNotifier: createAlertNotifier(),
     crashReporter: createCrashReporter(configuration),
     dateTimePicker: createDateTimePicker(),
     deviceMonitor: createDeviceMonitor(configuration),
+    dialer: createDialer(),
     documentPicker: createDocumentPicker(),
     fileStore: createFileStore(),
     haptics: createHaptics(),
@@ -44,5 +49,6 @@ export function createDeviceAdapters(
     sqliteDriver: createSqliteDriver(),
     tileClient: createTileClient(configuration),
     transport: createTransport(configuration),
+    vibrator: createVibrator(),
   };
 }

@@ -1,4 +1,5 @@
 export { accountsSync } from "./accounts";
+export { alertsSync } from "./alerts";
 export { friendsSync } from "./friends";
 export { groupsSync } from "./groups";
 export { huntsSync } from "./hunts";

@@ -1,4 +1,5 @@
 export { registerAccountsRoutes } from "./accounts";
+export { registerAlertsRoutes } from "./alerts";
 export { registerFriendsRoutes } from "./friends";
 export { registerGroupsRoutes } from "./groups";
 export { registerHuntsRoutes } from "./hunts";

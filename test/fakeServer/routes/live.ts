@@ -5,6 +5,7 @@ import {
 } from "@/test/fakeServer/fakeServer";
 
 import { getUserSummary } from "./accounts";
+import { getUnacknowledgedAlerts } from "./alerts";
 import { isHuntParticipant } from "./hunts";
 
 type HuntOperation = (userId: string, huntDay, payload) => FakeResponse;
@@ -96,7 +97,8 @@ export function registerLiveRoutes(server: FakeServer) {
         });
       }
     }
-    return { status: 200, data: { revision } };
+    const alerts = getUnacknowledgedAlerts(server, huntDayId, userId);
+    return { status: 200, data: { revision, alerts } };
   };
 
   const getHistory: HuntOperation = (

@@ -1,0 +1,62 @@
+import * as Notifications from "expo-notifications";
+import { Linking, Platform, Vibration } from "react-native";
+
+import { createAlertNotifier } from "@/services/device/adapters/alertNotifier";
+import { createDialer } from "@/services/device/adapters/dialer";
+import { createVibrator } from "@/services/device/adapters/vibrator";
+
+jest.mock("expo-notifications", () => ({
+  ...jest.requireActual("expo-notifications"),
+  getPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+}));
+
+test("showNotification is immediate, and uses the emergency channel on Android", async () => {
+  await createAlertNotifier().showNotification({
+    title: "Title",
+    body: "Body",
+  });
+
+  expect(
+    jest.mocked(Notifications.scheduleNotificationAsync).mock.lastCall[0],
+  ).toMatchObject({
+    content: {
+      title: "Title",
+      sound: true,
+      interruptionLevel: "timeSensitive",
+    },
+    trigger:
+      Platform.OS === "android" ? { channelId: "emergency-alerts" } : null,
+  });
+});
+
+test("getPermission returns blocked for notifications that the user has made silent", async () => {
+  (Notifications.getPermissionsAsync as jest.Mock).mockResolvedValue({
+    granted: true,
+    ios: { allowsSound: false },
+  });
+  (Notifications.setNotificationChannelAsync as jest.Mock).mockResolvedValue({
+    importance: Notifications.AndroidImportance.LOW,
+  });
+
+  expect(await createAlertNotifier().getPermission()).toBe("blocked");
+});
+
+test("setVibrating starts one repeating pattern", () => {
+  const vibrate = jest.spyOn(Vibration, "vibrate").mockImplementation();
+  const vibrator = createVibrator();
+
+  vibrator.setVibrating(true);
+  vibrator.setVibrating(true);
+
+  expect(vibrate.mock.calls).toEqual([[expect.any(Array), true]]);
+});
+
+test("startCall opens a tel: URL", async () => {
+  const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(undefined);
+
+  await createDialer().startCall("112");
+
+  expect(openUrl).toHaveBeenCalledWith("tel:112");
+});
