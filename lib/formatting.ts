@@ -1,3 +1,4 @@
+import type { Coordinate } from "./geometry/types";
 import { createMoment, type Instant, type Locale } from "./time";
 
 const NO_BREAK_SPACE = "\u00a0";
@@ -49,6 +50,16 @@ export function formatDistance(
         locale,
         kilometreFractionDigitCount,
       );
+}
+
+/** "42,5 kg" and "60 kg". */
+export function formatKilograms(weightKg: number, locale: Locale): string {
+  return `${weightKg.toLocaleString(locale)}${NO_BREAK_SPACE}kg`;
+}
+
+/** "46.71190, 5.67020", which a map or a GPS accepts in any language. */
+export function formatCoordinate({ lat, lon }: Coordinate): string {
+  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }
 
 export function formatMegabytes(byteCount: number, locale: Locale): string {

@@ -61,10 +61,14 @@ export type SpeciesKey = keyof typeof SPECIES;
 export type SpeciesGroup = (typeof SPECIES)[SpeciesKey]["group"];
 export type ReportKind = (typeof REPORT_KINDS)[number];
 
-export interface AnimalCount {
+export interface SpeciesFields {
+  species: SpeciesKey | "other";
+  /** The name that the user typed for "other". */
+  speciesName?: string | null;
+}
+
+export interface AnimalCount extends SpeciesFields {
   kind: ReportKind;
-  /** A SpeciesKey, or the name that the user typed for another species. */
-  species: string;
   count: number;
 }
 
@@ -75,6 +79,20 @@ export function isSpeciesKey(species: string): species is SpeciesKey {
   return SPECIES_KEYS.includes(species as SpeciesKey);
 }
 
+/** `choice` is the value of a form's species field: a SpeciesKey or a typed name. */
+export function parseSpeciesChoice(choice: string): Required<SpeciesFields> {
+  return isSpeciesKey(choice)
+    ? { species: choice, speciesName: null }
+    : { species: "other", speciesName: choice };
+}
+
+export function getSpeciesChoice({
+  species,
+  speciesName,
+}: SpeciesFields): string {
+  return speciesName ?? species;
+}
+
 export function isReportKindAllowed(
   species: string,
   kind: ReportKind,
@@ -82,7 +100,7 @@ export function isReportKindAllowed(
   return kind === "seen" || !SIGHTING_ONLY_SPECIES.includes(species);
 }
 
-/** "Chevreuil". */
+/** "Chevreuil". `species` is a SpeciesKey or a typed name. */
 export function formatSpecies(species: string): string {
   return capitalizeText(
     isSpeciesKey(species)
@@ -102,10 +120,11 @@ export function formatReportKind(kind: ReportKind): string {
 export function formatAnimalCount({
   kind,
   species,
+  speciesName,
   count,
 }: AnimalCount): string {
   if (!isSpeciesKey(species)) {
-    return `${count} × ${formatSpecies(species)} (${formatReportKind(kind).toLowerCase()})`;
+    return `${count} × ${formatSpecies(speciesName ?? species)} (${formatReportKind(kind).toLowerCase()})`;
   }
   const name = i18next.t(`species.names.${species}`, { count });
   const participle = i18next.t(

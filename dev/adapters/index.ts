@@ -16,6 +16,7 @@ import { createIdentityProvider } from "./identityProvider";
 import { createLocationTask } from "./locationTask";
 import { createMapEngine } from "./mapEngine";
 import { createMapboxPacks } from "./mapboxPacks";
+import { createPdfPrinter } from "./pdfPrinter";
 import { createPositionProvider } from "./positionProvider";
 import { createSecureStore } from "./secureStore";
 import { createShareSheet } from "./shareSheet";
@@ -42,6 +43,7 @@ export function createBrowserAdapters(
     locationTask: createLocationTask(),
     mapEngine: createMapEngine(),
     mapboxPacks: createMapboxPacks(),
+    pdfPrinter: createPdfPrinter(),
     photoPicker: createPhotoPicker(),
     positionProvider: createPositionProvider(),
     secureStore: createSecureStore(),

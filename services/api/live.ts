@@ -25,13 +25,6 @@ export async function postMessage(
   return (await api.post("/messages", message)).data;
 }
 
-export async function postReport(
-  api: ApiClient,
-  report: ApiSchemas["AnimalReportCreation"],
-): Promise<ApiSchemas["AnimalReport"]> {
-  return (await api.post("/reports", report)).data;
-}
-
 export async function fetchHuntHistory(
   api: ApiClient,
   huntDayId: string,

@@ -1,13 +1,15 @@
 import type { ApiSchemas } from "@/services/api/types";
 import {
-  storeMessages,
+  getReportKey,
   storeReports,
-} from "@/services/database/queries/chatEntries";
+} from "@/services/database/queries/animalReports";
+import { storeMessages } from "@/services/database/queries/chatEntries";
 import {
   advanceHistoryCursor,
   getHistoryCursor,
 } from "@/services/database/queries/historyCursors";
 import { updateHuntDayRow } from "@/services/database/queries/huntDays";
+import { getEntityItems } from "@/services/database/queries/outboxItems";
 import { storeReceivedPositions } from "@/services/database/queries/positions";
 import type { Session } from "@/services/session";
 
@@ -58,6 +60,15 @@ export function listenToHuntEvents(
     recordStoredEntry(message);
   });
   socket.on("report", (report) => {
+    const hasUnsentChange = getEntityItems(
+      database,
+      getReportKey(report.id),
+    ).some((item) => !item.isCreation);
+    if (hasUnsentChange) {
+      // The pull keeps that change, and runs again when the outbox is idle.
+      connection.pullIfBehind(report);
+      return;
+    }
     storeReports(database, [report]);
     recordStoredEntry(report);
   });

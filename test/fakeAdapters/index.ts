@@ -11,6 +11,7 @@ import { createFakeIdentityProvider } from "./identityProvider";
 import { createFakeLocationTask } from "./locationTask";
 import { createFakeMapEngine } from "./mapEngine";
 import { createFakeMapboxPacks } from "./mapboxPacks";
+import { createFakePdfPrinter } from "./pdfPrinter";
 import { createFakePhotoPicker } from "./photoPicker";
 import { createFakePositionProvider } from "./positionProvider";
 import { createFakeSecureStore } from "./secureStore";
@@ -34,6 +35,7 @@ export function createFakeAdapters() {
     locationTask: createFakeLocationTask(),
     mapEngine: createFakeMapEngine(),
     mapboxPacks: createFakeMapboxPacks(),
+    pdfPrinter: createFakePdfPrinter(),
     photoPicker: createFakePhotoPicker(),
     positionProvider: createFakePositionProvider(),
     secureStore: createFakeSecureStore(),

@@ -1,6 +1,10 @@
 import { formatAge, formatRelativePosition } from "@/lib/liveFormatting";
 import { isPositionStale } from "@/lib/livePositions";
-import { formatAnimalCount, searchSpecies } from "@/lib/species";
+import {
+  formatAnimalCount,
+  parseSpeciesChoice,
+  searchSpecies,
+} from "@/lib/species";
 import { i18next } from "@/locales";
 
 const ORIGIN = { lat: 46, lon: 5 };
@@ -18,7 +22,9 @@ test.each([
   async (locale, kind, species, count, expectedText) => {
     await i18next.changeLanguage(locale);
 
-    expect(formatAnimalCount({ kind, species, count })).toBe(expectedText);
+    expect(
+      formatAnimalCount({ kind, count, ...parseSpeciesChoice(species) }),
+    ).toBe(expectedText);
   },
 );
 

@@ -3,6 +3,7 @@ import { BinocularsIcon } from "phosphor-react-native/src/icons/Binoculars";
 import { FlagIcon } from "phosphor-react-native/src/icons/Flag";
 import { InfoIcon } from "phosphor-react-native/src/icons/Info";
 import { MapTrifoldIcon } from "phosphor-react-native/src/icons/MapTrifold";
+import { NotebookIcon } from "phosphor-react-native/src/icons/Notebook";
 import { ShieldCheckIcon } from "phosphor-react-native/src/icons/ShieldCheck";
 import { UsersIcon } from "phosphor-react-native/src/icons/Users";
 import type { ReactNode } from "react";
@@ -53,6 +54,11 @@ export default function ProfileScreen(): ReactNode {
               ) : undefined
             }
             onPress={() => router.push("/friends")}
+          />
+          <ListRow
+            title={t("logbook.title")}
+            leading={<IconTile icon={NotebookIcon} />}
+            onPress={() => router.push("/logbook")}
           />
           <ListRow
             title={t("observations.title")}

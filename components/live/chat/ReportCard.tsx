@@ -4,12 +4,16 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
 import { Touchable } from "@/components/common/Touchable";
-import { SpeciesIcon } from "@/components/species/SpeciesIcon";
+import { SpeciesTile } from "@/components/species/SpeciesTile";
 import { useEntryByline } from "@/hooks/live/useEntryByline";
 import { useOwnFix } from "@/hooks/live/useOwnFix";
 import { useLocale } from "@/hooks/useLocale";
 import { joinDetails } from "@/lib/formatting";
 import { formatRelativePosition } from "@/lib/liveFormatting";
+import {
+  formatHunterName,
+  formatSearchOutcome,
+} from "@/lib/reports/formatting";
 import { formatAnimalCount } from "@/lib/species";
 import type { ReportEntry } from "@/services/database/queries/chatEntries";
 import { colors, radii } from "@/theme";
@@ -26,15 +30,16 @@ export function ReportCard({ report, onPress }: Props): ReactNode {
   const ownFix = useOwnFix(report.huntDayId);
   const content = (
     <>
-      <View style={styles.icon}>
-        <SpeciesIcon species={report.species} size={24} color="accentText" />
-      </View>
+      <SpeciesTile species={report.species} />
       <View style={styles.texts}>
         <AppText variant="bodyStrong">{formatAnimalCount(report)}</AppText>
         <AppText variant="secondary" color="textSecondary">
           {joinDetails(
-            authorName,
+            report.hunterId === report.userId
+              ? authorName
+              : formatHunterName(report),
             time,
+            report.searchOutcome && formatSearchOutcome(report.searchOutcome),
             ownFix && formatRelativePosition(ownFix, report, locale),
           )}
         </AppText>
@@ -66,6 +71,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  icon: { padding: 6, borderRadius: 11, backgroundColor: colors.accentSoft },
   texts: { flex: 1 },
 });

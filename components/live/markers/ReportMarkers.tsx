@@ -6,14 +6,15 @@ import { MapLabel } from "@/components/map/MapLabel";
 import { MapMarker } from "@/components/map/MapMarker";
 import { MapShapes } from "@/components/map/MapShapes";
 import { SpeciesIcon } from "@/components/species/SpeciesIcon";
-import { useEntryByline } from "@/hooks/live/useEntryByline";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
+import { useLocale } from "@/hooks/useLocale";
+import { formatTime } from "@/lib/formatting";
 import { toPosition } from "@/lib/geometry/positions";
 import { formatAnimalCount, formatReportKind } from "@/lib/species";
 import {
   getReports,
-  type ReportEntry,
-} from "@/services/database/queries/chatEntries";
+  type ReportView,
+} from "@/services/database/queries/animalReports";
 import type { ShapeLayer } from "@/services/device/interfaces/mapEngine";
 import { colors, sizes } from "@/theme";
 
@@ -35,8 +36,8 @@ const DOT_LAYERS: ShapeLayer[] = [
   },
 ];
 
-function ReportMarker({ report }: { report: ReportEntry }): ReactNode {
-  const { time } = useEntryByline(report);
+function ReportMarker({ report }: { report: ReportView }): ReactNode {
+  const time = formatTime(report.createdAt, useLocale());
   const [isDetailed, setIsDetailed] = useState(false);
   const caption = isDetailed ? (
     <MapLabel title={formatAnimalCount(report)} detail={time} />

@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
 import { RoundButton } from "@/components/common/RoundButton";
-import { MAX_ANIMAL_COUNT } from "@/lib/validation/live";
+import { MAX_ANIMAL_COUNT } from "@/lib/validation/reports";
 import { sizes } from "@/theme";
 
 interface Props {

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { type Control, Controller } from "react-hook-form";
+import { Controller, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Field } from "@/components/common/Field";
@@ -7,17 +7,21 @@ import { FormTextField } from "@/components/common/FormTextField";
 import { SegmentedControl } from "@/components/common/SegmentedControl";
 import { SpeciesGrid } from "@/components/species/SpeciesGrid";
 import { formatReportKind, REPORT_KINDS } from "@/lib/species";
-import { MAX_NOTE_LENGTH, type ReportFormValues } from "@/lib/validation/live";
+import {
+  MAX_NOTE_LENGTH,
+  type ReportFormValues,
+} from "@/lib/validation/reports";
 
 import { CountStepper } from "./CountStepper";
 
 interface Props {
-  control: Control<ReportFormValues>;
   onSearchPress: () => void;
 }
 
-export function ReportFields({ control, onSearchPress }: Props): ReactNode {
+/** The fields that live mode and the summary share. It needs a FormProvider. */
+export function ReportFields({ onSearchPress }: Props): ReactNode {
   const { t } = useTranslation();
+  const { control } = useFormContext<ReportFormValues>();
   const kindOptions = REPORT_KINDS.map((kind) => ({
     value: kind,
     label: formatReportKind(kind),

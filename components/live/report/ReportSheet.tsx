@@ -1,6 +1,6 @@
 import { MapPinIcon } from "phosphor-react-native/src/icons/MapPin";
 import { type ReactNode, useRef, useState } from "react";
-import { useWatch } from "react-hook-form";
+import { FormProvider, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import * as v from "valibot";
 
@@ -14,10 +14,13 @@ import { usePositionSharing } from "@/hooks/live/usePositionSharing";
 import { useDraftForm } from "@/hooks/useDraftForm";
 import { useSession } from "@/hooks/useSession";
 import type { Coordinate } from "@/lib/geometry/types";
-import { formatAnimalCount } from "@/lib/species";
-import { reportFormSchema, type ReportFormValues } from "@/lib/validation/live";
+import { formatAnimalCount, parseSpeciesChoice } from "@/lib/species";
+import {
+  reportFormSchema,
+  type ReportFormValues,
+} from "@/lib/validation/reports";
 import type { LiveHunt } from "@/services/database/queries/liveHunts";
-import { reportAnimal } from "@/services/operations/live";
+import { reportAnimal } from "@/services/operations/reports";
 
 import { ReportFields } from "./ReportFields";
 
@@ -86,7 +89,11 @@ export function ReportSheet({ hunt, isVisible, onClose }: Props): ReactNode {
 
   const submitLabel = species
     ? t("live.report.submit", {
-        animals: formatAnimalCount({ kind, species, count }),
+        animals: formatAnimalCount({
+          kind,
+          count,
+          ...parseSpeciesChoice(species),
+        }),
       })
     : t("live.report.action");
 
@@ -118,10 +125,9 @@ export function ReportSheet({ hunt, isVisible, onClose }: Props): ReactNode {
           <SpeciesSearch onSelect={selectSpecies} />
         ) : (
           <>
-            <ReportFields
-              control={form.control}
-              onSearchPress={() => setStep("search")}
-            />
+            <FormProvider {...form}>
+              <ReportFields onSearchPress={() => setStep("search")} />
+            </FormProvider>
             {!isSharing && (
               <Notice
                 tone="neutral"

@@ -4,7 +4,7 @@ from uuid import UUID
 from layon.accounts.events import register_event
 from layon.accounts.socket_sessions import get_socket_id
 from layon.core.database import commit_transaction
-from layon.live import operations, positions, rooms, schemas
+from layon.live import operations, positions, reports, rooms, schemas
 from layon.live.position_broadcasts import Fix
 
 PAYLOAD_SCHEMAS = [
@@ -42,7 +42,7 @@ def create_message(user_id: UUID, **fields: Unpack[operations.MessageFields]) ->
 
 
 @register_event("report", schemas.AnimalReportCreationSchema())
-def create_report(user_id: UUID, **fields: Unpack[operations.ReportFields]) -> object:
-    report, _is_created = operations.create_report(user_id, fields)
+def create_report(user_id: UUID, **fields: Unpack[reports.ReportFields]) -> object:
+    report, _is_created = reports.create_report(user_id, fields)
     commit_transaction()
-    return operations.report_schema.dump(report)
+    return reports.report_schema.dump(report)

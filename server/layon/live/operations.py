@@ -8,40 +8,26 @@ from sqlalchemy import select
 
 from layon.core.clock import cap_at_current_time, get_current_time
 from layon.core.database import db
-from layon.core.errors import ConflictError, InvalidFieldError
+from layon.core.errors import ConflictError
 from layon.core.replays import create_once
 from layon.hunts.models import START_WINDOW_LEAD_TIME, HuntDay, HuntState
-from layon.live.models import AnimalReport, LiveMessage, PositionFix, ReportKind
+from layon.live.models import AnimalReport, LiveMessage, PositionFix
 from layon.live.participation import get_participant_hunt_day
 from layon.live.positions import get_last_positions
 from layon.live.rooms import broadcast_after_commit
-from layon.live.schemas import AnimalReportSchema, LiveMessageSchema
+from layon.live.schemas import LiveMessageSchema
 
 HISTORY_PAGE_REVISION_COUNT = 500
-SIGHTING_ONLY_SPECIES = {"wolf", "lynx"}
 
 EntryT = TypeVar("EntryT", LiveMessage, AnimalReport)
 
 message_schema = LiveMessageSchema()
-report_schema = AnimalReportSchema()
 
 
 class MessageFields(TypedDict):
     id: UUID
     hunt_day_id: UUID
     text: str
-    created_at: NotRequired[datetime]
-
-
-class ReportFields(TypedDict):
-    id: UUID
-    hunt_day_id: UUID
-    kind: ReportKind
-    species: str
-    count: int
-    lat: float
-    lon: float
-    note: NotRequired[str | None]
     created_at: NotRequired[datetime]
 
 
@@ -84,33 +70,6 @@ def create_message(user_id: UUID, fields: MessageFields) -> tuple[LiveMessage, b
         hunt_day.revision = message.revision
         broadcast_after_commit(hunt_day.id, "message", message_schema.dump(message))
     return message, is_created
-
-
-def create_report(user_id: UUID, fields: ReportFields) -> tuple[AnimalReport, bool]:
-    """Store and broadcast a report. Returns (report, is_created)."""
-    if fields["species"] in SIGHTING_ONLY_SPECIES and fields["kind"] is not ReportKind.SEEN:
-        raise InvalidFieldError("species_sighting_only", "kind", f"species={fields['species']} requires kind=seen")
-
-    hunt_day = lock_open_hunt_day(user_id, fields["hunt_day_id"])
-    report, is_created = create_once(
-        AnimalReport,
-        fields["id"],
-        "user_id",
-        user_id=user_id,
-        hunt_day_id=hunt_day.id,
-        kind=fields["kind"],
-        species=fields["species"],
-        count=fields["count"],
-        lat=fields["lat"],
-        lon=fields["lon"],
-        note=fields.get("note") or None,
-        revision=hunt_day.revision + 1,
-        created_at=cap_at_current_time(fields.get("created_at")),
-    )
-    if is_created:
-        hunt_day.revision = report.revision
-        broadcast_after_commit(hunt_day.id, "report", report_schema.dump(report))
-    return report, is_created
 
 
 def get_hunt_history(user_id: UUID, hunt_day_id: UUID, after_revision: int) -> HuntHistory:

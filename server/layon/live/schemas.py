@@ -4,7 +4,19 @@ from layon.accounts.schemas import UserSummarySchema
 from layon.alerts.schemas import EmergencyAlertSchema
 from layon.core.schemas import BaseSchema, Latitude, Longitude, Text, Timestamp
 from layon.live.fix_schema import PositionFixSchema
-from layon.live.models import MAX_ANIMAL_COUNT, MAX_MESSAGE_LENGTH, MAX_NOTE_LENGTH, MAX_SPECIES_LENGTH, ReportKind
+from layon.live.models import (
+    MAX_ANIMAL_COUNT,
+    MAX_GUEST_NAME_LENGTH,
+    MAX_MESSAGE_LENGTH,
+    MAX_NOTE_LENGTH,
+    MAX_SPECIES_NAME_LENGTH,
+    MAX_TAG_NUMBER_LENGTH,
+    MAX_WEIGHT_KG,
+    AnimalSex,
+    ReportKind,
+    SearchOutcome,
+)
+from layon.live.species import Species
 
 MAX_BATCH_FIX_COUNT = 500
 MAX_REVISION = 2**31 - 1
@@ -68,21 +80,46 @@ class LiveMessageSchema(HuntRevisionSchema):
     created_at = Timestamp(required=True)
 
 
-class AnimalReportCreationSchema(HuntRoomSchema):
-    id = fields.UUID(required=True)
+class AnimalReportDetailsSchema(BaseSchema):
     kind = fields.Enum(ReportKind, by_value=True, required=True)
-    species = Text(min_length=1, max_length=MAX_SPECIES_LENGTH, required=True)
+    species = fields.Enum(Species, by_value=True, required=True)
+    species_name = Text(max_length=MAX_SPECIES_NAME_LENGTH, allow_none=True)
     count = fields.Integer(required=True, strict=True, validate=validate.Range(1, MAX_ANIMAL_COUNT))
     lat = Latitude(required=True)
     lon = Longitude(required=True)
     note = Text(max_length=MAX_NOTE_LENGTH, allow_none=True)
+    hunter_id = fields.UUID(allow_none=True, metadata={"description": "Defaults to the report's author"})
+    guest_name = Text(
+        max_length=MAX_GUEST_NAME_LENGTH,
+        allow_none=True,
+        metadata={"description": "Replaces hunterId for a hunter without an account"},
+    )
+    sex = fields.Enum(AnimalSex, by_value=True, allow_none=True)
+    weight_kg = fields.Float(allow_none=True, validate=validate.Range(0, MAX_WEIGHT_KG, min_inclusive=False))
+    tag_number = Text(max_length=MAX_TAG_NUMBER_LENGTH, allow_none=True)
+
+
+class AnimalReportCreationSchema(HuntRoomSchema, AnimalReportDetailsSchema):
+    id = fields.UUID(required=True)
     created_at = Timestamp()
+
+
+class AnimalReportCorrectionSchema(AnimalReportDetailsSchema):
+    write_id = fields.UUID(required=True)
+
+
+class SearchOutcomeUpdateSchema(BaseSchema):
+    write_id = fields.UUID(required=True)
+    search_outcome = fields.Enum(SearchOutcome, by_value=True, required=True, allow_none=True)
 
 
 class AnimalReportSchema(AnimalReportCreationSchema, HuntRevisionSchema):
     user_id = fields.UUID(required=True)
     user = fields.Nested(UserSummarySchema, required=True)
-    note = Text(max_length=MAX_NOTE_LENGTH, required=True, allow_none=True)
+    hunter = fields.Nested(UserSummarySchema, required=True, allow_none=True)
+    search_outcome = fields.Enum(SearchOutcome, by_value=True, required=True, allow_none=True)
+    is_deleted = fields.Boolean(required=True)
+    creation_revision = fields.Integer(required=True)
     created_at = Timestamp(required=True)
 
 

@@ -48,9 +48,11 @@ def get_export_conditions(user_id: UUID) -> dict[type[Base], ColumnElement[bool]
         Invitation: Invitation.user_id == user_id,
         PositionFix: PositionFix.user_id == user_id,
         LiveMessage: LiveMessage.author_id == user_id,
-        AnimalReport: AnimalReport.user_id == user_id,
         EmergencyAlert: EmergencyAlert.sender_id == user_id,
         AlertAcknowledgement: AlertAcknowledgement.user_id == user_id,
+        AnimalReport: and_(
+            or_(AnimalReport.user_id == user_id, AnimalReport.hunter_id == user_id), ~AnimalReport.is_deleted
+        ),
         SentinelObservation: SentinelObservation.user_id == user_id,
         Notification: can_view_notification(user_id),
     }

@@ -518,6 +518,8 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("hunt_day_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("hunter_id", sa.Uuid(), nullable=True),
+        sa.Column("guest_name", sa.String(length=40), nullable=True),
         sa.Column(
             "kind",
             sa.Enum(
@@ -532,11 +534,85 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("species", sa.String(length=40), nullable=False),
+        sa.Column(
+            "species",
+            sa.Enum(
+                "wild_boar",
+                "roe_deer",
+                "red_deer",
+                "fallow_deer",
+                "sika_deer",
+                "mouflon",
+                "chamois",
+                "pyrenean_chamois",
+                "alpine_ibex",
+                "brown_hare",
+                "mountain_hare",
+                "rabbit",
+                "alpine_marmot",
+                "pheasant",
+                "grey_partridge",
+                "red_legged_partridge",
+                "black_grouse",
+                "rock_ptarmigan",
+                "woodcock",
+                "wood_pigeon",
+                "collared_dove",
+                "quail",
+                "song_thrush",
+                "redwing",
+                "fieldfare",
+                "blackbird",
+                "mallard",
+                "teal",
+                "wigeon",
+                "pintail",
+                "shoveler",
+                "gadwall",
+                "greylag_goose",
+                "canada_goose",
+                "coot",
+                "common_snipe",
+                "red_fox",
+                "badger",
+                "stone_marten",
+                "pine_marten",
+                "raccoon",
+                "coypu",
+                "muskrat",
+                "carrion_crow",
+                "rook",
+                "magpie",
+                "jay",
+                "wolf",
+                "lynx",
+                "other",
+                name="species",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("species_name", sa.String(length=40), nullable=True),
         sa.Column("count", sa.Integer(), nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lon", sa.Double(), nullable=False),
         sa.Column("note", sa.String(length=500), nullable=True),
+        sa.Column(
+            "sex",
+            sa.Enum("male", "female", name="animalsex", native_enum=False, create_constraint=True, length=32),
+            nullable=True,
+        ),
+        sa.Column("weight_kg", sa.Double(), nullable=True),
+        sa.Column("tag_number", sa.String(length=30), nullable=True),
+        sa.Column(
+            "search_outcome",
+            sa.Enum("found", "not_found", name="searchoutcome", native_enum=False, create_constraint=True, length=32),
+            nullable=True,
+        ),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("creation_revision", sa.Integer(), nullable=False),
         sa.Column("revision", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("count BETWEEN 1 AND 50", name=op.f("ck_animal_reports_count_range")),
@@ -546,12 +622,16 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["hunt_day_id"], ["hunt_days.id"], name=op.f("fk_animal_reports_hunt_day_id"), ondelete="CASCADE"
         ),
+        sa.ForeignKeyConstraint(
+            ["hunter_id"], ["users.id"], name=op.f("fk_animal_reports_hunter_id"), ondelete="SET NULL"
+        ),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_animal_reports_user_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_animal_reports")),
     )
     op.create_index(
         op.f("ix_animal_reports_hunt_day_id_revision"), "animal_reports", ["hunt_day_id", "revision"], unique=False
     )
+    op.create_index(op.f("ix_animal_reports_hunter_id"), "animal_reports", ["hunter_id"], unique=False)
     op.create_index(op.f("ix_animal_reports_user_id"), "animal_reports", ["user_id"], unique=False)
     op.create_table(
         "briefing_acknowledgements",
@@ -914,6 +994,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_briefing_acknowledgements_user_id"), table_name="briefing_acknowledgements")
     op.drop_table("briefing_acknowledgements")
     op.drop_index(op.f("ix_animal_reports_user_id"), table_name="animal_reports")
+    op.drop_index(op.f("ix_animal_reports_hunter_id"), table_name="animal_reports")
     op.drop_index(op.f("ix_animal_reports_hunt_day_id_revision"), table_name="animal_reports")
     op.drop_table("animal_reports")
     op.drop_index(op.f("ix_territory_shares_user_id"), table_name="territory_shares")

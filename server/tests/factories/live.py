@@ -1,6 +1,7 @@
 from factory import LazyAttribute, Sequence, SubFactory
 
 from layon.live.models import AnimalReport, LiveMessage, PositionFix, ReportKind
+from layon.live.species import Species
 from tests.factories.base import CURRENT_TIME, RANDOM_ID, BaseFactory
 from tests.factories.hunts import HuntDayFactory
 
@@ -45,10 +46,12 @@ class AnimalReportFactory(HuntRowFactory):
 
     id = RANDOM_ID
     user = HUNT_ORGANISER
+    hunter = LazyAttribute(lambda report: report.user)
     kind = ReportKind.SHOT
-    species = "roe_deer"
+    species = Species.ROE_DEER
     count = 1
     lat = 46.7
     lon = 5.6
+    creation_revision = 1
     revision = 1
     created_at = CURRENT_TIME

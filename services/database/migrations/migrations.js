@@ -9,4 +9,4 @@ import m0000 from './0000_create_tables.sql';
       m0000
     }
   }
-// 5ed98bba17b9a61e3614e82b4186be47d8ab2851
+// c118fabdc66f08f78b860a9f3f4a00f1ae1d6db4

@@ -5,7 +5,6 @@ import type { Database } from "@/services/database/database";
 import { type User, users } from "@/services/database/schema/accounts";
 import { huntDays } from "@/services/database/schema/hunts";
 import {
-  type AnimalReport,
   animalReports,
   historyCursors,
   type LiveMessage,
@@ -13,20 +12,17 @@ import {
 } from "@/services/database/schema/live";
 import { upsertRows } from "@/services/database/upsertRows";
 
+import { getReportKey, getReports, type ReportView } from "./animalReports";
 import { storeUsers } from "./users";
 
 export type MessageEntry = LiveMessage & { type: "message"; author: User };
-export type ReportEntry = AnimalReport & { type: "report"; author: User };
+export type ReportEntry = ReportView & { type: "report" };
 export type ChatEntry = MessageEntry | ReportEntry;
 
 const HISTORY_TABLES = [liveMessages, animalReports, historyCursors];
 
 export function getMessageKey(messageId: string): string {
   return `message:${messageId}`;
-}
-
-export function getReportKey(reportId: string): string {
-  return `report:${reportId}`;
 }
 
 export function getChatEntryKey({ type, id }: ChatEntry): string {
@@ -43,18 +39,16 @@ function getMessages(database: Database, huntDayId: string): MessageEntry[] {
     .map(({ message, author }) => ({ ...message, type: "message", author }));
 }
 
-export function getReports(
+/** An entry has the revision of its creation, so that a correction neither moves it nor makes it unread. */
+function getReportEntries(
   database: Database,
   huntDayId: string,
 ): ReportEntry[] {
-  return database
-    .select({ report: animalReports, author: users })
-    .from(animalReports)
-    .innerJoin(users, eq(users.id, animalReports.userId))
-    .where(eq(animalReports.huntDayId, huntDayId))
-    .orderBy(animalReports.createdAt)
-    .all()
-    .map(({ report, author }) => ({ ...report, type: "report", author }));
+  return getReports(database, huntDayId).map((report) => ({
+    ...report,
+    type: "report",
+    revision: report.creationRevision,
+  }));
 }
 
 /** In the order that the server received them, so that an entry delayed by a coverage gap is not missed. Unsent ones are last. */
@@ -66,7 +60,7 @@ export function getChatEntries(
     entry.revision ?? Number.MAX_SAFE_INTEGER;
   return [
     ...getMessages(database, huntDayId),
-    ...getReports(database, huntDayId),
+    ...getReportEntries(database, huntDayId),
   ].sort(
     (first, second) =>
       getSortRevision(first) - getSortRevision(second) ||
@@ -78,10 +72,6 @@ export function insertMessage(database: Database, message: LiveMessage): void {
   database.insert(liveMessages).values(message).run();
 }
 
-export function insertReport(database: Database, report: AnimalReport): void {
-  database.insert(animalReports).values(report).run();
-}
-
 export function storeMessages(
   database: Database,
   messages: ApiSchemas["LiveMessage"][],
@@ -91,17 +81,6 @@ export function storeMessages(
     messages.map((message) => message.author),
   );
   upsertRows(database, liveMessages, [liveMessages.id], messages);
-}
-
-export function storeReports(
-  database: Database,
-  reports: ApiSchemas["AnimalReport"][],
-): void {
-  storeUsers(
-    database,
-    reports.map((report) => report.user),
-  );
-  upsertRows(database, animalReports, [animalReports.id], reports);
 }
 
 /** Keeps a row that has a revision: the server stored it, although its response was lost. */

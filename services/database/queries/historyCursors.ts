@@ -35,3 +35,15 @@ export function advanceHistoryCursor(
     );
   }
 }
+
+/** Makes the next pull fetch the whole history of `huntDayId` again. */
+export function resetStoredRevision(
+  database: Database,
+  huntDayId: string,
+): void {
+  database
+    .update(historyCursors)
+    .set({ storedRevision: 0 })
+    .where(eq(historyCursors.huntDayId, huntDayId))
+    .run();
+}

@@ -127,12 +127,19 @@ export function getParticipants(database: Database, huntDayId: string): User[] {
   return huntDay ? [huntDay.organiser, ...acceptedInvitees] : [];
 }
 
-/** Counts the hunt days that the user took part in and that are over at `timeMs`. */
-export function countPastOutings(database: Database, timeMs: number): number {
+/** Returns the hunt days that the user took part in and that are over at `timeMs`. */
+export function getPastOutings(
+  database: Database,
+  timeMs: number,
+): HuntDayView[] {
   return getOwnHuntDays(database).filter(
     (huntDay) =>
       isParticipant(huntDay) && getHuntPhase(huntDay, timeMs) === "over",
-  ).length;
+  );
+}
+
+export function countPastOutings(database: Database, timeMs: number): number {
+  return getPastOutings(database, timeMs).length;
 }
 
 export function getHuntDayRevisions(

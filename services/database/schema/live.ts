@@ -9,6 +9,8 @@ import {
 
 import type { ApiSchemas } from "@/services/api/types";
 
+type ReceivedReport = ApiSchemas["AnimalReport"];
+
 const fixColumns = {
   huntDayId: text().notNull(),
   lat: real().notNull(),
@@ -60,13 +62,23 @@ export const animalReports = sqliteTable(
     id: text().primaryKey(),
     huntDayId: text().notNull(),
     userId: text().notNull(),
-    kind: text().$type<ApiSchemas["AnimalReport"]["kind"]>().notNull(),
-    species: text().notNull(),
+    /** Who saw or shot the animal: an account or a guest's name. `userId` is who wrote the report. */
+    hunterId: text(),
+    guestName: text(),
+    kind: text().$type<ReceivedReport["kind"]>().notNull(),
+    species: text().$type<ReceivedReport["species"]>().notNull(),
+    speciesName: text(),
     count: integer().notNull(),
     lat: real().notNull(),
     lon: real().notNull(),
     note: text(),
-    /** Null until the server confirms the row. */
+    sex: text({ enum: ["male", "female"] }),
+    weightKg: real(),
+    tagNumber: text(),
+    searchOutcome: text({ enum: ["found", "not_found"] }),
+    isDeleted: integer({ mode: "boolean" }).notNull().default(false),
+    /** Both revisions are null until the server confirms the row. */
+    creationRevision: integer(),
     revision: integer(),
     createdAt: text().notNull(),
   },
@@ -88,4 +100,5 @@ export type BufferedFix = typeof bufferedFixes.$inferSelect;
 export type ParticipantPosition = typeof participantPositions.$inferSelect;
 export type LiveMessage = typeof liveMessages.$inferSelect;
 export type AnimalReport = typeof animalReports.$inferSelect;
+export type NewAnimalReport = typeof animalReports.$inferInsert;
 export type HistoryCursor = typeof historyCursors.$inferSelect;

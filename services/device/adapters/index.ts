@@ -14,6 +14,7 @@ import { createIdentityProvider } from "./identityProvider";
 import { createLocationTask } from "./locationTask";
 import { createMapEngine } from "./mapEngine";
 import { createMapboxPacks } from "./mapboxPacks";
+import { createPdfPrinter } from "./pdfPrinter";
 import { createPhotoPicker } from "./photoPicker";
 import { createPositionProvider } from "./positionProvider";
 import { createSecureStore } from "./secureStore";
@@ -42,6 +43,7 @@ export function createDeviceAdapters(
     locationTask: createLocationTask(),
     mapEngine: createMapEngine(configuration),
     mapboxPacks: createMapboxPacks(configuration),
+    pdfPrinter: createPdfPrinter(),
     photoPicker: createPhotoPicker(),
     positionProvider: createPositionProvider(),
     secureStore: createSecureStore(),

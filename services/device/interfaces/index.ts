@@ -12,6 +12,7 @@ import type { IdentityProvider } from "./identityProvider";
 import type { LocationTask } from "./locationTask";
 import type { MapEngine } from "./mapEngine";
 import type { MapboxPacks } from "./mapboxPacks";
+import type { PdfPrinter } from "./pdfPrinter";
 import type { PhotoPicker } from "./photoPicker";
 import type { PositionProvider } from "./positionProvider";
 import type { SecureStore } from "./secureStore";
@@ -37,6 +38,7 @@ export interface Adapters {
   locationTask: LocationTask;
   mapEngine: MapEngine;
   mapboxPacks: MapboxPacks;
+  pdfPrinter: PdfPrinter;
   photoPicker: PhotoPicker;
   positionProvider: PositionProvider;
   secureStore: SecureStore;

@@ -8,5 +8,6 @@ export { mapsSync } from "./maps";
 export { notificationsSync } from "./notifications";
 export { observationsSync } from "./observations";
 export { postsSync } from "./posts";
+export { reportsSync } from "./reports";
 export { rostersSync } from "./rosters";
 export { territoriesSync } from "./territories";

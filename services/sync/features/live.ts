@@ -1,9 +1,9 @@
 import type { FeatureSync } from "@/services/sync/types";
 
-import { reportAnimalHandler, sendMessageHandler } from "./live/entryHandlers";
+import { sendMessageHandler } from "./live/entryHandlers";
 
 export const liveSync: FeatureSync = {
-  handlers: [sendMessageHandler, reportAnimalHandler],
+  handlers: [sendMessageHandler],
   pulls: [],
   startService: ({ live }) => live.startService(),
 };

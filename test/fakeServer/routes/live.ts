@@ -55,6 +55,43 @@ export function registerLiveRoutes(server: FakeServer) {
     return { status: 201, data: entry };
   }
 
+  function buildReportDetails(authorId: string, body) {
+    const hunterId = body.guestName ? null : (body.hunterId ?? authorId);
+    return {
+      speciesName: null,
+      note: null,
+      guestName: null,
+      sex: null,
+      weightKg: null,
+      tagNumber: null,
+      ...body,
+      hunterId,
+      hunter: hunterId && getUserSummary(server, hunterId),
+    };
+  }
+
+  function addReportChangeRoute(method, path: string, getChanges) {
+    server.addRoute(method, path, ({ userId, params, body }) => {
+      const changeReport: HuntOperation = (_userId, huntDay, report) => {
+        huntDay.revision += 1;
+        const changedReport = {
+          ...report,
+          ...getChanges(body, report),
+          revision: huntDay.revision,
+        };
+        delete changedReport.writeId;
+        reports.set(report.id, changedReport);
+        server.emitToRoom(`hunt:${huntDay.id}`, "report", changedReport);
+        return { status: 200, data: changedReport };
+      };
+      return runAsParticipant(
+        changeReport,
+        userId,
+        reports.get(params.reportId),
+      );
+    });
+  }
+
   const getLastPositions = (huntDayId: string) =>
     server.getTable(`lastPositions:${huntDayId}`);
 
@@ -137,12 +174,25 @@ export function registerLiveRoutes(server: FakeServer) {
   );
   addRouteAndEvent("/reports", "report", (userId, huntDay, payload) =>
     storeEntry(reports, "report", huntDay, {
-      note: null,
-      ...payload,
+      ...buildReportDetails(userId, payload),
       userId,
       user: getUserSummary(server, userId),
+      searchOutcome: null,
+      isDeleted: false,
+      creationRevision: huntDay.revision + 1,
     }),
   );
+  addReportChangeRoute("PUT", "/reports/:reportId", (body, report) =>
+    buildReportDetails(report.userId, body),
+  );
+  addReportChangeRoute(
+    "PUT",
+    "/reports/:reportId/search-outcome",
+    (body) => body,
+  );
+  addReportChangeRoute("DELETE", "/reports/:reportId", () => ({
+    isDeleted: true,
+  }));
   server.addRoute(
     "GET",
     "/hunt-days/:huntDayId/history",

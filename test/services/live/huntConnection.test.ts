@@ -2,7 +2,8 @@ import { MINUTE_MS, SECOND_MS } from "@/lib/time";
 import { getChatEntries } from "@/services/database/queries/chatEntries";
 import { getUnsentItems } from "@/services/database/queries/outboxItems";
 import { findPosition } from "@/services/database/queries/positions";
-import { reportAnimal, sendMessage } from "@/services/operations/live";
+import { sendMessage } from "@/services/operations/live";
+import { reportAnimal } from "@/services/operations/reports";
 import { discardOutboxItem } from "@/services/sync/discardOutboxItem";
 import { createMessage, sendFix } from "@/test/support/api/live";
 import {

@@ -46,6 +46,14 @@ export function createReport(user: ApiUser, huntDayId: string, overrides = {}) {
   });
 }
 
+export function updateReport(user: ApiUser, report, changes) {
+  return user.api.put(`/reports/${report.id}`, {
+    ...report,
+    writeId: randomUUID(),
+    ...changes,
+  });
+}
+
 export async function fetchHistory(
   user: ApiUser,
   huntDayId: string,

@@ -1,9 +1,8 @@
-import { postMessage, postReport } from "@/services/api/live";
+import { postMessage } from "@/services/api/live";
 import type { ApiSchemas } from "@/services/api/types";
 import {
   deleteUnconfirmedEntry,
   storeMessages,
-  storeReports,
 } from "@/services/database/queries/chatEntries";
 import type { OutboxHandler } from "@/services/sync/types";
 
@@ -16,17 +15,5 @@ export const sendMessageHandler: OutboxHandler<
   labelKey: "live.outbox.sendMessage",
   sendPayload: ({ api }, message) => postMessage(api, message),
   storeResult: ({ database }, message) => storeMessages(database, [message]),
-  revertWrite: ({ database }, { id }) => deleteUnconfirmedEntry(database, id),
-};
-
-export const reportAnimalHandler: OutboxHandler<
-  ApiSchemas["AnimalReportCreation"],
-  ApiSchemas["AnimalReport"]
-> = {
-  kind: "reportAnimal",
-  queue: "live",
-  labelKey: "live.outbox.reportAnimal",
-  sendPayload: ({ api }, report) => postReport(api, report),
-  storeResult: ({ database }, report) => storeReports(database, [report]),
   revertWrite: ({ database }, { id }) => deleteUnconfirmedEntry(database, id),
 };

@@ -1,10 +1,12 @@
 import { fetchHuntHistory } from "@/services/api/live";
 import type { ApiSchemas } from "@/services/api/types";
 import {
-  getMessageKey,
   getReportKey,
-  storeMessages,
   storeReports,
+} from "@/services/database/queries/animalReports";
+import {
+  getMessageKey,
+  storeMessages,
 } from "@/services/database/queries/chatEntries";
 import {
   advanceHistoryCursor,

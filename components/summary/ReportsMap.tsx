@@ -1,0 +1,50 @@
+import { type ReactNode, useMemo } from "react";
+
+import { ReportMarkers } from "@/components/live/markers/ReportMarkers";
+import type { BaseMapProps } from "@/components/map/BaseMap";
+import { TerritoryMap } from "@/components/map/TerritoryMap";
+import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
+import { getBounds, padBounds } from "@/lib/geometry/bounds";
+import { toPosition } from "@/lib/geometry/positions";
+import { getReports } from "@/services/database/queries/animalReports";
+import type { HuntDay } from "@/services/database/schema/hunts";
+
+const FRAMING_MARGIN_M = 150;
+
+interface Props extends BaseMapProps {
+  huntDay: HuntDay;
+  /** Frames this report rather than all of them. */
+  reportId?: string;
+}
+
+export function ReportsMap({
+  huntDay,
+  reportId,
+  children,
+  ...mapProps
+}: Props): ReactNode {
+  const reports = useDatabaseQuery(getReports, huntDay.id);
+  const bounds = useMemo(() => {
+    const framedReports = reportId
+      ? reports.filter(({ id }) => id === reportId)
+      : reports;
+    const reportBounds = getBounds(
+      framedReports.map((report) => ({
+        type: "Point",
+        coordinates: toPosition(report),
+      })),
+    );
+    return reportBounds && padBounds(reportBounds, FRAMING_MARGIN_M);
+  }, [reports, reportId]);
+
+  return (
+    <TerritoryMap
+      {...mapProps}
+      territoryId={huntDay.territoryId}
+      bounds={bounds}
+    >
+      <ReportMarkers huntDayId={huntDay.id} />
+      {children}
+    </TerritoryMap>
+  );
+}

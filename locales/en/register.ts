@@ -1,0 +1,28 @@
+import type { register as french } from "@/locales/fr/register";
+
+export const register: typeof french = {
+  action: "Register",
+  title: "Hunt register",
+  organiser: "Organised by {{name}}",
+  shots: "Shots in detail",
+  animal: "Animal",
+  details: "Details",
+  drives: "Drives",
+  drive: "Drive",
+  driveStart: "Start sounded at",
+  driveEnd: "End sounded at",
+  roster: "Participants",
+  number: "No.",
+  name: "Name",
+  role: "Role",
+  attendance: "Present",
+  licence: "Licence checked",
+  signature: "Signature",
+  yes: "Yes",
+  no: "No",
+  stands: "Stands",
+  stand: "Stand",
+  checkIn: "At stand",
+  generatedAt: "Made with Layon on {{date}} at {{time}}",
+  organiserSignature: "Organiser’s signature",
+};
