@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { SosButton } from "@/components/alerts/SosButton";
 import { AppText } from "@/components/common/AppText";
 import { RoundButton } from "@/components/common/RoundButton";
 import { Touchable } from "@/components/common/Touchable";
@@ -62,6 +63,7 @@ export function LiveHeader({ hunt, onTitlePress }: Props): ReactNode {
           </AppText>
         </View>
       </Touchable>
+      <SosButton huntDayId={hunt.id} />
     </View>
   );
 }

@@ -4,6 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { AlertBars } from "@/components/alerts/AlertBars";
+import { AlertMarkers } from "@/components/alerts/AlertMarkers";
 import { Screen } from "@/components/common/Screen";
 import { MapControls } from "@/components/map/MapControls";
 import { OwnPositionMarker } from "@/components/map/OwnPositionMarker";
@@ -75,6 +77,7 @@ export function LiveHuntScreen({ hunt }: { hunt: LiveHunt }): ReactNode {
         <ReportMarkers huntDayId={hunt.id} />
         <OwnPositionMarker />
         <ParticipantMarkers huntDayId={hunt.id} />
+        <AlertMarkers huntDayId={hunt.id} />
       </TerritoryMap>
       <KeyboardAvoidingView
         behavior="padding"
@@ -86,6 +89,7 @@ export function LiveHuntScreen({ hunt }: { hunt: LiveHunt }): ReactNode {
             hunt={hunt}
             onTitlePress={() => setVisibleSheet("participants")}
           />
+          <AlertBars isFloating />
           {!isChatExpanded && <NoNetworkNotice />}
           {!isChatExpanded && <SharingNotice hunt={hunt} />}
           {!isChatExpanded && <DrivePill hunt={hunt} />}

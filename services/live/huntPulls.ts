@@ -1,6 +1,7 @@
 import { alertsPull } from "@/services/sync/features/alerts";
 import { createHuntDayPull } from "@/services/sync/features/hunts/pulls";
 import { createHistoryPull } from "@/services/sync/features/live/historyPull";
+import { createRosterPull } from "@/services/sync/features/rosters/rosterPull";
 import type { Pull } from "@/services/sync/types";
 
 /** Everything that a hunt's revision covers. These pulls run on joining its room, and whenever the phone is behind. */
@@ -9,5 +10,6 @@ export function createHuntPulls(huntDayId: string): Pull[] {
     alertsPull,
     createHuntDayPull(huntDayId),
     createHistoryPull(huntDayId),
+    createRosterPull(huntDayId),
   ];
 }
