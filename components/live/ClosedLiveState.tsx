@@ -31,8 +31,15 @@ export function ClosedLiveState({ huntDayId, phase }: Props): ReactNode {
       title={t(`live.closed.${reason}.title`)}
       message={t(`live.closed.${reason}.message`)}
     >
+      {reason === "over" && (
+        <Button
+          label={t("summary.open")}
+          onPress={() => router.replace(`/hunt-days/${huntDayId}/summary`)}
+        />
+      )}
       <Button
         label={t("live.closed.huntDay")}
+        variant={reason === "over" ? "secondary" : "primary"}
         onPress={() => router.dismissTo(`/hunt-days/${huntDayId}`)}
       />
       {reason === "over" && (

@@ -8,9 +8,11 @@ import { Button } from "@/components/common/Button";
 import { ConfirmDialog } from "@/components/common/ConfirmDialog";
 import { IconTile } from "@/components/common/IconTile";
 import { Notice } from "@/components/common/Notice";
+import { RowGroup } from "@/components/common/RowGroup";
 import { Sheet } from "@/components/common/Sheet";
 import { SwitchRow } from "@/components/common/SwitchRow";
 import { RosterRows } from "@/components/rosters/RosterRows";
+import { SummaryRow } from "@/components/summary/SummaryRow";
 import { usePositionSharing } from "@/hooks/live/usePositionSharing";
 import { useSession } from "@/hooks/useSession";
 import type { Coordinate } from "@/lib/geometry/types";
@@ -91,6 +93,9 @@ export function ParticipantsSheet({
           isOutlined
           onBeforeNavigate={onClose}
         />
+        <RowGroup isOutlined>
+          <SummaryRow huntDayId={hunt.id} onBeforeNavigate={onClose} />
+        </RowGroup>
       </Sheet>
       <ConfirmDialog
         isVisible={endDialogState === "visible"}

@@ -9,6 +9,7 @@ import { IconTile } from "@/components/common/IconTile";
 import { ListRow } from "@/components/common/ListRow";
 import { RowGroup } from "@/components/common/RowGroup";
 import { OfflineMapRow } from "@/components/map/OfflineMapRow";
+import { SummaryRow } from "@/components/summary/SummaryRow";
 import { useHuntLocation } from "@/hooks/hunts/useHuntLocation";
 import { type HuntPhase, isOpenPhase, isParticipant } from "@/lib/huntTiming";
 import { openTerritoryMap } from "@/lib/territoryNavigation";
@@ -24,6 +25,8 @@ export function HuntDayRows({ huntDay, phase }: Props): ReactNode {
   const { t } = useTranslation();
   const { organiser } = huntDay;
   const mappedTerritoryId = useHuntLocation(huntDay) && huntDay.territoryId;
+  const hasSummary =
+    (phase === "live" || phase === "over") && isParticipant(huntDay);
   const hasChatHistory =
     phase === "over" &&
     huntDay.liveStartedAt !== null &&
@@ -31,6 +34,7 @@ export function HuntDayRows({ huntDay, phase }: Props): ReactNode {
 
   return (
     <RowGroup>
+      {hasSummary && <SummaryRow huntDayId={huntDay.id} />}
       {huntDay.ownStatus !== "organiser" && (
         <ListRow
           title={organiser.displayName}

@@ -18,6 +18,15 @@ from layon.notifications.models import Notification
 from layon.observations.models import SentinelObservation
 from layon.posts.models import Comment, Like, Post, PostState
 from layon.receipts.models import WriteReceipt
+from layon.rosters.models import (
+    Briefing,
+    BriefingAcknowledgement,
+    DriveSession,
+    RosterEntry,
+    StandAssignment,
+    StandCheckIn,
+    StandPlan,
+)
 from layon.territories.models import Feature, Territory, TerritoryShare
 
 # These hold only the ids of applied writes.
@@ -28,6 +37,9 @@ def get_export_conditions(user_id: UUID) -> dict[type[Base], ColumnElement[bool]
     """Return the condition on user_id's rows for each exported model. Every column of those rows is exported."""
     is_own_territory = and_(Territory.owner_id == user_id, Territory.deleted_at.is_(None))
     own_territory_ids = select(Territory.id).where(is_own_territory)
+    organised_hunt_day_ids = select(HuntDay.id).where(HuntDay.organiser_id == user_id)
+    is_own_guest = and_(RosterEntry.hunt_day_id.in_(organised_hunt_day_ids), RosterEntry.user_id.is_(None))
+    own_roster_hunt_day_ids = select(RosterEntry.hunt_day_id).where(RosterEntry.user_id == user_id)
     return {
         User: User.id == user_id,
         AuthSession: AuthSession.user_id == user_id,
@@ -46,6 +58,15 @@ def get_export_conditions(user_id: UUID) -> dict[type[Base], ColumnElement[bool]
         Feature: and_(Feature.territory_id.in_(own_territory_ids), ~Feature.deleted),
         HuntDay: HuntDay.organiser_id == user_id,
         Invitation: Invitation.user_id == user_id,
+        RosterEntry: or_(RosterEntry.user_id == user_id, is_own_guest),
+        Briefing: Briefing.hunt_day_id.in_(organised_hunt_day_ids),
+        BriefingAcknowledgement: BriefingAcknowledgement.user_id == user_id,
+        StandPlan: StandPlan.hunt_day_id.in_(organised_hunt_day_ids),
+        StandAssignment: and_(
+            StandAssignment.hunt_day_id.in_(own_roster_hunt_day_ids), StandAssignment.person_id == user_id
+        ),
+        StandCheckIn: and_(StandCheckIn.hunt_day_id.in_(own_roster_hunt_day_ids), StandCheckIn.person_id == user_id),
+        DriveSession: DriveSession.hunt_day_id.in_(organised_hunt_day_ids),
         PositionFix: PositionFix.user_id == user_id,
         LiveMessage: LiveMessage.author_id == user_id,
         EmergencyAlert: EmergencyAlert.sender_id == user_id,

@@ -24,6 +24,7 @@ import {
 import { upsertRows } from "@/services/database/upsertRows";
 
 import { deleteInvitations, getInvitees } from "./invitations";
+import { deleteRoster } from "./rosterTables";
 import { getProfile } from "./users";
 
 export interface HuntDayView extends HuntDay {
@@ -171,5 +172,6 @@ export function updateHuntDayRow(
 
 export function deleteHuntDay(database: Database, huntDayId: string): void {
   deleteInvitations(database, huntDayId);
+  deleteRoster(database, huntDayId);
   database.delete(huntDays).where(eq(huntDays.id, huntDayId)).run();
 }
