@@ -6,7 +6,10 @@ import { createDialer } from "@/services/device/adapters/dialer";
 import { createVibrator } from "@/services/device/adapters/vibrator";
 
 jest.mock("expo-notifications", () => ({
-  ...jest.requireActual("expo-notifications"),
+  AndroidAudioUsage: {},
+  AndroidImportance: { LOW: 4, DEFAULT: 5, MAX: 7 },
+  AndroidNotificationPriority: {},
+  AndroidNotificationVisibility: {},
   getPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),

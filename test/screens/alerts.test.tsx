@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from "expo-router/testing-library";
+import { act, fireEvent, screen, within } from "expo-router/testing-library";
 import { Platform } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
 
@@ -67,9 +67,7 @@ test("a received alert covers an open sheet, with its distance and direction", a
   await renderApp(phone, `/live/${huntDayId}`);
   await pressButton("Annoncer");
 
-  await createAlert(organiser, huntDayId, {
-    position: buildFix({ lat: 46.6962, lon: 5.6 }),
-  });
+  await act(() => createAlert(organiser, huntDayId, { position: buildFix({ lat: 46.6962, lon: 5.6 }) }));
   await advanceAppTime();
 
   const overlay =
