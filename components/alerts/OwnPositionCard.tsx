@@ -1,5 +1,5 @@
 import { GpsSlashIcon } from "phosphor-react-native/src/icons/GpsSlash";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking, View } from "react-native";
 
@@ -12,8 +12,38 @@ import type { EmergencyFix } from "@/hooks/alerts/useEmergencyFix";
 import { useLocationPermission } from "@/hooks/map/useLocationPermission";
 import { useLocale } from "@/hooks/useLocale";
 import { formatCoordinates } from "@/lib/emergency";
+import { getDistanceM } from "@/lib/geometry/direction";
+import type { Coordinate } from "@/lib/geometry/types";
 
 const AXES = ["latitude", "longitude"] as const;
+// A receiver's drift must not change the digits while they are read aloud.
+const MIN_DISPLAYED_MOVEMENT_M = 10;
+
+function SpokenCoordinate({
+  coordinate,
+}: {
+  coordinate: Coordinate;
+}): ReactNode {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  const [displayedCoordinate, setDisplayedCoordinate] = useState(coordinate);
+  if (
+    getDistanceM(displayedCoordinate, coordinate) >= MIN_DISPLAYED_MOVEMENT_M
+  ) {
+    setDisplayedCoordinate(coordinate);
+  }
+
+  return formatCoordinates(displayedCoordinate, locale).map(
+    (degrees, axisIndex) => (
+      <View key={AXES[axisIndex]} accessible>
+        <AppText variant="label" color="textSecondary">
+          {t(`alerts.position.${AXES[axisIndex]}`)}
+        </AppText>
+        <AppText variant="screenTitle">{degrees}</AppText>
+      </View>
+    ),
+  );
+}
 
 function MissingPosition(): ReactNode {
   const { t } = useTranslation();
@@ -43,7 +73,6 @@ function MissingPosition(): ReactNode {
 /** The coordinates to read aloud. */
 export function OwnPositionCard({ fix, isReliable }: EmergencyFix): ReactNode {
   const { t } = useTranslation();
-  const locale = useLocale();
   const { formatFixDetail } = useAlertFormatters();
 
   return (
@@ -53,14 +82,7 @@ export function OwnPositionCard({ fix, isReliable }: EmergencyFix): ReactNode {
       </AppText>
       {fix ? (
         <>
-          {formatCoordinates(fix, locale).map((degrees, axisIndex) => (
-            <View key={AXES[axisIndex]} accessible>
-              <AppText variant="label" color="textSecondary">
-                {t(`alerts.position.${AXES[axisIndex]}`)}
-              </AppText>
-              <AppText variant="screenTitle">{degrees}</AppText>
-            </View>
-          ))}
+          <SpokenCoordinate coordinate={fix} />
           <AppText variant="secondary" color="textSecondary">
             {formatFixDetail(fix)}
           </AppText>

@@ -54,9 +54,9 @@ export const alerts = {
     own: "Votre alerte",
   },
   resolution: {
-    action: "Lever l’alerte",
-    question: "Lever l’alerte pour tous les participants ?",
-    confirm: "Lever",
+    action: "Mettre fin à l’alerte",
+    question: "Mettre fin à l’alerte pour tous les participants ?",
+    confirm: "Mettre fin",
     notice:
       "Alerte de {{name}} levée à {{time}}. Attendez les consignes de l’organisateur.",
     notSent: "La levée de l’alerte de {{name}} n’est pas encore envoyée.",

@@ -41,8 +41,8 @@ test("driven hunt: an alert raised offline reaches a second phone, which acknowl
 
   await pressButton(organiserPage, "Fermer");
   await pressButton(organiserPage, /Alerte de Henri Dumas/);
-  await pressButton(organiserPage, "Lever l’alerte");
-  await pressButton(organiserPage, "Lever");
+  await pressButton(organiserPage, "Mettre fin à l’alerte");
+  await pressButton(organiserPage, "Mettre fin");
   await expect(
     getVisibleText(senderPage, /Alerte de Henri Dumas levée/),
   ).toBeVisible();

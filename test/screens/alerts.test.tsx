@@ -67,7 +67,11 @@ test("a received alert covers an open sheet, with its distance and direction", a
   await renderApp(phone, `/live/${huntDayId}`);
   await pressButton("Annoncer");
 
-  await act(() => createAlert(organiser, huntDayId, { position: buildFix({ lat: 46.6962, lon: 5.6 }) }));
+  await act(() =>
+    createAlert(organiser, huntDayId, {
+      position: buildFix({ lat: 46.6962, lon: 5.6 }),
+    }),
+  );
   await advanceAppTime();
 
   const overlay =

@@ -50,9 +50,9 @@ test("sending an alert", async ({ createUser, openPhone }) => {
   await getVisibleText(page, "Alerte envoyée").waitFor();
   await sendAcknowledgement(organiser, (await fetchAlerts(organiser))[0].id);
   await getVisibleText(page, /Vue par 1/).waitFor();
-  await pressButton(page, "Lever l’alerte");
+  await pressButton(page, "Mettre fin à l’alerte");
   await captureScreen(page, "alerts/sent");
-  await pressButton(page, "Lever");
+  await pressButton(page, "Mettre fin");
   await pressButton(page, "Retour");
   await captureScreen(page, "alerts/resolved");
 });
