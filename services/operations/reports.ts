@@ -16,9 +16,13 @@ import {
   updateReportRow,
 } from "@/services/database/queries/animalReports";
 import { getHuntDayKey } from "@/services/database/queries/huntDays";
-import { getEntityItems } from "@/services/database/queries/outboxItems";
+import {
+  getEntityItems,
+  type UnsentItem,
+} from "@/services/database/queries/outboxItems";
 import type { AnimalReport } from "@/services/database/schema/live";
 import type { Session } from "@/services/session";
+import { discardOutboxItem } from "@/services/sync/discardOutboxItem";
 import {
   correctReportHandler,
   deleteReportHandler,
@@ -84,6 +88,16 @@ function enqueueCreation(
   });
 }
 
+function findRefusedCreation(
+  { database }: Session,
+  reportId: string,
+): UnsentItem | undefined {
+  return getEntityItems(database, getReportKey(reportId)).find(
+    ({ isCreation, status, errorCode }) =>
+      isCreation && status === "failed" && errorCode !== "network_error",
+  );
+}
+
 export function addReport(
   session: Session,
   huntDayId: string,
@@ -127,16 +141,13 @@ export function correctReport(
   const { id, huntDayId, createdAt } = report;
   const details = parseReportDetails(values);
   const correction = { ...details, writeId: adapters.idGenerator.createId() };
-  const hasFailedCreation = getEntityItems(database, getReportKey(id)).some(
-    (item) => item.isCreation && item.status === "failed",
-  );
 
   database.runTransaction(() => {
     updateReportRow(database, id, {
       ...details,
       searchOutcome: details.kind === "wounded" ? report.searchOutcome : null,
     });
-    if (hasFailedCreation) {
+    if (findRefusedCreation(session, id)) {
       // The correction would otherwise wait behind the refused values.
       enqueueCreation(session, { ...details, id, huntDayId, createdAt });
     }
@@ -174,6 +185,11 @@ export function setSearchOutcome(
 export function deleteReport(session: Session, report: AnimalReport): void {
   const { database } = session;
   const { id, huntDayId } = report;
+  const refusedCreation = findRefusedCreation(session, id);
+  if (refusedCreation) {
+    discardOutboxItem(session, refusedCreation.id);
+    return;
+  }
 
   database.runTransaction(() => {
     updateReportRow(database, id, { isDeleted: true });

@@ -31,7 +31,7 @@ async function openSummary(...options: Parameters<typeof createEndedHunt>) {
 
 async function openCorrectionForm() {
   const context = await openSummary();
-  await pressButton(/1 chevreuil prélevé[^,]/);
+  await pressButton(/Mathieu Roche/);
   await pressButton("Corriger");
   return context;
 }

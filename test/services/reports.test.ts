@@ -55,6 +55,21 @@ function refuseReportWrites(phone: Phone) {
       : forwardRequest();
 }
 
+async function createPhoneWithRefusedReport() {
+  const { phone, organiser, huntDayId } = await createSharingPhone();
+  refuseReportWrites(phone);
+  reportAnimal(
+    phone.session,
+    huntDayId,
+    { kind: "shot", species: "wild_boar", count: 1, note: "" },
+    { lat: 46.7, lon: 5.6 },
+  );
+  await advanceTime();
+  phone.transport.interceptor = (_request, forwardRequest) => forwardRequest();
+  const [report] = getReports(phone.session.database, huntDayId);
+  return { phone, organiser, report };
+}
+
 /** Signs in on a new phone as a user who has one report in each of `huntCount` ended hunts. */
 async function signInAfterHunts({
   huntCount = 1,
@@ -152,26 +167,21 @@ describe("corrections", () => {
   );
 
   test("correcting a refused report sends it again", async () => {
-    const { phone, organiser, huntDayId } = await createSharingPhone();
-    refuseReportWrites(phone);
-    reportAnimal(
-      phone.session,
-      huntDayId,
-      { kind: "shot", species: "wild_boar", count: 1, note: "" },
-      { lat: 46.7, lon: 5.6 },
-    );
-    await advanceTime();
-    phone.transport.interceptor = (_request, forwardRequest) =>
-      forwardRequest();
+    const { phone, organiser, report } = await createPhoneWithRefusedReport();
 
-    correctFields(phone, getReports(phone.session.database, huntDayId)[0], {
-      count: 2,
-    });
+    correctFields(phone, report, { count: 2 });
     await advanceTime();
 
-    expect((await fetchHistory(organiser, huntDayId)).reports).toMatchObject([
-      { count: 2 },
-    ]);
+    const { reports } = await fetchHistory(organiser, report.huntDayId);
+    expect(reports).toMatchObject([{ count: 2 }]);
+  });
+
+  test("deleting a refused report empties the outbox", async () => {
+    const { phone, report } = await createPhoneWithRefusedReport();
+
+    deleteReport(phone.session, report);
+
+    expect(getUnsentItems(phone.session.database)).toEqual([]);
   });
 
   test("the organiser's deletion removes the report from its author's phone", async () => {
