@@ -83,7 +83,7 @@ export function SummaryList({ huntDay, reports, loadState }: Props): ReactNode {
             }}
           />
           {(isOffline || loadState.status === "error") && (
-            <Notice tone="neutral" message={t("summary.outdated")} />
+            <Notice message={t("summary.outdated")} />
           )}
           {reports.length > 0 && (
             <>
