@@ -116,7 +116,7 @@ export const rosters: typeof french = {
       elsewhere: "outside this drive",
       unmapped: "not on the map",
     },
-    draw: "Draw stands",
+    draw: "Draw",
     draft: "Draft",
     draftHint: "Draft: the hunters cannot see it yet.",
     pending: "This plan has not left yet. Announce the stands aloud.",
@@ -141,8 +141,8 @@ export const rosters: typeof french = {
   ownStand: {
     title: "Your stand",
     marker: "Your stand, number {{number}}",
-    numbers_one: "stand {{numbers}}",
-    numbers_other: "stands {{numbers}}",
+    numbers_one: "stand\u00a0{{numbers}}",
+    numbers_other: "stands\u00a0{{numbers}}",
   },
   checkIn: {
     action: "At my stand",

@@ -140,8 +140,8 @@ export const rosters = {
   ownStand: {
     title: "Votre poste",
     marker: "Votre poste, numéro {{number}}",
-    numbers_one: "poste {{numbers}}",
-    numbers_other: "postes {{numbers}}",
+    numbers_one: "poste\u00a0{{numbers}}",
+    numbers_other: "postes\u00a0{{numbers}}",
   },
   checkIn: {
     action: "Je suis posté",

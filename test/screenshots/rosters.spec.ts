@@ -152,7 +152,7 @@ test("a hunter reads the briefing and the plan", async ({
 }) => {
   const { id, hunter } = await createPreparedHunt(createUser);
   const page = await openPhone(hunter);
-  await getVisibleText(page, /poste 3/).waitFor();
+  await getVisibleText(page, /poste\s3/).waitFor();
   await captureScreen(page, "rosters/next-hunt");
   await restartApp(page, `/hunt-days/${id}`);
   await getVisibleText(page, "Votre poste").waitFor();
@@ -183,7 +183,7 @@ test("a small phone in English", async ({ createUser, openPhone }) => {
   await pressButton(page, "Done");
   await pressButton(page, "Back");
   await pressButton(page, /^Stand plan/);
-  await pressButton(page, "Draw stands");
+  await pressButton(page, "Draw");
   await captureScreen(page, "rosters/small-plan");
   await restartApp(page, `/live/${id}`);
   await pressButton(page, "Continue");

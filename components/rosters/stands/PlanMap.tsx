@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { TerritoryMap } from "@/components/map/TerritoryMap";
 import type { StandPlanState } from "@/hooks/rosters/useStandPlan";
@@ -10,6 +10,8 @@ import { radii } from "@/theme";
 
 import { OwnStandMarker } from "./OwnStandMarker";
 
+const WINDOW_HEIGHT_RATIO = 0.27;
+
 interface Props {
   territoryId: string | null;
   drive: Drive;
@@ -18,13 +20,14 @@ interface Props {
 
 export function PlanMap({ territoryId, drive, plan }: Props): ReactNode {
   const { userId } = useSession();
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
   const ownStand = plan.stands.find(({ person }) => person?.id === userId);
   const geometries = [drive, ...plan.driveStands].flatMap(
     ({ geometry }) => geometry ?? [],
   );
 
   return (
-    <View style={styles.map}>
+    <View style={[styles.map, { height }]}>
       <TerritoryMap
         territoryId={territoryId}
         bounds={getBounds(geometries)}
@@ -38,5 +41,5 @@ export function PlanMap({ territoryId, drive, plan }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 230, overflow: "hidden", borderRadius: radii.card },
+  map: { overflow: "hidden", borderRadius: radii.card },
 });

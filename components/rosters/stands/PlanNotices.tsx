@@ -1,4 +1,5 @@
 import { ClockIcon } from "phosphor-react-native/src/icons/Clock";
+import { UserCheckIcon } from "phosphor-react-native/src/icons/UserCheck";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -8,7 +9,6 @@ import { SyncFailure } from "@/components/sync/SyncFailure";
 import type { StandPlanState } from "@/hooks/rosters/useStandPlan";
 import { useSyncStatus } from "@/hooks/useSyncStatus";
 import { rosterTables } from "@/services/database/queries/rosterTables";
-import { UserCheckIcon } from "phosphor-react-native/src/icons/UserCheck";
 
 interface Props {
   huntDayId: string;
@@ -48,7 +48,7 @@ export function PlanNotices({ huntDayId, driveId, plan }: Props): ReactNode {
       )}
       {checkedInCount > 0 && (
         <Notice
-          tone="neutral"
+          tone="primary"
           icon={UserCheckIcon}
           message={t("rosters.checkIn.progress", {
             count: checkedInCount,

@@ -1,4 +1,4 @@
-import { CheckIcon } from "phosphor-react-native/src/icons/Check";
+import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -35,7 +35,7 @@ export function StandRow({ stand, onPress }: Props): ReactNode {
         <Badge
           label={t("rosters.checkIn.done")}
           tone="primary"
-          icon={CheckIcon}
+          icon={CheckCircleIcon}
         />
       );
     }

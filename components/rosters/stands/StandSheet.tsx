@@ -50,13 +50,15 @@ export function StandSheet({
     return role === "shooter" ? Number(otherStandsByPersonId.has(id)) : 2;
   }
 
-  function describeCandidate({ id, role }: RosterPerson): string {
+  function describeCandidate({ id, role }: RosterPerson): string | undefined {
     const otherStand = otherStandsByPersonId.get(id);
-    return otherStand
-      ? t(stand.person ? "rosters.plan.swap" : "rosters.plan.move", {
-          number: otherStand.standNumber,
-        })
-      : t(`rosters.roles.${role}`);
+    if (otherStand) {
+      return t(stand.person ? "rosters.plan.swap" : "rosters.plan.move", {
+        number: otherStand.standNumber,
+      });
+    }
+    // The French name of the shooter's role would read as a check-in here.
+    return role === "shooter" ? undefined : t(`rosters.roles.${role}`);
   }
 
   function assignPerson({ id }: RosterPerson): void {
