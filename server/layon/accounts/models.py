@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, String
+from sqlalchemy import CheckConstraint, ForeignKey, Index, String
 from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from layon.core.database import Base
@@ -35,6 +35,8 @@ class User(Base):
             f"country IS NULL OR char_length(display_name) >= {MIN_DISPLAY_NAME_LENGTH}", name="display_name_length"
         ),
         create_search_index("search_name"),
+        # Serves the searches that have no trigram: by country, or by one or two letters.
+        Index(None, "search_name", "id", "country"),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)

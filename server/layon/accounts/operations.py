@@ -68,7 +68,11 @@ def get_visible_user(user: User, other_user_id: UUID) -> User:
 
 
 def search_users(user: User, query: str, country: Country | None) -> Sequence[User]:
-    statement = select(User).where(User.id != user.id, can_view_user(user.id), matches_search(User.search_name, query))
+    # Selecting only ids lets PostgreSQL filter in an index, without reading each candidate's row.
+    user_ids = select(User.id).where(
+        User.id != user.id, can_view_user(user.id), matches_search(User.search_name, query)
+    )
     if country is not None:
-        statement = statement.where(User.country == country)
-    return db.session.scalars(statement.order_by(User.search_name, User.id).limit(SEARCH_RESULT_COUNT)).all()
+        user_ids = user_ids.where(User.country == country)
+    user_ids = user_ids.order_by(User.search_name, User.id).limit(SEARCH_RESULT_COUNT)
+    return db.session.scalars(select(User).where(User.id.in_(user_ids)).order_by(User.search_name, User.id)).all()

@@ -24,11 +24,14 @@ class Friendship(Base):
             text("GREATEST(requester_id, addressee_id)"),
             unique=True,
         ),
+        # These cover select_friend_ids, which would otherwise read one table page per friend.
+        Index(None, "requester_id", "status", "addressee_id"),
+        Index(None, "addressee_id", "status", "requester_id"),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
-    requester_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
-    addressee_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    requester_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    addressee_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     status: Mapped[FriendshipStatus]
     created_at: Mapped[datetime]
 

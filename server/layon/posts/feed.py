@@ -7,6 +7,7 @@ from typing import NamedTuple, cast
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, DateTime, Integer, Select, Uuid, bindparam, select, true, tuple_, union
+from sqlalchemy.orm import InstrumentedAttribute
 
 from layon.accounts.models import User
 from layon.authorization.posts import PostGrant, get_post_grants
@@ -101,17 +102,26 @@ def get_filter_grants(feed_filter: FeedFilter) -> list[PostGrant]:
 
 
 def select_newest(grant: PostGrant, conditions: list[ColumnElement[bool]]) -> Select[datetime, UUID]:
-    """Select grant's newest ROW_COUNT posts. If it has keys, reads at most that many of each friend or group."""
-    newest = select(Post.received_at, Post.id).where(grant.condition, *conditions)
-    newest = newest.order_by(*NEWEST_FIRST).limit(ROW_COUNT)
+    """Select grant's newest ROW_COUNT posts. If it has keys, scans the index of each friend or group."""
+    posts = select(Post.received_at, Post.id).where(grant.condition, *conditions).order_by(*NEWEST_FIRST)
     if grant.keys is None:
-        return newest
+        return posts.limit(ROW_COUNT)
+
+    # Only the ROW_COUNT keys with the newest posts can be on the page, so the others cost one index entry each.
     keys = grant.keys.values.subquery()
-    newest_of_key = newest.where(grant.keys.column == keys.c[0]).correlate(keys).lateral()
-    received_at, post_id = newest_of_key.c
+    page_keys = select_across_keys(posts.limit(1), grant.keys.column, keys.c[0]).with_only_columns(keys.c[0]).subquery()
+    return select_across_keys(posts.limit(ROW_COUNT), grant.keys.column, page_keys.c[0])
+
+
+def select_across_keys(
+    posts: Select[datetime, UUID], post_column: InstrumentedAttribute[UUID], key_column: ColumnElement[UUID]
+) -> Select[datetime, UUID]:
+    """Run posts once per value of key_column, and select the newest ROW_COUNT of the results."""
+    posts_of_key = posts.where(post_column == key_column).correlate(key_column.table).lateral()
+    received_at, post_id = posts_of_key.c
     return (
         select(received_at, post_id)
-        .join_from(keys, newest_of_key, true())
+        .join_from(key_column.table, posts_of_key, true())
         .order_by(received_at.desc(), post_id.desc())
         .limit(ROW_COUNT)
     )
