@@ -1,9 +1,10 @@
 """A grant is one reason why a user has a role on a territory. The highest of a user's grants wins."""
 
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Select, Subquery, Text, and_, case, cast, exists, null, or_, select, union_all
+from sqlalchemy import Select, Subquery, Text, and_, bindparam, case, cast, exists, null, or_, select, union_all
 from sqlalchemy.orm import QueryableAttribute
 
 from layon.core.clock import get_current_time
@@ -54,10 +55,12 @@ def select_guest_grants(user_id: QueryableAttribute[UUID]) -> Select[UUID | None
         expires_at.label("expires_at"),
     ).where(
         or_(is_live, and_(HuntDay.state == HuntState.SCHEDULED, can_organiser_edit)),
-        expires_at > get_current_time(),
+        expires_at > bindparam(None, callable_=get_current_time, type_=HuntDay.ends_at.type),
     )
 
 
+# Building this subquery takes longer than running it. It reads the clock at each execution.
+@cache
 def select_grants() -> Subquery:
     """Select every grant, with the columns of select_guest_grants."""
     return union_all(
