@@ -1,11 +1,13 @@
 import enum
 import logging
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from datetime import datetime
+from typing import Any
+from uuid import UUID
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, MetaData, Text, true
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import DateTime, Enum, MetaData, Row, Text, Uuid, func, literal, true
+from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.orm import DeclarativeBase, registry
 
 AFTER_COMMIT_KEY = "after_commit_callbacks"
@@ -24,6 +26,8 @@ CHECKED_TEXT_ENUM = Enum(
     values_callable=lambda members: [member.value for member in members],
 )
 
+AnyRow = Row[*tuple[Any, ...]]
+
 logger = logging.getLogger(__name__)
 
 
@@ -41,6 +45,12 @@ def insert_if_absent(model: type[Base], **values: object) -> bool:
     """Insert a row unless it violates a unique constraint. Returns whether this call inserted it."""
     statement = insert(model).values(values).on_conflict_do_nothing().returning(true())
     return db.session.scalar(statement) is not None
+
+
+def insert_for_users(model: type[Base], user_ids: Iterable[UUID], **values: object) -> None:
+    """Insert one row of model per user_id, each with values. One array is far cheaper than parameters per row."""
+    user_id = func.unnest(literal(list(user_ids), ARRAY(Uuid)))
+    db.session.execute(insert(model).values(user_id=user_id, **values).inline())
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

@@ -2,13 +2,14 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, delete, func, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import aliased
 
 from layon.accounts.models import User
 from layon.accounts.operations import get_visible_user
+from layon.accounts.queries import bundle_user_summary
 from layon.authorization.users import can_view_friendship
 from layon.core.clock import get_current_time
-from layon.core.database import db, insert_if_absent
+from layon.core.database import AnyRow, db, insert_if_absent
 from layon.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from layon.friends.models import Block, Friendship, FriendshipStatus
 from layon.notifications.models import NotificationKind
@@ -35,11 +36,17 @@ def find_friendship(user: User, other_user_id: UUID) -> Friendship | None:
     return db.session.scalar(select(Friendship).where(is_between_users(user.id, other_user_id)))
 
 
-def get_friendships(user: User) -> Sequence[Friendship]:
-    return db.session.scalars(
-        select(Friendship)
+def get_friendships(user: User) -> Sequence[AnyRow]:
+    requester, addressee = aliased(User), aliased(User)
+    return db.session.execute(
+        select(
+            Friendship.__table__,
+            bundle_user_summary("requester", requester),
+            bundle_user_summary("addressee", addressee),
+        )
+        .join(requester, requester.id == Friendship.requester_id)
+        .join(addressee, addressee.id == Friendship.addressee_id)
         .where(can_view_friendship(user.id))
-        .options(joinedload(Friendship.requester), joinedload(Friendship.addressee))
         .order_by(Friendship.created_at, Friendship.id)
     ).all()
 

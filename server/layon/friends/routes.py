@@ -9,7 +9,7 @@ from layon.accounts.authentication import get_current_user
 from layon.accounts.models import User
 from layon.accounts.operations import get_visible_user
 from layon.accounts.schemas import UserSummarySchema
-from layon.core.database import commit_transaction
+from layon.core.database import AnyRow, commit_transaction
 from layon.core.replays import get_creation_status
 from layon.friends import operations, schemas
 from layon.friends.models import Friendship
@@ -25,7 +25,7 @@ def get_user(user_id: UUID) -> User:
 
 @blueprint.get("/friendships")
 @blueprint.response(HTTPStatus.OK, schemas.FriendshipSchema(many=True))
-def get_friendships() -> Sequence[Friendship]:
+def get_friendships() -> Sequence[AnyRow]:
     """List the caller's friendships and the pending requests in both directions."""
     return operations.get_friendships(get_current_user())
 

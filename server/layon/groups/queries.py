@@ -5,9 +5,10 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, RowMapping, and_, case, func, select
-from sqlalchemy.orm import aliased, joinedload
+from sqlalchemy.orm import aliased
 
 from layon.accounts.models import User
+from layon.accounts.queries import bundle_user_summary
 from layon.authorization.groups import can_view_group_member, select_active_group_ids, select_own_group_ids
 from layon.core.database import db
 from layon.core.errors import NotFoundError
@@ -78,10 +79,12 @@ def get_group_detail(user: User, group_id: UUID, known_revision: int | None) -> 
     group = get_group(user, group_id)
     if group["member_revision"] == known_revision:
         return {**group, "members": None}
-    members = db.session.scalars(
-        select(GroupMember)
+    members = db.session.execute(
+        select(
+            GroupMember.group_id, GroupMember.user_id, GroupMember.role, GroupMember.status, bundle_user_summary("user")
+        )
+        .join(GroupMember.user)
         .where(GroupMember.group_id == group_id, can_view_group_member(user.id))
-        .options(joinedload(GroupMember.user))
         .order_by(GroupMember.created_at, GroupMember.user_id)
     ).all()
     return {**group, "members": members}

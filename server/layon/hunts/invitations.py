@@ -8,7 +8,7 @@ from sqlalchemy import select
 from layon.accounts.models import User
 from layon.accounts.operations import get_visible_user
 from layon.authorization.users import can_view_user
-from layon.core.database import db
+from layon.core.database import db, insert_for_users
 from layon.core.errors import ConflictError, ForbiddenError, InvalidFieldError
 from layon.core.replays import create_once
 from layon.hunts.models import MAX_PARTICIPANT_COUNT, HuntDay, Invitation, InvitationStatus, InvitationWrite
@@ -40,9 +40,8 @@ def validate_participant_count(hunt_day: HuntDay, new_person_ids: set[UUID], fie
 
 
 def add_invitees(user: User, hunt_day: HuntDay, invitee_ids: set[UUID]) -> None:
-    hunt_day.invitations.extend(
-        Invitation(user_id=invitee_id, status=InvitationStatus.INVITED) for invitee_id in invitee_ids
-    )
+    insert_for_users(Invitation, invitee_ids, hunt_day_id=hunt_day.id, status=InvitationStatus.INVITED)
+    db.session.expire(hunt_day, ["invitations"])
     create_hunt_notifications(user, invitee_ids, NotificationKind.HUNT_INVITATION, hunt_day)
 
 

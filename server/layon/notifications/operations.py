@@ -1,9 +1,11 @@
 from collections.abc import Collection, Iterable
 from uuid import UUID
 
+from sqlalchemy import func
+
 from layon.accounts.models import User
 from layon.core.clock import get_current_time
-from layon.core.database import db, run_after_commit
+from layon.core.database import insert_for_users, run_after_commit
 from layon.core.gateways import get_gateways
 from layon.core.jobs import enqueue_task
 from layon.core.settings import get_settings
@@ -20,22 +22,23 @@ def create_notifications(
 ) -> None:
     """Store an inbox entry for each of user_ids except actor. Its push, and its mail if any, follow the commit."""
     recipient_ids = set(user_ids) - {actor.id}
-    created_at = get_current_time()
+    if not recipient_ids:
+        return
+
     is_mailed = kind in MAIL_TEXTS and get_settings().mail is not None
-    db.session.add_all(
-        Notification(
-            user_id=recipient_id,
-            actor_id=actor.id,
-            kind=kind,
-            subject_id=subject_id,
-            subject_name=subject_name,
-            created_at=created_at,
-            is_mail_pending=is_mailed,
-        )
-        for recipient_id in recipient_ids
+    insert_for_users(
+        Notification,
+        recipient_ids,
+        id=func.gen_random_uuid(),
+        actor_id=actor.id,
+        kind=kind,
+        subject_id=subject_id,
+        subject_name=subject_name,
+        created_at=get_current_time(),
+        is_mail_pending=is_mailed,
     )
     push_after_commit(recipient_ids, kind, subject_id)
-    if is_mailed and recipient_ids:
+    if is_mailed:
         enqueue_task(send_pending_mail)
 
 

@@ -4,12 +4,12 @@ from textwrap import shorten
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, exists, func, select, update
-from sqlalchemy.orm import joinedload
 
 from layon.accounts.models import User
+from layon.accounts.queries import bundle_user_summary
 from layon.authorization.posts import can_delete_comment, can_view_comment, is_comment_listed
 from layon.core.clock import cap_at_current_time
-from layon.core.database import db
+from layon.core.database import AnyRow, db
 from layon.core.errors import ConflictError, ForbiddenError, NotFoundError
 from layon.core.replays import create_once
 from layon.notifications.models import NotificationKind
@@ -21,12 +21,12 @@ from layon.posts.queries import lock_visible_post, require_visible_post
 NOTIFICATION_EXCERPT_LENGTH = 60
 
 
-def get_comments(user: User, post_id: UUID) -> Sequence[Comment]:
+def get_comments(user: User, post_id: UUID) -> Sequence[AnyRow]:
     require_visible_post(select(Post), user, post_id)
-    return db.session.scalars(
-        select(Comment)
+    return db.session.execute(
+        select(Comment.__table__, bundle_user_summary("author"))
+        .join(User, User.id == Comment.author_id)
         .where(Comment.post_id == post_id, is_comment_listed(user.id))
-        .options(joinedload(Comment.author, innerjoin=True))
         .order_by(Comment.created_at, Comment.id)
     ).all()
 

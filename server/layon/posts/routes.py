@@ -7,7 +7,7 @@ from uuid import UUID
 from flask_smorest import Blueprint
 
 from layon.accounts.authentication import get_current_user
-from layon.core.database import commit_transaction
+from layon.core.database import AnyRow, commit_transaction
 from layon.core.replays import get_creation_status
 from layon.posts import comments, feed, operations, queries, schemas
 from layon.posts.models import Comment, Post
@@ -67,7 +67,7 @@ def set_like(post_id: UUID, is_liked: bool) -> None:
 
 @blueprint.get("/posts/<uuid:post_id>/comments")
 @blueprint.response(HTTPStatus.OK, schemas.CommentSchema(many=True))
-def get_comments(post_id: UUID) -> Sequence[Comment]:
+def get_comments(post_id: UUID) -> Sequence[AnyRow]:
     """List a post's comments, at most 500, oldest first."""
     return comments.get_comments(get_current_user(), post_id)
 

@@ -11,7 +11,7 @@ from sqlalchemy.exc import IntegrityError
 
 from layon.accounts.models import User
 from layon.core.clock import cap_at_current_time
-from layon.core.database import db
+from layon.core.database import AnyRow, db
 from layon.core.errors import ConflictError
 from layon.territories.access import (
     announce_territory_change,
@@ -44,7 +44,7 @@ class FeatureVersion:
 
 @dataclass(frozen=True)
 class FeaturePage:
-    features: Sequence[Feature]
+    features: Sequence[AnyRow]
     revision: int
     has_more: bool
 
@@ -123,8 +123,9 @@ def get_feature_page(user: User, territory_id: UUID, after_revision: int) -> Fea
         .limit(MAX_PAGE_FEATURE_COUNT)
         .subquery()
     )
-    features = db.session.scalars(
-        select(Feature)
+    # Rows load faster than models.
+    features = db.session.execute(
+        select(Feature.__table__)
         .join(candidates, candidates.c.id == Feature.id)
         .where(candidates.c.preceding_vertex_count < MAX_PAGE_VERTEX_COUNT)
         .order_by(Feature.revision)

@@ -49,6 +49,7 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_name": "gin_trgm_ops"},
     )
+    op.create_index(op.f("ix_users_search_name_id_country"), "users", ["search_name", "id", "country"], unique=False)
     op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -90,8 +91,18 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_friendships")),
     )
-    op.create_index(op.f("ix_friendships_addressee_id"), "friendships", ["addressee_id"], unique=False)
-    op.create_index(op.f("ix_friendships_requester_id"), "friendships", ["requester_id"], unique=False)
+    op.create_index(
+        op.f("ix_friendships_addressee_id_status_requester_id"),
+        "friendships",
+        ["addressee_id", "status", "requester_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_friendships_requester_id_status_addressee_id"),
+        "friendships",
+        ["requester_id", "status", "addressee_id"],
+        unique=False,
+    )
     op.create_index(
         "uq_friendships_user_pair",
         "friendships",
@@ -1058,13 +1069,14 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_groups_last_joined_at"), table_name="groups")
     op.drop_table("groups")
     op.drop_index("uq_friendships_user_pair", table_name="friendships")
-    op.drop_index(op.f("ix_friendships_requester_id"), table_name="friendships")
-    op.drop_index(op.f("ix_friendships_addressee_id"), table_name="friendships")
+    op.drop_index(op.f("ix_friendships_requester_id_status_addressee_id"), table_name="friendships")
+    op.drop_index(op.f("ix_friendships_addressee_id_status_requester_id"), table_name="friendships")
     op.drop_table("friendships")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_users_search_name_id_country"), table_name="users")
     op.drop_index(
         op.f("ix_users_search_name"),
         table_name="users",
