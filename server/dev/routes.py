@@ -1,12 +1,10 @@
 """Test logins and controls. Only the development server registers them."""
 
-from dataclasses import asdict
 from datetime import timedelta
-from typing import Any
 
 from flask import Blueprint, request
 
-from dev.demo.accounts import DEMO_ACCOUNTS
+from dev.demo.accounts import LOGIN_DESCRIPTIONS, build_identity
 from dev.gateways import AdjustableClock, FakeIdentityProvider, RecordingPushGateway
 from layon.accounts.authentication import allow_anonymous
 from layon.accounts.models import UserRole
@@ -21,8 +19,8 @@ def create_dev_blueprint(
 
     @blueprint.get("/accounts")
     @allow_anonymous
-    def list_demo_accounts() -> list[dict[str, Any]]:
-        return [asdict(account) for account in DEMO_ACCOUNTS]
+    def list_demo_accounts() -> list[dict[str, str]]:
+        return [build_identity(subject) | {"description": text} for subject, text in LOGIN_DESCRIPTIONS.items()]
 
     @blueprint.post("/id-token")
     @allow_anonymous

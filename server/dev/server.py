@@ -17,8 +17,9 @@ from flask_migrate import upgrade
 from gevent.pywsgi import WSGIServer
 
 from dev.databases import create_database_if_missing, drop_database, get_database_url
-from dev.demo import start_demo
+from dev.demo.lifecycle import start_demo
 from dev.gateways import AdjustableClock, FakeIdentityProvider, RecordingPushGateway
+from dev.periodic_tasks import start_periodic_tasks
 from dev.routes import create_dev_blueprint
 from dev.settings import create_dev_settings
 from dev.tiles import register_demo_tiles
@@ -71,6 +72,7 @@ def serve_app(settings: Settings, arguments: argparse.Namespace) -> None:
     app = create_dev_app(settings, arguments.preview_port)
     with app.app_context():
         upgrade()
+        start_periodic_tasks()
 
     host = os.environ.get("API_HOST", "127.0.0.1")
     server = WSGIServer((host, int(os.environ.get("API_PORT", "8000"))), app, log=None)

@@ -1,6 +1,7 @@
 import { createPost } from "@/test/support/api/posts";
 
 import { expect, test } from "./support/fixtures";
+import { waitUntilMapIdle } from "./support/map";
 import { getVisibleText, pressButton } from "./support/phone";
 
 test.use({ hasDemoData: true });
@@ -24,4 +25,20 @@ test("acceptance 1: a new account sees the Wall's empty state on a populated ser
   ).toBeVisible();
   await pressButton(page, "See the whole community");
   await expect(getVisibleText(page, publicPost.text)).toBeVisible();
+});
+
+test("three taps lead to the demo hunt's moving markers", async ({
+  openPhone,
+}) => {
+  const page = await openPhone(null);
+
+  await pressButton(page, "Continuer avec Google");
+  await pressButton(page, /Mathieu Roche/);
+  await pressButton(page, /Revenir à la chasse/);
+
+  const beaterMarker = page.getByRole("img", { name: "Luc Perrin" });
+  await expect(beaterMarker).toBeInViewport();
+  await waitUntilMapIdle(page);
+  const initialBox = await beaterMarker.boundingBox();
+  await expect.poll(() => beaterMarker.boundingBox()).not.toEqual(initialBox);
 });
