@@ -1,6 +1,7 @@
 """Test logins and controls. Only the development server registers them."""
 
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
 
 from flask import Blueprint, request
 
@@ -8,7 +9,11 @@ from dev.demo.accounts import LOGIN_DESCRIPTIONS, build_identity
 from dev.gateways import AdjustableClock, FakeIdentityProvider, RecordingPushGateway
 from layon.accounts.authentication import allow_anonymous
 from layon.accounts.models import UserRole
+from layon.accounts.socket_sessions import disconnect_invalid_sockets
 from layon.core.database import commit_transaction
+from layon.live.position_broadcasts import send_position_broadcasts
+from layon.live.positions import record_positions
+from layon.live.schemas import ParticipantPositionSchema
 from layon.moderation.operations import set_user_role
 
 
@@ -39,6 +44,19 @@ def create_dev_blueprint(
     @allow_anonymous
     def set_clock_offset() -> dict[str, str]:
         clock.offset = timedelta(milliseconds=request.get_json()["offsetMs"])
+        return {}
+
+    @blueprint.post("/hunt-days/<uuid:hunt_day_id>/steps")
+    @allow_anonymous
+    def run_hunt_step(hunt_day_id: UUID) -> dict[str, str]:
+        """Set the clock to timestamp, store positions, then run the worker loops, which otherwise follow real time."""
+        body = request.get_json()
+        clock.offset = datetime.fromisoformat(body["timestamp"]) - datetime.now(UTC)
+        for position in ParticipantPositionSchema(many=True).load(body["positions"]):
+            record_positions(position.pop("user_id"), hunt_day_id, [position])
+        commit_transaction()
+        send_position_broadcasts()
+        disconnect_invalid_sockets()
         return {}
 
     @blueprint.get("/push-calls")
