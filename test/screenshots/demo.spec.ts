@@ -49,7 +49,9 @@ test("the organiser's tabs", async ({ openPhone }) => {
 test("the live hunt and its hunt day", async ({ openPhone }) => {
   const page = await openPhone(buildDemoUser("mathieu"));
   await openTab(page, "Agenda");
-  await getVisibleText(page, /Le Grand Bois · vous/).first().click();
+  await getVisibleText(page, /Le Grand Bois · vous/)
+    .first()
+    .click();
   await captureWithMap(page, "hunt-day");
   await pressButton(page, "Retour");
 

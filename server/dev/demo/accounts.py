@@ -44,7 +44,20 @@ DEMO_HUNTERS = {
     "aline": DemoHunter("Aline Rochat", Country.CH),
     "cedric": DemoHunter("Cédric Zufferey", Country.CH),
 }
-CLUB_MEMBERS = ("mathieu", "claire", "sophie", "yann", "henri", "luc", "ines", "bastien", "paul", "odile", "karim", "gerard")
+CLUB_MEMBERS = (
+    "mathieu",
+    "claire",
+    "sophie",
+    "yann",
+    "henri",
+    "luc",
+    "ines",
+    "bastien",
+    "paul",
+    "odile",
+    "karim",
+    "gerard",
+)
 BELGIAN_HUNTERS = ("anne", "benoit", "maud")
 SWISS_HUNTERS = ("loic", "aline", "cedric")
 

@@ -45,7 +45,9 @@ def build_community_event(title: str, group: DemoGroup) -> DemoHunt:
 
 
 AGENDA = (
-    AgendaEntry(DemoHunt("Battue de la Combe"), week_offset=-5,
+    AgendaEntry(
+        DemoHunt("Battue de la Combe"),
+        week_offset=-5,
         reports=(
             DemoReport("claire", ReportKind.SEEN, Species.ROE_DEER, count=4),
             DemoReport("mathieu", ReportKind.SHOT, Species.ROE_DEER, weight_kg=21, tag_number="CHI 2038"),
@@ -53,7 +55,9 @@ AGENDA = (
             DemoReport("mathieu", ReportKind.SHOT, Species.RED_FOX),
         ),
     ),
-    AgendaEntry(DemoHunt("Battue des Ronciers"), week_offset=-3,
+    AgendaEntry(
+        DemoHunt("Battue des Ronciers"),
+        week_offset=-3,
         reports=(
             DemoReport("luc", ReportKind.SEEN, Species.WILD_BOAR, count=6),
             DemoReport("sophie", ReportKind.SHOT, Species.WILD_BOAR, sex=AnimalSex.MALE, weight_kg=58),
@@ -63,9 +67,18 @@ AGENDA = (
         ),
     ),
     AgendaEntry(
-        DemoHunt("Bécasse aux Essarts", duration=timedelta(hours=4), organiser="yann", territory=WOODCOCK_TERRITORY,
-            group=WOODCOCK_GROUP, shooters=("yann", "mathieu", "odile", "helene"), beaters=()),
-        week_offset=-2, weekday=SUNDAY, start_time=time(9),
+        DemoHunt(
+            "Bécasse aux Essarts",
+            duration=timedelta(hours=4),
+            organiser="yann",
+            territory=WOODCOCK_TERRITORY,
+            group=WOODCOCK_GROUP,
+            shooters=("yann", "mathieu", "odile", "helene"),
+            beaters=(),
+        ),
+        week_offset=-2,
+        weekday=SUNDAY,
+        start_time=time(9),
         reports=(
             DemoReport("odile", ReportKind.SEEN, Species.WOODCOCK, count=3),
             DemoReport("mathieu", ReportKind.SHOT, Species.WOODCOCK),
@@ -73,7 +86,10 @@ AGENDA = (
             DemoReport("yann", ReportKind.SEEN, Species.BROWN_HARE),
         ),
     ),
-    AgendaEntry(DemoHunt("Battue des sociétaires"), week_offset=-1, weekday=SUNDAY,
+    AgendaEntry(
+        DemoHunt("Battue des sociétaires"),
+        week_offset=-1,
+        weekday=SUNDAY,
         reports=(
             DemoReport("ines", ReportKind.SEEN, Species.WILD_BOAR, count=8),
             DemoReport("sophie", ReportKind.SHOT, Species.ROE_DEER, weight_kg=19, tag_number="CHI 2041"),
@@ -86,17 +102,31 @@ AGENDA = (
         ),
     ),
     AgendaEntry(
-        DemoHunt("Battue de la Combe", notes="Café dès 8 h. Repas tiré du sac, Henri apporte le comté.",
-            pending_invitees=("odile", "karim"), declined_invitees=("paul",)),
+        DemoHunt(
+            "Battue de la Combe",
+            notes="Café dès 8 h. Repas tiré du sac, Henri apporte le comté.",
+            pending_invitees=("odile", "karim"),
+            declined_invitees=("paul",),
+        ),
         week_offset=1,
     ),
     AgendaEntry(
-        DemoHunt("Poussée en Ardenne", notes="Je m’occupe des licences d’invité. On peut vous loger la veille.",
-            organiser="anne", territory=BELGIAN_TERRITORY, group=None, shooters=("anne", "paul"),
-            beaters=("benoit", "maud"), pending_invitees=("mathieu", "sophie")),
-        week_offset=2, start_time=time(9),
+        DemoHunt(
+            "Poussée en Ardenne",
+            notes="Je m’occupe des licences d’invité. On peut vous loger la veille.",
+            organiser="anne",
+            territory=BELGIAN_TERRITORY,
+            group=None,
+            shooters=("anne", "paul"),
+            beaters=("benoit", "maud"),
+            pending_invitees=("mathieu", "sophie"),
+        ),
+        week_offset=2,
+        start_time=time(9),
     ),
-    AgendaEntry(DemoHunt("Battue des Ronciers", pending_invitees=("paul", "odile", "karim")), week_offset=3, weekday=SUNDAY),
+    AgendaEntry(
+        DemoHunt("Battue des Ronciers", pending_invitees=("paul", "odile", "karim")), week_offset=3, weekday=SUNDAY
+    ),
     AgendaEntry(DemoHunt("Battue des jeunes permis", is_community_event=True), week_offset=4),
     AgendaEntry(build_community_event("Initiation à la recherche au sang", TRACKING_GROUP), 1, SUNDAY),
     AgendaEntry(build_community_event("Comptage des chamois", SWISS_GROUP), 2, SUNDAY, time(7)),

@@ -8,7 +8,9 @@ from layon.core.clock import get_current_time
 from layon.hunts.transitions import start_live_hunt
 
 LIVE_ID_PREFIX = "de000002"
-LIVE_HUNT = DemoHunt("Battue du Grand Bois", notes="Deux traques : les Ronciers, puis la Combe.", declined_invitees=("paul",))
+LIVE_HUNT = DemoHunt(
+    "Battue du Grand Bois", notes="Deux traques : les Ronciers, puis la Combe.", declined_invitees=("paul",)
+)
 MIN_HUNT_AGE = timedelta(hours=1)
 DRIVE_AGE = timedelta(minutes=24)
 

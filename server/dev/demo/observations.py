@@ -24,14 +24,44 @@ class DemoObservation:
 
 
 OBSERVATIONS = (
-    DemoObservation("mathieu", timedelta(days=1), ObservationCategory.WILDLIFE_DAMAGE, ObservationStatus.SUBMITTED,
-        "Prairie retournée sur 30 m le long du bois.", lat=46.7004, lon=5.6671, photo="spring"),
-    DemoObservation("sophie", timedelta(days=3), ObservationCategory.INCIDENT, ObservationStatus.SUBMITTED,
-        "Deux panneaux « Chasse en cours » arrachés à l’entrée du chemin.", lat=46.7108, lon=5.6591),
-    DemoObservation("mathieu", timedelta(days=9), ObservationCategory.DISEASE_OR_DEATH, ObservationStatus.RECEIVED,
-        "Chevrette morte près du ruisseau, très maigre, sans blessure. Je n’y ai pas touché.", lat=46.7087, lon=5.6763),
-    DemoObservation("mathieu", timedelta(days=26), ObservationCategory.OTHER, ObservationStatus.CLOSED,
-        "Dépôt de pneus et de gravats derrière la place de retournement.", lat=46.7192, lon=5.6689, photo="autumn"),
+    DemoObservation(
+        "mathieu",
+        timedelta(days=1),
+        ObservationCategory.WILDLIFE_DAMAGE,
+        ObservationStatus.SUBMITTED,
+        "Prairie retournée sur 30 m le long du bois.",
+        lat=46.7004,
+        lon=5.6671,
+        photo="spring",
+    ),
+    DemoObservation(
+        "sophie",
+        timedelta(days=3),
+        ObservationCategory.INCIDENT,
+        ObservationStatus.SUBMITTED,
+        "Deux panneaux « Chasse en cours » arrachés à l’entrée du chemin.",
+        lat=46.7108,
+        lon=5.6591,
+    ),
+    DemoObservation(
+        "mathieu",
+        timedelta(days=9),
+        ObservationCategory.DISEASE_OR_DEATH,
+        ObservationStatus.RECEIVED,
+        "Chevrette morte près du ruisseau, très maigre, sans blessure. Je n’y ai pas touché.",
+        lat=46.7087,
+        lon=5.6763,
+    ),
+    DemoObservation(
+        "mathieu",
+        timedelta(days=26),
+        ObservationCategory.OTHER,
+        ObservationStatus.CLOSED,
+        "Dépôt de pneus et de gravats derrière la place de retournement.",
+        lat=46.7192,
+        lon=5.6689,
+        photo="autumn",
+    ),
 )
 
 

@@ -12,7 +12,15 @@ from layon.core.clock import get_current_time
 from layon.core.database import db
 from layon.hunts.models import HuntDay
 from layon.rosters.models import (
-    Attendance, Briefing, BriefingAcknowledgement, DriveSession, HuntRole, RosterEntry, StandAssignment, StandCheckIn, StandPlan,
+    Attendance,
+    Briefing,
+    BriefingAcknowledgement,
+    DriveSession,
+    HuntRole,
+    RosterEntry,
+    StandAssignment,
+    StandCheckIn,
+    StandPlan,
 )
 from layon.territories.models import Feature, FeatureType
 
@@ -66,7 +74,9 @@ def add_roster(users: UsersBySubject, hunt_day: HuntDay, hunt: DemoHunt) -> None
         )
         if has_started:
             db.session.add(
-                BriefingAcknowledgement(hunt_day_id=hunt_day.id, user_id=user_id, briefing_updated_at=briefing.updated_at)
+                BriefingAcknowledgement(
+                    hunt_day_id=hunt_day.id, user_id=user_id, briefing_updated_at=briefing.updated_at
+                )
             )
     db.session.flush()
 

@@ -46,7 +46,11 @@ export function createReport(user: ApiUser, huntDayId: string, overrides = {}) {
   });
 }
 
-export function updateReport(user: ApiUser, report, changes) {
+export function updateReport(
+  user: ApiUser,
+  report: { id: string },
+  changes: object,
+) {
   return user.api.put(`/reports/${report.id}`, {
     ...report,
     writeId: randomUUID(),
