@@ -8,6 +8,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from layon.accounts.authentication import authenticate_request
 from layon.core.clock import format_timestamp, get_current_time
+from layon.core.compression import compress_json_response
 from layon.core.database import db
 from layon.core.error_handlers import register_error_handlers
 from layon.core.gateways import Gateways
@@ -51,6 +52,7 @@ def create_app(settings: Settings, gateways: Gateways) -> Flask:
     app.before_request(authenticate_request)
     limiter.init_app(app)
     app.after_request(add_common_headers)
+    app.after_request(compress_json_response)
     register_features(app, create_api(app))
     register_error_handlers(app)
     configure_celery(app, settings.redis_url)
