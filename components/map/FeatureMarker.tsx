@@ -6,7 +6,7 @@ import { useLocale } from "@/hooks/useLocale";
 import { getFeatureKindLabel, getFeatureTitle } from "@/lib/featureLabels";
 import { formatHectares, joinDetails } from "@/lib/formatting";
 import { getLabelCoordinate } from "@/lib/geometry/bounds";
-import type { Feature } from "@/services/database/schema/territories";
+import type { MapFeature } from "@/services/database/queries/features";
 import { sizes } from "@/theme";
 
 import { FeatureIcon } from "./FeatureIcon";
@@ -17,7 +17,7 @@ const STAND_SIZE = 26;
 const POINT_SIZE = 34;
 
 interface Props {
-  feature: Feature;
+  feature: MapFeature;
   onPress: ((featureId: string) => void) | undefined;
 }
 

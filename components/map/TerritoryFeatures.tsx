@@ -4,7 +4,7 @@ import { useMapTone } from "@/hooks/map/useBaseLayer";
 import { useMapViewport } from "@/hooks/map/useMapViewport";
 import { intersectBounds } from "@/lib/maps/boundsRelations";
 import type { MapViewport } from "@/lib/maps/camera";
-import type { Feature } from "@/services/database/schema/territories";
+import type { MapFeature } from "@/services/database/queries/features";
 
 import { FeatureMarker } from "./FeatureMarker";
 import { MapShapes } from "./MapShapes";
@@ -16,15 +16,16 @@ const MAX_MARKER_COUNT = 70;
 const MIN_MARKER_ZOOM = 12.3;
 
 interface Props {
-  features: Feature[];
+  features: MapFeature[];
+  hasMarkers: boolean;
   onFeaturePress: ((featureId: string) => void) | undefined;
 }
 
 /** Returns the features that get a marker. Without one, a point is still drawn as a dot. */
 function getMarkedFeatures(
-  features: Feature[],
+  features: MapFeature[],
   viewport: MapViewport,
-): Feature[] {
+): MapFeature[] {
   if (viewport.zoom < MIN_MARKER_ZOOM) {
     return [];
   }
@@ -44,6 +45,7 @@ function getMarkedFeatures(
 
 export const TerritoryFeatures = memo(function TerritoryFeatures({
   features,
+  hasMarkers,
   onFeaturePress,
 }: Props): ReactNode {
   const tone = useMapTone();
@@ -53,6 +55,9 @@ export const TerritoryFeatures = memo(function TerritoryFeatures({
     [features, tone],
   );
   const layers = useMemo(() => createTerritoryLayers(tone), [tone]);
+  const markedFeatures = hasMarkers
+    ? getMarkedFeatures(features, viewport)
+    : [];
 
   const pressSmallestFeature = useCallback(
     (featureIds: string[]) => {
@@ -74,7 +79,7 @@ export const TerritoryFeatures = memo(function TerritoryFeatures({
         layers={layers}
         onPress={onFeaturePress && pressSmallestFeature}
       />
-      {getMarkedFeatures(features, viewport).map((feature) => (
+      {markedFeatures.map((feature) => (
         <FeatureMarker
           key={feature.id}
           feature={feature}

@@ -5,7 +5,7 @@ import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
 import { getBounds } from "@/lib/geometry/bounds";
 import type { Coordinate } from "@/lib/geometry/types";
 import { getPointBounds } from "@/lib/maps/boundsRelations";
-import { getFeatures } from "@/services/database/queries/features";
+import { getMapFeatures } from "@/services/database/queries/features";
 
 import { BaseMap, type BaseMapProps } from "./BaseMap";
 import { TerritoryFeatures } from "./TerritoryFeatures";
@@ -18,6 +18,8 @@ interface Props extends BaseMapProps {
   onFeaturePress?: (featureId: string) => void;
   /** A feature that the caller draws itself, for example while it is edited. */
   hiddenFeatureId?: string | null;
+  /** Without markers, points are drawn as dots and drives have no label. */
+  hasFeatureMarkers?: boolean;
 }
 
 /** A BaseMap with the stored features of `territoryId`. It frames them, or the user's position if there are none. */
@@ -28,10 +30,11 @@ export function TerritoryMap({
   frameKey = territoryId,
   onFeaturePress,
   hiddenFeatureId,
+  hasFeatureMarkers = true,
   children,
   ...mapProps
 }: Props): ReactNode {
-  const features = useDatabaseQuery(getFeatures, territoryId ?? "");
+  const features = useDatabaseQuery(getMapFeatures, territoryId ?? "");
   const drawnFeatures = useMemo(
     () => features.filter((feature) => feature.id !== hiddenFeatureId),
     [features, hiddenFeatureId],
@@ -63,6 +66,7 @@ export function TerritoryMap({
     >
       <TerritoryFeatures
         features={drawnFeatures}
+        hasMarkers={hasFeatureMarkers}
         onFeaturePress={onFeaturePress && handleFeaturePress}
       />
       {children}

@@ -1,16 +1,14 @@
 import type { FeatureCollection } from "geojson";
 
-import type {
-  Feature,
-  FeatureType,
-} from "@/services/database/schema/territories";
+import type { MapFeature } from "@/services/database/queries/features";
+import type { FeatureType } from "@/services/database/schema/territories";
 import type { ShapeLayer } from "@/services/device/interfaces/mapEngine";
 import { colors } from "@/theme";
 import { areaColors, categoryColors, type MapTone } from "@/theme/mapColors";
 
 /** Returns the colour of each drive by id. Drives are coloured from north to south, so that every phone agrees. */
 export function getDriveColors(
-  features: Pick<Feature, "id" | "type" | "north">[],
+  features: Pick<MapFeature, "id" | "type" | "north">[],
   tone: MapTone,
 ): Map<string, string> {
   const palette = areaColors[tone].drives;
@@ -23,7 +21,7 @@ export function getDriveColors(
 }
 
 export function createTerritoryShape(
-  features: Feature[],
+  features: MapFeature[],
   tone: MapTone,
 ): FeatureCollection {
   const driveColors = getDriveColors(features, tone);

@@ -133,7 +133,11 @@ function readKml(document: Document): SourceFeature[] {
 
 function parseXml(text: string): Document {
   try {
-    const parser = new DOMParser({ onError: onErrorStopParsing });
+    // The locator would compute a line and a column for every node.
+    const parser = new DOMParser({
+      onError: onErrorStopParsing,
+      locator: false,
+    });
     return parser.parseFromString(text, "text/xml");
   } catch (error) {
     throw new MapFileError("malformed_file", `invalid XML: ${error}`);

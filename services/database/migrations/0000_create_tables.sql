@@ -246,6 +246,7 @@ CREATE TABLE `posts` (
 	`comment_count` integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `posts_feed_order_index` ON `posts` (`received_at`,`created_at`);--> statement-breakpoint
 CREATE TABLE `briefing_acknowledgements` (
 	`hunt_day_id` text NOT NULL,
 	`user_id` text NOT NULL,

@@ -9,4 +9,4 @@ import m0000 from './0000_create_tables.sql';
       m0000
     }
   }
-// c118fabdc66f08f78b860a9f3f4a00f1ae1d6db4
+// 39997c509542f193572490d36646f54b7146eee7

@@ -1,4 +1,11 @@
-import { and, eq, isNull, notInArray } from "drizzle-orm";
+import {
+  and,
+  eq,
+  getTableColumns,
+  inArray,
+  isNull,
+  notInArray,
+} from "drizzle-orm";
 
 import type { ApiSchemas } from "@/services/api/types";
 import type { Database } from "@/services/database/database";
@@ -10,6 +17,7 @@ import {
   type LiveMessage,
   liveMessages,
 } from "@/services/database/schema/live";
+import { selectRows } from "@/services/database/selectRows";
 import { upsertRows } from "@/services/database/upsertRows";
 
 import { getReportKey, getReports, type ReportView } from "./animalReports";
@@ -30,13 +38,28 @@ export function getChatEntryKey({ type, id }: ChatEntry): string {
 }
 
 function getMessages(database: Database, huntDayId: string): MessageEntry[] {
-  return database
-    .select({ message: liveMessages, author: users })
+  const isInHunt = eq(liveMessages.huntDayId, huntDayId);
+  const authorIds = database
+    .select({ id: liveMessages.authorId })
     .from(liveMessages)
-    .innerJoin(users, eq(users.id, liveMessages.authorId))
-    .where(eq(liveMessages.huntDayId, huntDayId))
-    .all()
-    .map(({ message, author }) => ({ ...message, type: "message", author }));
+    .where(isInHunt);
+  // A join would decode the same few authors once per message.
+  const authors = database
+    .select()
+    .from(users)
+    .where(inArray(users.id, authorIds))
+    .all();
+  const authorsById = new Map(authors.map((author) => [author.id, author]));
+  const messages = selectRows(
+    database,
+    liveMessages,
+    getTableColumns(liveMessages),
+    isInHunt,
+  );
+  return messages.flatMap((message) => {
+    const author = authorsById.get(message.authorId);
+    return author ? { type: "message" as const, author, ...message } : [];
+  });
 }
 
 /** An entry has the revision of its creation, so that a correction neither moves it nor makes it unread. */

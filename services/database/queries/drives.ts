@@ -1,4 +1,4 @@
-import { and, eq, type SQL } from "drizzle-orm";
+import { and, eq, isNotNull, type SQL } from "drizzle-orm";
 
 import { getFeatureTitle } from "@/lib/featureLabels";
 import { getLabelCoordinate } from "@/lib/geometry/bounds";
@@ -8,14 +8,27 @@ import { isBeater } from "@/lib/huntRoles";
 import { compareNames } from "@/lib/sorting";
 import type { Stand } from "@/lib/standAssignments";
 import type { Database } from "@/services/database/database";
-import { type Feature, features } from "@/services/database/schema/territories";
+import { features } from "@/services/database/schema/territories";
+import { type SelectedRow, selectRows } from "@/services/database/selectRows";
 
+import { isInTerritory } from "./features";
 import { findHuntDay } from "./huntDays";
 import { getRoster } from "./rosters";
 import { getStandPlans } from "./standPlans";
 
 // Stands line the rides around a drive, so they often lie just outside its polygon.
 const MAX_STAND_DISTANCE_M = 100;
+const FEATURE_COLUMNS = {
+  id: features.id,
+  type: features.type,
+  name: features.name,
+  standNumber: features.standNumber,
+  geometry: features.geometry,
+};
+const IS_NUMBERED_STAND = and(
+  eq(features.category, "stand"),
+  isNotNull(features.standNumber),
+);
 
 export interface Drive {
   id: string;
@@ -29,24 +42,39 @@ export interface MappedStand extends Stand {
   isInDrive: boolean;
 }
 
+function isInHuntTerritory(
+  database: Database,
+  huntDayId: string,
+): SQL | undefined {
+  return isInTerritory(findHuntDay(database, huntDayId)?.territoryId ?? "");
+}
+
 function selectFeatures(
   database: Database,
   huntDayId: string,
-  condition: SQL,
-): Feature[] {
-  const territoryId = findHuntDay(database, huntDayId)?.territoryId ?? "";
-  return database
-    .select()
+  condition: SQL | undefined,
+): SelectedRow<typeof FEATURE_COLUMNS>[] {
+  return selectRows(
+    database,
+    features,
+    FEATURE_COLUMNS,
+    and(isInHuntTerritory(database, huntDayId), condition),
+    [features.standNumber],
+  );
+}
+
+function hasFeature(
+  database: Database,
+  huntDayId: string,
+  condition: SQL | undefined,
+): boolean {
+  const feature = database
+    .select({ id: features.id })
     .from(features)
-    .where(
-      and(
-        eq(features.territoryId, territoryId),
-        eq(features.deleted, false),
-        condition,
-      ),
-    )
-    .orderBy(features.standNumber)
-    .all();
+    .where(and(isInHuntTerritory(database, huntDayId), condition))
+    .limit(1)
+    .get();
+  return feature !== undefined;
 }
 
 /** Returns at least one drive: a territory without any counts as one, whose id is `huntDayId`. */
@@ -94,23 +122,21 @@ export function getMappedStands(
     huntDayId,
     eq(features.id, driveId),
   ).at(0);
-  const stands = selectFeatures(
-    database,
-    huntDayId,
-    eq(features.category, "stand"),
-  ).flatMap(({ id, name, standNumber, geometry }) => {
-    if (standNumber === null) {
-      return [];
-    }
-    const isInDrive =
-      drive !== undefined &&
-      isNearArea(
-        getLabelCoordinate(geometry),
-        drive.geometry,
-        MAX_STAND_DISTANCE_M,
-      );
-    return { standId: id, standName: name, standNumber, geometry, isInDrive };
-  });
+  const stands = selectFeatures(database, huntDayId, IS_NUMBERED_STAND).flatMap(
+    ({ id, name, standNumber, geometry }) => {
+      if (standNumber === null) {
+        return [];
+      }
+      const isInDrive =
+        drive !== undefined &&
+        isNearArea(
+          getLabelCoordinate(geometry),
+          drive.geometry,
+          MAX_STAND_DISTANCE_M,
+        );
+      return { standId: id, standName: name, standNumber, geometry, isInDrive };
+    },
+  );
   return stands.some(({ isInDrive }) => isInDrive)
     ? stands
     : stands.map((stand) => ({ ...stand, isInDrive: true }));
@@ -120,14 +146,13 @@ export function hasNumberedStands(
   database: Database,
   huntDayId: string,
 ): boolean {
-  return getMappedStands(database, huntDayId, huntDayId).length > 0;
+  return hasFeature(database, huntDayId, IS_NUMBERED_STAND);
 }
 
 /** Whether the hunt has a mapped drive, a stand plan or a beater. */
 export function isDrivenHunt(database: Database, huntDayId: string): boolean {
   return (
-    selectFeatures(database, huntDayId, eq(features.type, "drive")).length >
-      0 ||
+    hasFeature(database, huntDayId, eq(features.type, "drive")) ||
     getStandPlans(database, huntDayId).length > 0 ||
     getRoster(database, huntDayId).some(isBeater)
   );

@@ -1,13 +1,4 @@
-import {
-  and,
-  count,
-  desc,
-  eq,
-  getTableColumns,
-  max,
-  type SQL,
-  sum,
-} from "drizzle-orm";
+import { and, count, desc, eq, inArray, max, type SQL, sum } from "drizzle-orm";
 
 import { getAreaHectares } from "@/lib/geometry/area";
 import { getGeometryBounds } from "@/lib/geometry/bounds";
@@ -15,9 +6,34 @@ import { MAX_STAND_NUMBER } from "@/lib/territories";
 import type { ApiSchemas } from "@/services/api/types";
 import type { Database } from "@/services/database/database";
 import { type Feature, features } from "@/services/database/schema/territories";
+import { type SelectedRow, selectRows } from "@/services/database/selectRows";
 import { upsertRows } from "@/services/database/upsertRows";
 
-export type FeatureSummary = Omit<Feature, "geometry">;
+// A territory has up to 5,000 features, so each screen reads only the columns that it shows.
+const LABEL_COLUMNS = {
+  id: features.id,
+  type: features.type,
+  name: features.name,
+  category: features.category,
+  standNumber: features.standNumber,
+  areaHectares: features.areaHectares,
+};
+const SUMMARY_COLUMNS = {
+  ...LABEL_COLUMNS,
+  notes: features.notes,
+  isOnServer: features.isOnServer,
+};
+const MAP_COLUMNS = {
+  ...LABEL_COLUMNS,
+  west: features.west,
+  south: features.south,
+  east: features.east,
+  north: features.north,
+  geometry: features.geometry,
+};
+
+export type FeatureSummary = SelectedRow<typeof SUMMARY_COLUMNS>;
+export type MapFeature = SelectedRow<typeof MAP_COLUMNS>;
 
 export interface FeatureTotals {
   /** The sum of the boundaries' areas. */
@@ -26,7 +42,7 @@ export interface FeatureTotals {
   pointCount: number;
 }
 
-function isInTerritory(territoryId: string): SQL | undefined {
+export function isInTerritory(territoryId: string): SQL | undefined {
   return and(
     eq(features.territoryId, territoryId),
     eq(features.deleted, false),
@@ -51,18 +67,45 @@ export function getFeatureSummaries(
   database: Database,
   territoryId: string,
 ): FeatureSummary[] {
-  const { geometry, ...columns } = getTableColumns(features);
-  return database
-    .select(columns)
-    .from(features)
-    .where(isInTerritory(territoryId))
-    .orderBy(
+  return selectRows(
+    database,
+    features,
+    SUMMARY_COLUMNS,
+    isInTerritory(territoryId),
+    [
       features.type,
       desc(features.category),
       features.standNumber,
       features.name,
-    )
-    .all();
+    ],
+  );
+}
+
+export function getMapFeatures(
+  database: Database,
+  territoryId: string,
+): MapFeature[] {
+  return selectRows(
+    database,
+    features,
+    MAP_COLUMNS,
+    isInTerritory(territoryId),
+    [features.id],
+  );
+}
+
+/** Omits the ids of `featureIds` that are not in `territoryId`. */
+export function getFeatureLabels(
+  database: Database,
+  territoryId: string,
+  featureIds: string[],
+): SelectedRow<typeof LABEL_COLUMNS>[] {
+  return selectRows(
+    database,
+    features,
+    LABEL_COLUMNS,
+    and(isInTerritory(territoryId), inArray(features.id, featureIds)),
+  );
 }
 
 export function getLargestFeatures(

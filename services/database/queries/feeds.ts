@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNull } from "drizzle-orm";
+import { and, desc, eq, exists, inArray, sql } from "drizzle-orm";
 
 import type { Database } from "@/services/database/database";
 import { users } from "@/services/database/schema/accounts";
@@ -45,17 +45,19 @@ export function getFeedPosts(
   feedKey: string,
   limit: number,
 ): PostWithAuthor[] {
+  const feedEntry = database
+    .select({ postId: feedEntries.postId })
+    .from(feedEntries)
+    .where(
+      and(eq(feedEntries.feedKey, feedKey), eq(feedEntries.postId, posts.id)),
+    );
+  // Reads posts_feed_order_index up to `limit`. A join from feedEntries would sort the whole feed.
   return database
     .select(POST_WITH_AUTHOR_COLUMNS)
-    .from(feedEntries)
-    .innerJoin(posts, eq(posts.id, feedEntries.postId))
+    .from(posts)
     .innerJoin(users, eq(users.id, posts.authorId))
-    .where(and(eq(feedEntries.feedKey, feedKey), isPostVisible(database)))
-    .orderBy(
-      desc(isNull(posts.receivedAt)),
-      desc(posts.receivedAt),
-      desc(posts.createdAt),
-    )
+    .where(and(exists(feedEntry), isPostVisible(database)))
+    .orderBy(sql`${desc(posts.receivedAt)} nulls first`, desc(posts.createdAt))
     .limit(limit)
     .all();
 }

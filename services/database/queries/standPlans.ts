@@ -11,7 +11,7 @@ import {
 } from "@/services/database/schema/rosters";
 
 import { findOpenSession, getDriveSessions } from "./driveSessions";
-import { getFeatureSummaries } from "./features";
+import { getFeatureLabels } from "./features";
 import { findHuntDay } from "./huntDays";
 import { getRoster, type RosterPerson } from "./rosters";
 import { getProfile } from "./users";
@@ -58,8 +58,11 @@ export function getAssignments(
     return [];
   }
   const territoryId = findHuntDay(database, huntDayId)?.territoryId ?? "";
+  const standIds = plans.flatMap(({ assignments }) =>
+    assignments.map(({ standId }) => standId),
+  );
   const featuresById = new Map(
-    getFeatureSummaries(database, territoryId).map((feature) => [
+    getFeatureLabels(database, territoryId, standIds).map((feature) => [
       feature.id,
       feature,
     ]),

@@ -10,24 +10,30 @@ import type { ApiSchemas } from "@/services/api/types";
 
 export type Audience = ApiSchemas["Post"]["audience"];
 
-export const posts = sqliteTable("posts", {
-  id: text().primaryKey(),
-  authorId: text().notNull(),
-  text: text().notNull(),
-  audience: text().$type<Audience>().notNull(),
-  groupId: text(),
-  groupName: text(),
-  mediaKeys: text({ mode: "json" }).$type<string[]>().notNull(),
-  /** Also "deleted" when the server no longer shows the post to this user. */
-  state: text().$type<ApiSchemas["Post"]["state"]>().notNull(),
-  createdAt: text().notNull(),
-  /** Null until the server confirms the post. */
-  receivedAt: text(),
-  editedAt: text(),
-  likeCount: integer().notNull().default(0),
-  isLiked: integer({ mode: "boolean" }).notNull().default(false),
-  commentCount: integer().notNull().default(0),
-});
+export const posts = sqliteTable(
+  "posts",
+  {
+    id: text().primaryKey(),
+    authorId: text().notNull(),
+    text: text().notNull(),
+    audience: text().$type<Audience>().notNull(),
+    groupId: text(),
+    groupName: text(),
+    mediaKeys: text({ mode: "json" }).$type<string[]>().notNull(),
+    /** Also "deleted" when the server no longer shows the post to this user. */
+    state: text().$type<ApiSchemas["Post"]["state"]>().notNull(),
+    createdAt: text().notNull(),
+    /** Null until the server confirms the post. */
+    receivedAt: text(),
+    editedAt: text(),
+    likeCount: integer().notNull().default(0),
+    isLiked: integer({ mode: "boolean" }).notNull().default(false),
+    commentCount: integer().notNull().default(0),
+  },
+  (table) => [
+    index("posts_feed_order_index").on(table.receivedAt, table.createdAt),
+  ],
+);
 
 export const comments = sqliteTable(
   "comments",
