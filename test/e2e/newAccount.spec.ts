@@ -27,7 +27,7 @@ test("acceptance 1: a new account sees the Wall's empty state on a populated ser
   await expect(getVisibleText(page, publicPost.text)).toBeVisible();
 });
 
-test("three taps lead to the demo hunt's moving markers", async ({
+test("three taps open the demo hunt, whose markers move", async ({
   openPhone,
 }) => {
   const page = await openPhone(null);
@@ -36,6 +36,9 @@ test("three taps lead to the demo hunt's moving markers", async ({
   await pressButton(page, /Mathieu Roche/);
   await pressButton(page, /Revenir à la chasse/);
 
+  await expect(getVisibleText(page, /\d localisés sur 9/)).toBeVisible();
+  // The consent sheet covers the markers.
+  await pressButton(page, "Pas maintenant");
   const beaterMarker = page.getByRole("img", { name: "Luc Perrin" });
   await expect(beaterMarker).toBeInViewport();
   await waitUntilMapIdle(page);

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { test } from "@/test/e2e/support/fixtures";
+import { joinLiveHunt } from "@/test/e2e/support/live";
 import { expectTilesDrawn } from "@/test/e2e/support/map";
 import { getVisibleText, openTab, pressButton } from "@/test/e2e/support/phone";
 
@@ -43,24 +44,26 @@ test("the organiser's tabs", async ({ openPhone }) => {
   await pressButton(page, /^Carnet de chasse/);
   await captureWithText(page, /^Sanglier/, "logbook");
   await pressButton(page, /Battue des sociétaires/);
-  await captureWithMap(page, "summary");
+  await pressButton(page, /^Tableau de chasse/);
+  await captureWithText(page, /CHI 2041/, "summary");
 });
 
-test("the live hunt and its hunt day", async ({ openPhone }) => {
+test("the club and its next hunt day", async ({ openPhone }) => {
   const page = await openPhone(buildDemoUser("mathieu"));
-  await openTab(page, "Agenda");
-  await getVisibleText(page, /Le Grand Bois · vous/)
-    .first()
-    .click();
+  await openTab(page, "Groupes");
+  await getVisibleText(page, "ACCA du Val").last().click();
+  await captureWithText(page, /Battues le week-end/, "group");
+  await openTab(page, "Chasses");
+  await getVisibleText(page, "Battue de la Combe").click();
   await captureWithMap(page, "hunt-day");
-  await pressButton(page, "Retour");
+});
 
-  await pressButton(page, /Revenir à la chasse/);
-  await captureWithMap(page, "live-consent");
-  await pressButton(page, "Continuer");
-  await getVisibleText(page, /^7 localisés/).waitFor();
+test("the live hunt", async ({ openPhone }) => {
+  const page = await openPhone(buildDemoUser("mathieu"));
+  await joinLiveHunt(page);
+  await getVisibleText(page, /^6 localisés/).waitFor();
   await captureWithMap(page, "live");
-  await pressButton(page, /^Discussion$/);
+  await pressButton(page, "Discussion");
   await captureWithText(page, /3 sangliers vus/, "chat");
 });
 

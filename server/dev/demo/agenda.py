@@ -46,7 +46,7 @@ def build_community_event(title: str, group: DemoGroup) -> DemoHunt:
 
 AGENDA = (
     AgendaEntry(
-        DemoHunt("Battue de la Combe"),
+        DemoHunt("Battue au chevreuil"),
         week_offset=-5,
         reports=(
             DemoReport("claire", ReportKind.SEEN, Species.ROE_DEER, count=4),

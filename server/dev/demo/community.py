@@ -39,10 +39,11 @@ CLUB_GROUP = DemoGroup(
     applicants=("theo", "manon"),
 )
 WOODCOCK_GROUP = DemoGroup(
-    UUID("e71926fb-19aa-486f-ad65-25a791732fa4"),
+    UUID("33997efa-88b8-4cc4-ac03-c62ed235d714"),
     "Bécassiers du Jura",
     "Passages, chiens d’arrêt et lecture d’ailes, des deux côtés de la frontière.",
     ("yann", "mathieu", "odile", "gerard", "manon", "helene", "aline", "cedric"),
+    requires_approval=True,
 )
 BELGIAN_GROUP = DemoGroup(
     UUID("cac5e38b-7e07-43a6-b69e-d0a139a295ec"),

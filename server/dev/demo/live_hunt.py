@@ -9,7 +9,10 @@ from layon.hunts.transitions import start_live_hunt
 
 LIVE_ID_PREFIX = "de000002"
 LIVE_HUNT = DemoHunt(
-    "Battue du Grand Bois", notes="Deux traques : les Ronciers, puis la Combe.", declined_invitees=("paul",)
+    "Battue du Grand Bois",
+    notes="Deux traques : les Ronciers, puis la Combe.",
+    duration=timedelta(hours=3),
+    declined_invitees=("paul",),
 )
 MIN_HUNT_AGE = timedelta(hours=1)
 DRIVE_AGE = timedelta(minutes=24)
