@@ -42,6 +42,7 @@ export function ReportsMap({
       {...mapProps}
       territoryId={huntDay.territoryId}
       bounds={bounds}
+      hasFeatureMarkers={mapProps.isInteractive}
     >
       <ReportMarkers huntDayId={huntDay.id} />
       {children}
