@@ -16,7 +16,7 @@ from layon.core.jobs import configure_celery
 from layon.core.mail import configure_mail
 from layon.core.openapi import create_api
 from layon.core.rate_limits import limiter
-from layon.core.settings import Settings
+from layon.core.settings import REDIS_TIMEOUT_OPTIONS, Settings
 from layon.core.sockets import configure_sockets
 from layon.features import register_features
 
@@ -25,7 +25,17 @@ MAX_JSON_BODY_BYTES = 2 * 1024 * 1024
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 # Longer than the closed season, so that a hunter is still signed in on opening day.
 REFRESH_TOKEN_LIFETIME = timedelta(days=730)
-REDIS_TIMEOUT_S = 1
+# No pool_pre_ping, which costs a round trip per fix: the first error on a closed connection discards the whole pool.
+DATABASE_ENGINE_OPTIONS = {
+    # Keeps coordinates and user text out of logged exceptions.
+    "hide_parameters": True,
+    "pool_size": 10,
+    "max_overflow": 10,
+    # Shorter than the app's request timeout of 15 s, so that requests do not accumulate during an outage.
+    "pool_timeout": 10,
+    # Without these, a connection to a host that drops packets occupies the pool for up to two hours.
+    "connect_args": {"connect_timeout": 5, "keepalives_idle": 10, "keepalives_interval": 5, "tcp_user_timeout": 20_000},
+}
 
 
 def create_app(settings: Settings, gateways: Gateways) -> Flask:
@@ -36,13 +46,12 @@ def create_app(settings: Settings, gateways: Gateways) -> Flask:
         SECRET_KEY=settings.secret_key,
         MAX_CONTENT_LENGTH=MAX_JSON_BODY_BYTES,
         SQLALCHEMY_DATABASE_URI=settings.database_url,
-        # hide_parameters keeps coordinates and user text out of logged exceptions.
-        SQLALCHEMY_ENGINE_OPTIONS={"hide_parameters": True, "pool_size": 10, "max_overflow": 10},
+        SQLALCHEMY_ENGINE_OPTIONS=DATABASE_ENGINE_OPTIONS,
         JWT_ACCESS_TOKEN_EXPIRES=ACCESS_TOKEN_LIFETIME,
         JWT_REFRESH_TOKEN_EXPIRES=REFRESH_TOKEN_LIFETIME,
         RATELIMIT_ENABLED=settings.is_rate_limit_enabled,
         RATELIMIT_STORAGE_URI=settings.redis_url or "memory://",
-        RATELIMIT_STORAGE_OPTIONS={"socket_connect_timeout": REDIS_TIMEOUT_S, "socket_timeout": REDIS_TIMEOUT_S},
+        RATELIMIT_STORAGE_OPTIONS=REDIS_TIMEOUT_OPTIONS,
     )
 
     db.init_app(app)

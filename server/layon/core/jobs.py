@@ -5,8 +5,7 @@ from celery import Celery, Task
 from flask import Flask
 
 from layon.core.database import run_after_commit
-
-BROKER_TIMEOUT_S = 1
+from layon.core.settings import REDIS_TIMEOUT_OPTIONS
 
 
 class AppContextTask(Task):  # type: ignore[misc]  # Celery has no annotations.
@@ -22,7 +21,9 @@ def configure_celery(app: Flask, redis_url: str | None) -> None:
     celery_app.flask_app = app
     celery_app.conf.update(
         broker_url=redis_url or "memory://",
-        broker_transport_options={"socket_connect_timeout": BROKER_TIMEOUT_S, "max_retries": 0},
+        # A request gives up at once, whereas the worker and beat reconnect for as long as an outage lasts.
+        broker_transport_options={**REDIS_TIMEOUT_OPTIONS, "max_retries": 0},
+        broker_connection_max_retries=None,
         task_always_eager=redis_url is None,
         task_ignore_result=True,
         task_publish_retry=False,

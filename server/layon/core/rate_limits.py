@@ -19,4 +19,6 @@ limiter = Limiter(
     application_limits=[USER_RATE_LIMIT],
     headers_enabled=True,
     in_memory_fallback_enabled=True,
+    # The fallback covers only the first request that finds Redis down. Concurrent ones would answer 500.
+    swallow_errors=True,
 )

@@ -5,6 +5,9 @@ from environs import Env, validate
 from flask import current_app
 
 MIN_SECRET_KEY_LENGTH = 32
+REDIS_TIMEOUT_S = 2
+REDIS_TIMEOUT_OPTIONS = {"socket_connect_timeout": REDIS_TIMEOUT_S, "socket_timeout": REDIS_TIMEOUT_S}
+NOT_EMPTY = validate.Length(min=1)
 
 
 @dataclass(frozen=True)
@@ -38,14 +41,16 @@ def load_settings() -> Settings:
     """Read the production settings from the environment. Raises EnvError naming a missing or invalid variable."""
     env = Env()
     return Settings(
-        database_url=env.str("DATABASE_URL"),
+        database_url=env.str("DATABASE_URL", validate=NOT_EMPTY),
         secret_key=env.str("SECRET_KEY", validate=validate.Length(min=MIN_SECRET_KEY_LENGTH)),
-        google_client_ids=env.list("GOOGLE_CLIENT_IDS", subcast=str.strip, validate=validate.Length(min=1)),
-        media_directory=env.path("MEDIA_DIRECTORY").resolve(),
-        redis_url=env.str("REDIS_URL"),
+        google_client_ids=env.list(
+            "GOOGLE_CLIENT_IDS", subcast=str.strip, validate=[NOT_EMPTY, validate.ContainsNoneOf([""])]
+        ),
+        media_directory=Path(env.str("MEDIA_DIRECTORY", validate=NOT_EMPTY)).resolve(),
+        redis_url=env.str("REDIS_URL", validate=NOT_EMPTY),
         mail=load_mail_settings(env) if env.str("MAIL_HOST", "") else None,
         map_rasters_file=env.path("MAP_RASTERS_FILE") if env.str("MAP_RASTERS_FILE", "") else None,
-        proxy_count=env.int("PROXY_COUNT", 0),
+        proxy_count=env.int("PROXY_COUNT", 0, validate=validate.Range(min=0)),
     )
 
 
@@ -53,7 +58,7 @@ def load_mail_settings(env: Env) -> MailSettings:
     return MailSettings(
         host=env.str("MAIL_HOST"),
         port=env.int("MAIL_PORT", 587),
-        sender=env.str("MAIL_SENDER"),
+        sender=env.str("MAIL_SENDER", validate=NOT_EMPTY),
         username=env.str("MAIL_USERNAME", None),
         password=env.str("MAIL_PASSWORD", None),
     )

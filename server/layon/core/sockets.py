@@ -7,6 +7,7 @@ from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 from flask import Flask, current_app
 from flask_socketio import SocketIO
 
+from layon.core.broadcast_queue import BroadcastQueue
 from layon.core.settings import Settings
 
 MAX_SOCKET_MESSAGE_BYTES = 256 * 1024
@@ -21,7 +22,7 @@ def configure_sockets(app: Flask, settings: Settings) -> None:
         async_mode="gevent",
         # Without long polling, several workers need no sticky routing.
         transports=["websocket"],
-        message_queue=settings.redis_url,
+        client_manager=BroadcastQueue(settings.redis_url) if settings.redis_url else None,
         cors_allowed_origins=settings.socket_origins,
         max_http_buffer_size=MAX_SOCKET_MESSAGE_BYTES,
     )

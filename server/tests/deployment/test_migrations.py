@@ -1,0 +1,86 @@
+from uuid import uuid4
+
+import pytest
+from flask import Flask
+from flask_migrate import Migrate, downgrade, upgrade
+from sqlalchemy import inspect, text
+
+from dev.databases import create_database_if_missing, drop_database, get_database_url
+from layon.app import MIGRATIONS_DIRECTORY
+from layon.core.database import Base, db
+from layon.posts.models import Post
+from tests.factories.posts import PostFactory
+from tests.support.database import count_rows
+
+# Alembic's own comparison ignores the conditions of checks and partial indexes.
+SCHEMA_QUERY = """
+    SELECT concat_ws(' ', table_name, column_name, udt_name, character_maximum_length, is_nullable, column_default)
+    FROM information_schema.columns WHERE table_schema = 'public'
+    UNION ALL
+    SELECT concat_ws(' ', conrelid::regclass, conname, pg_get_constraintdef(oid))
+    FROM pg_constraint WHERE connamespace = 'public'::regnamespace
+    UNION ALL
+    SELECT indexdef FROM pg_indexes WHERE schemaname = 'public'
+"""
+EXTENSIONS_REVISION = "0001"
+
+
+@pytest.fixture
+def empty_database():
+    """Enter the context of an app on a new database. A second create_app would rebind the sockets and Celery."""
+    database_url = get_database_url(f"_test_{uuid4().hex[:8]}")
+    app = Flask(__name__)
+    app.config["SQLALCHEMY_DATABASE_URI"] = database_url
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    create_database_if_missing(database_url)
+    with app.app_context():
+        yield
+        db.engine.dispose()
+    drop_database(database_url)
+
+
+def get_schema_definitions():
+    with db.engine.connect() as connection:
+        return set(connection.scalars(text(SCHEMA_QUERY)))
+
+
+@pytest.mark.usefixtures("empty_database")
+def test_upgrade_from_empty_creates_the_schema_of_the_models():
+    upgrade(revision=EXTENSIONS_REVISION)
+    Base.metadata.create_all(db.engine)
+    expected_definitions = get_schema_definitions()
+    Base.metadata.drop_all(db.engine)
+
+    upgrade()
+
+    assert get_schema_definitions() == expected_definitions
+
+
+@pytest.mark.usefixtures("empty_database")
+def test_downgrade_to_base_drops_every_table():
+    upgrade()
+
+    downgrade(revision="base")
+
+    assert inspect(db.engine).get_table_names() == ["alembic_version"]
+
+
+@pytest.mark.usefixtures("empty_database")
+def test_upgrade_after_downgrade_creates_the_same_schema():
+    upgrade()
+    expected_definitions = get_schema_definitions()
+    downgrade(revision="base")
+
+    upgrade()
+
+    assert get_schema_definitions() == expected_definitions
+
+
+def test_second_upgrade_keeps_rows(app):
+    PostFactory()
+
+    with app.app_context():
+        upgrade()
+
+    assert count_rows(Post) == 1
