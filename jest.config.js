@@ -52,6 +52,7 @@ module.exports = {
       globalSetup: "<rootDir>/test/contract/support/startServer.ts",
       globalTeardown: "<rootDir>/test/contract/support/stopServer.ts",
     },
+    createNodeProject("cluster", ["cluster"]),
     createPhoneProject("ios"),
     createPhoneProject("android"),
   ],
