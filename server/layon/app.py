@@ -29,8 +29,9 @@ REFRESH_TOKEN_LIFETIME = timedelta(days=730)
 DATABASE_ENGINE_OPTIONS = {
     # Keeps coordinates and user text out of logged exceptions.
     "hide_parameters": True,
-    "pool_size": 10,
-    "max_overflow": 10,
+    "pool_size": 20,
+    # Overflow connections would be opened and closed again in each burst.
+    "max_overflow": 0,
     # Shorter than the app's request timeout of 15 s, so that requests do not accumulate during an outage.
     "pool_timeout": 10,
     # Without these, a connection to a host that drops packets occupies the pool for up to two hours.
