@@ -24,8 +24,7 @@ def set_upload_size_limit() -> None:
 
 
 @blueprint.post("/media")
-@blueprint.arguments(schemas.MediaFormSchema, location="form", as_kwargs=True)
-@blueprint.arguments(schemas.MediaFileSchema, location="files", as_kwargs=True)
+@blueprint.arguments(schemas.MediaUploadSchema, location="files", as_kwargs=True)
 @blueprint.response(HTTPStatus.CREATED, schemas.MediaSchema)
 @blueprint.alt_response(HTTPStatus.OK, schema=schemas.MediaSchema, success=True)
 def create_media(media_key: UUID, file: FileStorage) -> tuple[Media, HTTPStatus]:

@@ -6,11 +6,8 @@ from marshmallow import fields
 from layon.core.schemas import BaseSchema
 
 
-class MediaFormSchema(BaseSchema):
+class MediaUploadSchema(BaseSchema):
     media_key = fields.UUID(data_key="id", load_default=uuid4)
-
-
-class MediaFileSchema(BaseSchema):
     file = Upload(required=True)
 
 

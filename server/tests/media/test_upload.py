@@ -69,3 +69,9 @@ def test_unattached_upload_returns_404_for_another_user(client):
     media_key = upload_media(client, UserFactory()).json["mediaKey"]
 
     assert client.get(f"/media/{media_key}", headers=create_auth_headers(UserFactory())).status_code == 404
+
+
+def test_upload_refuses_a_text_part_as_its_file(client):
+    response = client.post("/media", data={"file": "text"}, headers=create_auth_headers(UserFactory()))
+
+    assert list(response.json["fields"]) == ["file"]
