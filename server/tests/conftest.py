@@ -13,6 +13,8 @@ from layon.app import create_app
 from layon.core.database import Base, db
 from layon.core.gateways import Gateways
 from layon.core.rate_limits import limiter
+from layon.core.sockets import socketio
+from layon.live.position_broadcasts import pending_broadcasts
 from tests.support.database import session
 
 
@@ -68,3 +70,18 @@ def push_gateway(gateways):
 @pytest.fixture
 def identity_provider(gateways):
     return gateways.google_transport
+
+
+@pytest.fixture
+def connect_socket(app):
+    sockets = []
+
+    def create_socket(token):
+        sockets.append(socketio.test_client(app, auth={"token": token}))
+        return sockets[-1]
+
+    yield create_socket
+    for socket in sockets:
+        if socket.is_connected():
+            socket.disconnect()
+    pending_broadcasts.clear()

@@ -1,7 +1,5 @@
 import pytest
 
-from layon.core.sockets import socketio
-from layon.live.position_broadcasts import pending_broadcasts
 from tests.factories.hunts import HuntDayFactory
 from tests.support.authentication import create_token
 from tests.support.live import build_room_payload
@@ -10,21 +8,6 @@ from tests.support.live import build_room_payload
 @pytest.fixture
 def hunt_day():
     return HuntDayFactory(is_live=True)
-
-
-@pytest.fixture
-def connect_socket(app):
-    sockets = []
-
-    def create_socket(token):
-        sockets.append(socketio.test_client(app, auth={"token": token}))
-        return sockets[-1]
-
-    yield create_socket
-    for socket in sockets:
-        if socket.is_connected():
-            socket.disconnect()
-    pending_broadcasts.clear()
 
 
 @pytest.fixture
