@@ -37,7 +37,6 @@ export function sendFriendRequest(session: Session, hunter: User): void {
     storeFriendships(database, [{ userId: hunter.id, state: "outgoing" }]);
     enqueueWrite(session, sendFriendRequestHandler, {
       entityKey: getFriendshipKey(hunter.id),
-      isCreation: true,
       payload: {
         id: adapters.idGenerator.createId(),
         addresseeId: hunter.id,

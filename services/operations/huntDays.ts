@@ -150,6 +150,7 @@ export function updateHuntDay(
       entityKey,
       parentKeys: getParentKeys(input),
       payload: { huntDayId, changes: input },
+      shouldKeepOrder: true,
       summary: input.title,
     });
   });

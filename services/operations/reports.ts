@@ -74,6 +74,7 @@ function createReportWrite<Payload extends ReportIds>(
     entityKey: getReportKey(payload.id),
     parentKeys: [getHuntDayKey(payload.huntDayId)],
     payload,
+    shouldKeepOrder: true,
     summary,
   };
 }

@@ -1,4 +1,5 @@
 import {
+  deleteOutboxItem,
   getEntityItems,
   getPrerequisiteItems,
   INITIAL_DELIVERY_STATE,
@@ -7,6 +8,7 @@ import {
 } from "@/services/database/queries/outboxItems";
 import type { Database } from "@/services/database/database";
 import {
+  type NewOutboxItem,
   OUTBOX_QUEUES,
   type OutboxQueue,
 } from "@/services/database/schema/sync";
@@ -22,6 +24,8 @@ export interface OutboxWrite<Payload> {
   isCreation?: boolean;
   /** The whole target state, never a toggle or a difference: it replaces a failed item of the same kind and entity. */
   payload: Payload;
+  /** Makes that replacement precede the entity's later items, as a creation's does. For when they need it and cannot undo it. */
+  shouldKeepOrder?: boolean;
   /** The photos to upload before the payload. */
   mediaKeys?: string[];
   /** The user's own words (a title, a message) that identify the item in the list of unsent items. */
@@ -47,40 +51,52 @@ function promotePrerequisites(
   }
 }
 
+/** Inserts `item`, or replaces the failed item of the same kind and entity. Returns the id of its row. */
+function storeOutboxItem(
+  database: Database,
+  item: NewOutboxItem,
+  shouldKeepOrder: boolean,
+): number {
+  const entityItems = getEntityItems(database, item.entityKey);
+  const previousItem = entityItems.findLast(({ kind }) => kind === item.kind);
+  if (previousItem?.status !== "failed") {
+    return insertOutboxItem(database, item);
+  }
+
+  const { id, isCreation } = previousItem;
+  if (isCreation || shouldKeepOrder || previousItem === entityItems.at(-1)) {
+    // The row keeps its queue, to which a dependant may have promoted it.
+    const { queue, createdAt, ...changes } = item;
+    updateOutboxItem(database, id, {
+      ...changes,
+      ...INITIAL_DELIVERY_STATE,
+      isCreation,
+    });
+    return id;
+  }
+  // A later item may undo the failed one: "invite, remove, invite" must not end with the removal.
+  deleteOutboxItem(database, id);
+  return insertOutboxItem(database, item);
+}
+
 /** Queues `write`. Call it in the transaction that stores the row. */
 export function enqueueWrite<Payload>(
   { database, clock, sender }: Session,
-  handler: OutboxHandler<Payload>,
-  write: OutboxWrite<NoInfer<Payload>>,
+  { kind, queue }: OutboxHandler<Payload>,
+  { shouldKeepOrder = false, ...write }: OutboxWrite<NoInfer<Payload>>,
 ): void {
-  const { kind, queue } = handler;
   const item = {
     kind,
     queue,
     parentKeys: [],
     mediaKeys: [],
     summary: "",
+    isCreation: false,
+    createdAt: clock.getTimestamp(),
     ...write,
   };
-  const entityItems = getEntityItems(database, write.entityKey);
-  const lastItemOfKind = entityItems.findLast(
-    (entityItem) => entityItem.kind === kind,
-  );
-
-  if (lastItemOfKind?.status === "failed") {
-    updateOutboxItem(database, lastItemOfKind.id, {
-      ...item,
-      ...INITIAL_DELIVERY_STATE,
-      isCreation: lastItemOfKind.isCreation,
-    });
-  } else {
-    const itemId = insertOutboxItem(database, {
-      isCreation: false,
-      ...item,
-      createdAt: clock.getTimestamp(),
-    });
-    promotePrerequisites(database, itemId, queue);
-  }
+  const itemId = storeOutboxItem(database, item, shouldKeepOrder);
+  promotePrerequisites(database, itemId, queue);
   sender.scheduleSend();
 }
 

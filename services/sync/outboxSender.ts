@@ -11,6 +11,7 @@ import {
 import type { Session } from "@/services/session";
 
 import { attemptOutboxItem } from "./attemptOutboxItem";
+import { getRemainingBackoffMs } from "./retryPolicy";
 import type { OutboxHandler } from "./types";
 
 /** Sends each queue in order, one item at a time. The queues run side by side, except that an emergency goes alone. */
@@ -65,7 +66,7 @@ export function createOutboxSender(getSession: () => Session): OutboxSender {
     if (isInFlight || attempts.has(item.queue)) {
       return;
     }
-    const delayMs = item.nextAttemptAtMs - Date.now();
+    const delayMs = getRemainingBackoffMs(item, Date.now());
     if (delayMs > 0) {
       backoffTimers.push(setTimeout(sendDueItems, delayMs));
     } else {

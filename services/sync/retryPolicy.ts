@@ -15,6 +15,15 @@ export function getRetryDelayMs(attemptCount: number): number {
   return RETRY_DELAYS_MS[Math.min(attemptCount, RETRY_DELAYS_MS.length) - 1];
 }
 
+export function getRemainingBackoffMs(
+  { lastFailureAtMs, nextAttemptAtMs }: OutboxItem,
+  deviceTimeMs: number,
+): number {
+  // The whole queue would otherwise wait for the device clock to catch up.
+  const isClockSetBack = deviceTimeMs < lastFailureAtMs;
+  return isClockSetBack ? 0 : nextAttemptAtMs - deviceTimeMs;
+}
+
 export function getStateAfterFailure(
   item: OutboxItem,
   failure: Failure,
@@ -31,6 +40,7 @@ export function getStateAfterFailure(
     status:
       failure.kind !== "refused" && hasAttemptsLeft ? "pending" : "failed",
     attemptCount,
+    lastFailureAtMs: deviceTimeMs,
     nextAttemptAtMs: deviceTimeMs + delayMs,
     hasReceivedResponse:
       item.hasReceivedResponse || failure.status !== undefined,

@@ -19,7 +19,8 @@ export const outboxItems = sqliteTable(
       .notNull()
       .default("pending"),
     attemptCount: integer().notNull().default(0),
-    /** On the uncorrected device clock. */
+    /** Like nextAttemptAtMs, on the uncorrected device clock. */
+    lastFailureAtMs: integer().notNull().default(0),
     nextAttemptAtMs: integer().notNull().default(0),
     hasReceivedResponse: integer({ mode: "boolean" }).notNull().default(false),
     errorCode: text(),

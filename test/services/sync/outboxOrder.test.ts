@@ -139,3 +139,36 @@ test("discarding a creation reverts its descendants, newest first", async () => 
 
   expect(revertedNotes).toEqual(["grandchild", "child", "parent"]);
 });
+
+test.each([
+  { shouldKeepOrder: false, expectedNotes: ["other kind", "corrected"] },
+  { shouldKeepOrder: true, expectedNotes: ["corrected", "other kind"] },
+])(
+  "a replacement with shouldKeepOrder=$shouldKeepOrder is sent as $expectedNotes",
+  async ({ shouldKeepOrder, expectedNotes }) => {
+    const { enqueueNote, receivedNotes, faults } = await createNotePhone();
+    faults.set("invalid", REFUSAL);
+    enqueueNote("invalid", { entityKey: "note", isCreation: false });
+    enqueueNote("other kind", { entityKey: "note", queue: "live" });
+    await advanceTime();
+
+    enqueueNote("corrected", { entityKey: "note", shouldKeepOrder });
+    await advanceTime();
+
+    expect(receivedNotes).toEqual(expectedNotes);
+  },
+);
+
+test("a corrected parent stays in the queue of its live child", async () => {
+  const { enqueueNote, receivedNotes, faults } = await createNotePhone();
+  faults.set("invalid", REFUSAL).set("photo", null);
+  enqueueNote("photo");
+  enqueueNote("invalid", { entityKey: "hunt" });
+  enqueueNote("report", { queue: "live", parentKeys: ["hunt"] });
+  await advanceTime();
+
+  enqueueNote("hunt");
+  await advanceTime();
+
+  expect(receivedNotes).toEqual(["hunt", "report"]);
+});

@@ -129,3 +129,16 @@ test("an emergency item is retried every 5 s without an attempt limit", async ()
     Array.from({ length: 21 }, (_, attemptIndex) => attemptIndex * 5),
   );
 });
+
+test("setting the device clock back does not extend a backoff", async () => {
+  const { enqueueNote, receivedNotes, faults } = await createNotePhone();
+  faults.set("alert", SERVER_ERROR);
+  enqueueNote("alert", { queue: "emergency" });
+  await advanceTime();
+  faults.clear();
+
+  jest.setSystemTime(Date.now() - HOUR_MS);
+  await advanceTime(5 * SECOND_MS);
+
+  expect(receivedNotes).toEqual(["alert"]);
+});
