@@ -209,7 +209,10 @@ export function saveFeatures(
     for (const features of splitIntoBatches(versions)) {
       enqueueWrite(session, saveFeatureBatchHandler, {
         entityKey: getFeatureBatchKey(features[0].id),
-        parentKeys: [getTerritoryKey(territoryId)],
+        parentKeys: [
+          getTerritoryKey(territoryId),
+          ...features.map(({ id }) => getFeatureKey(id)),
+        ],
         isCreation: true,
         payload: { territoryId, features },
         summary: territory.name,

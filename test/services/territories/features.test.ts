@@ -1,5 +1,9 @@
 import { HOUR_MS, MINUTE_MS } from "@/lib/time";
-import { findFeature, getFeatures } from "@/services/database/queries/features";
+import {
+  countFeatures,
+  findFeature,
+  getFeatures,
+} from "@/services/database/queries/features";
 import { getUnsentItems } from "@/services/database/queries/outboxItems";
 import {
   createFeature,
@@ -207,6 +211,15 @@ test("every batch of the largest features stays below 2 MB", async () => {
   expect(Math.max(...byteCounts)).toBeLessThan(2_000_000);
 });
 
+test("saveFeatures fills a territory to 5,000 features", async () => {
+  const { phone, territoryId } = await createSharedFeature();
+  await phone.setConnected(false);
+
+  saveFeatures(phone.session, territoryId, Array(4999).fill(DRIVE));
+
+  expect(countFeatures(phone.session.database, territoryId)).toBe(5000);
+});
+
 test("saveFeatures refuses to exceed 5,000 features", async () => {
   const { phone, territoryId } = await createSharedFeature();
 
@@ -221,4 +234,26 @@ test("saving unchanged values sends nothing", async () => {
   renameFeature(phone, featureId, "Original");
 
   expect(getUnsentItems(phone.session.database)).toEqual([]);
+});
+
+test("the replay of an import from a fast clock does not undo a later edit", async () => {
+  const { phone, territoryId } = await createSharedFeature();
+  phone.transport.interceptor = ({ method }, forwardRequest) => {
+    const response = forwardRequest();
+    return method === "GET" ? response : null;
+  };
+  await runWithClockSkew(phone, HOUR_MS, () =>
+    saveFeatures(phone.session, territoryId, [DRIVE]),
+  );
+  await advanceTime();
+  await pullTerritories(phone);
+  const { id } = getFeatures(phone.session.database, territoryId).find(
+    ({ name }) => name === DRIVE.name,
+  );
+
+  renameFeature(phone, id, "Edited");
+  phone.transport.interceptor = null;
+  await advanceTime(MINUTE_MS);
+
+  expect(phone.server.getTable("features").get(id).name).toBe("Edited");
 });

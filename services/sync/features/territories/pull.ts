@@ -90,8 +90,9 @@ function storeFeatureChanges(
   guard: PullGuard,
 ): void {
   const { territoryId, afterRevision, revision, features } = changes;
+  // canDelete also covers an unsent batch, whose replay would win over an edit stamped after the server's version.
   const allowedFeatures = features.filter(({ id }) =>
-    guard.canOverwrite(getFeatureKey(id)),
+    guard.canDelete(getFeatureKey(id)),
   );
   storeServerFeatures(database, allowedFeatures);
 
