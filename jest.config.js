@@ -26,6 +26,8 @@ function createNodeProject(displayName, directories) {
     ...COMMON_OPTIONS,
     displayName,
     transform,
+    // Reading a global is slow in Jest's sandbox, and drizzle reads these for each column of each query.
+    sandboxInjectedGlobals: ["Array", "Object", "Symbol"],
     testMatch: directories.map(
       (directory) => `<rootDir>/test/${directory}/**/*.test.ts`,
     ),

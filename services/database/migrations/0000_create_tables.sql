@@ -326,6 +326,7 @@ CREATE TABLE `outbox_items` (
 	`summary` text NOT NULL,
 	`status` text DEFAULT 'pending' NOT NULL,
 	`attempt_count` integer DEFAULT 0 NOT NULL,
+	`last_failure_at_ms` integer DEFAULT 0 NOT NULL,
 	`next_attempt_at_ms` integer DEFAULT 0 NOT NULL,
 	`has_received_response` integer DEFAULT false NOT NULL,
 	`error_code` text,

@@ -39,7 +39,10 @@ export function registerTerritoriesRoutes(server: FakeServer) {
   }
 
   function findRole(territoryId: string, userId: string) {
-    if (territories.get(territoryId)?.ownerId === userId) {
+    if (!territories.has(territoryId)) {
+      return undefined;
+    }
+    if (territories.get(territoryId).ownerId === userId) {
       return "owner";
     }
     return (
