@@ -2,6 +2,8 @@
 
 import gc
 
+import gevent
+
 # The number of generation 1 collections between two full collections. Python's default is 10.
 FULL_COLLECTION_THRESHOLD = 1000
 
@@ -20,7 +22,9 @@ control_socket_disable = True
 
 
 def post_worker_init(_worker: object) -> None:
-    """Make full garbage collections rarer and shorter: each one blocks every socket of the worker."""
+    # Each socket event starts a greenlet, and this debugging aid would record a stack trace for each.
+    gevent.config.track_greenlet_tree = False
+    # A full garbage collection blocks every socket of the worker, so make them rarer and shorter.
     gc.collect()
     gc.freeze()
     gc.set_threshold(*gc.get_threshold()[:2], FULL_COLLECTION_THRESHOLD)

@@ -29,9 +29,7 @@ def leave_hunt_room(_user_id: UUID, hunt_day_id: UUID) -> None:
 
 @register_event("position", schemas.PositionEventSchema())
 def record_positions(user_id: UUID, hunt_day_id: UUID, fixes: list[Fix]) -> object:
-    receipt = positions.record_positions(user_id, hunt_day_id, fixes)
-    commit_transaction()
-    return receipt_schema.dump(receipt)
+    return receipt_schema.dump(positions.record_positions(user_id, hunt_day_id, fixes))
 
 
 @register_event("message", schemas.LiveMessageCreationSchema())

@@ -13,6 +13,8 @@ from layon.hunts.models import HuntDay
 from layon.live.participation import get_participant_hunt_day
 
 ROOM_CHECK_INTERVAL_S = 1
+# Longer, because the cleanup visits every socket without yielding.
+MEMBER_CLEANUP_INTERVAL_S = 30
 
 
 @dataclass(slots=True)
@@ -46,6 +48,7 @@ def join_hunt_room(user_id: UUID, hunt_day_id: UUID, socket_id: str) -> int:
         socketio.server.enter_room(socket_id, get_hunt_room(hunt_day_id))
         room_members.setdefault(hunt_day_id, {})[socket_id] = RoomMember(user_id, revision)
         start_worker_loop(check_hunt_rooms, ROOM_CHECK_INTERVAL_S)
+        start_worker_loop(remove_disconnected_members, MEMBER_CLEANUP_INTERVAL_S)
     return revision
 
 
@@ -93,7 +96,6 @@ def remove_disconnected_members() -> None:
 
 def check_hunt_rooms() -> None:
     """Apply the changes that other processes committed: evict former participants and announce the new revision."""
-    remove_disconnected_members()
     hunt_day_ids = list(room_members)
     if not hunt_day_ids:
         return

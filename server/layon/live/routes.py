@@ -18,9 +18,9 @@ blueprint = Blueprint("live", __name__)
 @blueprint.response(HTTPStatus.OK, schemas.PositionReceiptSchema)
 def record_positions(hunt_day_id: UUID, fixes: list[Fix]) -> positions.PositionReceipt:
     """Store a batch of fixes, like the `position` socket event."""
-    receipt = positions.record_positions(get_current_user().id, hunt_day_id, fixes)
+    # Releases the connection that authentication used. Holding it while waiting for another could exhaust the pool.
     commit_transaction()
-    return receipt
+    return positions.record_positions(get_current_user().id, hunt_day_id, fixes)
 
 
 @blueprint.post("/messages")

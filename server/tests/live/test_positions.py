@@ -6,7 +6,7 @@ from sqlalchemy import text
 
 from layon.hunts.models import HuntState
 from layon.live.models import PositionFix
-from layon.live.position_broadcasts import send_position_broadcasts
+from layon.live.position_broadcasts import send_position_broadcast
 from tests.factories.hunts import HuntDayFactory, InvitationFactory
 from tests.support.authentication import create_auth_headers
 from tests.support.database import count_rows, record_statements, session
@@ -108,7 +108,7 @@ def test_positions_of_a_room_share_one_broadcast(join_hunt, hunt_day):
     for socket in sockets:
         socket.emit("position", build_position_payload(hunt_day))
 
-    send_position_broadcasts()
+    send_position_broadcast(hunt_day.id)
 
     (broadcast,) = get_received_payloads(sockets[0], "position")
     assert set(broadcast["positions"]) == {str(user.id) for user in users}
@@ -120,7 +120,7 @@ def test_broadcast_keeps_newest_fix_when_backlog_follows(client, join_hunt, hunt
     post_fixes(client, hunt_day, [build_fix(newest_time, lat=46.123456789)])
     post_fixes(client, hunt_day, [build_fix(newest_time - timedelta(minutes=5))])
 
-    send_position_broadcasts()
+    send_position_broadcast(hunt_day.id)
 
     (broadcast,) = get_received_payloads(socket, "position")
     assert list(broadcast["positions"].values()) == [[46.123457, 5.6, 8, newest_time.timestamp() * 1000]]

@@ -3,7 +3,7 @@ import pytest
 from layon.core.database import commit_transaction, db
 from layon.hunts.models import HuntDay, InvitationStatus
 from layon.live.changes import record_hunt_change
-from layon.live.rooms import check_hunt_rooms, room_members
+from layon.live.rooms import check_hunt_rooms, remove_disconnected_members, room_members
 from tests.factories.hunts import InvitationFactory
 from tests.support.authentication import create_auth_headers
 from tests.support.database import session
@@ -73,10 +73,10 @@ def test_room_check_evicts_members_of_deleted_hunt(app, hunt_day, socket):
     assert get_received_payloads(socket, "hunt:evicted") == [build_room_payload(hunt_day)]
 
 
-def test_room_check_releases_room_of_disconnected_sockets(app, hunt_day, socket):
+def test_cleanup_releases_room_of_disconnected_sockets(hunt_day, socket):
     socket.disconnect()
 
-    run_room_check(app)
+    remove_disconnected_members()
 
     assert hunt_day.id not in room_members
 
