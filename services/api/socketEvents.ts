@@ -7,6 +7,7 @@ type AcknowledgedEvent<Payload, Result> = (
 ) => void;
 
 export interface ServerEvents {
+  "token:expiring": () => void;
   push: (payload: ApiSchemas["PushPayload"]) => void;
   position: (payload: ApiSchemas["PositionBroadcast"]) => void;
   message: (payload: ApiSchemas["LiveMessage"]) => void;
@@ -18,6 +19,7 @@ export interface ServerEvents {
 }
 
 export interface ClientEvents {
+  "token:renew": (payload: ApiSchemas["SocketHandshake"]) => void;
   "hunt:join": AcknowledgedEvent<
     ApiSchemas["HuntRoom"],
     ApiSchemas["HuntRevision"]

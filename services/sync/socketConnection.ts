@@ -4,6 +4,8 @@ import type { Session } from "@/services/session";
 import { updateConnectivity } from "./connectivity";
 
 const REFUSED_HANDSHAKE_DELAY_MS = 5 * SECOND_MS;
+// The server asks many phones at once, every 10 s. A random delay spreads their requests.
+const MAX_RENEWAL_DELAY_MS = 9 * SECOND_MS;
 
 /** Keeps the socket connected while the app is in the foreground with a network. Returns the inverse function. */
 export function maintainSocketConnection({
@@ -14,6 +16,7 @@ export function maintainSocketConnection({
   let isEnabled = false;
   let reconnectDelayMs = 0;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  let renewalTimer: ReturnType<typeof setTimeout> | undefined;
 
   function setEnabled(shouldConnect: boolean): void {
     if (shouldConnect === isEnabled) {
@@ -21,6 +24,7 @@ export function maintainSocketConnection({
     }
     isEnabled = shouldConnect;
     clearTimeout(reconnectTimer);
+    clearTimeout(renewalTimer);
     if (shouldConnect) {
       socket.connect();
     } else {
@@ -45,6 +49,22 @@ export function maintainSocketConnection({
     }
   }
 
+  function renewSocketToken(): void {
+    tokens.refreshAccessToken().then(
+      () => socket.emit("token:renew", { token: tokens.getAccessToken() }),
+      // The server repeats token:expiring until the token expires.
+      () => undefined,
+    );
+  }
+
+  function scheduleTokenRenewal(): void {
+    clearTimeout(renewalTimer);
+    renewalTimer = setTimeout(
+      renewSocketToken,
+      Math.random() * MAX_RENEWAL_DELAY_MS,
+    );
+  }
+
   function applyConnectivity(): void {
     const { isConnected, isForeground } = connectivity.getState();
     setEnabled(isConnected === true && isForeground);
@@ -56,6 +76,7 @@ export function maintainSocketConnection({
   });
   socket.on("connect_error", scheduleReconnectIfRefused);
   socket.on("disconnect", scheduleReconnectIfRefused);
+  socket.on("token:expiring", scheduleTokenRenewal);
   const unsubscribe = connectivity.subscribe(applyConnectivity);
   applyConnectivity();
 

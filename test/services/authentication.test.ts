@@ -104,6 +104,21 @@ test("the socket reconnects after its token expires", async () => {
   expect(phone.session.socket.connected).toBe(true);
 });
 
+test("an expiring token is renewed on the open socket, without any pull", async () => {
+  const phone = await createSignedInPhone();
+  const renewToken = jest.fn();
+  phone.server.eventHandlers.set("token:renew", renewToken);
+  phone.transport.requests.length = 0;
+
+  phone.server.emitToRoom(`user:${phone.user.id}`, "token:expiring", undefined);
+  await advanceTime(10_000);
+
+  expect(phone.transport.requests).toMatchObject([{ path: "/auth/refresh" }]);
+  expect(renewToken).toHaveBeenCalledWith(expect.anything(), {
+    token: phone.session.tokens.getAccessToken(),
+  });
+});
+
 test("tokens that outlive their database are deleted", async () => {
   const phone = await createSignedInPhone();
   phone.adapters.sqliteDriver.connections.clear();

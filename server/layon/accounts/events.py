@@ -1,5 +1,6 @@
 from collections.abc import Callable
 from typing import Any
+from uuid import UUID
 
 from flask import g
 from flask_socketio import ConnectionRefusedError
@@ -8,7 +9,13 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from layon.accounts.schemas import SocketHandshakeSchema
-from layon.accounts.socket_sessions import authenticate_event, close_socket_session, get_socket_id, open_socket_session
+from layon.accounts.socket_sessions import (
+    authenticate_event,
+    close_socket_session,
+    get_socket_id,
+    open_socket_session,
+    renew_socket_session,
+)
 from layon.core.error_handlers import convert_validation_error
 from layon.core.errors import ApiError, ServiceUnavailableError, UnauthorizedError
 from layon.core.gateways import get_gateways
@@ -60,3 +67,8 @@ def register_event(event_name: str, payload_schema: Schema) -> Callable[[EventHa
         return handler
 
     return register_handler
+
+
+@register_event("token:renew", handshake_schema)
+def renew_socket_token(_user_id: UUID, token: str) -> None:
+    renew_socket_session(token)

@@ -1,7 +1,7 @@
 """The sign-in behind each socket of this process. A socket outlives its token, so the handshake is not enough."""
 
 from dataclasses import dataclass
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from http import HTTPStatus
 from uuid import UUID
 
@@ -17,6 +17,8 @@ from layon.core.errors import ApiError, UnauthorizedError
 from layon.core.sockets import socketio, start_worker_loop
 
 SESSION_CHECK_INTERVAL_S = 10
+SESSION_CHECK_CHUNK_SIZE = 250
+TOKEN_RENEWAL_LEAD_TIME = timedelta(minutes=1)
 MAX_EVENTS_PER_MINUTE = 1200
 
 
@@ -41,17 +43,28 @@ def get_socket_id() -> str:
     return socket_id
 
 
+def get_token_expiry(access_token: str) -> datetime:
+    expires_at = datetime.fromtimestamp(decode_token(access_token, allow_expired=True)["exp"], UTC)
+    # Tokens use the system clock, which the gateway clock may differ from.
+    return get_current_time() + (expires_at - datetime.now(UTC))
+
+
 def open_socket_session(access_token: str) -> AuthSession:
     auth_session = verify_token(access_token, "access")
-    # Tokens use the system clock, which the gateway clock may differ from.
-    remaining_lifetime = datetime.fromtimestamp(
-        decode_token(access_token, allow_expired=True)["exp"], UTC
-    ) - datetime.now(UTC)
     sessions_by_socket_id[get_socket_id()] = SocketSession(
-        auth_session.user_id, auth_session.id, get_current_time() + remaining_lifetime
+        auth_session.user_id, auth_session.id, get_token_expiry(access_token)
     )
     start_worker_loop(disconnect_invalid_sockets, SESSION_CHECK_INTERVAL_S)
+    start_worker_loop(request_token_renewals, SESSION_CHECK_INTERVAL_S)
     return auth_session
+
+
+def renew_socket_session(access_token: str) -> None:
+    """Keep the socket open until access_token expires. access_token must belong to the handshake's sign-in."""
+    socket_session = sessions_by_socket_id[get_socket_id()]
+    if verify_token(access_token, "access").id != socket_session.auth_session_id:
+        raise UnauthorizedError("invalid_token", "The token belongs to another sign-in than the socket's")
+    socket_session.expires_at = get_token_expiry(access_token)
 
 
 def close_socket_session() -> None:
@@ -74,15 +87,28 @@ def authenticate_event() -> UUID:
     return socket_session.user_id
 
 
+def request_token_renewals() -> None:
+    """Ask for a new token before the socket's expires. A reconnection would make the app repeat all its pulls."""
+    deadline = get_current_time() + TOKEN_RENEWAL_LEAD_TIME
+    for socket_id, socket_session in list(sessions_by_socket_id.items()):
+        if socket_session.expires_at <= deadline:
+            socketio.emit("token:expiring", to=socket_id, ignore_queue=True)
+
+
+def find_active_session_ids(auth_session_ids: list[UUID]) -> set[UUID]:
+    active_ids: set[UUID] = set()
+    # In chunks, because encoding and decoding thousands of ids at once would block the worker's other sockets.
+    for offset in range(0, len(auth_session_ids), SESSION_CHECK_CHUNK_SIZE):
+        chunk = literal(auth_session_ids[offset : offset + SESSION_CHECK_CHUNK_SIZE], ARRAY(Uuid))
+        active_ids.update(db.session.scalars(select(AuthSession.id).where(AuthSession.id == any_(chunk))))
+    return active_ids
+
+
 def disconnect_invalid_sockets() -> None:
     """Disconnect the sockets whose token has expired or was revoked. The app reconnects with a new token."""
-    # A copy, because sockets connect during the query.
+    # A copy, because sockets connect during the queries.
     socket_sessions = dict(sessions_by_socket_id)
-    if not socket_sessions:
-        return
-    # One array parameter, where IN would bind thousands.
-    auth_session_ids = literal([session.auth_session_id for session in socket_sessions.values()], ARRAY(Uuid))
-    active_ids = set(db.session.scalars(select(AuthSession.id).where(AuthSession.id == any_(auth_session_ids))))
+    active_ids = find_active_session_ids([session.auth_session_id for session in socket_sessions.values()])
     current_time = get_current_time()
 
     for socket_id, socket_session in socket_sessions.items():
