@@ -4,8 +4,9 @@ import gc
 
 import gevent
 
-# The number of generation 1 collections between two full collections. Python's default is 10.
-FULL_COLLECTION_THRESHOLD = 1000
+# A garbage collection blocks every socket of the worker. Compared with Python's (700, 10, 10), generation 1 is
+# collected while it is still small, and generation 2, which holds the objects of every socket, rarely.
+GARBAGE_COLLECTION_THRESHOLDS = (700, 2, 4000)
 
 wsgi_app = "layon.wsgi:app"
 worker_class = "gevent"
@@ -24,7 +25,7 @@ control_socket_disable = True
 def post_worker_init(_worker: object) -> None:
     # Each socket event starts a greenlet, and this debugging aid would record a stack trace for each.
     gevent.config.track_greenlet_tree = False
-    # A full garbage collection blocks every socket of the worker, so make them rarer and shorter.
+    # Excludes the imported modules from later collections.
     gc.collect()
     gc.freeze()
-    gc.set_threshold(*gc.get_threshold()[:2], FULL_COLLECTION_THRESHOLD)
+    gc.set_threshold(*GARBAGE_COLLECTION_THRESHOLDS)

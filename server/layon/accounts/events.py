@@ -12,25 +12,23 @@ from layon.accounts.schemas import SocketHandshakeSchema
 from layon.accounts.socket_sessions import (
     authenticate_event,
     close_socket_session,
-    get_socket_id,
     open_socket_session,
     renew_socket_session,
 )
 from layon.core.error_handlers import convert_validation_error
 from layon.core.errors import ApiError, ServiceUnavailableError, UnauthorizedError
 from layon.core.gateways import get_gateways
-from layon.core.sockets import socketio
+from layon.core.sockets import EventHandler, get_socket_id, register_socket_handler
 from layon.notifications.schemas import PushPayloadSchema
 
 PAYLOAD_SCHEMAS = [SocketHandshakeSchema, PushPayloadSchema]
 
-EventHandler = Callable[..., object]
 
 handshake_schema = SocketHandshakeSchema()
 
 
-@socketio.on("connect")
-def authenticate_socket(auth: Any = None) -> None:
+@register_socket_handler("connect")
+def authenticate_socket(_environ: object, auth: Any = None) -> None:
     try:
         g.auth_session = open_socket_session(handshake_schema.load(auth)["token"])
     except (ValidationError, UnauthorizedError) as error:
@@ -41,7 +39,7 @@ def authenticate_socket(auth: Any = None) -> None:
     get_gateways().push.register(get_socket_id())
 
 
-@socketio.on("disconnect")
+@register_socket_handler("disconnect")
 def release_socket(_reason: str) -> None:
     close_socket_session()
 
@@ -53,7 +51,7 @@ def register_event(event_name: str, payload_schema: Schema) -> Callable[[EventHa
     """
 
     def register_handler(handler: EventHandler) -> EventHandler:
-        @socketio.on(event_name)
+        @register_socket_handler(event_name)
         def handle_event(payload: Any = None, *_other_arguments: object) -> object:
             try:
                 return handler(authenticate_event(), **payload_schema.load(payload))

@@ -5,7 +5,6 @@ from datetime import UTC, datetime, timedelta
 from http import HTTPStatus
 from uuid import UUID
 
-from flask import request
 from flask_jwt_extended import decode_token
 from sqlalchemy import ARRAY, Uuid, any_, literal, select
 
@@ -14,7 +13,7 @@ from layon.accounts.models import AuthSession
 from layon.core.clock import get_current_time
 from layon.core.database import db
 from layon.core.errors import ApiError, UnauthorizedError
-from layon.core.sockets import socketio, start_worker_loop
+from layon.core.sockets import get_socket_id, socketio, start_worker_loop
 
 SESSION_CHECK_INTERVAL_S = 10
 SESSION_CHECK_CHUNK_SIZE = 250
@@ -36,11 +35,6 @@ class SocketSession:
 
 
 sessions_by_socket_id: dict[str, SocketSession] = {}
-
-
-def get_socket_id() -> str:
-    socket_id: str = vars(request)["sid"]
-    return socket_id
 
 
 def get_token_expiry(access_token: str) -> datetime:

@@ -1,10 +1,10 @@
 import logging
 from collections.abc import Callable, Iterable
-from functools import cache
+from functools import cache, partial
 from uuid import UUID
 from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
-from flask import Flask, current_app
+from flask import Flask, current_app, g
 from flask_socketio import SocketIO
 
 from layon.core.broadcast_queue import BroadcastQueue
@@ -12,8 +12,11 @@ from layon.core.settings import Settings
 
 MAX_SOCKET_MESSAGE_BYTES = 256 * 1024
 
+EventHandler = Callable[..., object]
+
 logger = logging.getLogger(__name__)
 socketio = SocketIO()
+handlers_by_event_name: dict[str, EventHandler] = {}
 
 
 def configure_sockets(app: Flask, settings: Settings) -> None:
@@ -26,7 +29,30 @@ def configure_sockets(app: Flask, settings: Settings) -> None:
         cors_allowed_origins=settings.socket_origins,
         max_http_buffer_size=MAX_SOCKET_MESSAGE_BYTES,
     )
+    for event_name, handler in handlers_by_event_name.items():
+        socketio.server.on(event_name, partial(run_socket_handler, app, handler))
     app.wsgi_app = disable_socket_compression(app.wsgi_app)  # type: ignore[method-assign, assignment]  # Flask's documented way to add middleware.
+
+
+def register_socket_handler(event_name: str) -> Callable[[EventHandler], EventHandler]:
+    """Like socketio.on, without its request context, which costs CPU and leaves a reference cycle per event."""
+
+    def register_handler(handler: EventHandler) -> EventHandler:
+        handlers_by_event_name[event_name] = handler
+        return handler
+
+    return register_handler
+
+
+def run_socket_handler(app: Flask, handler: EventHandler, socket_id: str, *arguments: object) -> object:
+    with app.app_context():
+        g.socket_id = socket_id
+        return handler(*arguments)
+
+
+def get_socket_id() -> str:
+    socket_id: str = g.socket_id
+    return socket_id
 
 
 def disable_socket_compression(wsgi_app: WSGIApplication) -> WSGIApplication:

@@ -2,8 +2,8 @@ from typing import Unpack
 from uuid import UUID
 
 from layon.accounts.events import register_event
-from layon.accounts.socket_sessions import get_socket_id
 from layon.core.database import commit_transaction
+from layon.core.sockets import get_socket_id
 from layon.live import operations, positions, reports, rooms, schemas
 from layon.live.position_broadcasts import Fix
 
