@@ -16,6 +16,7 @@ from layon.core.jobs import configure_celery
 from layon.core.mail import configure_mail
 from layon.core.openapi import create_api
 from layon.core.rate_limits import limiter
+from layon.core.read_concurrency import acquire_read_permit, release_read_permit
 from layon.core.settings import REDIS_TIMEOUT_OPTIONS, Settings
 from layon.core.sockets import configure_sockets
 from layon.features import register_features
@@ -58,6 +59,9 @@ def create_app(settings: Settings, gateways: Gateways) -> Flask:
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     JWTManager(app)
+    # Registered before authentication, which takes a database connection.
+    app.before_request(acquire_read_permit)
+    app.teardown_request(release_read_permit)
     # Registered before the limiter, whose key is the authenticated user.
     app.before_request(authenticate_request)
     limiter.init_app(app)
