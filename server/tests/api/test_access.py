@@ -49,7 +49,7 @@ def test_openapi_file_lists_every_route(app):
 
 
 def test_every_event_has_a_sample_payload():
-    assert set(socketio.server.handlers["/"]) == {*SAMPLE_EVENTS, "connect", "disconnect"}
+    assert set(socketio.server.handlers["/"]) == {*SAMPLE_EVENTS, "connect", "disconnect", "token:renew"}
 
 
 def test_every_read_succeeds_for_the_owner(client, headers_by_caller):
@@ -109,6 +109,14 @@ def test_every_event_is_refused_without_a_socket_session(connect_socket, sample_
     sessions_by_socket_id.clear()
 
     assert get_event_error_codes(socket) == dict.fromkeys(SAMPLE_EVENTS, "invalid_token")
+
+
+def test_socket_cannot_take_the_token_of_another_user(connect_socket, sample_users):
+    socket = connect_socket(create_token(sample_users.stranger))
+
+    acknowledgement = socket.emit("token:renew", {"token": create_token(sample_users.member)}, callback=True)
+
+    assert acknowledgement["code"] == "invalid_token"
 
 
 def test_stranger_can_only_leave_a_room(connect_socket, sample_users):
