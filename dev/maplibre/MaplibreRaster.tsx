@@ -41,9 +41,13 @@ export function MaplibreRaster({
 
   // Mapbox requests its failed tiles again when the network returns; maplibre does not.
   useEffect(() => {
-    const refreshTiles = (): void => map.refreshTiles(id);
-    window.addEventListener("online", refreshTiles);
-    return () => window.removeEventListener("online", refreshTiles);
+    // map.refreshTiles would draw a failed tile, which has no texture, and throw.
+    function reloadRaster(): void {
+      map.removeLayer(id).removeSource(id);
+      addRaster();
+    }
+    window.addEventListener("online", reloadRaster);
+    return () => window.removeEventListener("online", reloadRaster);
   }, [map, id]);
 
   return null;
