@@ -17,7 +17,7 @@ from flask_migrate import upgrade
 from gevent.pywsgi import WSGIServer
 
 from dev.databases import create_database_if_missing, drop_database, get_database_url
-from dev.demo.lifecycle import start_demo
+from dev.demo.lifecycle import run_demo
 from dev.gateways import AdjustableClock, FakeIdentityProvider, RecordingPushGateway
 from dev.periodic_tasks import start_periodic_tasks
 from dev.routes import create_dev_blueprint
@@ -81,10 +81,9 @@ def serve_app(settings: Settings, arguments: argparse.Namespace) -> None:
         gevent.signal_handler(signal_number, server.stop)
 
     api_url = f"http://{'127.0.0.1' if host == '0.0.0.0' else host}:{server.server_port}"
-    if not arguments.no_demo:
-        start_demo(app, api_url)
-    print(f"Layon API ready on {api_url}", flush=True)
-    server.serve_forever()
+    with nullcontext() if arguments.no_demo else run_demo(app, api_url):
+        print(f"Layon API ready on {api_url}", flush=True)
+        server.serve_forever()
 
 
 def run_server() -> None:

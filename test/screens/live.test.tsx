@@ -80,7 +80,7 @@ test("a participant stops counting as located after 5 minutes", async () => {
   expect(screen.getByText("0 localisé sur 2")).toBeVisible();
 });
 
-test("a position update renders neither the chat nor the map", async () => {
+test("a position update renders neither the chat nor the map's layers", async () => {
   const context = await createSharingPhone();
   const { phone, organiser, huntDayId } = context;
   await createMessage(organiser, huntDayId);
@@ -88,6 +88,7 @@ test("a position update renders neither the chat nor the map", async () => {
   const renderSpies = [
     jest.spyOn(chatHooks, "useEntryByline"),
     jest.spyOn(phone.adapters.mapEngine, "MapView"),
+    jest.spyOn(phone.adapters.mapEngine, "Shapes"),
   ];
   const getRenderCounts = () => renderSpies.map((spy) => spy.mock.calls.length);
   await openLiveScreen(context);

@@ -1,3 +1,5 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
 from uuid import UUID
 
 import gevent
@@ -51,7 +53,12 @@ def run_live_hunts(app: Flask, api_url: str, first_hunt_day_id: UUID) -> None:
             hunt_day_id = refresh_hunts()
 
 
-def start_demo(app: Flask, api_url: str) -> None:
+@contextmanager
+def run_demo(app: Flask, api_url: str) -> Iterator[None]:
     with app.app_context():
         hunt_day_id = prepare_demo()
-    gevent.spawn(run_live_hunts, app, api_url, hunt_day_id)
+    simulation = gevent.spawn(run_live_hunts, app, api_url, hunt_day_id)
+    try:
+        yield
+    finally:
+        simulation.kill()

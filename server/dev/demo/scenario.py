@@ -52,7 +52,7 @@ TRACKS = {
     "yann": Track(Coordinate(46.709515, 5.672293), fix_interval_s=60, first_fix_age_s=30),
     # Out of coverage except every 15 minutes, so his marker is grey two thirds of the time, and from the start.
     "henri": Track(Coordinate(46.706823, 5.675383), fix_interval_s=900, first_fix_age_s=360),
-    "luc": Track(Coordinate(46.7031, 5.6629), Coordinate(46.7085, 5.6626)),
+    "luc": Track(Coordinate(46.7026, 5.6623), Coordinate(46.7082, 5.6616)),
     "ines": Track(Coordinate(46.7026, 5.6675), Coordinate(46.7081, 5.6671)),
     "bastien": Track(Coordinate(46.7028, 5.6722), Coordinate(46.7078, 5.6713)),
 }
