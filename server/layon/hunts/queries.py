@@ -123,7 +123,7 @@ def list_invitations(user: User, hunt_day_ids: Collection[UUID]) -> View:
         select(Invitation.hunt_day_id, Invitation.user_id, Invitation.status, bundle_user_summary("user"))
         .join(Invitation.hunt_day)
         .join(Invitation.user)
-        .where(Invitation.hunt_day_id.in_(hunt_day_ids), can_view_invitation(user.id))
+        .where(HuntDay.id.in_(hunt_day_ids), can_view_invitation(user.id))
     ).all()
     return {"invitations": invitations, "users": {invitation.user for invitation in invitations}}
 

@@ -64,6 +64,9 @@ def release_hunt_days(user: User) -> None:
         .order_by(HuntDay.id)
         .with_for_update(key_share=True)
     ).all()
+    # Outside the loop, where each statement would also flush the previous hunt day.
+    organised_ids = [hunt_day.id for hunt_day in hunt_days if hunt_day.organiser_id == user.id]
+    db.session.execute(delete(Briefing).where(Briefing.hunt_day_id.in_(organised_ids)))
     for hunt_day in hunt_days:
         if hunt_day.organiser_id == user.id:
             release_organised_hunt_day(user, hunt_day)
@@ -85,7 +88,6 @@ def release_organised_hunt_day(user: User, hunt_day: HuntDay) -> None:
     if hunt_day.invitations:
         hunt_day.organiser = build_anonymous_user(user.locale)
         hunt_day.notes = None
-        db.session.execute(delete(Briefing).where(Briefing.hunt_day_id == hunt_day.id))
         record_hunt_change(hunt_day)
 
 
