@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
 from functools import cache
-from typing import NamedTuple, cast
+from typing import Any, NamedTuple, cast
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, DateTime, Integer, Select, Uuid, bindparam, select, true, tuple_, union
@@ -11,7 +11,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from layon.accounts.models import User
 from layon.authorization.posts import PostGrant, get_post_grants
-from layon.core.database import db
+from layon.core.database import AnyRow, db
 from layon.posts.models import Audience, Post
 from layon.posts.queries import select_posts
 
@@ -52,7 +52,7 @@ class FeedQuery:
 
 @dataclass(frozen=True)
 class FeedPage:
-    posts: Sequence[Post]
+    posts: Sequence[AnyRow]
     next_cursor: FeedCursor | None
 
 
@@ -68,7 +68,9 @@ def get_feed_page(user: User, query: FeedQuery) -> FeedPage:
         "author_id": query.author_id,
         **(query.cursor._asdict() if query.cursor else {}),
     }
-    posts = db.session.scalars(build_feed_statement(query.filter, condition_names), parameters).all()
+    # Only group posts have a group_id, so scanning each friend's posts would find nothing.
+    feed_filter = FeedFilter.GROUPS if query.group_id and query.filter is FeedFilter.ALL else query.filter
+    posts = db.session.execute(build_feed_statement(feed_filter, condition_names), parameters).all()
 
     if len(posts) < row_count:
         return FeedPage(posts, next_cursor=None)
@@ -78,7 +80,7 @@ def get_feed_page(user: User, query: FeedQuery) -> FeedPage:
 
 # Building this statement takes longer than running it.
 @cache
-def build_feed_statement(feed_filter: FeedFilter, condition_names: tuple[str, ...]) -> Select[Post]:
+def build_feed_statement(feed_filter: FeedFilter, condition_names: tuple[str, ...]) -> Select[*tuple[Any, ...]]:
     """Select the newest ROW_COUNT posts that VIEWER_ID may see.
 
     Each grant is a branch of a UNION that reads its own partial index in order. With can_view_post's OR, PostgreSQL

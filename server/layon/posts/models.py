@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, String, Uuid
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from layon.accounts.models import User
 from layon.core.database import Base
@@ -61,11 +61,6 @@ class Post(Base):
 
     author: Mapped[User] = relationship()
     group: Mapped[Group | None] = relationship()
-
-    # Loaded by select_posts, for one viewer.
-    like_count: Mapped[int] = query_expression()
-    is_liked: Mapped[bool] = query_expression()
-    comment_count: Mapped[int] = query_expression()
 
 
 class Comment(Base):

@@ -10,7 +10,7 @@ from layon.authorization.groups import select_active_group_ids
 from layon.authorization.moderation import is_posting_suspended
 from layon.authorization.posts import can_delete_post
 from layon.core.clock import cap_at_current_time, get_current_time
-from layon.core.database import db, insert_if_absent
+from layon.core.database import AnyRow, db, insert_if_absent
 from layon.core.errors import ConflictError, ForbiddenError, InvalidFieldError
 from layon.core.replays import create_once
 from layon.groups.models import Group
@@ -35,7 +35,7 @@ class PostChanges(TypedDict, total=False):
     media_keys: list[UUID]
 
 
-def create_post(user: User, post_id: UUID, content: PostContent, created_at: datetime | None) -> tuple[Post, bool]:
+def create_post(user: User, post_id: UUID, content: PostContent, created_at: datetime | None) -> tuple[AnyRow, bool]:
     """Publish content. Returns (post, is_created)."""
     content = normalize_group_id(content)
     # A replay succeeds even if user has since left the group or been suspended.
@@ -53,7 +53,7 @@ def create_post(user: User, post_id: UUID, content: PostContent, created_at: dat
     return load_post(user, post_id), is_created
 
 
-def update_post(user: User, post_id: UUID, changes: PostChanges) -> Post:
+def update_post(user: User, post_id: UUID, changes: PostChanges) -> AnyRow:
     """Apply changes to a post of user. Sets edited_at only if the content differs."""
     post = lock_visible_post(user, post_id)
     if post.author_id != user.id:

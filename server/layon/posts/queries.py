@@ -1,41 +1,50 @@
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Select, exists, func, select
-from sqlalchemy.orm import joinedload, with_expression
 
 from layon.accounts.models import User
+from layon.accounts.queries import bundle_user_summary
 from layon.authorization.posts import can_view_post, is_comment_listed
-from layon.core.database import db
+from layon.core.database import AnyRow, db
 from layon.core.errors import NotFoundError
 from layon.groups.models import Group
 from layon.posts.models import Comment, Like, Post
 
 
-def select_posts(user_id: UUID) -> Select[Post]:
+class PostNotFoundError(NotFoundError):
+    def __init__(self, post_id: UUID) -> None:
+        super().__init__("post_not_found", f"post_id={post_id} does not exist or is not visible")
+
+
+def select_posts(user_id: UUID) -> Select[*tuple[Any, ...]]:
     """Select posts with everything that PostSchema serialises for user_id. The caller adds the visibility condition."""
     like_count = select(func.count()).where(Like.post_id == Post.id)
     comment_count = select(func.count()).where(Comment.post_id == Post.id, is_comment_listed(user_id))
     return (
-        select(Post)
-        .options(
-            joinedload(Post.author, innerjoin=True),
-            joinedload(Post.group).load_only(Group.name),
-            with_expression(Post.like_count, like_count.scalar_subquery()),
-            with_expression(Post.is_liked, exists().where(Like.post_id == Post.id, Like.user_id == user_id)),
-            with_expression(Post.comment_count, comment_count.scalar_subquery()),
+        select(
+            Post.__table__,
+            bundle_user_summary("author"),
+            Group.name.label("group_name"),
+            like_count.label("like_count"),
+            exists().where(Like.post_id == Post.id, Like.user_id == user_id).label("is_liked"),
+            comment_count.label("comment_count"),
         )
-        # with_expression skips a post that the session has already loaded.
-        .execution_options(populate_existing=True)
+        .join(User, User.id == Post.author_id)
+        .outerjoin(Group, Group.id == Post.group_id)
     )
 
 
-def load_post(user: User, post_id: UUID) -> Post:
+def load_post(user: User, post_id: UUID) -> AnyRow:
     """Load the response to a write that is already authorised."""
-    return db.session.scalars(select_posts(user.id).where(Post.id == post_id)).one()
+    return db.session.execute(select_posts(user.id).where(Post.id == post_id)).one()
 
 
-def get_visible_post(user: User, post_id: UUID) -> Post:
-    return require_visible_post(select_posts(user.id), user, post_id)
+def get_visible_post(user: User, post_id: UUID) -> AnyRow:
+    post = db.session.execute(select_posts(user.id).where(Post.id == post_id, can_view_post(user.id))).first()
+    if post is None:
+        raise PostNotFoundError(post_id)
+    return post
 
 
 def lock_visible_post(user: User, post_id: UUID) -> Post:
@@ -46,5 +55,5 @@ def lock_visible_post(user: User, post_id: UUID) -> Post:
 def require_visible_post(statement: Select[Post], user: User, post_id: UUID) -> Post:
     post = db.session.scalar(statement.where(Post.id == post_id, can_view_post(user.id)))
     if post is None:
-        raise NotFoundError("post_not_found", f"post_id={post_id} does not exist or is not visible")
+        raise PostNotFoundError(post_id)
     return post

@@ -10,7 +10,7 @@ from layon.accounts.authentication import get_current_user
 from layon.core.database import AnyRow, commit_transaction
 from layon.core.replays import get_creation_status
 from layon.posts import comments, feed, operations, queries, schemas
-from layon.posts.models import Comment, Post
+from layon.posts.models import Comment
 
 blueprint = Blueprint("posts", __name__)
 
@@ -27,7 +27,7 @@ def get_feed_page(**query: Any) -> feed.FeedPage:
 @blueprint.arguments(schemas.PostCreationSchema, as_kwargs=True)
 @blueprint.response(HTTPStatus.CREATED, schemas.PostSchema)
 @blueprint.alt_response(HTTPStatus.OK, schema=schemas.PostSchema, success=True)
-def create_post(post_id: UUID, created_at: datetime | None, **content: Any) -> tuple[Post, HTTPStatus]:
+def create_post(post_id: UUID, created_at: datetime | None, **content: Any) -> tuple[AnyRow, HTTPStatus]:
     post, is_created = operations.create_post(
         get_current_user(), post_id, operations.PostContent(**content), created_at
     )
@@ -37,14 +37,14 @@ def create_post(post_id: UUID, created_at: datetime | None, **content: Any) -> t
 
 @blueprint.get("/posts/<uuid:post_id>")
 @blueprint.response(HTTPStatus.OK, schemas.PostSchema)
-def get_post(post_id: UUID) -> Post:
+def get_post(post_id: UUID) -> AnyRow:
     return queries.get_visible_post(get_current_user(), post_id)
 
 
 @blueprint.patch("/posts/<uuid:post_id>")
 @blueprint.arguments(schemas.PostUpdateSchema)
 @blueprint.response(HTTPStatus.OK, schemas.PostSchema)
-def update_post(changes: operations.PostChanges, post_id: UUID) -> Post:
+def update_post(changes: operations.PostChanges, post_id: UUID) -> AnyRow:
     post = operations.update_post(get_current_user(), post_id, changes)
     commit_transaction()
     return post

@@ -40,7 +40,7 @@ class PostSchema(BaseSchema):
     text = fields.String(required=True)
     audience = fields.Enum(Audience, by_value=True, required=True)
     group_id = fields.UUID(required=True, allow_none=True)
-    group_name = fields.String(attribute="group.name", required=True, allow_none=True, dump_default=None)
+    group_name = fields.String(required=True, allow_none=True)
     media_keys = fields.List(fields.UUID(), required=True)
     state = fields.Enum(PostState, by_value=True, required=True)
     created_at = Timestamp(required=True)
