@@ -35,8 +35,15 @@ DATABASE_ENGINE_OPTIONS = {
     "max_overflow": 0,
     # Shorter than the app's request timeout of 15 s, so that requests do not accumulate during an outage.
     "pool_timeout": 10,
-    # Without these, a connection to a host that drops packets occupies the pool for up to two hours.
-    "connect_args": {"connect_timeout": 5, "keepalives_idle": 10, "keepalives_interval": 5, "tcp_user_timeout": 20_000},
+    "connect_args": {
+        # The default of 4 models a hard disk. With it, PostgreSQL scans every user to join 1,000 of them.
+        "options": "-c random_page_cost=1.1",
+        # Without these, a connection to a host that drops packets occupies the pool for up to two hours.
+        "connect_timeout": 5,
+        "keepalives_idle": 10,
+        "keepalives_interval": 5,
+        "tcp_user_timeout": 20_000,
+    },
 }
 
 

@@ -6,13 +6,11 @@ from typing import Any
 from uuid import UUID
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Engine, Enum, MetaData, Row, Text, Uuid, event, func, literal, true
+from sqlalchemy import DateTime, Enum, MetaData, Row, Text, Uuid, func, literal, true
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.orm import DeclarativeBase, registry
 
 AFTER_COMMIT_KEY = "after_commit_callbacks"
-# The default of 4 models a hard disk. With it, PostgreSQL scans every user to join 1,000 of them.
-PLANNER_OPTIONS = "-c random_page_cost=1.1"
 CONSTRAINT_NAMING_CONVENTION = {
     "ix": "ix_%(table_name)s_%(column_0_N_name)s",
     "uq": "uq_%(table_name)s_%(column_0_N_name)s",
@@ -41,12 +39,6 @@ class Base(DeclarativeBase):
 
 
 db = SQLAlchemy(model_class=Base, session_options={"expire_on_commit": False})
-
-
-@event.listens_for(Engine, "do_connect", named=True)
-def set_planner_options(cparams: dict[str, object], **_event_arguments: object) -> None:
-    """An `options` parameter in DATABASE_URL replaces PLANNER_OPTIONS."""
-    cparams.setdefault("options", PLANNER_OPTIONS)
 
 
 def insert_if_absent(model: type[Base], **values: object) -> bool:

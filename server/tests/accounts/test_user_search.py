@@ -15,6 +15,13 @@ def test_search_ignores_accents_case_and_word_order(client, query):
     assert [result["id"] for result in search_users(client, query=query)] == [str(user.id)]
 
 
+def test_search_matches_word_shorter_than_trigram(client):
+    user = UserFactory(display_name="Zoé")
+    UserFactory(display_name="Claire")
+
+    assert [result["id"] for result in search_users(client, query="zo")] == [str(user.id)]
+
+
 @pytest.mark.parametrize("query", ["%", "_"])
 def test_search_treats_sql_wildcard_as_text(client, query):
     UserFactory(display_name="Claire")

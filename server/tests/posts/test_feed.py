@@ -70,6 +70,17 @@ def test_pages_of_20_list_each_post_once_when_receipt_times_are_equal(client):
     assert sorted(get_texts(first_page) + get_texts(second_page)) == sorted(post.text for post in posts)
 
 
+@pytest.mark.parametrize("friend_indexes", [[0, 1, 2, 3, 4], [4, 3, 2, 1, 0], [0, 1, 2, 3, 4, 0, 0]])
+def test_page_has_newest_posts_when_friends_outnumber_limit(client, friend_indexes):
+    user = UserFactory()
+    friends = [FriendshipFactory(requester=user).addressee for _ in range(5)]
+    posts = [PostFactory(author=friends[index], audience=Audience.FRIENDS) for index in friend_indexes]
+
+    page = get_page(client, user, limit=2)
+
+    assert [post["id"] for post in page["posts"]] == [str(posts[-1].id), str(posts[-2].id)]
+
+
 def test_post_written_offline_is_ordered_by_receipt_time(client):
     PostFactory(text="online")
     PostFactory(text="offline", created_at=datetime.now(UTC) - timedelta(days=1), received_at=datetime.now(UTC))
