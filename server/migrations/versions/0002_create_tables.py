@@ -295,6 +295,9 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_group_members_user_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("group_id", "user_id", name=op.f("pk_group_members")),
     )
+    op.create_index(
+        op.f("ix_group_members_group_id_status_role"), "group_members", ["group_id", "status", "role"], unique=False
+    )
     op.create_index(op.f("ix_group_members_user_id"), "group_members", ["user_id"], unique=False)
     op.create_table(
         "hunt_days",
@@ -1043,6 +1046,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_hunt_days_group_id"), table_name="hunt_days")
     op.drop_table("hunt_days")
     op.drop_index(op.f("ix_group_members_user_id"), table_name="group_members")
+    op.drop_index(op.f("ix_group_members_group_id_status_role"), table_name="group_members")
     op.drop_table("group_members")
     op.drop_index(op.f("ix_features_territory_id_revision"), table_name="features")
     op.drop_table("features")
