@@ -67,6 +67,7 @@ IDS_BY_FIELD_NAME = {
     "group_id": SampleId.GROUP,
     "guest_id": SampleId.GUEST,
     "hunt_day_id": SampleId.LIVE_HUNT,
+    "hunter_id": SampleId.MEMBER,
     "media_key": SampleId.MEDIA,
     "media_keys": SampleId.MEDIA,
     "observation_id": SampleId.OBSERVATION,
@@ -75,6 +76,7 @@ IDS_BY_FIELD_NAME = {
     "post_id": SampleId.POST,
     "recipient_id": SampleId.GROUP,
     "report_id": SampleId.REPORT,
+    "subject_id": SampleId.POST,
     "territory_id": SampleId.TERRITORY,
     "user_id": SampleId.APPLICANT,
 }
