@@ -21,7 +21,7 @@ export function createFakePositionProvider() {
       provider.permission = provider.requestResult ?? defaultResult;
       return provider.permission;
     },
-    watchPosition(listener) {
+    watchPosition(listener: (position: DevicePosition) => void) {
       listeners.add(listener);
       if (lastPosition) {
         listener(lastPosition);
@@ -32,7 +32,9 @@ export function createFakePositionProvider() {
       position: Partial<DevicePosition> & { lat: number; lon: number },
     ) {
       lastPosition = { accuracyM: 8, timestampMs: Date.now(), ...position };
-      listeners.forEach((listener) => listener(lastPosition));
+      for (const listener of listeners) {
+        listener(lastPosition);
+      }
     },
   };
   return provider;
