@@ -206,6 +206,7 @@ describe("a Redis outage", () => {
     const hunt = await createClusterHunt(cluster);
     cluster.redis.setMode("closing");
     await hunt.phones[0].sendMessage("during");
+    await waitForMessages(hunt, ["during"]);
 
     cluster.redis.setMode("forwarding");
 
