@@ -103,10 +103,11 @@ async function startWorker(deployment: Deployment, logPath: string) {
 
 /** Starts two gunicorn workers, a Celery worker and beat, which reach PostgreSQL and Redis through proxies. */
 export async function startCluster() {
+  const deployment = await startDeployment();
+  // Stopped before the proxies, because a Celery worker may not exit while Redis is unreachable.
+  stopFunctions.push(deployment.stopDeployment);
   const directory = await mkdtemp(join(tmpdir(), "layon-cluster-"));
   stopFunctions.push(() => rm(directory, { recursive: true }));
-  const deployment = await startDeployment();
-  stopFunctions.push(deployment.stopDeployment);
   const databaseUrl = deployment.environment.DATABASE_URL;
   const logPath = join(directory, "cluster.log");
 
@@ -147,7 +148,7 @@ export async function startCluster() {
 
 /** Also stops a cluster whose start failed halfway. */
 export async function stopCluster() {
-  for (const stopFunction of stopFunctions.splice(0).reverse()) {
+  for (const stopFunction of stopFunctions.splice(0)) {
     await stopFunction();
   }
 }
