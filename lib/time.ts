@@ -1,4 +1,5 @@
-import moment from "moment-timezone";
+// The full time zone data would add 0.7 MB to the bundle. This build covers five years on each side of its release.
+import moment from "moment-timezone/builds/moment-timezone-with-data-10-year-range";
 import "moment/locale/en-gb";
 import "moment/locale/fr";
 

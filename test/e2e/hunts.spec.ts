@@ -114,7 +114,7 @@ test("the calendar file of a duplicate keeps the local time across the end of su
 }) => {
   const organiser = await createUser();
   const huntDay = await createHuntDay(organiser, {
-    startsAt: "2032-10-24T06:00:00.000Z",
+    startsAt: "2031-10-19T06:00:00.000Z",
   });
   const page = await openPhone(organiser);
   await restartApp(page, `/hunt-days/${huntDay.id}/duplicate`);
@@ -125,6 +125,6 @@ test("the calendar file of a duplicate keeps the local time across the end of su
   await pressButton(page, "Ajouter à mon calendrier");
 
   expect(await readFile(await (await download).path(), "utf8")).toContain(
-    "DTSTART:20321031T070000Z",
+    "DTSTART:20311026T070000Z",
   );
 });
