@@ -13,6 +13,7 @@ import {
   useWindowDimensions,
   View,
 } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import RBSheet from "react-native-raw-bottom-sheet";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -52,6 +53,10 @@ export function Sheet({
   const isOpen = useRef(false);
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
+  // RBSheet avoids the keyboard with React Native's events, which on Android come from the activity's window only.
+  const androidKeyboardHeight = useKeyboardState((keyboard) =>
+    Platform.OS === "android" ? keyboard.height : 0,
+  );
   const maxHeight =
     useWindowDimensions().height - insets.top - spacing.textMargin;
   const durationMs = useReducedMotion() ? 0 : durationsMs.sheet;
@@ -100,7 +105,10 @@ export function Sheet({
       closeOnPressBack
       onClose={() => setCloseCount((count) => count + 1)}
       customStyles={{
-        wrapper: [styles.scrim, { paddingTop: insets.top }],
+        wrapper: [
+          styles.scrim,
+          { paddingTop: insets.top, paddingBottom: androidKeyboardHeight },
+        ],
         container: styles.sheet,
         draggableIcon: styles.handle,
       }}
@@ -110,9 +118,8 @@ export function Sheet({
         navigationBarTranslucent: true,
         onDismiss: Platform.select({ ios: onDismissed }),
       }}
-      // An edge-to-edge Android window does not resize for the keyboard.
       customAvoidingViewProps={{
-        behavior: "padding",
+        behavior: Platform.OS === "ios" ? "padding" : undefined,
         onAccessibilityEscape: onClose,
       }}
     >
