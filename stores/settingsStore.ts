@@ -5,6 +5,7 @@ import { createJSONStorage, persist } from "zustand/middleware";
 
 import type { BaseLayer } from "@/lib/maps/baseLayers";
 import type { Locale } from "@/lib/time";
+import { i18next } from "@/locales";
 
 interface Settings {
   locale: Locale;
@@ -28,3 +29,11 @@ export const useSettingsStore = create<Settings>()(
     skipHydration: true,
   }),
 );
+
+/** Applies the stored language in a process that the system has started without any screen. */
+export async function restoreLanguage(): Promise<void> {
+  if (!useSettingsStore.persist.hasHydrated()) {
+    await useSettingsStore.persist.rehydrate();
+    await i18next.changeLanguage(useSettingsStore.getState().locale);
+  }
+}

@@ -8,6 +8,7 @@ import { createDeviceAdapters } from "@/services/device/adapters";
 import { readAppConfiguration } from "@/services/device/configuration";
 import { defineLocationTask } from "@/services/live/defineLocationTask";
 import { createServices } from "@/services/services";
+import { restoreLanguage } from "@/stores/settingsStore";
 
 // The API runs on the computer that serves this bundle.
 const apiUrl = getDevApiUrl(
@@ -17,6 +18,6 @@ const services = createServices({
   ...createDeviceAdapters({ ...readAppConfiguration(), apiUrl }),
   identityProvider: createTestLogin(apiUrl),
 });
-defineLocationTask(services);
+defineLocationTask(services, restoreLanguage);
 
 registerRootComponent(() => <DevRoot services={services} />);
