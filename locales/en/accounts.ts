@@ -121,6 +121,8 @@ export const accounts: typeof french = {
     email_not_verified:
       "This Google account’s address is not verified. Verify it, or choose another account.",
     google_unavailable: "Google cannot be reached. Try again in a moment.",
+    server_not_configured:
+      "This build of Layon has no server address, so signing in is not possible.",
     google_not_configured:
       "This build of Layon has no Google client ID, so signing in is not possible.",
     live_hunt_in_progress:

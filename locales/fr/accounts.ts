@@ -120,6 +120,8 @@ export const accounts = {
     email_not_verified:
       "L’adresse de ce compte Google n’est pas vérifiée. Vérifiez-la, ou choisissez un autre compte.",
     google_unavailable: "Google est injoignable. Réessayez dans un instant.",
+    server_not_configured:
+      "Cette version de Layon n’a pas d’adresse de serveur : la connexion est impossible.",
     google_not_configured:
       "Cette version de Layon n’a pas d’identifiant Google : la connexion est impossible.",
     live_hunt_in_progress:

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { createAnonymousClient } from "@/services/api/anonymousClient";
 import { postGoogleSignIn } from "@/services/api/authentication";
+import { CodedError } from "@/services/api/errors";
 import type { Database } from "@/services/database/database";
 import { findProfile, storeProfile } from "@/services/database/queries/users";
 import type { Adapters } from "@/services/device/interfaces";
@@ -108,6 +109,12 @@ export function createAuthentication(
       return store.getState().session;
     },
     async signIn() {
+      if (adapters.configuration.apiUrl === "") {
+        throw new CodedError(
+          "server_not_configured",
+          "The app was built without API_URL",
+        );
+      }
       const idToken = await adapters.identityProvider.requestIdToken();
       if (idToken === null) {
         return;

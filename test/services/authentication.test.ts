@@ -2,8 +2,10 @@ import { getUnsentItems } from "@/services/database/queries/outboxItems";
 import { updateProfile } from "@/services/operations/profile";
 import {
   advanceTime,
+  createPhone,
   createServerUser,
   createSignedInPhone,
+  TEST_CONFIGURATION,
 } from "@/test/support/phone";
 
 function getStatus(phone) {
@@ -20,6 +22,15 @@ async function createPhoneWithUnsentEdit() {
   updateProfile(phone.session, { displayName: "Unsent name" });
   return phone;
 }
+
+test("signIn rejects with server_not_configured in a build without API_URL", async () => {
+  const phone = createPhone();
+  phone.adapters.configuration = { ...TEST_CONFIGURATION, apiUrl: "" };
+
+  await expect(phone.services.authentication.signIn()).rejects.toMatchObject({
+    code: "server_not_configured",
+  });
+});
 
 test("an offline start keeps the user signed in", async () => {
   const phone = await createSignedInPhone();
