@@ -1,4 +1,5 @@
 import argparse
+import logging
 import os
 import signal
 import sys
@@ -50,6 +51,8 @@ def create_temporary_settings() -> Iterator[Settings]:
                 is_rate_limit_enabled=False,
             )
         finally:
+            # The worker loops run until the process exits, and would log the loss of their connections.
+            logging.disable()
             drop_database(database_url)
 
 
