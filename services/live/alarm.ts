@@ -5,9 +5,8 @@ import type { Database } from "@/services/database/database";
 import { createLiveQuery } from "@/services/database/liveQuery";
 import { getUnacknowledgedAlerts } from "@/services/database/queries/emergencyAlerts";
 import type { EmergencyAlert } from "@/services/database/schema/alerts";
+import { watchLiveQuery } from "@/services/database/watchLiveQuery";
 import type { Session } from "@/services/session";
-
-import { watchLiveQuery } from "./watchLiveQuery";
 
 const MIN_REMINDER_INTERVAL_MS = 25 * SECOND_MS;
 

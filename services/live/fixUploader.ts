@@ -23,6 +23,8 @@ type Receipt = ApiSchemas["PositionReceipt"];
 export interface FixUploader {
   /** Sends the buffered fixes of `huntDayId`, newest first. Never rejects: a failure keeps them for the next call. */
   uploadFixes(huntDayId: string): Promise<void>;
+  /** Like uploadFixes, but sends an empty batch if no fix is buffered. */
+  requestReceipt(huntDayId: string): Promise<void>;
 }
 
 /** Stops recording and drops the buffer, because the server accepts no more positions for `huntDayId`. */
@@ -77,7 +79,7 @@ export function createFixUploader(
     const { database, sender } = session;
     // The newest fix goes alone, since a weak signal may not carry a whole batch.
     let rows = getNewestBufferedFixes(database, huntDayId, 1);
-    while (rows.length > 0) {
+    do {
       await sender.flushQueues(["emergency"]);
       const fixes = rows.map(({ lat, lon, accuracyM, recordedAt }) => ({
         lat,
@@ -89,7 +91,7 @@ export function createFixUploader(
       deleteBufferedFixes(database, rows);
       onReceipt(huntDayId, receipt);
       rows = getNewestBufferedFixes(database, huntDayId, MAX_BATCH_FIX_COUNT);
-    }
+    } while (rows.length > 0);
   }
 
   async function attemptUpload(
@@ -112,21 +114,29 @@ export function createFixUploader(
     }
   }
 
+  async function requestReceipt(huntDayId: string): Promise<void> {
+    const session = getSession();
+    if (
+      session.connectivity.getState().isConnected !== false &&
+      !runningUploads.has(huntDayId)
+    ) {
+      runningUploads.set(
+        huntDayId,
+        attemptUpload(session, huntDayId).finally(() =>
+          runningUploads.delete(huntDayId),
+        ),
+      );
+    }
+    await runningUploads.get(huntDayId);
+  }
+
   return {
+    requestReceipt,
     async uploadFixes(huntDayId) {
-      const session = getSession();
-      if (
-        session.connectivity.getState().isConnected !== false &&
-        !runningUploads.has(huntDayId)
-      ) {
-        runningUploads.set(
-          huntDayId,
-          attemptUpload(session, huntDayId).finally(() =>
-            runningUploads.delete(huntDayId),
-          ),
-        );
+      const { database } = getSession();
+      if (getNewestBufferedFixes(database, huntDayId, 1).length > 0) {
+        await requestReceipt(huntDayId);
       }
-      await runningUploads.get(huntDayId);
     },
   };
 }

@@ -15,6 +15,7 @@ import {
   type LiveHunt,
 } from "@/services/database/queries/liveHunts";
 import { deletePositionsExcept } from "@/services/database/queries/positions";
+import { watchLiveQuery } from "@/services/database/watchLiveQuery";
 import type { DevicePosition } from "@/services/device/interfaces/positionProvider";
 import { updateOwnAlertPositions } from "@/services/operations/alerts";
 import type { Session } from "@/services/session";
@@ -26,9 +27,10 @@ import { createHuntConnection } from "./huntConnection";
 import { listenToHuntEvents } from "./huntEvents";
 import { createLocationTracker, type TrackingPurpose } from "./locationTracker";
 import { convertToFix, recordFix } from "./recordFix";
-import { watchLiveQuery } from "./watchLiveQuery";
 
 const RETRY_INTERVAL_MS = 15 * SECOND_MS;
+// Shorter than the location task's 15 s, so that an early call is not skipped.
+const MIN_RECEIPT_INTERVAL_MS = 12 * SECOND_MS;
 
 /** Makes the location task, the rooms, the uploads and the alarm follow the database, with or without a screen. */
 export interface LiveService {
@@ -53,6 +55,7 @@ export function createLiveService(
   const tracker = createLocationTracker(getSession);
   const uploader = createFixUploader(getSession, handleReceipt);
   let isStarted = false;
+  let receiptRequestedAtMs = 0;
 
   function handleReceipt(
     huntDayId: string,
@@ -149,6 +152,14 @@ export function createLiveService(
     };
   }
 
+  /** In the background only a receipt delivers an alert, so a stationary phone does not wait 60 s for its next fix. */
+  function isReceiptDue(): boolean {
+    return (
+      !getSession().connectivity.getState().isForeground &&
+      Math.abs(Date.now() - receiptRequestedAtMs) >= MIN_RECEIPT_INTERVAL_MS
+    );
+  }
+
   async function handlePositions(positions: DevicePosition[]): Promise<void> {
     const session = getSession();
     const { connectivity, sender } = session;
@@ -167,8 +178,9 @@ export function createLiveService(
 
     const wasServerReachable = connectivity.getState().isServerReachable;
     const recordedFixes = fixes.filter((fix) => recordFix(session, hunt, fix));
-    if (recordedFixes.length > 0) {
-      await uploader.uploadFixes(hunt.id);
+    if (recordedFixes.length > 0 || isReceiptDue()) {
+      receiptRequestedAtMs = Date.now();
+      await uploader.requestReceipt(hunt.id);
     }
     await alarm.updateSignals();
     const { isForeground, isServerReachable } = connectivity.getState();

@@ -188,6 +188,28 @@ describe("receiving in the background", () => {
     ]);
   });
 
+  test("a stationary phone is notified after 15 s, before its next fix is due", async () => {
+    const { organiser, huntDayId, deliverPositions, notifier } =
+      await createBackgroundPhone();
+    await deliverPositions(1, { isMoving: false });
+    await createAlert(organiser, huntDayId);
+
+    await deliverPositions(1, { isMoving: false });
+
+    expect(notifier.isNotificationVisible).toBe(true);
+  });
+
+  test("a stationary phone that gets a position each second sends one request per 12 s", async () => {
+    const { phone, huntDayId, deliverPositions } =
+      await createBackgroundPhone();
+
+    await deliverPositions(60, { intervalS: 1, isMoving: false });
+
+    expect(
+      phone.getRequests("POST", `/hunt-days/${huntDayId}/positions`),
+    ).toHaveLength(5);
+  });
+
   test("an alert is notified before the start has reached the server", async () => {
     const { organiser, huntDayId, deliverPositions, notifier } =
       await createBackgroundPhone(createAcceptedHuntDay);

@@ -97,6 +97,6 @@ group_committer = GroupCommitter[FixBatch, Row[Any]](
 
 def commit_fix_batch(batch: FixBatch) -> Row[Any] | None:
     """Commit batch if its hunt accepts fixes. Returns the hunt's columns, or None if the user is no participant."""
-    # A statement costs much more CPU than a row, so single fixes share one. A backlog would delay its group.
-    hunt = group_committer.submit_item(batch) if len(batch["fixes"]) == 1 else None
+    # A statement costs much more CPU than a row, so batches of 0 or 1 fix share one. A backlog would delay them.
+    hunt = group_committer.submit_item(batch) if len(batch["fixes"]) <= 1 else None
     return hunt or execute_insert(WAITING_INSERT, [batch]).get(0)

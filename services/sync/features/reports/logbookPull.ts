@@ -1,6 +1,7 @@
 import type { ApiSchemas } from "@/services/api/types";
 import { createLiveQuery } from "@/services/database/liveQuery";
 import { getOutdatedOutings } from "@/services/database/queries/logbook";
+import { watchLiveQuery } from "@/services/database/watchLiveQuery";
 import type { Session } from "@/services/session";
 import { createHistoryPull } from "@/services/sync/features/live/historyPull";
 import type { Pull } from "@/services/sync/types";
@@ -41,12 +42,5 @@ export function watchOutdatedOutings({
   const query = createLiveQuery(database, () =>
     JSON.stringify(getOutdatedOutings(database, clock.getTimeMs())),
   );
-  let previousResult = query.getSnapshot();
-  return query.subscribe(() => {
-    const result = query.getSnapshot();
-    if (result !== previousResult) {
-      previousResult = result;
-      void pulls.runPull(logbookPull);
-    }
-  });
+  return watchLiveQuery(query, () => pulls.runPull(logbookPull));
 }
