@@ -1,7 +1,8 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, type Ref, useState } from "react";
 import { StyleSheet } from "react-native";
 import {
   KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
 } from "react-native-keyboard-controller";
 
@@ -14,16 +15,22 @@ interface Props {
   children: ReactNode;
   /** The main button. */
   footer: ReactNode;
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** Scrolling fields and a pinned button. The focused field and the button stay above the keyboard. */
-export function FormBody({ children, footer }: Props): ReactNode {
+export function FormBody({
+  children,
+  footer,
+  scrollViewRef,
+}: Props): ReactNode {
   const bottomPadding = useBottomPadding();
   const [footerHeight, setFooterHeight] = useState(0);
 
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={footerHeight + spacing.textMargin}
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}

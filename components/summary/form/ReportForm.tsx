@@ -1,4 +1,10 @@
-import { type ReactNode, useState } from "react";
+import {
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from "react";
 import {
   Controller,
   FormProvider,
@@ -6,6 +12,7 @@ import {
   useWatch,
 } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { Button } from "@/components/common/Button";
 import { Field } from "@/components/common/Field";
@@ -48,6 +55,7 @@ export function ReportForm({
   onSave,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [isSearchVisible, setIsSearchVisible] = useState(false);
   const { form, submitForm } = useDraftForm<DetailedReportFormValues>({
     draftKey,
@@ -60,14 +68,24 @@ export function ReportForm({
   });
   const { control } = form;
   const kind = useWatch({ control, name: "kind" });
-  const { errors } = useFormState({ control });
+  const { errors, submitCount } = useFormState({ control });
+  const hasHarvestError = Boolean(errors.weight ?? errors.tagNumber);
   // An invalid field stays visible after `kind` changes, since it still blocks the save.
-  const hasHarvestFields =
-    canBeHarvested(kind) || Boolean(errors.weight ?? errors.tagNumber);
+  const hasHarvestFields = canBeHarvested(kind) || hasHarvestError;
   const sexOptions = SEX_CHOICES.map((value) => ({
     value,
     label: t(`summary.sex.${value}`),
   }));
+
+  // The form is taller than a phone. The harvest fields are at its end, and the required ones at its start.
+  const scrollToError = useEffectEvent(() => {
+    if (hasHarvestError) {
+      scrollViewRef.current?.scrollToEnd();
+    } else if (errors.hunter ?? errors.position ?? errors.species) {
+      scrollViewRef.current?.scrollTo({ y: 0 });
+    }
+  });
+  useEffect(() => scrollToError(), [submitCount]);
 
   function selectSpecies(species: string): void {
     form.setValue("species", species, { shouldValidate: true });
@@ -78,6 +96,7 @@ export function ReportForm({
     <Screen backgroundColor="surface">
       <ScreenHeader title={title} backKind="close" hasOfflineBanner={false} />
       <FormBody
+        scrollViewRef={scrollViewRef}
         footer={
           <Button label={t("common.actions.save")} onPress={submitForm} />
         }
