@@ -1,6 +1,6 @@
 import { useKeepAwake } from "expo-keep-awake";
 import { type ReactNode, useEffect, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -90,25 +90,29 @@ export function LiveHuntScreen({ hunt }: { hunt: LiveHunt }): ReactNode {
             onTitlePress={() => setVisibleSheet("participants")}
           />
           <AlertBars isFloating />
-          {!isChatExpanded && <NoNetworkNotice />}
-          {!isChatExpanded && <SharingNotice hunt={hunt} />}
-          {!isChatExpanded && <DrivePill hunt={hunt} />}
-          {!isChatExpanded && ownAssignments.length > 0 && (
-            <LiveStandCard
-              assignments={ownAssignments}
-              timeZone={hunt.timeZone}
-            />
-          )}
         </View>
-        <View style={styles.mapArea}>
-          {!isChatExpanded && (
-            <MapControls
-              mapRef={mapRef}
-              territoryId={hunt.territoryId}
-              style={styles.controls}
-            />
-          )}
-        </View>
+        {!isChatExpanded && (
+          <>
+            <ScrollView
+              alwaysBounceVertical={false}
+              style={styles.noticeScrollView}
+              contentContainerStyle={styles.notices}
+            >
+              <NoNetworkNotice />
+              <SharingNotice hunt={hunt} />
+              <DrivePill hunt={hunt} />
+              {ownAssignments.length > 0 && (
+                <LiveStandCard
+                  assignments={ownAssignments}
+                  timeZone={hunt.timeZone}
+                />
+              )}
+            </ScrollView>
+            <View style={styles.mapArea}>
+              <MapControls mapRef={mapRef} territoryId={hunt.territoryId} />
+            </View>
+          </>
+        )}
         <ChatDrawer
           huntDayId={hunt.id}
           isExpanded={isChatExpanded}
@@ -137,13 +141,32 @@ export function LiveHuntScreen({ hunt }: { hunt: LiveHunt }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: "absolute", inset: 0, pointerEvents: "box-none" },
+  overlay: {
+    position: "absolute",
+    inset: 0,
+    justifyContent: "space-between",
+    pointerEvents: "box-none",
+  },
   header: {
     gap: spacing.gap,
     paddingHorizontal: OVERLAY_MARGIN,
     paddingVertical: spacing.gap,
     pointerEvents: "box-none",
   },
-  mapArea: { flexGrow: 1, pointerEvents: "box-none" },
-  controls: { position: "absolute", right: OVERLAY_MARGIN, bottom: 20 },
+  // On a small phone the notices scroll, so that they cover neither the whole map nor the drawer's buttons.
+  noticeScrollView: { flexGrow: 0 },
+  notices: {
+    gap: spacing.gap,
+    paddingHorizontal: OVERLAY_MARGIN,
+    paddingBottom: OVERLAY_MARGIN,
+  },
+  mapArea: {
+    flexGrow: 1,
+    alignItems: "flex-end",
+    justifyContent: "flex-end",
+    paddingHorizontal: OVERLAY_MARGIN,
+    paddingTop: spacing.gap,
+    paddingBottom: 20,
+    pointerEvents: "box-none",
+  },
 });

@@ -96,7 +96,9 @@ export function Drawer({
     });
 
   return (
-    <Animated.View style={[styles.drawer, heightStyle]}>
+    <Animated.View
+      style={[styles.drawer, isExpanded && styles.expandedDrawer, heightStyle]}
+    >
       <GestureDetector gesture={Gesture.Race(dragGesture, tapGesture)}>
         <View
           accessible
@@ -144,12 +146,13 @@ export function Drawer({
 
 const styles = StyleSheet.create({
   drawer: {
-    flexShrink: 1,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
     ...floatingShadow,
   },
+  // The keyboard takes part of its height.
+  expandedDrawer: { flexShrink: 1 },
   handleArea: {
     height: COLLAPSED_HANDLE_HEIGHT,
     alignItems: "center",
