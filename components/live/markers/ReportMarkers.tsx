@@ -10,6 +10,7 @@ import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
 import { useLocale } from "@/hooks/useLocale";
 import { formatTime } from "@/lib/formatting";
 import { toPosition } from "@/lib/geometry/positions";
+import { formatSearchOutcome } from "@/lib/reports/formatting";
 import { formatAnimalCount, formatReportKind } from "@/lib/species";
 import {
   getReports,
@@ -39,10 +40,13 @@ const DOT_LAYERS: ShapeLayer[] = [
 function ReportMarker({ report }: { report: ReportView }): ReactNode {
   const time = formatTime(report.createdAt, useLocale());
   const [isDetailed, setIsDetailed] = useState(false);
+  const outcome = report.searchOutcome
+    ? formatSearchOutcome(report.searchOutcome)
+    : formatReportKind(report.kind);
   const caption = isDetailed ? (
     <MapLabel title={formatAnimalCount(report)} detail={time} />
   ) : (
-    report.kind !== "seen" && <MapLabel title={formatReportKind(report.kind)} />
+    report.kind !== "seen" && <MapLabel title={outcome} />
   );
 
   return (
