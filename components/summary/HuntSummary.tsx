@@ -6,12 +6,13 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/common/Button";
 import { ButtonRow } from "@/components/common/ButtonRow";
+import { CardStack } from "@/components/common/CardStack";
+import { LoadFallback } from "@/components/common/LoadFallback";
 import { Notice } from "@/components/common/Notice";
 import { PinnedFooter } from "@/components/common/PinnedFooter";
 import { RoundButton } from "@/components/common/RoundButton";
 import { Screen } from "@/components/common/Screen";
 import { ScreenHeader } from "@/components/common/ScreenHeader";
-import { HuntDayFallback } from "@/components/hunts/HuntDayFallback";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
 import { useLocale } from "@/hooks/useLocale";
@@ -48,7 +49,14 @@ export function HuntSummary({ huntDay }: { huntDay: HuntDayView }): ReactNode {
     loadState.status === "loaded" ||
     loadState.status === "offline";
   if (!isUsable) {
-    return <HuntDayFallback loadState={loadState} />;
+    return (
+      <Screen>
+        <ScreenHeader title={t("summary.title")} />
+        <CardStack>
+          <LoadFallback loadState={loadState} />
+        </CardStack>
+      </Screen>
+    );
   }
 
   return (

@@ -1,5 +1,6 @@
 import * as v from "valibot";
 
+import type { Report } from "@/lib/reports/types";
 import {
   getSpeciesChoice,
   isReportKindAllowed,
@@ -8,7 +9,6 @@ import {
 } from "@/lib/species";
 import type { Locale } from "@/lib/time";
 import { i18next } from "@/locales";
-import type { Report } from "@/lib/reports/types";
 
 import { createTextSchema } from "./text";
 

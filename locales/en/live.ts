@@ -57,7 +57,6 @@ export const live: typeof french = {
   participants: {
     title: "Participants",
     ownName: "{{name}} (you)",
-    age: "{{age}} ago",
     marker: "{{name}}, {{age}} ago",
     staleMarker: "{{name}}, old position, {{age}} ago",
     stale: "old position",

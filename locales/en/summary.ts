@@ -21,7 +21,6 @@ export const summary: typeof french = {
     message: "Add what was seen or shot, for yourself or for another hunter.",
   },
   search: {
-    title: "Search",
     openCount_one: "{{count}} wounded animal to search for",
     openCount_other: "{{count}} wounded animals to search for",
     open: "To search for",
@@ -45,7 +44,7 @@ export const summary: typeof french = {
     hunterSearch: "Hunter’s name",
     otherHunter: "Choose “{{name}}”",
     guest: "No Layon account",
-    place: "Place on the map",
+    selectPosition: "Place on the map",
     positionRequired: "Place the animal on the map.",
     weight: "Weight in kg (optional)",
     invalidWeight:

@@ -57,7 +57,6 @@ export const live = {
   participants: {
     title: "Participants",
     ownName: "{{name}} (vous)",
-    age: "il y a {{age}}",
     marker: "{{name}}, il y a {{age}}",
     staleMarker: "{{name}}, position ancienne, il y a {{age}}",
     stale: "position ancienne",

@@ -21,7 +21,6 @@ export const summary = {
       "Ajoutez ce qui a été vu ou prélevé, pour vous ou pour un autre chasseur.",
   },
   search: {
-    title: "Recherche",
     openCount_one: "{{count}} animal blessé à rechercher",
     openCount_other: "{{count}} animaux blessés à rechercher",
     open: "À rechercher",
@@ -45,7 +44,7 @@ export const summary = {
     hunterSearch: "Nom du chasseur",
     otherHunter: "Choisir « {{name}} »",
     guest: "Sans compte Layon",
-    place: "Placer sur la carte",
+    selectPosition: "Placer sur la carte",
     positionRequired: "Placez l’animal sur la carte.",
     weight: "Poids en kg (facultatif)",
     invalidWeight:

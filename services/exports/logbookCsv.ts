@@ -1,6 +1,7 @@
 import Papa from "papaparse";
 
 import { getLocalDate } from "@/lib/calendar";
+import { formatSearchOutcome } from "@/lib/reports/formatting";
 import {
   formatReportKind,
   formatSpecies,
@@ -10,8 +11,6 @@ import type { Locale } from "@/lib/time";
 import { i18next } from "@/locales";
 import type { ReportView } from "@/services/database/queries/animalReports";
 import type { Outing } from "@/services/database/queries/logbook";
-
-import { formatSearchOutcome } from "@/lib/reports/formatting";
 
 const COLUMNS = [
   "date",

@@ -1,13 +1,13 @@
 import { getLocalDate } from "@/lib/calendar";
 import { createFileName } from "@/lib/fileNames";
-import { renderRegister } from "@/services/exports/register/renderRegister";
-import { createLogbookCsv } from "@/services/exports/logbookCsv";
 import { formatSeason } from "@/lib/reports/seasons";
 import type { Locale } from "@/lib/time";
 import { i18next } from "@/locales";
 import type { HuntDayView } from "@/services/database/queries/huntDays";
 import { getHuntRegister } from "@/services/database/queries/huntRegister";
 import type { Outing } from "@/services/database/queries/logbook";
+import { createLogbookCsv } from "@/services/exports/logbookCsv";
+import { renderRegister } from "@/services/exports/register/renderRegister";
 import type { Session } from "@/services/session";
 
 export async function exportRegister(

@@ -10,7 +10,7 @@ import {
   updateSharing,
 } from "@/services/database/queries/liveHunts";
 import type { Session } from "@/services/session";
-import { sendMessageHandler } from "@/services/sync/features/live/entryHandlers";
+import { sendMessageHandler } from "@/services/sync/features/live/handlers";
 import { enqueueWrite } from "@/services/sync/outbox";
 
 import { parseInput } from "./parseInput";

@@ -33,10 +33,8 @@ export function ChatComposer({ huntDayId }: { huntDayId: string }): ReactNode {
     draftKey: `liveMessage:${huntDayId}`,
     schema: messageFormSchema,
     defaultValues: { text: "" },
-    onSubmit({ text }) {
-      sendMessage(session, huntDayId, text);
-      form.reset({ text: "" });
-    },
+    shouldResetAfterSubmit: true,
+    onSubmit: ({ text }) => sendMessage(session, huntDayId, text),
   });
   const { field, fieldState } = useController({
     control: form.control,

@@ -50,11 +50,11 @@ export function ReportSheet({ hunt, isVisible, onClose }: Props): ReactNode {
     draftKey: `animalReport:${hunt.id}`,
     schema: reportFormSchema,
     defaultValues: DEFAULT_VALUES,
+    shouldResetAfterSubmit: true,
     onSubmit(values) {
       if (coordinateRef.current) {
         reportAnimal(session, hunt.id, values, coordinateRef.current);
         session.adapters.haptics.playLightImpact();
-        form.reset(DEFAULT_VALUES);
         onClose();
       }
     },

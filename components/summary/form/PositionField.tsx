@@ -29,7 +29,9 @@ export function PositionField({ control, territoryId }: Props): ReactNode {
       <RowGroup isOutlined>
         <ListRow
           title={
-            position ? formatCoordinate(position) : t("summary.form.place")
+            position
+              ? formatCoordinate(position)
+              : t("summary.form.selectPosition")
           }
           titleColor={position ? "text" : "primary"}
           subtitle={t("summary.columns.position")}

@@ -1,6 +1,6 @@
 import type { FeatureSync } from "@/services/sync/types";
 
-import { sendMessageHandler } from "./live/entryHandlers";
+import { sendMessageHandler } from "./live/handlers";
 
 export const liveSync: FeatureSync = {
   handlers: [sendMessageHandler],
