@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import NotRequired, TypedDict
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import or_, select
 
 from layon.accounts.models import User
 from layon.authorization.hunts import is_hunt_participant
@@ -178,3 +178,28 @@ def delete_report(user: User, report_id: UUID) -> AnimalReport:
         require_editor(user, report_id)
         update_report(report, hunt_day, TOMBSTONE_VALUES)
     return report
+
+
+def release_reports(user: User, anonymous_user: User) -> None:
+    """Remove user from every report, before their account is deleted. Each change reaches the other phones.
+
+    A report that user wrote about themself becomes a tombstone. The others stay in their hunt's totals.
+    """
+    rows = db.session.execute(
+        select(AnimalReport, HuntDay)
+        .join(HuntDay)
+        .where(or_(AnimalReport.user_id == user.id, AnimalReport.hunter_id == user.id))
+        # A hunt that user still organises is deleted with the account.
+        .where(HuntDay.organiser_id != user.id)
+        .order_by(HuntDay.id)
+        .with_for_update(of=HuntDay, key_share=True)
+    ).all()
+    for report, hunt_day in rows:
+        is_author = report.user_id == user.id
+        is_hunter = report.hunter_id == user.id
+        if is_author and is_hunter:
+            update_report(report, hunt_day, {"user": anonymous_user, **TOMBSTONE_VALUES})
+        elif is_author:
+            update_report(report, hunt_day, {"user": anonymous_user, "note": None})
+        else:
+            update_report(report, hunt_day, {"hunter_id": None})

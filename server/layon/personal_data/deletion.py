@@ -18,6 +18,7 @@ from layon.hunts.models import HuntDay, HuntState, InvitationStatus
 from layon.hunts.notifications import create_hunt_notifications
 from layon.hunts.transitions import cancel_hunt_day
 from layon.live.changes import record_hunt_change
+from layon.live.reports import release_reports
 from layon.media.models import Media
 from layon.media.storage import delete_media_files
 from layon.notifications.models import Notification, NotificationKind
@@ -27,7 +28,7 @@ from layon.territories.access import announce_territory_change
 from layon.territories.models import ShareRole, Territory, TerritoryRole, TerritoryShare
 from layon.territories.sharing import delete_share, revoke_link
 
-ANONYMOUS_ORGANISER_NAMES = {Locale.FR: "Compte supprimé", Locale.EN: "Deleted account"}
+ANONYMOUS_USER_NAMES = {Locale.FR: "Compte supprimé", Locale.EN: "Deleted account"}
 
 
 def delete_account(user: User) -> None:
@@ -38,6 +39,7 @@ def delete_account(user: User) -> None:
 
     delete_sent_notifications(user)
     release_hunt_days(user)
+    release_reports(user, build_anonymous_user(user.locale))
     leave_all_groups(user)
     release_territories(user)
     request_pull(db.session.scalars(select_friend_ids(user.id)))
@@ -96,7 +98,7 @@ def build_anonymous_user(locale: Locale) -> User:
     return User(
         google_subject=f"deleted:{uuid4()}",
         email="",
-        display_name=ANONYMOUS_ORGANISER_NAMES[locale],
+        display_name=ANONYMOUS_USER_NAMES[locale],
         is_mail_enabled=False,
         created_at=get_current_time(),
     )

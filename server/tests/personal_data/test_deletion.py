@@ -31,6 +31,13 @@ def get_notification_kinds(client, user):
     return [entry["kind"] for entry in client.get("/notifications", headers=create_auth_headers(user)).json]
 
 
+def fetch_changed_report(client, hunt_day):
+    """Return the one report that a phone at revision 1 receives."""
+    path = f"/hunt-days/{hunt_day.id}/history?afterRevision=1"
+    [report] = client.get(path, headers=create_auth_headers(hunt_day.organiser)).json["reports"]
+    return report
+
+
 def test_every_foreign_key_has_deletion_rule():
     foreign_keys = [key for table in Base.metadata.tables.values() for key in table.foreign_keys]
 
@@ -129,14 +136,60 @@ def test_past_hunt_that_never_started_is_not_cancelled(client):
     assert get_notification_kinds(client, invitation.user) == []
 
 
-def test_past_hunt_keeps_reports_of_other_hunters_only(client):
+def test_past_hunt_keeps_reports_of_invitees(client):
     invitation = InvitationFactory(hunt_day__state=HuntState.ENDED)
-    AnimalReportFactory(hunt_day=invitation.hunt_day, user=invitation.user)
-    AnimalReportFactory(hunt_day=invitation.hunt_day, user=invitation.hunt_day.organiser)
+    report = AnimalReportFactory(hunt_day=invitation.hunt_day, user=invitation.user)
 
     delete_account(client, invitation.hunt_day.organiser)
 
-    assert count_rows(AnimalReport) == count_rows(AnimalReport, AnimalReport.user_id == invitation.user_id) == 1
+    assert not reload_row(report).is_deleted
+
+
+def test_own_report_reaches_other_phones_as_tombstone(client):
+    invitation = InvitationFactory(hunt_day__state=HuntState.ENDED, hunt_day__revision=1)
+    hunt_day = invitation.hunt_day
+    AnimalReportFactory(hunt_day=hunt_day, user=invitation.user)
+
+    delete_account(client, invitation.user)
+
+    assert fetch_changed_report(client, hunt_day)["isDeleted"]
+
+
+def test_report_on_behalf_of_another_hunter_stays_without_author_or_note(client):
+    invitation = InvitationFactory(hunt_day__state=HuntState.ENDED, hunt_day__revision=1)
+    hunt_day = invitation.hunt_day
+    AnimalReportFactory(hunt_day=hunt_day, user=invitation.user, hunter=hunt_day.organiser, note="Au gros chêne")
+
+    delete_account(client, invitation.user)
+
+    report = fetch_changed_report(client, hunt_day)
+    assert (report["isDeleted"], report["user"]["displayName"], report["note"]) == (False, "Compte supprimé", None)
+
+
+def test_report_by_another_author_stays_without_hunter(client):
+    invitation = InvitationFactory(hunt_day__state=HuntState.ENDED, hunt_day__revision=1)
+    hunt_day = invitation.hunt_day
+    AnimalReportFactory(hunt_day=hunt_day, hunter=invitation.user)
+
+    delete_account(client, invitation.user)
+
+    report = fetch_changed_report(client, hunt_day)
+    assert (report["isDeleted"], report["hunter"]) == (False, None)
+
+
+def test_report_that_organiser_wrote_for_a_guest_stays(client):
+    hunt_day = InvitationFactory(hunt_day__state=HuntState.ENDED).hunt_day
+    report = AnimalReportFactory(hunt_day=hunt_day, hunter=None, guest_name="René Faure")
+
+    delete_account(client, hunt_day.organiser)
+
+    assert reload_row(report).guest_name == "René Faure"
+
+
+def test_reports_of_hunt_without_invitees_leave_no_anonymous_user(client):
+    delete_account(client, AnimalReportFactory(hunt_day=HuntDayFactory(state=HuntState.ENDED)).user)
+
+    assert (count_rows(AnimalReport), count_rows(User)) == (0, 0)
 
 
 def test_past_hunt_loses_name_and_notes_of_organiser(client):
