@@ -61,7 +61,7 @@ export function SharingNotice({ hunt }: { hunt: LiveHunt }): ReactNode {
     onPress: () => void Linking.openSettings(),
   };
 
-  if (permission === null || hunt.sharing === "unanswered") {
+  if (permission === null) {
     return null;
   }
   if (!isLocationPermitted(permission)) {
@@ -77,7 +77,7 @@ export function SharingNotice({ hunt }: { hunt: LiveHunt }): ReactNode {
     return (
       <ActionNotice
         icon={PauseCircleIcon}
-        message={`${t("live.notices.paused")} ${t("alerts.reception.notSharing")}`}
+        message={`${t("live.notices.notSharing")} ${t("alerts.reception.notSharing")}`}
         action={shareAction}
       />
     );

@@ -48,7 +48,7 @@ export const live: typeof french = {
     waiting:
       "Waiting for the organiser to start. Nobody sees your position yet.",
     viewOnly: "View only: without location access, the others cannot see you.",
-    paused: "Sharing is paused: the others do not see you move.",
+    notSharing: "Position not shared: the others do not see you move.",
     approximate:
       "Approximate location: turn on precise location in the settings.",
     searching:

@@ -48,7 +48,7 @@ export const live = {
       "En attente du lancement par l’organisateur. Personne ne voit encore votre position.",
     viewOnly:
       "Lecture seule : sans accès à votre position, les autres ne vous voient pas.",
-    paused: "Partage en pause : les autres ne vous voient pas bouger.",
+    notSharing: "Position non partagée : les autres ne vous voient pas bouger.",
     approximate:
       "Position approximative : activez la position exacte dans les réglages.",
     searching:
