@@ -35,6 +35,9 @@ export function FeatureIcon({
   const category = feature.category ?? "other";
   const CategoryIcon = FEATURE_CATEGORY_ICONS[category];
   const isStand = category === "stand";
+  // On a map, a filled round marker is a person, so a point of interest is a white square.
+  const isInverted = isFloating && !isStand;
+  const categoryColor = categoryColors[category];
   return (
     <View
       style={[
@@ -43,8 +46,8 @@ export function FeatureIcon({
         {
           minWidth: size,
           height: size,
-          borderRadius: isStand ? size / 3 : size / 2,
-          backgroundColor: categoryColors[category],
+          borderRadius: size / 3,
+          backgroundColor: isInverted ? colors.surface : categoryColor,
         },
       ]}
     >
@@ -62,9 +65,9 @@ export function FeatureIcon({
         </AppText>
       ) : (
         <CategoryIcon
-          size={size * 0.54}
+          size={size * (isInverted ? 0.7 : 0.54)}
           weight={isStand ? "bold" : "fill"}
-          color={colors.surface}
+          color={isInverted ? categoryColor : colors.surface}
         />
       )}
     </View>

@@ -13,8 +13,7 @@ import { FeatureIcon } from "./FeatureIcon";
 import { MapLabel } from "./MapLabel";
 import { MapMarker } from "./MapMarker";
 
-const STAND_SIZE = 26;
-const POINT_SIZE = 34;
+const ICON_SIZE = 26;
 
 interface Props {
   feature: MapFeature;
@@ -48,11 +47,7 @@ export const FeatureMarker = memo(function FeatureMarker({
             )}
           />
         ) : (
-          <FeatureIcon
-            feature={feature}
-            isFloating
-            size={feature.category === "stand" ? STAND_SIZE : POINT_SIZE}
-          />
+          <FeatureIcon feature={feature} isFloating size={ICON_SIZE} />
         )}
       </View>
     </MapMarker>
