@@ -21,6 +21,7 @@ import { getShareKey } from "@/services/sync/features/territories/keys";
 import type { FakeServer } from "@/test/fakeServer/fakeServer";
 
 export const WALL = { filter: "all" } as const;
+export const INITIAL_VALUE = "created";
 const MAX_POST_COUNT = 100;
 
 export interface Write {

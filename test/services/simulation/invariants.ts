@@ -10,6 +10,7 @@ import {
   getPhoneFacts,
   getServerFacts,
   getSubjectFacts,
+  INITIAL_VALUE,
   type Write,
 } from "./facts";
 import type { SimulatedPhone } from "./simulatedPhone";
@@ -20,6 +21,15 @@ function isApplied({ subject, fact, parentSubject }: Write, facts: string[]) {
     parentSubject && getSubjectFacts(facts, parentSubject).length === 0;
   return (
     isParentDeleted || getSubjectFacts(facts, subject).join() === (fact ?? "")
+  );
+}
+
+/** A creation whose response was lost may already show another user's edit. */
+function isVisible(write: Write, facts: string[]) {
+  const isCreation = write.fact === `${write.subject}=${INITIAL_VALUE}`;
+  return (
+    isApplied(write, facts) ||
+    (isCreation && getSubjectFacts(facts, write.subject).length === 1)
   );
 }
 
@@ -45,7 +55,7 @@ function getAllServerFacts(phones: SimulatedPhone[]) {
 export function expectUnsentWritesVisible(phone: SimulatedPhone) {
   const writes = getUnsentWrites(phone).filter((write) => !write.isDiscarded);
   const facts = writes.length > 0 ? getPhoneFacts(phone.session) : [];
-  const hiddenWrites = writes.filter((write) => !isApplied(write, facts));
+  const hiddenWrites = writes.filter((write) => !isVisible(write, facts));
   expect({ hiddenWrites }).toEqual({ hiddenWrites: [] });
 }
 

@@ -12,7 +12,7 @@ import { advanceTime, createServerUser } from "@/test/support/phone";
 
 import { getFailedItems, runScreenPulls } from "./actions/sync";
 import { installProcessTimers } from "./appProcess";
-import { getSubject } from "./facts";
+import { getSubject, INITIAL_VALUE } from "./facts";
 import { RELIABLE_EXCHANGE } from "./faultyTransport";
 import * as invariants from "./invariants";
 import { ACTIONS, type Scenario, type Step, USER_NAMES } from "./scenario";
@@ -95,7 +95,8 @@ async function runStep(
       session: phone.session,
       otherUser: getUserSummary(phone.server, otherPhone.user.id),
       pickOne,
-      createFact: (subjectPrefix) => `${subjectPrefix}${stepIndex}=created`,
+      createFact: (subjectPrefix) =>
+        `${subjectPrefix}${stepIndex}=${INITIAL_VALUE}`,
       changeFact: (fact) => `${getSubject(fact)}=edit${stepIndex}`,
     }),
   );
