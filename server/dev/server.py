@@ -2,6 +2,7 @@ import argparse
 import logging
 import os
 import signal
+import socket
 import sys
 from collections.abc import Iterator
 from contextlib import contextmanager, nullcontext
@@ -80,6 +81,8 @@ def serve_app(settings: Settings, arguments: argparse.Namespace) -> None:
     host = os.environ.get("API_HOST", "127.0.0.1")
     server = WSGIServer((host, int(os.environ.get("API_PORT", "8000"))), app, log=None)
     server.start()
+    # gevent writes headers and body separately, which Nagle's algorithm delays on a reused connection.
+    server.socket.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         gevent.signal_handler(signal_number, server.stop)
 
