@@ -1,5 +1,6 @@
 import type { Position } from "geojson";
 
+import { findOutsideHoleVertices } from "@/lib/geometry/holes";
 import { closeRing, getPolygons } from "@/lib/geometry/positions";
 import type { AreaGeometry, FeatureGeometry } from "@/lib/geometry/types";
 import {
@@ -14,7 +15,6 @@ import {
   EMPTY_DRAWING,
   getPartIndex,
   getVertices,
-  isInsideRing,
 } from "./drawing";
 
 export interface DrawingError {
@@ -52,17 +52,6 @@ export function convertToAreaGeometry(drawing: Drawing): AreaGeometry {
   return polygons.length === 1
     ? { type: "Polygon", coordinates: polygons[0] }
     : { type: "MultiPolygon", coordinates: polygons };
-}
-
-/** Returns the first outside vertex of each hole that leaves its part. Such a hole would falsify the area. */
-function findOutsideHoleVertices(geometry: FeatureGeometry): Position[] {
-  return getPolygons(geometry)
-    .flatMap(([outerRing, ...holes]) =>
-      holes.map((hole) =>
-        hole.find((vertex) => !isInsideRing(vertex, outerRing)),
-      ),
-    )
-    .filter((vertex) => vertex !== undefined);
 }
 
 export function validateDrawing(

@@ -1,7 +1,7 @@
-import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
 import type { Position } from "geojson";
 
-import { closeRing, isSamePosition } from "@/lib/geometry/positions";
+import { isInsideRing } from "@/lib/geometry/holes";
+import { isSamePosition } from "@/lib/geometry/positions";
 
 export interface DrawingRing {
   /** Without the closing position. */
@@ -31,16 +31,6 @@ export const EMPTY_DRAWING: Drawing = {
 
 export function getVertices(drawing: Drawing): Position[] {
   return drawing.rings.flatMap((ring) => ring.vertices);
-}
-
-export function isInsideRing(
-  position: Position,
-  vertices: Position[],
-): boolean {
-  return booleanPointInPolygon(position, {
-    type: "Polygon",
-    coordinates: [closeRing(vertices)],
-  });
 }
 
 /** Returns the index of the outer ring of `ringIndex`: for a hole, the earlier part that contains it, or else the first part. */

@@ -3,6 +3,10 @@ import type { Geometry, LineString, Point, Polygon, Position } from "geojson";
 import { getAreaHectares } from "../geometry/area";
 import { getGeometryBounds } from "../geometry/bounds";
 import { getDistanceM } from "../geometry/direction";
+import {
+  findOutsideHoleVertices,
+  separateDisjointRings,
+} from "../geometry/holes";
 import { closeRing, toCoordinate } from "../geometry/positions";
 import type { FeatureGeometry } from "../geometry/types";
 import { validateGeometry } from "../geometry/validation";
@@ -92,10 +96,16 @@ function mergePolygons(polygons: Polygon[]): FeatureGeometry[] {
   return [{ type: "MultiPolygon", coordinates }];
 }
 
+function checkHoles(geometry: FeatureGeometry): Conversion {
+  return findOutsideHoleVertices(geometry).length > 0
+    ? { skipReason: "hole_outside" }
+    : { geometry };
+}
+
 function checkGeometry(geometry: FeatureGeometry): Conversion {
   const validation = validateGeometry(geometry);
   if (validation.isValid) {
-    return { geometry: validation.geometry };
+    return checkHoles(separateDisjointRings(validation.geometry));
   }
   const { east, north } = getGeometryBounds(geometry);
   const isProjected = Math.max(east, north) >= MIN_PROJECTED_ORDINATE;

@@ -21,6 +21,7 @@ export interface ParsedFeature extends MapFileFeature {
 
 export type SkipReason =
   | InvalidGeometryReason
+  | "hole_outside"
   | "projected_coordinates"
   | "open_line"
   | "no_geometry"

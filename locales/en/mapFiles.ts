@@ -73,6 +73,7 @@ export const mapFiles: typeof french = {
     too_few_vertices: "This outline has fewer than 3 points",
     too_many_vertices: "This outline has more than 10,000 points",
     zero_area: "This outline has no area",
+    hole_outside: "An excluded area crosses this outline",
     invalid_coordinates: "Its coordinates are unreadable or off the map",
     projected_coordinates:
       "Its coordinates are in metres, with no projection given",

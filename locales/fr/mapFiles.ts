@@ -77,6 +77,7 @@ export const mapFiles = {
     too_few_vertices: "Ce tracé a moins de 3 points",
     too_many_vertices: "Ce tracé dépasse 10\u00a0000 points",
     zero_area: "Ce tracé n’a pas de surface",
+    hole_outside: "Une enclave dépasse de ce tracé",
     invalid_coordinates: "Ses coordonnées sont illisibles ou hors de la carte",
     projected_coordinates:
       "Ses coordonnées sont en mètres, sans projection indiquée",

@@ -92,6 +92,35 @@ test.each([
   },
 );
 
+test.each([
+  { relation: "identical", lonOffset: 0, latOffset: 0, expectedRatio: 1 },
+  {
+    relation: "overlapping",
+    lonOffset: 0.005,
+    latOffset: 0.005,
+    expectedRatio: 1.75,
+  },
+  { relation: "adjacent", lonOffset: 0.01, latOffset: 0, expectedRatio: 2 },
+])(
+  "getAreaHectares counts two $relation squares as $expectedRatio",
+  ({ lonOffset, latOffset, expectedRatio }) => {
+    const secondRing = SQUARE_RING.map(([lon, lat]) => [
+      lon + lonOffset,
+      lat + latOffset,
+    ]);
+
+    const areaHectares = getAreaHectares({
+      type: "MultiPolygon",
+      coordinates: [[SQUARE_RING], [secondRing]],
+    });
+
+    expect(areaHectares / getAreaHectares(SQUARE)).toBeCloseTo(
+      expectedRatio,
+      2,
+    );
+  },
+);
+
 test("getPerimeterM sums the sides", () => {
   expect(getPerimeterM(SQUARE)).toBeCloseTo(2 * 1112 + 2 * 772, -1);
 });

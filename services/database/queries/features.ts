@@ -2,6 +2,7 @@ import { and, count, desc, eq, inArray, max, type SQL, sum } from "drizzle-orm";
 
 import { getAreaHectares } from "@/lib/geometry/area";
 import { getGeometryBounds } from "@/lib/geometry/bounds";
+import { getPolygons } from "@/lib/geometry/positions";
 import { MAX_STAND_NUMBER } from "@/lib/territories";
 import type { ApiSchemas } from "@/services/api/types";
 import type { Database } from "@/services/database/database";
@@ -36,7 +37,7 @@ export type FeatureSummary = SelectedRow<typeof SUMMARY_COLUMNS>;
 export type MapFeature = SelectedRow<typeof MAP_COLUMNS>;
 
 export interface FeatureTotals {
-  /** The sum of the boundaries' areas. */
+  /** The area of the union of the boundaries. */
   areaHectares: number;
   driveCount: number;
   pointCount: number;
@@ -122,6 +123,22 @@ export function getLargestFeatures(
     .all();
 }
 
+function getBoundaryUnionHectares(
+  database: Database,
+  territoryId: string,
+): number {
+  const boundaries = selectRows(
+    database,
+    features,
+    { geometry: features.geometry },
+    and(isInTerritory(territoryId), eq(features.type, "boundary")),
+  );
+  return getAreaHectares({
+    type: "MultiPolygon",
+    coordinates: boundaries.flatMap(({ geometry }) => getPolygons(geometry)),
+  });
+}
+
 export function getFeatureTotals(
   database: Database,
   territoryId: string,
@@ -137,8 +154,13 @@ export function getFeatureTotals(
     .groupBy(features.type)
     .all();
   const rowsByType = new Map(rows.map((row) => [row.type, row]));
+  const boundaryRow = rowsByType.get("boundary");
   return {
-    areaHectares: rowsByType.get("boundary")?.areaHectares ?? 0,
+    // The stored area of a single boundary avoids parsing its geometry.
+    areaHectares:
+      boundaryRow && boundaryRow.featureCount > 1
+        ? getBoundaryUnionHectares(database, territoryId)
+        : (boundaryRow?.areaHectares ?? 0),
     driveCount: rowsByType.get("drive")?.featureCount ?? 0,
     pointCount: rowsByType.get("poi")?.featureCount ?? 0,
   };

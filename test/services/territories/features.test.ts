@@ -3,6 +3,7 @@ import {
   countFeatures,
   findFeature,
   getFeatures,
+  getFeatureTotals,
 } from "@/services/database/queries/features";
 import { getUnsentItems } from "@/services/database/queries/outboxItems";
 import {
@@ -226,6 +227,16 @@ test("saveFeatures refuses to exceed 5,000 features", async () => {
   expect(() =>
     saveFeatures(phone.session, territoryId, Array(5000).fill(DRIVE)),
   ).toThrow("at most 5000 features");
+});
+
+test("a territory's area counts overlapping boundaries once", async () => {
+  const { phone, territoryId } = await createSharedFeature();
+
+  createFeature(phone.session, territoryId, { ...DRIVE, type: "boundary" });
+
+  expect(
+    getFeatureTotals(phone.session.database, territoryId).areaHectares,
+  ).toBeCloseTo(86, 0);
 });
 
 test("saving unchanged values sends nothing", async () => {

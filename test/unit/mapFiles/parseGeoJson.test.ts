@@ -8,10 +8,20 @@ import {
   OPEN_LINE,
   POINT,
   SQUARE,
+  SQUARE_RING,
 } from "@/test/support/mapFiles";
 
 function parseGeoJson(items: Record<string, unknown>[], crsName?: string) {
   return parseMapFile("map.geojson", createGeoJson(items, crsName));
+}
+
+function createTriangle(west: number) {
+  return [
+    [west, 46.002],
+    [west + 0.004, 46.002],
+    [west, 46.004],
+    [west, 46.002],
+  ];
 }
 
 test.each([
@@ -81,6 +91,13 @@ test.each([
     geometry: { type: "Polygon", coordinates: [createCircleRing(10_001)] },
     expectedReason: "too_many_vertices",
   },
+  {
+    geometry: {
+      type: "Polygon",
+      coordinates: [SQUARE_RING, createTriangle(5.008)],
+    },
+    expectedReason: "hole_outside",
+  },
 ])(
   "an item is skipped as $expectedReason, and the rest is kept",
   ({ geometry, expectedReason }) => {
@@ -92,6 +109,16 @@ test.each([
     });
   },
 );
+
+test("a hole wholly outside its polygon becomes a second part", () => {
+  const outsideRing = createTriangle(5.02);
+  const geometry = { type: "Polygon", coordinates: [SQUARE_RING, outsideRing] };
+
+  expect(parseGeoJson([{ geometry }]).features[0].geometry).toEqual({
+    type: "MultiPolygon",
+    coordinates: [[SQUARE_RING], [outsideRing]],
+  });
+});
 
 test("coordinates written as strings are read", () => {
   const geometry = { type: "Point", coordinates: ["5.0", "46"] };
