@@ -56,7 +56,6 @@ export const territories: typeof french = {
   },
   form: {
     name: "Territory name",
-
     create: "Create territory",
   },
   map: {
@@ -145,7 +144,6 @@ export const territories: typeof french = {
     addHunters: "Share with hunters",
     addGroup: "Share with a group",
     suspended: "Suspended: anyone can join this group",
-
     viewer: {
       action: "Make viewer",
       description: "Sees the map but cannot edit it",
@@ -172,13 +170,20 @@ export const territories: typeof french = {
     pendingCreation: "The link will work once this phone has sent it.",
     pendingRevocation:
       "The old link works until this phone has sent its revocation.",
-    message: "Here is the territory “{{name}}” on Layon: {{url}}",
+    message:
+      "Here is the territory “{{name}}” on Layon: {{url}}\n\nIf the link does not open, copy this message, then tap “Paste a link” in the Map tab’s list of territories.",
     revoke: {
       action: "Revoke",
       title: "Revoke this link?",
       message:
         "Nobody will be able to use it. Those who already opened it keep their access.",
     },
+  },
+  linkEntry: {
+    title: "Paste a link",
+    hint: "Has someone sent you a territory? Copy the link, or the whole message, and paste it here.",
+    invalid: "This text has no complete Layon link.",
+    submit: "Open the territory",
   },
   landing: {
     title: "Shared territory",

@@ -54,7 +54,6 @@ export const territories = {
   },
   form: {
     name: "Nom du territoire",
-
     create: "Créer le territoire",
   },
   map: {
@@ -149,7 +148,6 @@ export const territories = {
     addHunters: "Partager avec des chasseurs",
     addGroup: "Partager avec un groupe",
     suspended: "Suspendu : ce groupe est ouvert à tous",
-
     viewer: {
       action: "Passer en lecture seule",
       description: "Voit la carte sans pouvoir la modifier",
@@ -177,13 +175,20 @@ export const territories = {
       "Le lien fonctionnera dès que ce téléphone l’aura transmis.",
     pendingRevocation:
       "L’ancien lien fonctionne tant que sa désactivation n’est pas transmise.",
-    message: "Voici le territoire « {{name}} » sur Layon : {{url}}",
+    message:
+      "Voici le territoire « {{name}} » sur Layon : {{url}}\n\nSi le lien ne s’ouvre pas, copiez ce message, puis touchez « Coller un lien reçu » dans la liste des territoires de l’onglet Carte.",
     revoke: {
       action: "Désactiver",
       title: "Désactiver ce lien ?",
       message:
         "Plus personne ne pourra l’utiliser. Ceux qui l’ont déjà ouvert gardent leur accès.",
     },
+  },
+  linkEntry: {
+    title: "Coller un lien reçu",
+    hint: "On vous a envoyé un territoire ? Copiez le lien, ou tout le message, et collez-le ici.",
+    invalid: "Ce texte ne contient pas de lien Layon complet.",
+    submit: "Ouvrir le territoire",
   },
   landing: {
     title: "Territoire partagé",

@@ -203,6 +203,24 @@ test("a link opened while the app is running shows its territory", async () => {
   expect(screen.getByText("Bois de Freyr")).toBeVisible();
 });
 
+test("a pasted message opens the territory of its link", async () => {
+  const phone = await createSignedInPhone();
+  const owner = await createServerUser(phone.server);
+  const territory = await createTerritory(owner, "Bois de Freyr");
+  const link = await createTerritoryLink(owner, territory.id);
+  await renderApp(phone, "/territories");
+
+  await pressButton("Coller un lien reçu");
+  fireEvent.changeText(
+    screen.getByLabelText("Lien de partage"),
+    `Voici le territoire : layon://territory-link/${link.id} À samedi`,
+  );
+  await pressButton("Ouvrir le territoire");
+  await advanceAppTime();
+
+  expect(screen.getByText("Bois de Freyr")).toBeVisible();
+});
+
 test("the owner renames a territory", async () => {
   const phone = await createSignedInPhone();
   const { id } = await createTerritory(phone.user);
