@@ -39,6 +39,7 @@ export function DrawingView({ target, feature }: Props): ReactNode {
   const paddingBottom = useBottomPadding();
   const runOperation = useOperationRunner();
   const mapRef = useRef<MapHandle>(null);
+  const isSaved = useRef(false);
   const editor = useDrawing(target, feature);
   const [createdFeatureId, setCreatedFeatureId] = useState<string | null>(null);
   const { drawing, changeDrawing } = editor;
@@ -59,10 +60,12 @@ export function DrawingView({ target, feature }: Props): ReactNode {
   }
 
   function saveAndContinue(): void {
-    const featureId = editor.saveDrawing();
+    // The button stays pressable during the transition that follows a save.
+    const featureId = isSaved.current ? null : editor.saveDrawing();
     if (featureId === null) {
       return;
     }
+    isSaved.current = true;
     const needsDetails = !feature && target.type !== "boundary";
     if (needsDetails) {
       setCreatedFeatureId(featureId);
