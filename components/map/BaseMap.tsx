@@ -160,10 +160,16 @@ export function BaseMap({
         {tiles.isCadastreMissing && (
           <MapLabel title={t("maps.noCadastre.label")} />
         )}
-        {isInteractive && tiles.offlineAlternative && (
+        {isInteractive && tiles.fallbackLayer && (
           <MapLabel
-            title={t(`maps.layers.${tiles.offlineAlternative}`)}
-            detail={t("maps.offline.alternative")}
+            title={t(`maps.layers.${tiles.fallbackLayer}`)}
+            detail={t("maps.offline.fallbackLabel")}
+          />
+        )}
+        {isInteractive && tiles.isBelowStoredZoom && (
+          <MapLabel
+            title={t("sync.offline")}
+            detail={t("maps.offline.zoomLabel")}
           />
         )}
         {hasScale && <ScaleBar camera={idleCamera} />}

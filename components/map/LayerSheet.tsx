@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { Notice } from "@/components/common/Notice";
 import { Sheet } from "@/components/common/Sheet";
-import { useBaseLayer } from "@/hooks/map/useBaseLayer";
+import { useBaseLayer, useFallbackLayer } from "@/hooks/map/useBaseLayer";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
 import type { Bounds } from "@/lib/geometry/types";
 import { intersectBounds } from "@/lib/maps/boundsRelations";
@@ -31,9 +31,13 @@ export function LayerSheet({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const baseLayer = useBaseLayer();
+  const fallbackLayer = useFallbackLayer();
   const territory = useDatabaseQuery(findTerritory, territoryId ?? "");
-  const hasCadastre = useDatabaseQuery(getMapRasters, "cadastre").some(
+  const visibleRasters = useDatabaseQuery(getMapRasters, baseLayer).filter(
     (raster) => visibleBounds && intersectBounds(raster.bounds, visibleBounds),
+  );
+  const onlineOnlyRaster = visibleRasters.find(
+    (raster) => !raster.isDownloadable,
   );
 
   return (
@@ -51,7 +55,21 @@ export function LayerSheet({
       }
     >
       <LayerPicker />
-      {baseLayer === "cadastre" && !hasCadastre && (
+      {fallbackLayer && (
+        <Notice
+          message={t("maps.offline.fallbackMessage", {
+            layerName: t(`maps.layers.${fallbackLayer}`),
+          })}
+        />
+      )}
+      {onlineOnlyRaster && (
+        <Notice
+          message={t("maps.offline.onlineOnly", {
+            attribution: onlineOnlyRaster.attribution,
+          })}
+        />
+      )}
+      {baseLayer === "cadastre" && visibleRasters.length === 0 && (
         <Notice message={t("maps.noCadastre.message")} />
       )}
       {territory && (

@@ -24,7 +24,12 @@ export const maps: typeof french = {
   offline: {
     map: "Offline map",
     ready: "Map ready offline",
-    alternative: "is the layer to use offline",
+    fallbackLabel: "shown while offline",
+    fallbackMessage:
+      "This layer is not downloaded. The {{layerName}} layer replaces it until you are back online.",
+    zoomLabel: "zoom in to see the ground",
+    onlineOnly:
+      "The data from {{attribution}} cannot be downloaded, so it will be missing offline.",
     territoryTitle: "{{name}} offline",
     download: "Download for offline",
     estimate: "{{layerName}} · about {{size}}",

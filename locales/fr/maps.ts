@@ -22,7 +22,12 @@ export const maps = {
   offline: {
     map: "Carte hors ligne",
     ready: "Carte prête hors ligne",
-    alternative: "est le fond à choisir sans réseau",
+    fallbackLabel: "affiché faute de réseau",
+    fallbackMessage:
+      "Ce fond n’est pas téléchargé. Le fond {{layerName}} le remplace jusqu’au retour du réseau.",
+    zoomLabel: "zoomez pour voir le terrain",
+    onlineOnly:
+      "Les données {{attribution}} ne sont pas téléchargeables : elles manqueront sans réseau.",
     territoryTitle: "{{name}} hors ligne",
     download: "Télécharger la carte",
     estimate: "{{layerName}} · environ {{size}}",

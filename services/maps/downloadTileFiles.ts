@@ -40,10 +40,11 @@ async function fetchTile(
     });
     return status === 200 ? new Uint8Array(data) : null;
   } catch (error) {
-    const { kind, status } = classifyFailure(error);
+    const { kind, status, retryAfterMs } = classifyFailure(error);
     throw new TileDownloadError(
       kind === "refused" ? "tiles_refused" : "tiles_unreachable",
       `Tile request failed with status=${status}`,
+      retryAfterMs,
     );
   }
 }

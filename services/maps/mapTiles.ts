@@ -1,5 +1,6 @@
 import type { BaseLayer } from "@/lib/maps/baseLayers";
 import { intersectBounds } from "@/lib/maps/boundsRelations";
+import { getOfflineZoomRange } from "@/lib/maps/offlineRegions";
 import { getMapRasters } from "@/services/database/queries/mapRasters";
 import { getOfflineMaps } from "@/services/database/queries/offlineMaps";
 import type {
@@ -10,7 +11,7 @@ import type { Session } from "@/services/session";
 
 import { createMapboxTileSource } from "./mapboxTileSource";
 import { createRasterTileSource } from "./rasterTileSource";
-import type { DrawingContext } from "./tileSource";
+import type { DrawingContext, StoredRegion } from "./tileSource";
 
 export interface MapTiles {
   mapboxStyle: MapboxStyle | null;
@@ -19,25 +20,40 @@ export interface MapTiles {
   attributions: string[];
   /** True for the cadastre layer where no raster provides it. */
   isCadastreMissing: boolean;
-  /** While offline, a layer that is downloaded for this view if the current one is not. */
-  offlineAlternative: BaseLayer | undefined;
+  /** Drawn while offline, if it is downloaded for this view and the requested layer is not. */
+  fallbackLayer: BaseLayer | null;
+  /** True while offline and further out than the downloaded tiles. */
+  isBelowStoredZoom: boolean;
 }
 
-function findOfflineAlternative({
-  layer,
+function getVisibleDownloads({
   viewport,
   storedRegions,
-  isOffline,
-}: DrawingContext): BaseLayer | undefined {
-  const downloadedLayers = storedRegions
-    .filter(
-      (region) =>
-        region.isComplete && intersectBounds(region.bounds, viewport.bounds),
-    )
-    .map((region) => region.layer);
-  return isOffline && !downloadedLayers.includes(layer)
-    ? downloadedLayers.at(0)
-    : undefined;
+}: DrawingContext): StoredRegion[] {
+  return storedRegions.filter(
+    (region) =>
+      region.isComplete && intersectBounds(region.bounds, viewport.bounds),
+  );
+}
+
+function findFallbackLayer(context: DrawingContext): BaseLayer | null {
+  const downloadedLayers = getVisibleDownloads(context).map(
+    ({ layer }) => layer,
+  );
+  return context.isOffline && !downloadedLayers.includes(context.layer)
+    ? (downloadedLayers.at(0) ?? null)
+    : null;
+}
+
+function isBelowStoredZoom(context: DrawingContext): boolean {
+  const minZooms = getVisibleDownloads(context)
+    .filter(({ layer }) => layer === context.layer)
+    .map(({ bounds }) => getOfflineZoomRange(bounds).minZoom);
+  return (
+    context.isOffline &&
+    minZooms.length > 0 &&
+    context.viewport.zoom < Math.min(...minZooms)
+  );
 }
 
 export function getMapTiles(
@@ -49,8 +65,10 @@ export function getMapTiles(
     ...offlineMap,
     isComplete: offlineMap.status === "complete",
   }));
-  const context = { ...view, storedRegions };
-  const visibleRasters = getMapRasters(database, view.layer).filter((raster) =>
+  const fallbackLayer = findFallbackLayer({ ...view, storedRegions });
+  const layer = fallbackLayer ?? view.layer;
+  const context = { ...view, layer, storedRegions };
+  const visibleRasters = getMapRasters(database, layer).filter((raster) =>
     intersectBounds(raster.bounds, view.viewport.bounds),
   );
 
@@ -62,7 +80,8 @@ export function getMapTiles(
     attributions: [
       ...new Set(visibleRasters.map((raster) => raster.attribution)),
     ],
-    isCadastreMissing: view.layer === "cadastre" && visibleRasters.length === 0,
-    offlineAlternative: findOfflineAlternative(context),
+    isCadastreMissing: layer === "cadastre" && visibleRasters.length === 0,
+    fallbackLayer,
+    isBelowStoredZoom: isBelowStoredZoom(context),
   };
 }

@@ -1,5 +1,5 @@
 import type { BaseLayer } from "@/lib/maps/baseLayers";
-import { OFFLINE_ZOOM_RANGE } from "@/lib/maps/offlineRegions";
+import { getOfflineZoomRange } from "@/lib/maps/offlineRegions";
 import { getCoveringTiles } from "@/lib/maps/tiles";
 import { MINUTE_MS } from "@/lib/time";
 import type { MapboxPacks } from "@/services/device/interfaces/mapboxPacks";
@@ -70,7 +70,7 @@ async function downloadPack(
             name: id,
             style: MAPBOX_STYLES[layer],
             bounds,
-            ...OFFLINE_ZOOM_RANGE,
+            ...getOfflineZoomRange(bounds),
           },
           {
             onProgress({
@@ -116,7 +116,7 @@ export function createMapboxTileSource(
     estimateByteCount: (layer, bounds) =>
       packs.isAvailable
         ? STYLE_BYTE_COUNT +
-          getCoveringTiles(bounds, OFFLINE_ZOOM_RANGE).length *
+          getCoveringTiles(bounds, getOfflineZoomRange(bounds)).length *
             TILE_BYTE_COUNTS[layer]
         : 0,
     downloadRegion: (region, options) => downloadPack(packs, region, options),

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from "@/lib/time";
 import { reportFailure } from "@/services/api/errors";
 import { createLiveQuery } from "@/services/database/liveQuery";
 import {
@@ -14,6 +15,8 @@ import { deleteRegion, downloadRegion } from "./tileRegions";
 import { type DownloadProgress, TileDownloadError } from "./tileSource";
 
 const MAX_ATTEMPT_COUNT = 3;
+// A longer Retry-After would block the other queued maps.
+const MAX_RETRY_AFTER_MS = 5 * MINUTE_MS;
 const PROGRESS_INTERVAL_MS = 250;
 
 /** Resolves after `durationMs`, or as soon as `signal` aborts. */
@@ -65,13 +68,14 @@ async function downloadWithRetries(
       if (signal.aborted) {
         return;
       }
-      const errorCode =
+      const { code: errorCode, retryAfterMs = 0 } =
         error instanceof TileDownloadError
-          ? error.code
-          : reportFailure(adapters.crashReporter, error).code;
+          ? error
+          : reportFailure(adapters.crashReporter, error);
       failedAttemptCount += 1;
       if (
         errorCode !== "tiles_unreachable" ||
+        retryAfterMs > MAX_RETRY_AFTER_MS ||
         failedAttemptCount === MAX_ATTEMPT_COUNT
       ) {
         updateOfflineMap(database, offlineMap.id, {
@@ -80,7 +84,10 @@ async function downloadWithRetries(
         });
         return;
       }
-      await waitForDelay(getRetryDelayMs(failedAttemptCount), signal);
+      await waitForDelay(
+        Math.max(getRetryDelayMs(failedAttemptCount), retryAfterMs),
+        signal,
+      );
     }
   }
 }

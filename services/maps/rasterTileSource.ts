@@ -1,7 +1,7 @@
 import type { Bounds } from "@/lib/geometry/types";
 import type { BaseLayer } from "@/lib/maps/baseLayers";
 import { containsBounds, intersectBounds } from "@/lib/maps/boundsRelations";
-import { OFFLINE_ZOOM_RANGE } from "@/lib/maps/offlineRegions";
+import { getOfflineZoomRange } from "@/lib/maps/offlineRegions";
 import {
   getCoveringTiles,
   getTileUrl,
@@ -24,22 +24,30 @@ const MAX_SHARP_MAP_ZOOM = 15.5;
 
 /** Returns the part of each downloadable raster that a download of `bounds` saves. */
 export function clipRasters(rasters: MapRaster[], bounds: Bounds): MapRaster[] {
+  const offlineRange = getOfflineZoomRange(bounds);
   return rasters.flatMap((raster) => {
     const clippedBounds = intersectBounds(raster.bounds, bounds);
     return raster.isDownloadable &&
       clippedBounds &&
-      raster.minZoom <= OFFLINE_ZOOM_RANGE.maxZoom
-      ? { ...raster, bounds: clippedBounds, ...clipZoomRange(raster) }
+      raster.minZoom <= offlineRange.maxZoom
+      ? {
+          ...raster,
+          bounds: clippedBounds,
+          ...clipZoomRange(raster, offlineRange),
+        }
       : [];
   });
 }
 
-function clipZoomRange({ minZoom, maxZoom }: ZoomRange): ZoomRange {
+function clipZoomRange(
+  { minZoom, maxZoom }: ZoomRange,
+  offlineRange: ZoomRange,
+): ZoomRange {
   const clampZoom = (zoom: number): number =>
     Math.max(minZoom, Math.min(zoom, maxZoom));
   return {
-    minZoom: clampZoom(OFFLINE_ZOOM_RANGE.minZoom),
-    maxZoom: clampZoom(OFFLINE_ZOOM_RANGE.maxZoom),
+    minZoom: clampZoom(offlineRange.minZoom),
+    maxZoom: clampZoom(offlineRange.maxZoom),
   };
 }
 

@@ -2,7 +2,7 @@ import type { Bounds } from "@/lib/geometry/types";
 import type { BaseLayer } from "@/lib/maps/baseLayers";
 import type { MapViewport } from "@/lib/maps/camera";
 
-/** The tiles of one base layer inside `bounds`, over OFFLINE_ZOOM_RANGE. */
+/** The tiles of one base layer inside `bounds`, at the zooms of getOfflineZoomRange. */
 export interface TileRegion {
   id: string;
   layer: BaseLayer;
@@ -46,9 +46,16 @@ export interface TileSource<Drawing = unknown> {
 /** A failed download. `code` is translated; the message never contains a tile URL, which would reveal a location. */
 export class TileDownloadError extends Error {
   readonly code: "tiles_unreachable" | "tiles_refused" | "tiles_not_stored";
+  /** From the response's Retry-After header, or 0. */
+  readonly retryAfterMs: number;
 
-  constructor(code: TileDownloadError["code"], message: string) {
+  constructor(
+    code: TileDownloadError["code"],
+    message: string,
+    retryAfterMs = 0,
+  ) {
     super(message);
     this.code = code;
+    this.retryAfterMs = retryAfterMs;
   }
 }

@@ -11,6 +11,7 @@ export const FAKE_TILE = Uint8Array.from(
 interface TileResponse {
   status: number;
   bytes?: Uint8Array;
+  headers?: Record<string, string>;
 }
 
 export function createFakeTileClient() {
@@ -22,12 +23,16 @@ export function createFakeTileClient() {
           setTimeout(resolve, tileClient.latencyMs),
         );
       }
-      const { status, bytes = FAKE_TILE } = tileClient.getResponse(config.url);
+      const {
+        status,
+        bytes = FAKE_TILE,
+        headers = {},
+      } = tileClient.getResponse(config.url);
       const response = {
         status,
         statusText: "",
         data: bytes.buffer,
-        headers: {},
+        headers,
         config,
       };
       if (!config.validateStatus(status)) {

@@ -73,19 +73,20 @@ describe("the Mapbox TileSource", () => {
     });
   });
 
-  test("draws offline only a style that a pack holds", async () => {
+  test("draws offline a style that a pack holds", async () => {
     const phone = await createMapPhone();
 
-    await phone.downloadLayer("relief");
+    await phone.downloadLayer();
 
-    expect(
-      getSquareTiles(phone, { layer: "topographic", isOffline: true })
-        .mapboxStyle,
-    ).toEqual({ url: OUTDOORS_STYLE_URL });
-    expect(
-      getSquareTiles(phone, { layer: "satellite", isOffline: true })
-        .mapboxStyle,
-    ).toBeNull();
+    expect(getSquareTiles(phone, { isOffline: true }).mapboxStyle).toEqual({
+      url: OUTDOORS_STYLE_URL,
+    });
+  });
+
+  test("draws no style offline without a pack", async () => {
+    const phone = await createMapPhone();
+
+    expect(getSquareTiles(phone, { isOffline: true }).mapboxStyle).toBeNull();
   });
 });
 
@@ -100,6 +101,17 @@ describe("the raster TileSource", () => {
     expect(requestedUrls).toContain(`https://tiles.invalid/${CENTER_TILE}`);
     expect([...new Set(requestedUrls.map((url) => url.split("/")[3]))]).toEqual(
       ["12", "13", "14", "15", "16"],
+    );
+  });
+
+  test("stores the zoom that frames a territory 20 km wide", async () => {
+    const phone = await createMapPhone();
+    phone.addPoint(5.26, 46);
+
+    await phone.downloadLayer();
+
+    expect(phone.getTilePaths()).toContainEqual(
+      expect.stringContaining("/national-map/9/"),
     );
   });
 
@@ -204,6 +216,34 @@ describe("the raster TileSource", () => {
     expect(phone.getDownload().state).toBe("complete");
   });
 
+  test("waits for the Retry-After of a 429", async () => {
+    const phone = await createMapPhone();
+    phone.adapters.tileClient.getResponse = () => ({
+      status: 429,
+      headers: { "retry-after": "60" },
+    });
+    await phone.downloadLayer();
+    phone.adapters.tileClient.getResponse = () => ({ status: 200 });
+
+    await advanceTime(MINUTE_MS - 1);
+    expect(phone.getTilePaths()).toEqual([]);
+    await advanceTime(1);
+
+    expect(phone.getDownload().state).toBe("complete");
+  });
+
+  test("fails at once for a Retry-After of one hour", async () => {
+    const phone = await createMapPhone();
+    phone.adapters.tileClient.getResponse = () => ({
+      status: 429,
+      headers: { "retry-after": "3600" },
+    });
+
+    await phone.downloadLayer();
+
+    expect(phone.getDownload().state).toBe("failed");
+  });
+
   test("stores no error document that arrives with status 200", async () => {
     const phone = await createMapPhone();
     phone.adapters.tileClient.getResponse = () => ({
@@ -234,15 +274,43 @@ describe("the raster TileSource", () => {
 
 test.each([
   { layer: "satellite", isOffline: true, expectedLayer: "topographic" },
-  { layer: "satellite", isOffline: false, expectedLayer: undefined },
-  { layer: "topographic", isOffline: true, expectedLayer: undefined },
+  { layer: "satellite", isOffline: false, expectedLayer: null },
+  { layer: "topographic", isOffline: true, expectedLayer: null },
 ] as const)(
-  "the alternative to $layer is $expectedLayer when isOffline is $isOffline",
+  "the fallback for $layer is $expectedLayer when isOffline is $isOffline",
   async ({ expectedLayer, ...view }) => {
     const phone = await createMapPhone();
 
     await phone.downloadLayer("topographic");
 
-    expect(getSquareTiles(phone, view).offlineAlternative).toBe(expectedLayer);
+    expect(getSquareTiles(phone, view).fallbackLayer).toBe(expectedLayer);
+  },
+);
+
+test("offline, a layer that is not downloaded draws the tiles of its fallback", async () => {
+  const phone = await createMapPhone();
+
+  await phone.downloadLayer("topographic");
+
+  expect(
+    getSquareTiles(phone, { layer: "satellite", isOffline: true }),
+  ).toEqual({
+    ...getSquareTiles(phone, { layer: "topographic", isOffline: true }),
+    fallbackLayer: "topographic",
+  });
+});
+
+test.each([
+  { zoom: 11, isOffline: true, expected: true },
+  { zoom: 12, isOffline: true, expected: false },
+  { zoom: 11, isOffline: false, expected: false },
+])(
+  "isBelowStoredZoom is $expected at zoom $zoom when isOffline is $isOffline",
+  async ({ expected, ...view }) => {
+    const phone = await createMapPhone();
+
+    await phone.downloadLayer();
+
+    expect(getSquareTiles(phone, view).isBelowStoredZoom).toBe(expected);
   },
 );
