@@ -8,6 +8,7 @@ import {
 } from "@/dev/maplibre/MaplibreMarkers";
 import { MaplibreShapes } from "@/dev/maplibre/MaplibreShapes";
 import { MaplibreView } from "@/dev/maplibre/MaplibreView";
+import { readPreviewSetting } from "@/dev/previewSettings";
 import type { MapEngine } from "@/services/device/interfaces/mapEngine";
 
 import { FILE_SCHEME, readFileAtUri } from "./fileStore";
@@ -17,7 +18,7 @@ export function createMapEngine(): MapEngine {
     data: await readFileAtUri(url),
   }));
   return {
-    isConfigured: true,
+    isConfigured: readPreviewSetting<boolean>("hasMapToken") ?? true,
     MapView: MaplibreView,
     Shapes: MaplibreShapes,
     Marker: MaplibreMarker,

@@ -21,7 +21,11 @@ import {
   createTerritory,
 } from "@/test/support/api/territories";
 
-import { captureScreen, SMALL_VIEWPORT } from "./support/captureScreen";
+import {
+  captureScreen,
+  enlargeText,
+  SMALL_VIEWPORT,
+} from "./support/captureScreen";
 
 const DEMO_CENTER = { lat: 46.7106, lon: 5.6687 };
 const LONG_NAME = "Société de chasse de Saint-Laurent-la-Roche";
@@ -91,8 +95,39 @@ test("layer sheet and storage", async ({ openPhone, createUser }) => {
   await pressButton(page, "Fond de carte");
   await selectLayer(page, "Satellite");
   await pressButton(page, /^Annuler.*Satellite/);
+  await captureScreen(page, "maps/layer-sheet-fallback");
   await page.keyboard.press("Escape");
-  await captureScreen(page, "maps/offline-without-tiles");
+  await captureScreen(page, "maps/offline-fallback");
+  await setMapCamera(page, DEMO_CENTER, 10);
+  await captureScreen(page, "maps/offline-zoomed-out");
+});
+
+test("no Mapbox token, and a storage screen that cannot load", async ({
+  openPhone,
+  createUser,
+  apiUrl,
+}) => {
+  const user = await createUser();
+  await createDemoTerritory(user);
+  const page = await openPhone(null, {
+    previewSettings: { account: user.account, hasMapToken: false },
+  });
+  await page.route(`${apiUrl}/territories`, () => undefined);
+  await pressButton(page, /Google/);
+  await openTab(page, "Carte");
+  await restartApp(page, "/offline-maps");
+  await getVisibleText(page, "Cartes hors ligne").waitFor();
+  await captureScreen(page, "maps/storage-loading");
+  await page.route(`${apiUrl}/territories`, (route) =>
+    route.fulfill({ status: 500 }),
+  );
+  await restartApp(page, "/offline-maps");
+  await getVisibleText(page, "Réessayer").waitFor();
+  await captureScreen(page, "maps/storage-error");
+  await page.unroute(`${apiUrl}/territories`);
+  await restartApp(page, "/map");
+  await getVisibleText(page, "Le Grand Bois").waitFor();
+  await captureScreen(page, "maps/no-token");
 });
 
 test("limits and a missing cadastre", async ({ openPhone, createUser }) => {
@@ -183,6 +218,8 @@ test("layer sheet and storage in English on a small phone", async ({
     .getByRole("progressbar", { name: "Cadastre" })
     .waitFor({ timeout: 60_000 });
   await captureScreen(page, "maps/layer-sheet-downloading-small-en");
+  await enlargeText(page);
+  await captureScreen(page, "maps/layer-sheet-large-text");
   await restartApp(page, "/offline-maps");
   await getVisibleText(page, /^Downloaded/).waitFor();
   await captureScreen(page, "maps/storage-small-en");

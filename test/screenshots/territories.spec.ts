@@ -22,7 +22,11 @@ import {
 } from "@/test/support/api/territories";
 import type { ApiUser } from "@/test/support/apiUsers";
 
-import { captureScreen, SMALL_VIEWPORT } from "./support/captureScreen";
+import {
+  captureScreen,
+  enlargeText,
+  SMALL_VIEWPORT,
+} from "./support/captureScreen";
 
 const LONG_NAME = "Forêt domaniale de Saint-Hubert-les-Bois";
 const HEXAGON = [
@@ -102,6 +106,11 @@ test("first territory and drawing", async ({ openPhone, createUser }) => {
   await captureMap(page, "map-first-run");
   await pressButton(page, "Territoires");
   await capturePage(page, "list-empty");
+  await pressButton(page, "Coller un lien reçu");
+  await page.getByLabel("Lien de partage").fill("layon://territory-link/5f0c");
+  await pressButton(page, "Ouvrir le territoire");
+  await capturePage(page, "link-entry-invalid");
+  await page.keyboard.press("Escape");
   await pressButton(page, "Nouveau territoire");
   await pressButton(page, "Créer le territoire");
   await capturePage(page, "name-invalid");
@@ -267,6 +276,8 @@ test("a shape of 9,000 vertices on a small phone", async ({
   await pressButton(page, "Retracer");
   await getVisibleText(page, /Zoomez/).waitFor();
   await captureMap(page, "drawing-dense-320");
+  await enlargeText(page);
+  await capturePage(page, "drawing-large-text");
 });
 
 test("English on a small phone", async ({ openPhone, createUser }) => {
@@ -279,6 +290,8 @@ test("English on a small phone", async ({ openPhone, createUser }) => {
   await pressButton(page, "Search map items");
   await pressButton(page, /Carrefour Stand/);
   await capturePage(page, "editor-en-320");
+  await enlargeText(page);
+  await capturePage(page, "editor-large-text");
   await restartApp(page, "/territories");
   await getVisibleText(page, "Shared with me").waitFor();
   await capturePage(page, "list-en-320");
