@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const { transform } = require("jest-expo/ios/jest-preset");
 
 const UNTRANSPILED_PACKAGES = [
@@ -15,6 +17,8 @@ const UNTRANSPILED_PACKAGES = [
 const COMMON_OPTIONS = {
   roots: ["<rootDir>/test"],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  // Reading a global is slow in Jest's sandbox, and drizzle reads these for each column of each query.
+  sandboxInjectedGlobals: ["Array", "Object", "Symbol"],
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")}))`,
     "/node_modules/@react-native/babel-preset/",
@@ -26,8 +30,6 @@ function createNodeProject(displayName, directories) {
     ...COMMON_OPTIONS,
     displayName,
     transform,
-    // Reading a global is slow in Jest's sandbox, and drizzle reads these for each column of each query.
-    sandboxInjectedGlobals: ["Array", "Object", "Symbol"],
     testMatch: directories.map(
       (directory) => `<rootDir>/test/${directory}/**/*.test.ts`,
     ),
@@ -47,6 +49,7 @@ function createPhoneProject(platform) {
 module.exports = {
   // The first test of a file also loads the route tree or starts Flask.
   testTimeout: 120_000,
+  maxWorkers: Math.min(availableParallelism(), 6),
   projects: [
     createNodeProject("node", ["unit", "services"]),
     {
