@@ -15,12 +15,11 @@ import type { Session } from "@/services/session";
 import { getStateAfterFailure } from "./retryPolicy";
 import type { OutboxHandler } from "./types";
 
-async function sendWithPhotos(
+async function sendItemPayload(
   session: Session,
   handler: OutboxHandler,
   item: OutboxItem,
 ): Promise<unknown> {
-  await uploadPhotos(session, item.mediaKeys);
   try {
     return await handler.sendPayload(session, item.payload);
   } catch (error) {
@@ -76,12 +75,12 @@ export async function attemptOutboxItem(
 ): Promise<void> {
   try {
     const handler = session.sender.getHandler(item.kind);
-    recordConfirmation(
-      session,
-      handler,
-      item,
-      await sendWithPhotos(session, handler, item),
-    );
+    await uploadPhotos(session, item.mediaKeys);
+    // The item may have been discarded during the upload, as when its post is deleted.
+    if (findOutboxItem(session.database, item.id)) {
+      const result = await sendItemPayload(session, handler, item);
+      recordConfirmation(session, handler, item, result);
+    }
   } catch (error) {
     recordFailure(session, item.id, error);
   }

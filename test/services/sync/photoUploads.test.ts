@@ -52,3 +52,18 @@ test("discarding an item deletes its unsent photo", async () => {
 
   expect(phone.adapters.fileStore.files.size).toBe(0);
 });
+
+test("an item discarded during its photo's upload is not sent", async () => {
+  const phone = await createSignedInPhone();
+  const { session } = phone;
+  phone.transport.interceptor = ({ path }, forwardRequest) => {
+    if (path === "/media") {
+      discardOutboxItem(session, getUnsentItems(session.database)[0].id);
+    }
+    return forwardRequest();
+  };
+
+  await queueProfilePhoto(phone);
+
+  expect(phone.getRequests("PATCH", "/me")).toEqual([]);
+});
