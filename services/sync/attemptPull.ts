@@ -12,7 +12,23 @@ import type { Pull } from "./types";
 export type PullOutcome =
   "complete" | "incomplete" | "offline" | "error" | "unavailable";
 
-/** Runs `pull` once. `confirmedItems` grows during the request with the writes that the server confirms. */
+function handleUnavailableData(
+  session: Session,
+  pull: Pull,
+  createGuard: () => PullGuard,
+): PullOutcome {
+  try {
+    session.database.runTransaction(() =>
+      pull.deleteUnavailableData?.(session, createGuard()),
+    );
+    return "unavailable";
+  } catch (error) {
+    session.adapters.crashReporter.reportError(error);
+    return "error";
+  }
+}
+
+/** Runs `pull` once, and never rejects. `confirmedItems` grows during the request with the writes that the server confirms. */
 export async function attemptPull(
   session: Session,
   pull: Pull,
@@ -39,10 +55,7 @@ export async function attemptPull(
       status === HttpStatusCode.NotFound ||
       status === HttpStatusCode.Forbidden
     ) {
-      database.runTransaction(() =>
-        pull.deleteUnavailableData?.(session, createGuard()),
-      );
-      return "unavailable";
+      return handleUnavailableData(session, pull, createGuard);
     }
     return kind === "unreachable" ? "offline" : "error";
   }

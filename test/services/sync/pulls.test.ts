@@ -77,6 +77,23 @@ test("a failed pull is retried without user action", async () => {
   expect(getProfile(session.database).displayName).toBe("Remote name");
 });
 
+test("a pull runs again after its deletion of unavailable data threw", async () => {
+  const { session, transport, adapters } = await createSignedInPhone();
+  const pull = {
+    ...profilePull,
+    deleteUnavailableData() {
+      throw new Error("Disk full");
+    },
+  };
+  transport.interceptor = () => createErrorResponse(404, "not_found");
+  await session.pulls.runPull(pull);
+  expect(adapters.crashReporter.errors.splice(0)).toHaveLength(1);
+
+  transport.interceptor = null;
+
+  expect(await session.pulls.runPull(pull)).toBe("complete");
+});
+
 test("the server's clock offset survives an offline restart", async () => {
   const phone = await createSignedInPhone();
   phone.server.clockOffsetMs = -HOUR_MS;
