@@ -1,4 +1,4 @@
-/** Keeps only the newest listeners, so that the services of a stopped app hear nothing. */
+/** Keeps only the newest listeners, so that the services of a stopped app receive no event. */
 export function createFakeDeviceMonitor() {
   const state = { isConnected: true, isForeground: true };
   let connectionListener;

@@ -1,6 +1,7 @@
 """Each limit, at its value and one above. tests/live has position batches, and tests/territories vertices."""
 
 import json
+import time
 from dataclasses import replace
 from uuid import uuid4
 
@@ -21,6 +22,13 @@ from tests.support.territories import build_feature, post_feature
 MEGABYTE = 1024 * 1024
 # One code point, two UTF-16 code units, four UTF-8 bytes.
 EMOJI = "🐗"
+
+
+@pytest.fixture
+def freeze_rate_limit_clock(monkeypatch):
+    """Keep the limiter's one-minute window open, however long the requests take."""
+    frozen_time = time.time()
+    monkeypatch.setattr(time, "time", lambda: frozen_time)
 
 
 def send_with_fields(client, route, headers, fields):
@@ -138,6 +146,7 @@ def test_json_body_has_at_most_2_megabytes(client, byte_count, expected_code):
     assert response.json.get("code") == expected_code
 
 
+@pytest.mark.usefixtures("freeze_rate_limit_clock")
 def test_user_has_1200_requests_a_minute_besides_live_traffic(client):
     hunt_day = HuntDayFactory(is_live=True)
     headers = create_auth_headers(hunt_day.organiser)
@@ -148,6 +157,7 @@ def test_user_has_1200_requests_a_minute_besides_live_traffic(client):
     assert post_message(client, hunt_day).status_code == 201
 
 
+@pytest.mark.usefixtures("freeze_rate_limit_clock")
 def test_address_has_60_sign_ins_a_minute(client, identity_provider):
     body = {"idToken": identity_provider.create_id_token("subject", "claire@example.org", "Claire")}
 

@@ -2,7 +2,7 @@ from datetime import timedelta
 from unittest.mock import patch
 
 import pytest
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 
 from dev.demo.agenda import AGENDA, get_start_timestamp
 from dev.demo.lifecycle import prepare_demo
@@ -10,7 +10,7 @@ from dev.demo.posts import POSTS
 from layon.accounts.models import User
 from layon.hunts.models import HuntDay, HuntState
 from layon.posts.models import Post
-from tests.support.database import session
+from tests.support.database import count_rows, session
 
 
 @pytest.fixture
@@ -20,10 +20,6 @@ def start_server(app):
             return prepare_demo()
 
     return run_prepare_demo
-
-
-def count_rows(model):
-    return session.scalar(select(func.count()).select_from(model))
 
 
 def get_hunt_days(state):

@@ -1,4 +1,4 @@
-"""One private row of each entity, with constant ids, for the tests that walk every route."""
+"""One private row of each entity, with constant ids, for the tests that call every route."""
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
