@@ -54,6 +54,8 @@ def test_generated_request_gets_a_documented_response(api_schema, headers_by_cal
     ids_by_name = IDS_BY_FIELD_NAME | sample_request.path_ids
     ids_by_name |= {convert_to_camel_case(name): row_id for name, row_id in ids_by_name.items()}
     modes = list(GenerationMode) if operation.body or operation.query else [GenerationMode.POSITIVE]
+    # Schemathesis asks for gzip by default, but its WSGI transport does not decompress it.
+    headers = headers_by_caller[sample_request.caller] | {"Accept-Encoding": "identity"}
 
     @settings(max_examples=EXAMPLE_COUNT, derandomize=True, deadline=None, suppress_health_check=list(HealthCheck))
     @given(st.one_of([operation.as_strategy(mode) for mode in modes]), st.randoms(use_true_random=True))
@@ -62,6 +64,6 @@ def test_generated_request_gets_a_documented_response(api_schema, headers_by_cal
         case.query = insert_sample_ids(case.query, ids_by_name, random)
         case.body = insert_sample_ids(case.body, ids_by_name, random)
         limiter.reset()
-        case.call_and_validate(headers=headers_by_caller[sample_request.caller], checks=CHECKS)
+        case.call_and_validate(headers=headers, checks=CHECKS)
 
     check_case()

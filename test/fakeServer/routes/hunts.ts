@@ -35,7 +35,7 @@ export function isHuntParticipant(
 }
 
 /** Increments and returns the revision of `huntDay`, and notifies its room. */
-export function recordHuntChange(server: FakeServer, huntDay) {
+function recordHuntChange(server: FakeServer, huntDay) {
   huntDay.revision += 1;
   server.emitToRoom(
     `hunt:${huntDay.id}`,
