@@ -4,12 +4,13 @@ from uuid import uuid4
 import pytest
 
 from layon.alerts.models import EmergencyAlert
+from layon.alerts.tasks import clear_expired_alert_positions
 from layon.hunts.models import HuntState, InvitationStatus
 from tests.factories.accounts import UserFactory
 from tests.factories.friends import BlockFactory
 from tests.factories.hunts import HuntDayFactory, InvitationFactory
 from tests.support.authentication import create_auth_headers
-from tests.support.database import count_rows
+from tests.support.database import count_rows, session
 from tests.support.live import build_fix, post_fixes
 
 PAST_TIMESTAMP = "2020-11-08T09:41:00.000Z"
@@ -156,3 +157,13 @@ def test_position_receipt_omits_acknowledged_or_resolved_alert(client, hunt_day,
     put_alert_resource(client, alert, resource_name, hunt_day.organiser)
 
     assert get_organiser_receipt_alerts(client, hunt_day) == []
+
+
+@pytest.mark.parametrize(("age_days", "expected_position_count"), [(29, 1), (31, 0)])
+def test_alert_position_is_cleared_after_30_days(alert, age_days, expected_position_count):
+    session.get(EmergencyAlert, alert["id"]).created_at = datetime.now(UTC) - timedelta(days=age_days)
+    session.commit()
+
+    clear_expired_alert_positions()
+
+    assert count_rows(EmergencyAlert, EmergencyAlert.lat.is_not(None)) == expected_position_count
