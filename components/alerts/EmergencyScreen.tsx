@@ -75,6 +75,9 @@ export function EmergencyScreen({
         />
       </CardStack>
       <PinnedFooter>
+        {!huntDay && !alert && (
+          <Notice message={t("alerts.sos.huntUnavailable")} />
+        )}
         {huntDay && !alert && (
           <>
             <AppText variant="secondary" color="textSecondary" isCentered>

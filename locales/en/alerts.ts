@@ -12,6 +12,8 @@ export const alerts: typeof french = {
     title: "Emergency",
     explanation:
       "The alert reaches participants with coverage, not the emergency services.",
+    huntUnavailable:
+      "This hunt is not on this phone, so you cannot alert its participants.",
     hold: "Hold to alert",
     confirmTitle: "Alert the participants?",
     confirmMessage: "Their phones will tell them to stop the hunt and unload.",

@@ -10,6 +10,8 @@ export const alerts = {
     title: "Urgence",
     explanation:
       "L’alerte prévient les participants qui ont du réseau, pas les secours.",
+    huntUnavailable:
+      "Cette chasse n’est pas sur ce téléphone : vous ne pouvez pas alerter ses participants.",
     hold: "Maintenir pour alerter",
     confirmTitle: "Alerter les participants ?",
     confirmMessage:
