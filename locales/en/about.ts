@@ -15,7 +15,7 @@ export const about: typeof french = {
     animals: {
       title: "Animal silhouettes",
       message:
-        "Lorc, Delapouite, Caro Asercion and the contributors of game-icons.net. CC BY 3.0 licence (creativecommons.org/licenses/by/3.0), recoloured.",
+        "Lorc, Delapouite, Caro Asercion, Skoll and the contributors of game-icons.net. CC BY 3.0 licence (creativecommons.org/licenses/by/3.0), recoloured.",
     },
     icons: { title: "Icons", message: "Phosphor Icons. MIT licence." },
     fonts: {

@@ -13,7 +13,7 @@ export const about = {
     animals: {
       title: "Silhouettes d’animaux",
       message:
-        "Lorc, Delapouite, Caro Asercion et les contributeurs de game-icons.net. Licence CC BY 3.0 (creativecommons.org/licenses/by/3.0), couleurs adaptées.",
+        "Lorc, Delapouite, Caro Asercion, Skoll et les contributeurs de game-icons.net. Licence CC BY 3.0 (creativecommons.org/licenses/by/3.0), couleurs adaptées.",
     },
     icons: { title: "Icônes", message: "Phosphor Icons. Licence MIT." },
     fonts: {
