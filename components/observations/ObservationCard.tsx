@@ -14,7 +14,11 @@ import { Photo } from "@/components/common/Photo";
 import { SyncBadge } from "@/components/sync/SyncBadge";
 import { useLocale } from "@/hooks/useLocale";
 import { useRelativeTime } from "@/hooks/useRelativeTime";
-import { formatDistance, joinDetails } from "@/lib/formatting";
+import {
+  formatCoordinate,
+  formatDistance,
+  joinDetails,
+} from "@/lib/formatting";
 import type { ApiSchemas } from "@/services/api/types";
 import type { SyncStatus } from "@/services/database/queries/outboxItems";
 import { colors, radii, spacing } from "@/theme";
@@ -43,8 +47,7 @@ export function ObservationCard({
   const { t } = useTranslation();
   const locale = useLocale();
   const age = useRelativeTime(observation.createdAt);
-  const { category, status, description, mediaKey, lat, lon, accuracyM } =
-    observation;
+  const { category, status, description, mediaKey, accuracyM } = observation;
 
   return (
     <Card style={styles.card}>
@@ -77,7 +80,7 @@ export function ObservationCard({
             style={styles.coordinates}
           >
             {joinDetails(
-              `${lat.toFixed(5)}, ${lon.toFixed(5)}`,
+              formatCoordinate(observation),
               accuracyM !== null && `±${formatDistance(accuracyM, locale)}`,
             )}
           </AppText>

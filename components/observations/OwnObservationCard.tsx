@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { SyncFailure } from "@/components/sync/SyncFailure";
 import { useSession } from "@/hooks/useSession";
 import { useSyncStatus } from "@/hooks/useSyncStatus";
+import { isRefusalCode } from "@/services/api/errors";
 import { getObservationKey } from "@/services/database/queries/observations";
 import type { Observation } from "@/services/database/schema/observations";
 import { moveObservationToDraft } from "@/services/operations/observations";
@@ -36,7 +37,12 @@ export function OwnObservationCard({
         {syncStatus.state === "failed" && (
           <SyncFailure
             item={syncStatus.failedItem}
-            onEdit={() => editObservation(syncStatus.failedItem.id)}
+            // An edit is sent under a new id, which would duplicate an observation that the server has stored.
+            onEdit={
+              isRefusalCode(syncStatus.failedItem.errorCode)
+                ? () => editObservation(syncStatus.failedItem.id)
+                : undefined
+            }
           />
         )}
       </ObservationCard>

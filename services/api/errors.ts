@@ -11,6 +11,12 @@ const STATUS_ERROR_CODES: Partial<Record<number, string>> = {
   413: "payload_too_large",
   429: "rate_limited",
 };
+const NON_REFUSAL_CODES = [
+  "network_error",
+  "server_error",
+  "rate_limited",
+  "unknown",
+];
 
 /** A failure detected on the device. Like a server refusal, it has a `code` that the locales translate. */
 export class CodedError extends Error {
@@ -54,6 +60,11 @@ export function classifyFailure(error: unknown): Failure {
     retryAfterMs:
       status < 500 ? (Number(headers["retry-after"]) || 0) * SECOND_MS : 0,
   };
+}
+
+/** Returns whether `errorCode` proves that a write was not stored. After any other failure, only its response may have been lost. */
+export function isRefusalCode(errorCode: string | null): boolean {
+  return errorCode !== null && !NON_REFUSAL_CODES.includes(errorCode);
 }
 
 /** Classifies `error`, and sends it to `crashReporter` if it is unexpected. */

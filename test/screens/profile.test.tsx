@@ -1,5 +1,6 @@
 import { act, screen } from "expo-router/testing-library";
 
+import { HOUR_MS } from "@/lib/time";
 import { getDraft, saveDraft } from "@/stores/draftStore";
 import { createErrorResponse } from "@/test/fakeServer/fakeServer";
 import { addNotification } from "@/test/fakeServer/routes/notifications";
@@ -92,6 +93,21 @@ test("a refused observation can be edited and sent again", async () => {
   await pressButton("Envoyer");
 
   expect(await fetchOwnObservations(phone.user)).toMatchObject([GPS_POSITION]);
+});
+
+test("an observation that the server may have stored cannot be edited", async () => {
+  const phone = await createSignedInPhone();
+  await fillObservationForm(phone);
+  phone.transport.interceptor = ({ path }, forwardRequest) =>
+    path === "/observations"
+      ? createErrorResponse(504, "server_error")
+      : forwardRequest();
+
+  await pressButton("Envoyer");
+  await advanceAppTime(2 * HOUR_MS);
+
+  expect(screen.getByText("Non envoyé")).toBeVisible();
+  expect(screen.queryByRole("button", { name: "Modifier" })).toBeNull();
 });
 
 test("a fix after submission stores no new draft", async () => {
