@@ -24,7 +24,8 @@ interface Props {
 export function SyncFailure({ item, onEdit }: Props): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
-  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  // An id, not a flag: FlashList may reuse this component for another item while the dialog is open.
+  const [dialogItemId, setDialogItemId] = useState<number | null>(null);
 
   return (
     <View>
@@ -48,7 +49,7 @@ export function SyncFailure({ item, onEdit }: Props): ReactNode {
             size="small"
             variant="secondary"
             label={t("sync.discard.action")}
-            onPress={() => setIsDialogVisible(true)}
+            onPress={() => setDialogItemId(item.id)}
           />
         )}
         {item.errorCode !== null && (
@@ -60,8 +61,8 @@ export function SyncFailure({ item, onEdit }: Props): ReactNode {
         )}
       </ButtonRow>
       <ConfirmDialog
-        isVisible={isDialogVisible}
-        onClose={() => setIsDialogVisible(false)}
+        isVisible={dialogItemId === item.id}
+        onClose={() => setDialogItemId(null)}
         onConfirm={() => discardOutboxItem(session, item.id)}
         icon={TrashIcon}
         title={t("sync.discard.title")}
