@@ -94,12 +94,16 @@ export function HunterPickerSheet({
   onConfirm,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const [selectedHunters, setSelectedHunters] = useState<User[]>([]);
+  const [selection, setSelection] = useState<User[]>([]);
+  // The selection is kept while the sheet is closed, and excludedUserIds may grow meanwhile.
+  const selectedHunters = selection.filter(
+    ({ id }) => !excludedUserIds.includes(id),
+  );
   const selectedCount = selectedHunters.length;
 
   function confirmSelection(): void {
     onConfirm(selectedHunters);
-    setSelectedHunters([]);
+    setSelection([]);
     onClose();
   }
 
@@ -119,7 +123,7 @@ export function HunterPickerSheet({
       <HunterOptions
         excludedUserIds={excludedUserIds}
         selectedHunters={selectedHunters}
-        onChange={setSelectedHunters}
+        onChange={setSelection}
       />
     </Sheet>
   );
