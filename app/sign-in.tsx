@@ -45,6 +45,11 @@ export default function SignInScreen(): ReactNode {
           colors={[colors.background, colors.backgroundTransparent]}
           style={styles.gradient}
         />
+        <LinearGradient
+          colors={[colors.transparent, colors.overlay]}
+          locations={[0, 0.5]}
+          style={styles.linkScrim}
+        />
       </View>
       <View style={styles.brand}>
         <AppIcon />
@@ -94,8 +99,11 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     height: "48%",
+    justifyContent: "space-between",
   },
   gradient: { height: "24%" },
+  // Keeps the white rules link at 4.5:1 over the light gaps between the trees.
+  linkScrim: { height: 170 },
   brand: {
     flex: 11,
     alignItems: "center",

@@ -1,4 +1,5 @@
 import { Image } from "expo-image";
+import { UserIcon } from "phosphor-react-native/src/icons/User";
 import type { ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
@@ -35,6 +36,7 @@ function AvatarPhoto({ mediaKey }: { mediaKey: string }): ReactNode {
 /** Decorative: the user's name is always beside it. The initials show until the photo loads. */
 export function Avatar({ user, size = 40 }: Props): ReactNode {
   const { fill, content } = selectOptionById(avatarColors, user.id);
+  const initials = getInitials(user.displayName);
   return (
     <View
       aria-hidden
@@ -43,16 +45,20 @@ export function Avatar({ user, size = 40 }: Props): ReactNode {
         { width: size, height: size, backgroundColor: fill },
       ]}
     >
-      <Text
-        allowFontScaling={false}
-        style={{
-          fontFamily: fonts.semiBold,
-          fontSize: size * 0.37,
-          color: content,
-        }}
-      >
-        {getInitials(user.displayName)}
-      </Text>
+      {initials === "" ? (
+        <UserIcon size={size / 2} weight="fill" color={content} />
+      ) : (
+        <Text
+          allowFontScaling={false}
+          style={{
+            fontFamily: fonts.semiBold,
+            fontSize: size * 0.37,
+            color: content,
+          }}
+        >
+          {initials}
+        </Text>
+      )}
       {user.photoKey && <AvatarPhoto mediaKey={user.photoKey} />}
     </View>
   );

@@ -57,6 +57,7 @@ export function DrivePill({ hunt }: { hunt: HuntDayView }): ReactNode {
     <>
       <Touchable
         onPress={() => setIsSheetVisible(true)}
+        hitSlop={2}
         style={[styles.pill, openSession && styles.openPill]}
       >
         <MegaphoneSimpleIcon size={20} weight="fill" color={colors.text} />

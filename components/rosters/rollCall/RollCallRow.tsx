@@ -40,6 +40,7 @@ function IconCheckbox({
       aria-checked={isChecked}
       isRepeatable
       onPress={() => onChange(!isChecked)}
+      hitSlop={2}
       style={[styles.checkbox, isChecked && styles.checked]}
     >
       <CheckboxIcon
