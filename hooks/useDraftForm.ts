@@ -8,11 +8,9 @@ import {
 } from "react-hook-form";
 import type { GenericSchema } from "valibot";
 
-import { translateErrorCode } from "@/locales";
-import { reportFailure } from "@/services/api/errors";
 import { deleteDraft, getDraft, saveDraft } from "@/stores/draftStore";
-import { showToast } from "@/stores/toastStore";
 
+import { useOperationRunner } from "./useOperationRunner";
 import { useSession } from "./useSession";
 
 interface DraftFormOptions<Values extends FieldValues> {
@@ -41,7 +39,8 @@ export function useDraftForm<Values extends FieldValues>({
   shouldResetAfterSubmit = false,
   onSubmit,
 }: DraftFormOptions<Values>): DraftForm<Values> {
-  const { userId, adapters } = useSession();
+  const { userId } = useSession();
+  const runOperation = useOperationRunner();
   const isSaved = useRef(false);
   const form = useForm<Values>({
     resolver: valibotResolver(schema),
@@ -67,17 +66,14 @@ export function useDraftForm<Values extends FieldValues>({
     if (isSaved.current) {
       return;
     }
-    try {
+    runOperation(() => {
       onSubmit(values);
       if (shouldResetAfterSubmit) {
         form.reset(defaultValues);
       }
       isSaved.current = true;
       deleteDraft(userId, draftKey);
-    } catch (error) {
-      const failure = reportFailure(adapters.crashReporter, error);
-      showToast(translateErrorCode(failure.code));
-    }
+    });
   }
 
   return {

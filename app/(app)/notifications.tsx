@@ -10,6 +10,7 @@ import { EmptyState } from "@/components/common/EmptyState";
 import { LoadFallback } from "@/components/common/LoadFallback";
 import { RoundButton } from "@/components/common/RoundButton";
 import { RowGroupItem } from "@/components/common/RowGroupItem";
+import { renderRefreshControl } from "@/components/common/renderRefreshControl";
 import { Screen } from "@/components/common/Screen";
 import { ScreenHeader } from "@/components/common/ScreenHeader";
 import { NotificationRow } from "@/components/notifications/NotificationRow";
@@ -55,8 +56,7 @@ export default function NotificationsScreen(): ReactNode {
               <NotificationRow notification={item} />
             </RowGroupItem>
           )}
-          refreshing={loadState.isRefreshing}
-          onRefresh={loadState.refresh}
+          refreshControl={renderRefreshControl(loadState)}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{
             paddingHorizontal: spacing.cardMargin,

@@ -2,7 +2,7 @@ import { CameraIcon } from "phosphor-react-native/src/icons/Camera";
 import { type ReactNode, useState } from "react";
 import { Controller, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
 import { Avatar } from "@/components/common/Avatar";
@@ -25,9 +25,12 @@ import {
   type ProfileFormValues,
 } from "@/lib/validation/profile";
 import { updateProfile } from "@/services/operations/profile";
+import { releasePhotos } from "@/services/photos/photoFiles";
 import { colors } from "@/theme";
 
 const COUNTRY_FLAGS = { FR: "🇫🇷", CH: "🇨🇭", BE: "🇧🇪" };
+// In a narrower window, "Switzerland" breaks inside the word.
+const MIN_SINGLE_ROW_WIDTH = 320;
 
 interface Props {
   submitLabel: string;
@@ -45,6 +48,9 @@ export function ProfileForm({
   const session = useSession();
   const profile = useProfile();
   const locale = useLocale();
+  const { width, fontScale } = useWindowDimensions();
+  const countryColumnCount =
+    width / fontScale >= MIN_SINGLE_ROW_WIDTH ? COUNTRIES.length : 2;
   const [isPhotoSheetVisible, setIsPhotoSheetVisible] = useState(false);
   const { form, submitForm } = useDraftForm<ProfileFormValues>({
     draftKey: "profile",
@@ -63,6 +69,13 @@ export function ProfileForm({
     control: form.control,
     name: ["displayName", "photoKey"],
   });
+
+  function replacePhoto(mediaKey: string | null): void {
+    if (photoKey) {
+      releasePhotos(session, [photoKey]);
+    }
+    form.setValue("photoKey", mediaKey);
+  }
 
   return (
     <>
@@ -91,7 +104,7 @@ export function ProfileForm({
           name="country"
           render={({ field }) => (
             <Field label={t("accounts.form.country")}>
-              <OptionGrid columnCount={COUNTRIES.length}>
+              <OptionGrid columnCount={countryColumnCount}>
                 {COUNTRIES.map((country) => (
                   <OptionTile
                     key={country}
@@ -113,8 +126,8 @@ export function ProfileForm({
         isVisible={isPhotoSheetVisible}
         onClose={() => setIsPhotoSheetVisible(false)}
         maxCount={1}
-        onPicked={([mediaKey]) => form.setValue("photoKey", mediaKey)}
-        onRemove={photoKey ? () => form.setValue("photoKey", null) : undefined}
+        onPicked={([mediaKey]) => replacePhoto(mediaKey)}
+        onRemove={photoKey ? () => replacePhoto(null) : undefined}
       />
     </>
   );

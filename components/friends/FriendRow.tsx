@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { RoundButton } from "@/components/common/RoundButton";
-import { AnswerButtons } from "@/components/hunts/AnswerButtons";
+import { AnswerButtons } from "@/components/common/AnswerButtons";
 import { useSession } from "@/hooks/useSession";
 import { getFriendshipKey } from "@/services/database/queries/friendships";
 import type { User } from "@/services/database/schema/accounts";

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/common/Button";
-import { AnswerButtons } from "@/components/hunts/AnswerButtons";
+import { AnswerButtons } from "@/components/common/AnswerButtons";
 import { useOperationRunner } from "@/hooks/useOperationRunner";
 import type { User } from "@/services/database/schema/accounts";
 import type { FriendshipState } from "@/services/database/schema/friends";

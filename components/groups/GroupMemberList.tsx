@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { LoadFallback } from "@/components/common/LoadFallback";
 import { HunterList } from "@/components/friends/HunterList";
 import { HunterRow } from "@/components/friends/HunterRow";
-import { AnswerButtons } from "@/components/hunts/AnswerButtons";
+import { AnswerButtons } from "@/components/common/AnswerButtons";
 import { useJoinRequests } from "@/hooks/groups/useJoinRequests";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
 import type { LoadState } from "@/hooks/usePull";

@@ -12,7 +12,7 @@ import type { HuntDayView } from "@/services/database/queries/huntDays";
 import { answerInvitation } from "@/services/operations/invitations";
 import type { Tone } from "@/theme";
 
-import { AnswerButtons } from "./AnswerButtons";
+import { AnswerButtons } from "@/components/common/AnswerButtons";
 import { HuntDayLinkCard } from "./HuntDayLinkCard";
 import { HuntStatusBadge } from "./HuntStatusBadge";
 

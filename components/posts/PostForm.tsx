@@ -1,12 +1,10 @@
-import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { Controller, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/common/Button";
-import { ConfirmDialog } from "@/components/common/ConfirmDialog";
+import { DiscardDraftButton } from "@/components/common/DiscardDraftButton";
 import { FormBody } from "@/components/common/FormBody";
-import { RoundButton } from "@/components/common/RoundButton";
 import { Screen } from "@/components/common/Screen";
 import { ScreenHeader } from "@/components/common/ScreenHeader";
 import { OfflineNotice } from "@/components/sync/OfflineNotice";
@@ -15,7 +13,7 @@ import { useSession } from "@/hooks/useSession";
 import { navigateBack } from "@/lib/navigation";
 import { postFormSchema, type PostFormValues } from "@/lib/validation/posts";
 import type { Audience } from "@/services/database/schema/posts";
-import { releasePhotos } from "@/services/operations/posts";
+import { releasePhotos } from "@/services/photos/photoFiles";
 import { useDraftStore } from "@/stores/draftStore";
 import { showToast } from "@/stores/toastStore";
 
@@ -46,7 +44,6 @@ export function PostForm({
   const hasDraft = useDraftStore(
     (drafts) => drafts[session.userId]?.[draftKey] !== undefined,
   );
-  const [isDiscardDialogVisible, setIsDiscardDialogVisible] = useState(false);
   const { form, submitForm, discardDraft } = useDraftForm<PostFormValues>({
     draftKey,
     schema: postFormSchema,
@@ -85,10 +82,9 @@ export function PostForm({
         hasOfflineBanner={false}
         action={
           hasDraft && (
-            <RoundButton
-              icon={TrashIcon}
-              label={t("posts.form.discard.action")}
-              onPress={() => setIsDiscardDialogVisible(true)}
+            <DiscardDraftButton
+              message={t("posts.form.discardMessage")}
+              onDiscard={discardAndClose}
             />
           )
         }
@@ -122,16 +118,6 @@ export function PostForm({
         />
         <OfflineNotice message={t("posts.form.offline")} />
       </FormBody>
-      <ConfirmDialog
-        isVisible={isDiscardDialogVisible}
-        onClose={() => setIsDiscardDialogVisible(false)}
-        onConfirm={discardAndClose}
-        icon={TrashIcon}
-        title={t("posts.form.discard.title")}
-        message={t("posts.form.discard.message")}
-        confirmLabel={t("posts.form.discard.confirm")}
-        cancelLabel={t("common.actions.keep")}
-      />
     </Screen>
   );
 }

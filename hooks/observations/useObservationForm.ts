@@ -14,7 +14,7 @@ import {
 } from "@/lib/validation/observation";
 import type { DevicePosition } from "@/services/device/interfaces/positionProvider";
 import { createObservation } from "@/services/operations/observations";
-import { deleteUnsentPhotos } from "@/services/photos/photoFiles";
+import { releasePhotos } from "@/services/photos/photoFiles";
 
 // The first fix can come from the system's cache.
 const MAX_FIX_AGE_MS = 2 * MINUTE_MS;
@@ -112,9 +112,7 @@ export function useObservationForm(onSaved: () => void): ObservationForm {
 
   function replacePhoto(mediaKey: string | null): void {
     if (values.mediaKey) {
-      deleteUnsentPhotos(session, [values.mediaKey]).catch(
-        session.adapters.crashReporter.reportError,
-      );
+      releasePhotos(session, [values.mediaKey]);
     }
     form.setValue("mediaKey", mediaKey);
   }

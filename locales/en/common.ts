@@ -12,11 +12,13 @@ export const common: typeof french = {
   countries: { FR: "France", CH: "Switzerland", BE: "Belgium" },
   actions: {
     accept: "Accept",
+    acceptNamed: "Accept: {{name}}",
     back: "Back",
     cancel: "Cancel",
     clearSearch: "Clear the search",
     close: "Close",
     decline: "Decline",
+    declineNamed: "Decline: {{name}}",
     delete: "Delete",
     edit: "Edit",
     keep: "Keep",
@@ -26,6 +28,11 @@ export const common: typeof french = {
     retry: "Retry",
     save: "Save",
     send: "Send",
+  },
+  discardDraft: {
+    action: "Discard draft",
+    title: "Discard this draft?",
+    confirm: "Discard",
   },
   states: {
     loading: "Loading",

@@ -51,8 +51,6 @@ export const hunts: typeof french = {
     requested: "Requested",
   },
   answer: {
-    accept: "Accept: {{name}}",
-    decline: "Decline: {{name}}",
     join: "I’m coming after all",
     leave: "I can’t come",
     leaveTitle: "No longer coming?",
@@ -90,10 +88,7 @@ export const hunts: typeof french = {
     notes: "Notes for invitees",
     notesPlaceholder: "Meal, equipment, dogs…",
     create: "Create hunt day",
-    reset: "Clear the draft",
-    resetTitle: "Clear the draft?",
-    resetMessage: "What you entered without saving will be lost.",
-    resetConfirm: "Clear",
+    discardMessage: "What you entered without saving will be lost.",
   },
   detail: {
     period: "{{day}}, {{start}} – {{end}}",

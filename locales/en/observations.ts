@@ -24,7 +24,7 @@ export const observations: typeof french = {
     descriptionHint: "What did you see?",
     changePhoto: "Change or remove the photo",
     recipients: "For Layon’s moderators, not the authorities.",
-    draftInProgress: "Send or delete this draft first.",
+    draftInProgress: "Send or discard this draft first.",
     advice: {
       disease_or_death:
         "Do not touch the animal. Tell your federation or the wildlife service yourself.",
@@ -64,10 +64,6 @@ export const observations: typeof french = {
     },
     confirmed: { title: "Pin confirmed", message: "You can still move it." },
   },
-  discard: {
-    action: "Delete the draft",
-    title: "Delete this draft?",
-    message: "Its description, photo and position will be erased.",
-  },
+  discardMessage: "Its description, photo and position will be erased.",
   outbox: { createObservation: "Observation" },
 };

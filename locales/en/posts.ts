@@ -49,13 +49,8 @@ export const posts: typeof french = {
     offline: "No network: it will be sent as soon as it returns.",
     publish: "Publish",
     saved: "Post saved",
-    discard: {
-      action: "Discard draft",
-      title: "Discard this draft?",
-      message:
-        "What you have just entered will be lost. To continue it later, simply close the screen.",
-      confirm: "Discard",
-    },
+    discardMessage:
+      "What you have just entered will be lost. To continue it later, simply close the screen.",
   },
   comments: {
     title: "Comments",

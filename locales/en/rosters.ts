@@ -121,12 +121,7 @@ export const rosters: typeof french = {
     draftHint: "Draft: the hunters cannot see it yet.",
     pending: "This plan has not left yet. Announce the stands aloud.",
     unassigned: "Without a stand: {{names}}",
-    discard: {
-      action: "Discard the draft",
-      title: "Discard the draft?",
-      message: "This drive will return to the last plan sent.",
-      confirm: "Discard",
-    },
+    discardMessage: "This drive will return to the last plan sent.",
     noStand: {
       title: "No numbered stand",
       message:

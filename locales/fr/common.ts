@@ -10,11 +10,13 @@ export const common = {
   countries: { FR: "France", CH: "Suisse", BE: "Belgique" },
   actions: {
     accept: "Accepter",
+    acceptNamed: "Accepter : {{name}}",
     back: "Retour",
     cancel: "Annuler",
     clearSearch: "Effacer la recherche",
     close: "Fermer",
     decline: "Refuser",
+    declineNamed: "Refuser : {{name}}",
     delete: "Supprimer",
     edit: "Modifier",
     keep: "Garder",
@@ -24,6 +26,11 @@ export const common = {
     retry: "Réessayer",
     save: "Enregistrer",
     send: "Envoyer",
+  },
+  discardDraft: {
+    action: "Effacer le brouillon",
+    title: "Effacer ce brouillon ?",
+    confirm: "Effacer",
   },
   states: {
     loading: "Chargement",

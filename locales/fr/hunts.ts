@@ -49,8 +49,6 @@ export const hunts = {
     requested: "Demandé",
   },
   answer: {
-    accept: "Accepter : {{name}}",
-    decline: "Refuser : {{name}}",
     join: "Je viens finalement",
     leave: "Je ne viens plus",
     leaveTitle: "Vous ne venez plus ?",
@@ -88,10 +86,7 @@ export const hunts = {
     notes: "Notes pour les invités",
     notesPlaceholder: "Repas, matériel, chiens…",
     create: "Créer la journée",
-    reset: "Effacer le brouillon",
-    resetTitle: "Effacer le brouillon ?",
-    resetMessage: "Ce que vous avez saisi sans l’enregistrer sera perdu.",
-    resetConfirm: "Effacer",
+    discardMessage: "Ce que vous avez saisi sans l’enregistrer sera perdu.",
   },
   detail: {
     period: "{{day}}, {{start}} – {{end}}",

@@ -26,7 +26,7 @@ export const observations = {
     descriptionHint: "Qu’avez-vous observé ?",
     changePhoto: "Changer ou retirer la photo",
     recipients: "Pour les modérateurs de Layon, pas les autorités.",
-    draftInProgress: "Envoyez ou supprimez d’abord ce brouillon.",
+    draftInProgress: "Envoyez ou effacez d’abord ce brouillon.",
     advice: {
       disease_or_death:
         "Ne touchez pas l’animal. Prévenez vous-même votre fédération ou le service de la faune.",
@@ -69,10 +69,6 @@ export const observations = {
       message: "Vous pouvez encore le déplacer.",
     },
   },
-  discard: {
-    action: "Supprimer le brouillon",
-    title: "Supprimer ce brouillon ?",
-    message: "Sa description, sa photo et sa position seront effacées.",
-  },
+  discardMessage: "Sa description, sa photo et sa position seront effacées.",
   outbox: { createObservation: "Observation" },
 };

@@ -46,13 +46,8 @@ export const posts = {
     offline: "Pas de réseau : elle partira dès son retour.",
     publish: "Publier",
     saved: "Publication enregistrée",
-    discard: {
-      action: "Effacer le brouillon",
-      title: "Effacer ce brouillon ?",
-      message:
-        "Ce que vous venez de saisir sera perdu. Pour le reprendre plus tard, fermez simplement l’écran.",
-      confirm: "Effacer",
-    },
+    discardMessage:
+      "Ce que vous venez de saisir sera perdu. Pour le reprendre plus tard, fermez simplement l’écran.",
   },
   comments: {
     title: "Commentaires",

@@ -120,12 +120,7 @@ export const rosters = {
     pending:
       "Ce plan n’est pas encore parti. Annoncez les postes de vive voix.",
     unassigned: "Sans poste : {{names}}",
-    discard: {
-      action: "Effacer le brouillon",
-      title: "Effacer le brouillon ?",
-      message: "Cette traque retrouvera le dernier plan envoyé.",
-      confirm: "Effacer",
-    },
+    discardMessage: "Cette traque retrouvera le dernier plan envoyé.",
     noStand: {
       title: "Aucun poste numéroté",
       message:

@@ -24,7 +24,7 @@ import {
   updatePostRow,
 } from "@/services/database/queries/posts";
 import type { Comment, Post } from "@/services/database/schema/posts";
-import { deleteUnsentPhotos } from "@/services/photos/photoFiles";
+import { releasePhotos } from "@/services/photos/photoFiles";
 import type { Session } from "@/services/session";
 import { discardOutboxItem } from "@/services/sync/discardOutboxItem";
 import {
@@ -148,13 +148,6 @@ export function deletePost(
       summary: post.text,
     });
   });
-}
-
-/** Deletes the files of the photos taken out of a post or a draft, unless they are uploaded or still queued. */
-export function releasePhotos(session: Session, mediaKeys: string[]): void {
-  deleteUnsentPhotos(session, mediaKeys).catch(
-    session.adapters.crashReporter.reportError,
-  );
 }
 
 export function toggleLike(session: Session, postId: string): void {

@@ -52,8 +52,7 @@ export async function importPhoto(
   return mediaKey;
 }
 
-/** Deletes those of `mediaKeys` that are neither uploaded nor queued. */
-export async function deleteUnsentPhotos(
+async function deleteUnsentPhotos(
   session: Session,
   mediaKeys: string[],
 ): Promise<void> {
@@ -66,6 +65,13 @@ export async function deleteUnsentPhotos(
       await deletePhoto(session, mediaKey);
     }
   }
+}
+
+/** Deletes, in the background, those of `mediaKeys` that are neither uploaded nor queued. */
+export function releasePhotos(session: Session, mediaKeys: string[]): void {
+  deleteUnsentPhotos(session, mediaKeys).catch(
+    session.adapters.crashReporter.reportError,
+  );
 }
 
 /** Deletes the oldest photos beyond MAX_CACHE_BYTES, among those that the server also has. */

@@ -3,7 +3,7 @@ import {
   findOutboxItem,
   getDependentItems,
 } from "@/services/database/queries/outboxItems";
-import { deleteUnsentPhotos } from "@/services/photos/photoFiles";
+import { releasePhotos } from "@/services/photos/photoFiles";
 import type { Session } from "@/services/session";
 
 /** Deletes `itemId` and, if it is a creation, every item that needs it. Returns their media keys. */
@@ -34,9 +34,7 @@ export function discardOutboxItem(
     deleteWithDependants(session, itemId),
   );
   if (!shouldKeepPhotos) {
-    deleteUnsentPhotos(session, mediaKeys).catch(
-      session.adapters.crashReporter.reportError,
-    );
+    releasePhotos(session, mediaKeys);
   }
   session.sender.scheduleSend();
   session.pulls.runIncompletePulls();

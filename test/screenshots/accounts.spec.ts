@@ -9,7 +9,11 @@ import {
   restartApp,
 } from "@/test/e2e/support/phone";
 
-import { captureScreen, SMALL_VIEWPORT } from "./support/captureScreen";
+import {
+  captureScreen,
+  enlargeText,
+  SMALL_VIEWPORT,
+} from "./support/captureScreen";
 
 test("sign-in and profile setup", async ({ openPhone }) => {
   const page = await openPhone(null);
@@ -49,6 +53,19 @@ test("sign-in and profile setup in English on a small phone", async ({
     .getByLabel("Display name")
     .fill("Marie-Hélène de La Rochefoucauld-Doudeau");
   await captureScreen(page, "accounts/profile-setup-en-320");
+});
+
+test("expired sign-in", async ({ openPhone, createUser, apiUrl }) => {
+  const page = await openPhone(await createUser(), {
+    viewport: SMALL_VIEWPORT,
+  });
+  await page.route(`${apiUrl}/{me,auth/refresh}`, (route) =>
+    route.fulfill({ status: 401, json: { code: "invalid_token" } }),
+  );
+  await restartApp(page);
+  await getVisibleText(page, "Continuer avec Google").waitFor();
+  await enlargeText(page);
+  await captureScreen(page, "accounts/sign-in-expired-320-large-text");
 });
 
 test("unsent items", async ({ openPhone, apiUrl }) => {

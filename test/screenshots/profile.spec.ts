@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import type { Page } from "@playwright/test";
 
+import { HOUR_MS } from "@/lib/time";
 import { test } from "@/test/e2e/support/fixtures";
 import { expectTilesDrawn } from "@/test/e2e/support/map";
 import {
@@ -20,10 +21,13 @@ import {
 } from "@/test/support/api/friends";
 import { submitObservation } from "@/test/support/api/observations";
 
-import { captureScreen, SMALL_VIEWPORT } from "./support/captureScreen";
+import {
+  captureScreen,
+  enlargeText,
+  SMALL_VIEWPORT,
+} from "./support/captureScreen";
 
 const LONG_NAME = "Marie-Hélène de La Rochefoucauld-Doudeau";
-const HOUR_MS = 3_600_000;
 const NOTIFICATIONS = [
   ["hunt_started", "Claire Martin", "Battue du Bois Joli"],
   ["friend_request", "Yves Bonnet", ""],
@@ -60,6 +64,11 @@ async function openAndCapture(page: Page, path: string, name: string) {
   await restartApp(page, path);
   await page.getByRole("heading").first().waitFor();
   await captureScreen(page, `profile/${name}`);
+}
+
+async function captureLargeText(page: Page, name: string) {
+  await enlargeText(page);
+  await captureScreen(page, `profile/${name}-large-text`);
 }
 
 test("profile, account and About", async ({
@@ -128,7 +137,7 @@ test("observations", async ({ openPhone, createUser, apiUrl }) => {
   await pressButton(page, "Ajouter une photo");
   await pickGalleryPhotos(page);
   await page.locator("img[src^='blob:']").waitFor();
-  await pressButton(page, "Supprimer le brouillon");
+  await pressButton(page, "Effacer le brouillon");
   await captureScreen(page, "profile/observation-discard-dialog");
   await pressButton(page, "Garder");
   await enableAirplaneMode(page);
@@ -197,11 +206,15 @@ test("in English on a small phone", async ({
     route.fulfill({ json: NOTIFICATIONS }),
   );
   await openAndCapture(page, "/profile", "profile-en-320");
+  await captureLargeText(page, "profile-en-320");
   await openAndCapture(page, "/account", "account-en-320");
   await openAndCapture(page, "/account/delete", "deletion-en-320");
+  await captureLargeText(page, "deletion-en-320");
   await openAndCapture(page, "/notifications", "notifications-en-320");
+  await captureLargeText(page, "notifications-en-320");
   await openAndCapture(page, "/observations", "observations-en-320");
   await pressButton(page, "New observation");
   await expectTilesDrawn(page);
   await captureScreen(page, "profile/observation-en-320");
+  await captureLargeText(page, "observation-en-320");
 });

@@ -11,6 +11,7 @@ import { CardStack } from "@/components/common/CardStack";
 import { EmptyState } from "@/components/common/EmptyState";
 import { LoadFallback } from "@/components/common/LoadFallback";
 import { PinnedFooter } from "@/components/common/PinnedFooter";
+import { renderRefreshControl } from "@/components/common/renderRefreshControl";
 import { Screen } from "@/components/common/Screen";
 import { ScreenHeader } from "@/components/common/ScreenHeader";
 import { OwnObservationCard } from "@/components/observations/OwnObservationCard";
@@ -33,8 +34,7 @@ export default function ObservationsScreen(): ReactNode {
           data={observations}
           keyExtractor={(observation) => observation.id}
           renderItem={({ item }) => <OwnObservationCard observation={item} />}
-          refreshing={loadState.isRefreshing}
-          onRefresh={loadState.refresh}
+          refreshControl={renderRefreshControl(loadState)}
           maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={
             <AppText

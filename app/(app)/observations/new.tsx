@@ -1,16 +1,14 @@
 import { router } from "expo-router";
-import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
-import { ConfirmDialog } from "@/components/common/ConfirmDialog";
+import { DiscardDraftButton } from "@/components/common/DiscardDraftButton";
 import { Field } from "@/components/common/Field";
 import { FormBody } from "@/components/common/FormBody";
 import { FormTextField } from "@/components/common/FormTextField";
-import { RoundButton } from "@/components/common/RoundButton";
 import { Screen } from "@/components/common/Screen";
 import { ScreenHeader } from "@/components/common/ScreenHeader";
 import { ObservationCategoryField } from "@/components/observations/ObservationCategoryField";
@@ -29,7 +27,6 @@ import { spacing } from "@/theme";
 export default function NewObservationScreen(): ReactNode {
   const { t } = useTranslation();
   const form = useObservationForm(() => router.dismissTo("/observations"));
-  const [isDiscardDialogVisible, setIsDiscardDialogVisible] = useState(false);
   const missingInput = findMissingInput(form.values);
 
   function discardAndClose(): void {
@@ -67,10 +64,9 @@ export default function NewObservationScreen(): ReactNode {
         hasOfflineBanner={false}
         action={
           hasUserInput(form.values) && (
-            <RoundButton
-              icon={TrashIcon}
-              label={t("observations.discard.action")}
-              onPress={() => setIsDiscardDialogVisible(true)}
+            <DiscardDraftButton
+              message={t("observations.discardMessage")}
+              onDiscard={discardAndClose}
             />
           )
         }
@@ -106,16 +102,6 @@ export default function NewObservationScreen(): ReactNode {
           </View>
         </Field>
       </FormBody>
-      <ConfirmDialog
-        isVisible={isDiscardDialogVisible}
-        onClose={() => setIsDiscardDialogVisible(false)}
-        onConfirm={discardAndClose}
-        icon={TrashIcon}
-        title={t("observations.discard.title")}
-        message={t("observations.discard.message")}
-        confirmLabel={t("common.actions.delete")}
-        cancelLabel={t("common.actions.keep")}
-      />
     </Screen>
   );
 }

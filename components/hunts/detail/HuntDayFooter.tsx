@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/common/Button";
 import { Notice } from "@/components/common/Notice";
 import { PinnedFooter } from "@/components/common/PinnedFooter";
-import { AnswerButtons } from "@/components/hunts/AnswerButtons";
+import { AnswerButtons } from "@/components/common/AnswerButtons";
 import { useIsOffline } from "@/hooks/useIsOffline";
 import { useSession } from "@/hooks/useSession";
 import { canOpenLiveMode, type HuntPhase, isOpenPhase } from "@/lib/huntTiming";

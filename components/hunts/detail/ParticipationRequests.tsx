@@ -7,7 +7,7 @@ import { AppText } from "@/components/common/AppText";
 import { Avatar } from "@/components/common/Avatar";
 import { Card } from "@/components/common/Card";
 import { ListRow } from "@/components/common/ListRow";
-import { AnswerButtons } from "@/components/hunts/AnswerButtons";
+import { AnswerButtons } from "@/components/common/AnswerButtons";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
 import { useSession } from "@/hooks/useSession";
 import type { HuntDay } from "@/services/database/schema/hunts";

@@ -1,13 +1,11 @@
-import { EraserIcon } from "phosphor-react-native/src/icons/Eraser";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/common/Button";
-import { ConfirmDialog } from "@/components/common/ConfirmDialog";
+import { DiscardDraftButton } from "@/components/common/DiscardDraftButton";
 import { FormBody } from "@/components/common/FormBody";
 import { FormTextField } from "@/components/common/FormTextField";
-import { RoundButton } from "@/components/common/RoundButton";
 import { RowGroup } from "@/components/common/RowGroup";
 import { Screen } from "@/components/common/Screen";
 import { ScreenHeader } from "@/components/common/ScreenHeader";
@@ -44,7 +42,6 @@ export function HuntDayForm({
   onSubmit,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const [isResetDialogVisible, setIsResetDialogVisible] = useState(false);
   const { form, submitForm, discardDraft } = useDraftForm<HuntDayFormValues>({
     draftKey: `huntDay:${mode}:${sourceId}`,
     schema: huntDayFormSchema,
@@ -68,10 +65,9 @@ export function HuntDayForm({
         backKind="close"
         hasOfflineBanner={false}
         action={
-          <RoundButton
-            icon={EraserIcon}
-            label={t("hunts.form.reset")}
-            onPress={() => setIsResetDialogVisible(true)}
+          <DiscardDraftButton
+            message={t("hunts.form.discardMessage")}
+            onDiscard={discardDraft}
           />
         }
       />
@@ -120,16 +116,6 @@ export function HuntDayForm({
           multiline
         />
       </FormBody>
-      <ConfirmDialog
-        isVisible={isResetDialogVisible}
-        onClose={() => setIsResetDialogVisible(false)}
-        onConfirm={discardDraft}
-        icon={EraserIcon}
-        title={t("hunts.form.resetTitle")}
-        message={t("hunts.form.resetMessage")}
-        confirmLabel={t("hunts.form.resetConfirm")}
-        cancelLabel={t("common.actions.keep")}
-      />
     </Screen>
   );
 }

@@ -14,7 +14,8 @@ import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
 import { getDrives } from "@/services/database/queries/drives";
 import { getCurrentPlanDriveIds } from "@/services/database/queries/standPlans";
 
-import { DiscardDraftButton } from "./DiscardDraftButton";
+import { DiscardDraftButton } from "@/components/common/DiscardDraftButton";
+import { usePlanDrafts } from "@/hooks/rosters/usePlanDrafts";
 import { PlanFooter } from "./PlanFooter";
 import { PlanMap } from "./PlanMap";
 import { PlanNotices } from "./PlanNotices";
@@ -33,6 +34,7 @@ export function StandPlanScreen({
   );
   const drive = drives.find(({ id }) => id === driveId) ?? drives[0];
   const plan = useStandPlan(huntDay.id, drive.id);
+  const { drafts, setDraft } = usePlanDrafts(huntDay.id);
   const [areAllStandsListed, setAreAllStandsListed] = useState(false);
   const [selectedStandId, setSelectedStandId] = useState<string | null>(null);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -56,7 +58,12 @@ export function StandPlanScreen({
       <ScreenHeader
         title={t("rosters.plan.title")}
         action={
-          <DiscardDraftButton huntDayId={huntDay.id} driveId={drive.id} />
+          drafts[drive.id] && (
+            <DiscardDraftButton
+              message={t("rosters.plan.discardMessage")}
+              onDiscard={() => setDraft(drive.id, undefined)}
+            />
+          )
         }
       />
       <RosterList

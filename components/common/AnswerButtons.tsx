@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components/common/Button";
-import { ButtonRow } from "@/components/common/ButtonRow";
+import { Button } from "./Button";
+import { ButtonRow } from "./ButtonRow";
 
 interface Props {
   /** The hunt day or the hunter that the answer is about, for screen readers. */
@@ -25,13 +25,13 @@ export function AnswerButtons({
         size={size}
         variant="secondary"
         label={t("common.actions.decline")}
-        accessibilityLabel={t("hunts.answer.decline", { name })}
+        accessibilityLabel={t("common.actions.declineNamed", { name })}
         onPress={onDecline}
       />
       <Button
         size={size}
         label={t("common.actions.accept")}
-        accessibilityLabel={t("hunts.answer.accept", { name })}
+        accessibilityLabel={t("common.actions.acceptNamed", { name })}
         onPress={onAccept}
       />
     </ButtonRow>
