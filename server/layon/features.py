@@ -8,6 +8,7 @@ from flask_smorest import Api
 from layon.accounts import events as accounts_events
 from layon.accounts import routes as accounts_routes
 from layon.alerts import routes as alerts_routes
+from layon.alerts import tasks as alerts_tasks
 from layon.friends import routes as friends_routes
 from layon.groups import routes as groups_routes
 from layon.health import routes as health_routes
@@ -55,6 +56,7 @@ EVENT_MODULES: list[ModuleType] = [
     live_events,
 ]
 TASK_MODULES: list[ModuleType] = [
+    alerts_tasks,
     live_tasks,
     media_tasks,
     notifications_tasks,

@@ -3,7 +3,11 @@ import { fireEvent, screen } from "expo-router/testing-library";
 import { updateProfile } from "@/services/operations/profile";
 import { createErrorResponse } from "@/test/fakeServer/fakeServer";
 import { createPhone, createSignedInPhone } from "@/test/support/phone";
-import { pressButton, renderApp } from "@/test/support/renderApp";
+import {
+  advanceAppTime,
+  pressButton,
+  renderApp,
+} from "@/test/support/renderApp";
 
 function createNewUserPhone() {
   const phone = createPhone();
@@ -70,4 +74,61 @@ test("the unsent items screen shows the translated reason of a refusal", async (
   await renderApp(phone, "/unsent-items");
 
   expect(screen.getByText(/photo dépasse 10 Mo/)).toBeVisible();
+});
+
+test("a double tap on a form's main button saves once", async () => {
+  const phone = await createSignedInPhone();
+  await renderApp(phone, "/groups/new");
+  fireEvent.changeText(screen.getByLabelText("Nom du groupe"), "ACCA du Val");
+  const submitButton = screen.getByRole("button", { name: "Créer le groupe" });
+
+  fireEvent.press(submitButton);
+  fireEvent.press(submitButton);
+  await advanceAppTime();
+
+  expect(phone.getRequests("POST", "/groups")).toHaveLength(1);
+});
+
+describe("a render error", () => {
+  const renderError = new Error("contactEmail is unreadable");
+
+  /** About reads contactEmail on every render. */
+  async function openFailingScreen() {
+    const phone = await createSignedInPhone();
+    await renderApp(phone, "/profile");
+    phone.adapters.configuration = Object.defineProperty(
+      { ...phone.adapters.configuration },
+      "contactEmail",
+      {
+        get() {
+          throw renderError;
+        },
+      },
+    );
+    // React logs each error that a boundary catches.
+    const consoleErrorSpy = jest.spyOn(console, "error").mockImplementation();
+    await pressButton("À propos");
+    consoleErrorSpy.mockRestore();
+    return { reportedErrors: phone.adapters.crashReporter.errors.splice(0) };
+  }
+
+  test("shows the recovery screen", async () => {
+    await openFailingScreen();
+
+    expect(screen.getByText("Layon a rencontré un problème")).toBeVisible();
+  });
+
+  test("is sent to the crash reporter", async () => {
+    const { reportedErrors } = await openFailingScreen();
+
+    expect(reportedErrors).toEqual([renderError]);
+  });
+
+  test("offers a retry that returns to the tabs", async () => {
+    await openFailingScreen();
+
+    await pressButton("Réessayer");
+
+    expect(screen.getByRole("tab", { name: "Agenda" })).toBeVisible();
+  });
 });
