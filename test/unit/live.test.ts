@@ -1,5 +1,5 @@
 import { formatAge, formatRelativePosition } from "@/lib/liveFormatting";
-import { isPositionStale } from "@/lib/livePositions";
+import { hasSouthernNeighbor, isPositionStale } from "@/lib/livePositions";
 import {
   formatAnimalCount,
   parseSpeciesChoice,
@@ -67,3 +67,15 @@ test.each([
 ])("formatRelativePosition for %j returns %s", (target, expectedText) => {
   expect(formatRelativePosition(ORIGIN, target, "fr")).toBe(expectedText);
 });
+
+test.each([
+  [{ lat: 45.9995, lon: 5 }, true],
+  [{ lat: 45.999, lon: 5 }, false],
+  [{ lat: 46.0005, lon: 5 }, false],
+  [ORIGIN, false],
+])(
+  "hasSouthernNeighbor within 100 m for %j returns %s",
+  (position, expectedResult) => {
+    expect(hasSouthernNeighbor(ORIGIN, [position], 100)).toBe(expectedResult);
+  },
+);

@@ -9,24 +9,35 @@ import {
   type AgedPosition,
   useLiveParticipants,
 } from "@/hooks/live/useLiveParticipants";
+import { useMapViewport } from "@/hooks/map/useMapViewport";
 import { useLocale } from "@/hooks/useLocale";
 import { useSession } from "@/hooks/useSession";
 import { joinDetails } from "@/lib/formatting";
 import { isBeater } from "@/lib/huntRoles";
 import { formatAge, formatPoorAccuracy } from "@/lib/liveFormatting";
+import { hasSouthernNeighbor } from "@/lib/livePositions";
+import { getScaleBar } from "@/lib/maps/camera";
 import { getFirstName, getInitials } from "@/lib/text";
 import type { RosterPerson } from "@/services/database/queries/rosters";
 
 import { MARKER_RADIUS, MarkerCircle } from "./MarkerCircle";
 import { MarkerDiamond } from "./MarkerDiamond";
 
+// Within this distance on screen, a marker's label covers the marker below it.
+const LABEL_OVERLAP_RADIUS = 56;
+
+interface MarkerProps {
+  user: RosterPerson;
+  position: AgedPosition;
+  /** Shows the age in place of the initials, and no name. */
+  isCompact: boolean;
+}
+
 function ParticipantMarker({
   user,
   position,
-}: {
-  user: RosterPerson;
-  position: AgedPosition;
-}): ReactNode {
+  isCompact,
+}: MarkerProps): ReactNode {
   const { t } = useTranslation();
   // Measured, so that the circle stays centred on the fix at any text size.
   const [height, setHeight] = useState(2 * MARKER_RADIUS);
@@ -61,14 +72,17 @@ function ParticipantMarker({
             variant="badge"
             color={color === "accent" ? "text" : "surface"}
             allowFontScaling={false}
+            style={isCompact && styles.age}
           >
-            {getInitials(user.displayName)}
+            {isCompact ? age : getInitials(user.displayName)}
           </AppText>
         </MarkerShape>
-        <MapLabel
-          title={getFirstName(user.displayName)}
-          detail={joinDetails(age, accuracy)}
-        />
+        {(!isCompact || accuracy !== null) && (
+          <MapLabel
+            title={getFirstName(user.displayName)}
+            detail={joinDetails(age, accuracy)}
+          />
+        )}
       </View>
     </MapMarker>
   );
@@ -81,20 +95,28 @@ export function ParticipantMarkers({
   huntDayId: string;
 }): ReactNode {
   const { userId } = useSession();
-  return (
-    useLiveParticipants(huntDayId)
-      .filter(({ user }) => user.id !== userId)
-      // A constant order, because iOS hides a marker view that changes its index.
-      .sort((first, second) => (first.user.id < second.user.id ? -1 : 1))
-      .map(
-        ({ user, position }) =>
-          position && (
-            <ParticipantMarker key={user.id} user={user} position={position} />
-          ),
-      )
+  const scale = getScaleBar(useMapViewport(), LABEL_OVERLAP_RADIUS);
+  const overlapRadiusM = (LABEL_OVERLAP_RADIUS * scale.distanceM) / scale.width;
+  const participants = useLiveParticipants(huntDayId)
+    .filter(({ user }) => user.id !== userId)
+    // A constant order, because iOS hides a marker view that changes its index.
+    .sort((first, second) => (first.user.id < second.user.id ? -1 : 1));
+  const positions = participants.flatMap(({ position }) => position ?? []);
+
+  return participants.map(
+    ({ user, position }) =>
+      position && (
+        <ParticipantMarker
+          key={user.id}
+          user={user}
+          position={position}
+          isCompact={hasSouthernNeighbor(position, positions, overlapRadiusM)}
+        />
+      ),
   );
 }
 
 const styles = StyleSheet.create({
   marker: { alignItems: "center", gap: 2 },
+  age: { width: 2 * MARKER_RADIUS, fontSize: 11, textAlign: "center" },
 });
