@@ -1,6 +1,10 @@
 import { type ReactNode, useMemo } from "react";
 
-import { ReportMarkers } from "@/components/live/markers/ReportMarkers";
+import {
+  ReportDots,
+  ReportMarker,
+  ReportMarkers,
+} from "@/components/live/markers/ReportMarkers";
 import type { BaseMapProps } from "@/components/map/BaseMap";
 import { TerritoryMap } from "@/components/map/TerritoryMap";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
@@ -20,14 +24,14 @@ interface Props extends BaseMapProps {
 export function ReportsMap({
   huntDay,
   reportId,
+  isInteractive = true,
   children,
   ...mapProps
 }: Props): ReactNode {
   const reports = useDatabaseQuery(getReports, huntDay.id);
+  const selectedReport = reports.find(({ id }) => id === reportId);
   const bounds = useMemo(() => {
-    const framedReports = reportId
-      ? reports.filter(({ id }) => id === reportId)
-      : reports;
+    const framedReports = selectedReport ? [selectedReport] : reports;
     const reportBounds = getBounds(
       framedReports.map((report) => ({
         type: "Point",
@@ -35,16 +39,27 @@ export function ReportsMap({
       })),
     );
     return reportBounds && padBounds(reportBounds, FRAMING_MARGIN_M);
-  }, [reports, reportId]);
+  }, [reports, selectedReport]);
+  // A preview is too small for a marker per report.
+  const previewContent = selectedReport ? (
+    <ReportMarker report={selectedReport} />
+  ) : (
+    <ReportDots reports={reports} />
+  );
 
   return (
     <TerritoryMap
       {...mapProps}
       territoryId={huntDay.territoryId}
       bounds={bounds}
-      hasFeatureMarkers={mapProps.isInteractive}
+      isInteractive={isInteractive}
+      hasFeatureMarkers={isInteractive}
     >
-      <ReportMarkers huntDayId={huntDay.id} />
+      {isInteractive ? (
+        <ReportMarkers huntDayId={huntDay.id} />
+      ) : (
+        previewContent
+      )}
       {children}
     </TerritoryMap>
   );

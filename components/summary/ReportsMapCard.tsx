@@ -12,7 +12,7 @@ import { radii, spacing } from "@/theme";
 import { ReportsMap } from "./ReportsMap";
 
 // A marker and its caption stand above their coordinate.
-const MAP_PADDING = { top: 44 };
+const MARKER_PADDING = { top: 44 };
 
 interface Props {
   huntDay: HuntDay;
@@ -27,7 +27,7 @@ export function ReportsMapCard({ huntDay, reportId }: Props): ReactNode {
         <ReportsMap
           huntDay={huntDay}
           reportId={reportId}
-          padding={MAP_PADDING}
+          padding={reportId ? MARKER_PADDING : undefined}
           isInteractive={false}
         />
         <RoundButton

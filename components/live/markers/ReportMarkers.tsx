@@ -29,7 +29,7 @@ const DOT_LAYERS: ShapeLayer[] = [
     id: "dot",
     type: "circle",
     paint: {
-      "circle-radius": 5,
+      "circle-radius": 7,
       "circle-color": colors.accentText,
       "circle-stroke-width": 2,
       "circle-stroke-color": colors.surface,
@@ -37,7 +37,7 @@ const DOT_LAYERS: ShapeLayer[] = [
   },
 ];
 
-function ReportMarker({ report }: { report: ReportView }): ReactNode {
+export function ReportMarker({ report }: { report: ReportView }): ReactNode {
   const time = formatTime(report.createdAt, useLocale());
   const [isDetailed, setIsDetailed] = useState(false);
   const outcome = report.searchOutcome
@@ -65,21 +65,31 @@ function ReportMarker({ report }: { report: ReportView }): ReactNode {
   );
 }
 
-export function ReportMarkers({ huntDayId }: { huntDayId: string }): ReactNode {
-  const reports = useDatabaseQuery(getReports, huntDayId);
-  const olderPoints = useMemo(
+export function ReportDots({ reports }: { reports: ReportView[] }): ReactNode {
+  const shape = useMemo(
     (): MultiPoint => ({
       type: "MultiPoint",
-      coordinates: reports.slice(0, -MAX_MARKER_COUNT).map(toPosition),
+      coordinates: reports.map(toPosition),
     }),
+    [reports],
+  );
+  return (
+    reports.length > 0 && (
+      <MapShapes id="reports" shape={shape} layers={DOT_LAYERS} />
+    )
+  );
+}
+
+export function ReportMarkers({ huntDayId }: { huntDayId: string }): ReactNode {
+  const reports = useDatabaseQuery(getReports, huntDayId);
+  const olderReports = useMemo(
+    () => reports.slice(0, -MAX_MARKER_COUNT),
     [reports],
   );
 
   return (
     <>
-      {reports.length > MAX_MARKER_COUNT && (
-        <MapShapes id="older-reports" shape={olderPoints} layers={DOT_LAYERS} />
-      )}
+      <ReportDots reports={olderReports} />
       {reports.slice(-MAX_MARKER_COUNT).map((report) => (
         <ReportMarker key={report.id} report={report} />
       ))}
