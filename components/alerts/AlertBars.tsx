@@ -18,7 +18,7 @@ import { ResolutionNotice } from "./ResolutionNotice";
 import { showAlertDetails } from "./showAlertDetails";
 
 interface Props {
-  /** For the live map. */
+  /** Rounded, for use outside the tab bar. */
   isFloating?: boolean;
 }
 

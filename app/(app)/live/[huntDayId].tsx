@@ -2,6 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AlertBars } from "@/components/alerts/AlertBars";
 import { SosButton } from "@/components/alerts/SosButton";
 import { CardStack } from "@/components/common/CardStack";
 import { LoadFallback } from "@/components/common/LoadFallback";
@@ -52,6 +53,7 @@ export default function LiveHuntRoute(): ReactNode {
         }
       />
       <CardStack>
+        <AlertBars isFloating />
         {hunt && isParticipant(hunt) ? (
           <ClosedLiveState
             huntDayId={hunt.id}
