@@ -32,7 +32,7 @@ test("driven hunt: an alert raised offline reaches a second phone, which acknowl
   await disableAirplaneMode(senderPage);
   await expect(
     getVisibleText(organiserPage, /Henri Dumas a lancé une alerte/),
-  ).toBeVisible({ timeout: 20_000 });
+  ).toBeVisible();
   await expect(organiserPage.locator("body")).toHaveAttribute("data-vibrating");
   await pressButton(organiserPage, "J’ai vu l’alerte");
   await expect(

@@ -45,22 +45,17 @@ test("acceptance 8: markers appear, turn grey after 6 minutes offline, then upda
   createUser,
   openPhone,
 }) => {
-  const { organiser, pages, organiserPage, inviteePage } = await openTwoPhones(
-    createUser,
-    openPhone,
-  );
+  const { organiser, huntDay, pages, organiserPage, inviteePage } =
+    await openTwoPhones(createUser, openPhone);
   for (const page of pages) {
-    await page.clock.install();
-    await restartApp(page);
+    // Before clock.install, which also replaces the animation frames that position the explanation sheet.
     await joinLiveHunt(page);
+    await page.clock.install();
+    await restartApp(page, `/live/${huntDay.id}`);
   }
   const inviteeMarker = getMarkerCircle(organiserPage, "Claire Martin");
-  await expect(inviteeMarker).toHaveCSS("background-color", GREEN, {
-    timeout: 30_000,
-  });
-  await expect(getMarkerCircle(inviteePage, "Mathieu Roche")).toBeVisible({
-    timeout: 30_000,
-  });
+  await expect(inviteeMarker).toHaveCSS("background-color", GREEN);
+  await expect(getMarkerCircle(inviteePage, "Mathieu Roche")).toBeVisible();
 
   await enableAirplaneMode(inviteePage);
   await organiser.api.put("/dev/clock", { offsetMs: OFFLINE_DURATION_MS });
