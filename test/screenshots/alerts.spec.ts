@@ -16,7 +16,11 @@ import { createLiveHunt, endHunt } from "@/test/support/api/hunts";
 import { buildFix } from "@/test/support/api/live";
 import { createDemoTerritory } from "@/test/support/api/territories";
 
-import { captureScreen, SMALL_VIEWPORT } from "./support/captureScreen";
+import {
+  captureScreen,
+  enlargeText,
+  SMALL_VIEWPORT,
+} from "./support/captureScreen";
 
 const DISPLAY_NAMES = [
   "Mathieu Roche",
@@ -77,6 +81,10 @@ test("receiving an alert", async ({ createUser, openPhone }) => {
   await captureScreen(page, "alerts/ended");
   await pressButton(page, "Retour");
   await captureScreen(page, "alerts/tabs");
+  await pressButton(page, /Alerte de Henri Dumas/);
+  await getVisibleText(page, /Déchargez/).waitFor();
+  await enlargeText(page);
+  await captureScreen(page, "alerts/acknowledged-large-text");
 });
 
 test("a small phone in English without location access", async ({

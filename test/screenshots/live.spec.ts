@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 
 import { expect, test } from "@/test/e2e/support/fixtures";
-import { expectTilesDrawn } from "@/test/e2e/support/map";
+import { joinLiveHunt } from "@/test/e2e/support/live";
+import { expectTilesDrawn, setMapCamera } from "@/test/e2e/support/map";
 import {
   disableAirplaneMode,
   enableAirplaneMode,
@@ -12,9 +13,18 @@ import {
 } from "@/test/e2e/support/phone";
 import { createAcceptedHuntDay, startLiveHunt } from "@/test/support/api/hunts";
 import { createMessage, createReport, sendFix } from "@/test/support/api/live";
+import {
+  logDrive,
+  saveRosterEntry,
+  saveStandPlan,
+} from "@/test/support/api/roster";
 import { createDemoTerritory } from "@/test/support/api/territories";
 
-import { captureScreen, SMALL_VIEWPORT } from "./support/captureScreen";
+import {
+  captureScreen,
+  enlargeText,
+  SMALL_VIEWPORT,
+} from "./support/captureScreen";
 
 const HUNTERS = [
   { name: "Claire Martin", lat: 46.7135, lon: 5.6625, ageS: 2 },
@@ -23,6 +33,19 @@ const HUNTERS = [
   { name: "Henri Dumas", lat: 46.7048, lon: 5.6745, ageS: 420 },
   { name: "Marie-Bernadette de La Tour-Châteauneuf" },
 ];
+const LARGE_HUNT_NAMES = [
+  "René",
+  "Élodie",
+  "Luc",
+  "Sophie",
+  "Jean-Baptiste",
+  "Anne",
+].flatMap((firstName) =>
+  ["Faure", "Aubert", "Dumas", "Lejeune", "Girard"].map(
+    (lastName) => `${firstName} ${lastName}`,
+  ),
+);
+const LARGE_HUNT_CENTER = { lat: 46.709, lon: 5.67 };
 
 function getPastTimestamp(ageS: number) {
   return new Date(Date.now() - ageS * 1000).toISOString();
@@ -136,7 +159,8 @@ test("a view-only hunt in English on a small phone", async ({
   createUser,
   openPhone,
 }) => {
-  const page = await openPhone((await createBusyHunt(createUser)).invitee, {
+  const { organiser, invitee, huntDayId } = await createBusyHunt(createUser);
+  const page = await openPhone(invitee, {
     viewport: SMALL_VIEWPORT,
     locale: "en-GB",
     previewSettings: { locationPermission: "blocked" },
@@ -158,6 +182,64 @@ test("a view-only hunt in English on a small phone", async ({
   await captureScreen(page, "live/small-chat");
   await pressButton(page, /located/);
   await captureScreen(page, "live/small-participants");
+
+  const drive = { id: randomUUID(), name: "Les Ronciers" };
+  await saveStandPlan(organiser, huntDayId, drive, [
+    {
+      personId: invitee.id,
+      stand: { id: randomUUID(), name: "Le gros chêne", standNumber: 3 },
+    },
+  ]);
+  await logDrive(organiser, huntDayId, drive);
+  await restartApp(page, `/live/${huntDayId}`);
+  await getVisibleText(page, /Le gros chêne/).waitFor();
+  await expectTilesDrawn(page);
+  await enableAirplaneMode(page);
+  await captureScreen(page, "live/small-all-notices");
+});
+
+test("30 markers close together", async ({ createUser, openPhone }) => {
+  const organiser = await createUser("Mathieu Roche");
+  const invitees = await Promise.all(
+    LARGE_HUNT_NAMES.map((name) => createUser(name)),
+  );
+  const territory = await createDemoTerritory(organiser);
+  const { id } = await createAcceptedHuntDay(organiser, invitees, {
+    territoryId: territory.id,
+  });
+  await startLiveHunt(organiser, id, getPastTimestamp(3000));
+  // Three lines of ten, about 30 m apart within a line. The southern line is the beaters'.
+  for (const [index, invitee] of invitees.entries()) {
+    const lineIndex = index % 3;
+    await saveRosterEntry(organiser, id, invitee.id, {
+      role: lineIndex === 0 ? "beater" : "shooter",
+      attendance: "present",
+    });
+    await sendFix(invitee, id, {
+      lat:
+        LARGE_HUNT_CENTER.lat + (lineIndex - 1) * 0.0012 + (index % 2) * 0.0004,
+      lon: LARGE_HUNT_CENTER.lon + (index - 15) * 0.00013,
+      recordedAt: getPastTimestamp(index % 7 === 0 ? 400 : index),
+    });
+  }
+  await saveRosterEntry(organiser, id, organiser.id, { attendance: "present" });
+  const page = await openPhone(organiser);
+  await joinLiveHunt(page);
+  await expectTilesDrawn(page);
+  await captureScreen(page, "live/30-markers");
+  await setMapCamera(page, LARGE_HUNT_CENTER, 15.7);
+  await captureScreen(page, "live/30-markers-zoomed");
+  await enlargeText(page);
+  await captureScreen(page, "live/map-large-text");
+  await pressButton(page, "Annoncer");
+  await page.getByRole("radio", { name: "Chevreuil" }).click();
+  await enlargeText(page);
+  await captureScreen(page, "live/report-large-text");
+  await pressButton(page, "Annoncer 1 chevreuil vu");
+  await pressButton(page, "Participants");
+  await getVisibleText(page, "Terminer la chasse").waitFor();
+  await enlargeText(page);
+  await captureScreen(page, "live/participants-large-text");
 });
 
 test("a hunt that has not started", async ({ createUser, openPhone }) => {

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 
 import { test } from "@/test/e2e/support/fixtures";
@@ -14,7 +15,11 @@ import { createHuntDay } from "@/test/support/api/hunts";
 import { createReport } from "@/test/support/api/live";
 import { createEndedDrivenHunt } from "@/test/support/api/summary";
 
-import { captureScreen, SMALL_VIEWPORT } from "./support/captureScreen";
+import {
+  captureScreen,
+  enlargeText,
+  SMALL_VIEWPORT,
+} from "./support/captureScreen";
 
 const PAST_OUTINGS = [
   {
@@ -91,6 +96,10 @@ test("a summary, its register and a correction", async ({
   await disableAirplaneMode(page);
   await getVisibleText(page, "Réessayer").waitFor();
   await captureScreen(page, "summary/report-failed");
+  await restartApp(page, `/hunt-days/${huntDayId}/summary`);
+  await getVisibleText(page, /animal blessé à rechercher/).waitFor();
+  await enlargeText(page);
+  await captureScreen(page, "summary/totals-large-text");
 });
 
 test("a summary and a logbook in English on a small phone", async ({
@@ -142,4 +151,37 @@ test("a logbook, and a summary without reports", async ({
   await restartApp(page, `/hunt-days/${huntDayId}/summary`);
   await getVisibleText(page, "Aucun animal annoncé").waitFor();
   await captureScreen(page, "summary/empty-offline");
+});
+
+test("a summary and a logbook that are not stored", async ({
+  createUser,
+  openPhone,
+  apiUrl,
+}) => {
+  const user = await createUser();
+  const { id: huntDayId } = await createHuntDay(user);
+  const page = await openPhone(null, {
+    previewSettings: { account: user.account },
+  });
+  await page.route(`${apiUrl}/hunt-days`, () => undefined);
+  await pressButton(page, /Google/);
+  await openTab(page, "Profil");
+
+  for (const [name, path, requestUrl] of [
+    ["logbook", "/logbook", `${apiUrl}/hunt-days`],
+    ["totals", `/hunt-days/${huntDayId}/summary`, "**/history?*"],
+  ]) {
+    await page.route(requestUrl, () => undefined);
+    await restartApp(page, path);
+    await getVisibleText(page, /^(Carnet|Tableau) de chasse$/).waitFor();
+    await captureScreen(page, `summary/${name}-loading`);
+    await page.route(requestUrl, (route) => route.fulfill({ status: 500 }));
+    await restartApp(page, path);
+    await getVisibleText(page, "Chargement impossible").waitFor();
+    await captureScreen(page, `summary/${name}-error`);
+    await page.unroute(requestUrl);
+  }
+  await restartApp(page, `/hunt-days/${huntDayId}/reports/${randomUUID()}`);
+  await getVisibleText(page, "plus disponible").waitFor();
+  await captureScreen(page, "summary/report-unavailable");
 });
