@@ -1,9 +1,16 @@
 import { SECOND_MS } from "@/lib/time";
+import { bufferedFixes } from "@/services/database/schema/live";
 import { defineLocationTask } from "@/services/live/defineLocationTask";
 import { startSharing } from "@/services/operations/live";
+import { createServices } from "@/services/services";
 
 import { createLiveHunt } from "./api/hunts";
-import { advanceTime, createServerUser, createSignedInPhone } from "./phone";
+import {
+  advanceTime,
+  createServerUser,
+  createSignedInPhone,
+  type Phone,
+} from "./phone";
 
 // About 1.1 m.
 const WALKING_DEGREES_PER_S = 0.00001;
@@ -44,4 +51,18 @@ export async function createSharingPhone(createHunt = createLiveHunt) {
   startSharing(context.phone.session, context.huntDayId);
   await advanceTime();
   return context;
+}
+
+export function getBufferedFixes(phone: Phone) {
+  return phone.session.database.select().from(bufferedFixes).all();
+}
+
+/** Replaces the app's process with one that the system has started only to run the location task. */
+export async function restartHeadless(phone: Phone) {
+  phone.adapters.deviceMonitor.setForeground(false);
+  phone.services.authentication.stopSync();
+  await advanceTime();
+  phone.adapters.locationTask.isStarted = true;
+  phone.services = createServices(phone.adapters);
+  defineLocationTask(phone.services);
 }
