@@ -36,8 +36,8 @@ export function ReportsMapCard({ huntDay, reportId }: Props): ReactNode {
           isFloating
           onPress={() =>
             router.push({
-              pathname: `/hunt-days/${huntDay.id}/reports/map`,
-              params: { reportId },
+              pathname: "/hunt-days/[huntDayId]/reports/map",
+              params: { huntDayId: huntDay.id, reportId },
             })
           }
           style={styles.button}

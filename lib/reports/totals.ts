@@ -26,7 +26,7 @@ export interface SpeciesTotal extends SpeciesFields {
 }
 
 /** A wounded animal that was found counts as shot. */
-export function getOutcome({ kind, searchOutcome }: CountedReport): ReportKind {
+function getOutcome({ kind, searchOutcome }: CountedReport): ReportKind {
   return searchOutcome === "found" ? "shot" : kind;
 }
 

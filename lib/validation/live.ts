@@ -2,7 +2,7 @@ import * as v from "valibot";
 
 import { createTextSchema } from "./text";
 
-export const MAX_MESSAGE_LENGTH = 500;
+const MAX_MESSAGE_LENGTH = 500;
 
 export const messageFormSchema = v.object({
   text: createTextSchema({ minLength: 1, maxLength: MAX_MESSAGE_LENGTH }),
