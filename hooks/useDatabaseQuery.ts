@@ -5,7 +5,8 @@ import { createLiveQuery } from "@/services/database/liveQuery";
 
 import { useSession } from "./useSession";
 
-type QueryArgument = string | number | boolean | null | readonly string[];
+type QueryArgument =
+  string | number | boolean | null | readonly string[] | Record<string, string>;
 
 /** Returns `query(database, ...queryArguments)`, and renders again when a table that it read changes. `query` must be a module-level function. */
 export function useDatabaseQuery<Arguments extends QueryArgument[], Result>(

@@ -72,6 +72,7 @@ export function PostCard({
       )}
       {syncStatus.state === "failed" && (
         <SyncFailure
+          key={post.id}
           item={syncStatus.failedItem}
           onEdit={() => router.push(`/posts/${post.id}/edit`)}
         />

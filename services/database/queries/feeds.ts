@@ -1,4 +1,14 @@
-import { and, desc, eq, exists, inArray, sql } from "drizzle-orm";
+import {
+  and,
+  desc,
+  eq,
+  exists,
+  inArray,
+  isNotNull,
+  isNull,
+  type SQL,
+  sql,
+} from "drizzle-orm";
 
 import type { Database } from "@/services/database/database";
 import { users } from "@/services/database/schema/accounts";
@@ -13,6 +23,7 @@ import {
 import { upsertRows } from "@/services/database/upsertRows";
 
 import {
+  isOwnOrFriendPost,
   isPostVisible,
   POST_WITH_AUTHOR_COLUMNS,
   type PostWithAuthor,
@@ -40,6 +51,21 @@ export function storeFeed(database: Database, feed: NewFeed): void {
 }
 
 /** Returns the unsent posts, then the others in the server's order. */
+function getNewestPosts(
+  database: Database,
+  condition: SQL | undefined,
+  limit: number,
+): PostWithAuthor[] {
+  return database
+    .select(POST_WITH_AUTHOR_COLUMNS)
+    .from(posts)
+    .innerJoin(users, eq(users.id, posts.authorId))
+    .where(and(condition, isPostVisible(database)))
+    .orderBy(sql`${desc(posts.receivedAt)} nulls first`, desc(posts.createdAt))
+    .limit(limit)
+    .all();
+}
+
 export function getFeedPosts(
   database: Database,
   feedKey: string,
@@ -52,14 +78,33 @@ export function getFeedPosts(
       and(eq(feedEntries.feedKey, feedKey), eq(feedEntries.postId, posts.id)),
     );
   // Reads posts_feed_order_index up to `limit`. A join from feedEntries would sort the whole feed.
-  return database
-    .select(POST_WITH_AUTHOR_COLUMNS)
-    .from(posts)
-    .innerJoin(users, eq(users.id, posts.authorId))
-    .where(and(exists(feedEntry), isPostVisible(database)))
-    .orderBy(sql`${desc(posts.receivedAt)} nulls first`, desc(posts.createdAt))
-    .limit(limit)
-    .all();
+  return getNewestPosts(database, exists(feedEntry), limit);
+}
+
+function matchScope(database: Database, scope: FeedScope): SQL | undefined {
+  if ("groupId" in scope) {
+    return eq(posts.groupId, scope.groupId);
+  }
+  if ("authorId" in scope) {
+    return eq(posts.authorId, scope.authorId);
+  }
+  switch (scope.filter) {
+    case "all":
+      return undefined;
+    case "friends":
+      return and(isNull(posts.groupId), isOwnOrFriendPost(database));
+    case "groups":
+      return isNotNull(posts.groupId);
+  }
+}
+
+/** Returns the posts that match `scope`, whichever feed stored them. Unlike a feed, the result may have gaps. */
+export function getStoredPosts(
+  database: Database,
+  scope: FeedScope,
+  limit: number,
+): PostWithAuthor[] {
+  return getNewestPosts(database, matchScope(database, scope), limit);
 }
 
 /** Unlike getFeedPosts, includes the hidden posts. */

@@ -45,14 +45,19 @@ export function getLikeKey(postId: string): string {
   return `like:${postId}`;
 }
 
-/** Hides a stored post as soon as this phone knows of a block or of a lost friendship or membership, offline too. */
-export function isPostVisible(database: Database): SQL | undefined {
+export function isOwnOrFriendPost(database: Database): SQL | undefined {
   const ownId = database.select({ id: accounts.id }).from(accounts);
-  const blockedIds = database.select({ id: blocks.userId }).from(blocks);
   const friendIds = database
     .select({ id: friendships.userId })
     .from(friendships)
     .where(eq(friendships.state, "accepted"));
+  return or(inArray(posts.authorId, ownId), inArray(posts.authorId, friendIds));
+}
+
+/** Hides a stored post as soon as this phone knows of a block or of a lost friendship or membership, offline too. */
+export function isPostVisible(database: Database): SQL | undefined {
+  const ownId = database.select({ id: accounts.id }).from(accounts);
+  const blockedIds = database.select({ id: blocks.userId }).from(blocks);
   const groupIds = database
     .select({ id: groupMembers.groupId })
     .from(groupMembers)
@@ -69,10 +74,7 @@ export function isPostVisible(database: Database): SQL | undefined {
     or(
       isNull(posts.receivedAt),
       eq(posts.audience, "public"),
-      and(
-        eq(posts.audience, "friends"),
-        or(inArray(posts.authorId, ownId), inArray(posts.authorId, friendIds)),
-      ),
+      and(eq(posts.audience, "friends"), isOwnOrFriendPost(database)),
       inArray(posts.groupId, groupIds),
     ),
   );

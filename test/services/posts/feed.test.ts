@@ -5,6 +5,7 @@ import {
   findFeed,
   getFeedKey,
   getFeedPosts,
+  getStoredPosts,
 } from "@/services/database/queries/feeds";
 import { getUnlistedPostIds } from "@/services/database/queries/posts";
 import {
@@ -164,6 +165,39 @@ test("a refresh shows the post of a friend added on another device", async () =>
 
   expect(reader.getNumbers()).toEqual([1]);
 });
+
+test.each([
+  { scopeName: "friends", expectedTexts: ["2"] },
+  { scopeName: "groups", expectedTexts: ["3"] },
+  { scopeName: "group", expectedTexts: ["3"] },
+  { scopeName: "author", expectedTexts: ["3", "2"] },
+])(
+  "getStoredPosts selects the $scopeName scope among the posts of the All feed",
+  async ({ scopeName, expectedTexts }) => {
+    const { author, phone, ...reader } = await createFeedReader(0);
+    const group = await createGroup(author);
+    await addGroupMember(author, group.id, phone.user);
+    await createFriendship(author, phone.user);
+    await createPost(await createServerUser(phone.server), { text: "1" });
+    await createPost(author, { text: "2", audience: "friends" });
+    await reader.publishPosts(1, {
+      text: "3",
+      audience: "group",
+      groupId: group.id,
+    });
+    const scopes: Record<string, FeedScope> = {
+      friends: { filter: "friends" },
+      groups: { filter: "groups" },
+      group: { groupId: group.id },
+      author: { authorId: author.id },
+    };
+    await reader.refreshFeed();
+
+    const posts = getStoredPosts(phone.session.database, scopes[scopeName], 20);
+
+    expect(posts.map((post) => post.text)).toEqual(expectedTexts);
+  },
+);
 
 describe("without a refresh of the feed", () => {
   test("a block hides the author's posts", async () => {
