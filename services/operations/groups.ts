@@ -4,6 +4,7 @@ import {
 } from "@/lib/validation/groups";
 import { CodedError } from "@/services/api/errors";
 import type { Database } from "@/services/database/database";
+import { markPullCompleted } from "@/services/database/queries/completedPulls";
 import { storeMembers } from "@/services/database/queries/groupMembers";
 import {
   deleteGroupRow,
@@ -21,6 +22,8 @@ import {
   deleteGroupHandler,
   updateGroupHandler,
 } from "@/services/sync/features/groups/handlers";
+import { createGroupHuntDaysPull } from "@/services/sync/features/hunts/pulls";
+import { createFeedPull } from "@/services/sync/features/posts/feedPulls";
 import { enqueueWrite } from "@/services/sync/outbox";
 
 export function requireMembershipCapacity(database: Database): void {
@@ -47,6 +50,9 @@ export function createGroup(session: Session, values: GroupFormValues): string {
     storeMembers(database, [
       { groupId: group.id, userId, role: "admin", status: "active" },
     ]);
+    // A new group has no post or hunt day to pull, so its tabs show their empty states offline too.
+    markPullCompleted(database, createFeedPull({ groupId: group.id }).key);
+    markPullCompleted(database, createGroupHuntDaysPull(group.id).key);
     enqueueWrite(session, createGroupHandler, {
       entityKey: getGroupKey(group.id),
       isCreation: true,

@@ -1,4 +1,5 @@
 import { MAX_GROUPS_PER_USER } from "@/lib/validation/groups";
+import { hasCompletedPull } from "@/services/database/queries/completedPulls";
 import {
   findGroup,
   getGroupMembers,
@@ -18,6 +19,7 @@ import {
   createGroupPull,
   groupsPull,
 } from "@/services/sync/features/groups/pulls";
+import { createFeedPull } from "@/services/sync/features/posts/feedPulls";
 import {
   addGroupMember,
   createGroup,
@@ -121,6 +123,17 @@ test("a group created and edited offline reaches the server", async () => {
   expect((await phone.user.api.get("/me/groups")).data).toMatchObject([
     { id: groupId, name: "Diane 🐗", role: "admin" },
   ]);
+});
+
+test("the feed of a group created offline counts as loaded", async () => {
+  const phone = await createSignedInPhone();
+  await phone.setConnected(false);
+
+  const groupId = operations.createGroup(phone.session, GROUP_VALUES);
+
+  expect(
+    hasCompletedPull(phone.session.database, createFeedPull({ groupId }).key),
+  ).toBe(true);
 });
 
 test("an offline renaming keeps the approval that was turned on meanwhile", async () => {
