@@ -11,15 +11,11 @@ from tests.factories.hunts import InvitationFactory
 from tests.support.authentication import create_auth_headers
 from tests.support.concurrency import run_concurrently
 from tests.support.database import count_rows, reload_row
-from tests.support.friends import send_friend_request
+from tests.support.friends import block_user, send_friend_request
 
 BLOCK_DIRECTIONS = pytest.mark.parametrize(
     ("caller_field", "other_field"), [("blocker", "blocked"), ("blocked", "blocker")]
 )
-
-
-def block_user(client, user, blocked_id):
-    return client.put(f"/blocks/{blocked_id}", headers=create_auth_headers(user))
 
 
 def unblock_user(client, user, blocked_id):
