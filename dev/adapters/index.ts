@@ -1,6 +1,5 @@
 import { createHaptics } from "@/services/device/adapters/haptics";
 import { createIdGenerator } from "@/services/device/adapters/idGenerator";
-import { createPhotoPicker } from "@/services/device/adapters/photoPicker";
 import { createTransport } from "@/services/device/adapters/transport";
 import type { AppConfiguration } from "@/services/device/configuration";
 import type { Adapters } from "@/services/device/interfaces";
@@ -17,6 +16,7 @@ import { createLocationTask } from "./locationTask";
 import { createMapEngine } from "./mapEngine";
 import { createMapboxPacks } from "./mapboxPacks";
 import { createPdfPrinter } from "./pdfPrinter";
+import { createPhotoPicker } from "./photoPicker";
 import { createPositionProvider } from "./positionProvider";
 import { createSecureStore } from "./secureStore";
 import { createShareSheet } from "./shareSheet";

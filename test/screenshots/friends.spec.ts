@@ -13,7 +13,11 @@ import {
 } from "@/test/support/api/friends";
 import { createPost, uploadPhoto } from "@/test/support/api/posts";
 
-import { captureScreen, SMALL_VIEWPORT } from "./support/captureScreen";
+import {
+  captureScreen,
+  enlargeText,
+  SMALL_VIEWPORT,
+} from "./support/captureScreen";
 
 async function createHunters(createUser) {
   const user = await createUser("Mathieu Roche");
@@ -124,6 +128,8 @@ test("in English on a small phone", async ({ createUser, openPhone }) => {
   await restartApp(page, "/friends");
   await getVisibleText(page, "Requests received").waitFor();
   await captureScreen(page, "friends/list-en-320");
+  await enlargeText(page);
+  await captureScreen(page, "friends/list-en-320-large-text");
   await pressButton(page, /^Marie-Hélène/);
   await captureScreen(page, "friends/page-incoming-en-320");
   await restartApp(page, "/hunters");

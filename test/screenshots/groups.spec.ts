@@ -21,7 +21,11 @@ import {
   shareTerritory,
 } from "@/test/support/api/territories";
 
-import { captureScreen, SMALL_VIEWPORT } from "./support/captureScreen";
+import {
+  captureScreen,
+  enlargeText,
+  SMALL_VIEWPORT,
+} from "./support/captureScreen";
 
 const LONG_GROUP_NAME =
   "Groupement d’intérêt cynégétique des Hautes-Fagnes et Ourthe";
@@ -43,9 +47,8 @@ async function createClub(createUser) {
   await requestMembership(await createUser("Émile Favre", "CH"), group.id);
   const requester = await createUser("Henri Dubois");
   await requestMembership(requester, group.id);
-  await shareTerritory(admin, (await createTerritory(admin)).id, {
-    groupId: group.id,
-  });
+  const territory = await createTerritory(admin);
+  await shareTerritory(admin, territory.id, { groupId: group.id });
   await createHuntDay(admin, { groupId: group.id });
   await createPost(members[0], {
     audience: "group",
@@ -69,7 +72,7 @@ async function createClub(createUser) {
     description: "Sorties, conseils et récits entre Semois et Ourthe.",
     requiresApproval: false,
   });
-  return { admin, group, requester };
+  return { admin, group, requester, territory };
 }
 
 test("empty, loading and error states", async ({
@@ -78,6 +81,10 @@ test("empty, loading and error states", async ({
   apiUrl,
 }) => {
   const page = await openPhone(await createUser());
+  // The worker's server also holds the groups of earlier tests.
+  await page.route(`${apiUrl}/groups?query=*`, (route) =>
+    route.fulfill({ json: [] }),
+  );
   await openTab(page, "Groupes");
   await getVisibleText(page, "Aucun autre groupe").waitFor();
   await captureScreen(page, "groups/list-empty");
@@ -114,7 +121,7 @@ test("empty, loading and error states", async ({
 });
 
 test("an admin's group", async ({ createUser, openPhone }) => {
-  const { admin, group, requester } = await createClub(createUser);
+  const { admin, group, requester, territory } = await createClub(createUser);
   const page = await openPhone(admin);
   await openTab(page, "Groupes");
   await getVisibleText(page, "Chasseurs d’Ardenne").waitFor();
@@ -163,6 +170,9 @@ test("an admin's group", async ({ createUser, openPhone }) => {
   await restartApp(page, "/posts/new");
   await getVisibleText(page, /^Un groupe$/).click();
   await captureScreen(page, "groups/picker");
+  await restartApp(page, `/territories/${territory.id}`);
+  await pressButton(page, "Partager avec un groupe");
+  await captureScreen(page, "groups/picker-approval-only");
 });
 
 test("joining and leaving", async ({ createUser, openPhone }) => {
@@ -217,7 +227,10 @@ test("in English on a small phone", async ({ createUser, openPhone }) => {
   await pressButton(page, "Close");
   await getVisibleText(page, LONG_GROUP_NAME).first().click();
   await captureScreen(page, "groups/wall-en-320");
+  await enlargeText(page);
+  await captureScreen(page, "groups/wall-en-320-large-text");
   await pressButton(page, "Back");
+  await captureScreen(page, "groups/list-en-320-large-text");
   await pressButton(page, /^ACCA du Val.*admin/);
   await openTab(page, "Members");
   await captureScreen(page, "groups/members-en-320");

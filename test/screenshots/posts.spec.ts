@@ -1,4 +1,3 @@
-import { HOUR_MS } from "@/lib/time";
 import { test } from "@/test/e2e/support/fixtures";
 import {
   disableAirplaneMode,
@@ -8,72 +7,14 @@ import {
   restartApp,
 } from "@/test/e2e/support/phone";
 import { selectOption, startPost, swipeLeft } from "@/test/e2e/support/posts";
-import { createFriendship } from "@/test/support/api/friends";
-import { addGroupMember, createGroup } from "@/test/support/api/groups";
-import { createHuntDay } from "@/test/support/api/hunts";
-import { submitObservation } from "@/test/support/api/observations";
+import { createComment, createPost } from "@/test/support/api/posts";
+
 import {
-  createComment,
-  createFlag,
-  createPost,
-  grantModeratorRole,
-  likePost,
-  uploadPhoto,
-} from "@/test/support/api/posts";
-
-import { captureScreen, SMALL_VIEWPORT } from "./support/captureScreen";
-
-const PHOTO_PATHS = ["dawn", "autumn", "winter", "dusk"].map(
-  (name) => `assets/images/landscape-${name}.webp`,
-);
-const LONG_TEXT =
-  "Première neige dans le Jura. Partis à l’aube avec les deux setters, nous avons remonté toute la combe sans un arrêt. Vers midi, Naya s’est figée au bord d’une coupe, la tête haute, et Oslo a patronné à vingt mètres. La bécasse est partie derrière un épicéa, sans me laisser la moindre chance. Nous l’avons relevée deux fois avant de lui laisser la montagne. Retour à la nuit, trempés et heureux.";
-
-function getPastTimestamp(hourCount: number) {
-  return new Date(Date.now() - hourCount * HOUR_MS).toISOString();
-}
-
-async function createCommunity(
-  createUser,
-  { authorName = "Claire Martin", groupName = "ACCA du Val" } = {},
-) {
-  const [mathieu, claire, yann] = await Promise.all(
-    ["Mathieu Roche", authorName, "Yann Berthet"].map((name) =>
-      createUser(name),
-    ),
-  );
-  const group = await createGroup(claire, { name: groupName });
-  await addGroupMember(claire, group.id, mathieu);
-  await addGroupMember(claire, group.id, yann);
-  await createFriendship(yann, mathieu);
-  await createHuntDay(mathieu);
-  await createPost(yann, {
-    text: LONG_TEXT,
-    audience: "friends",
-    createdAt: getPastTimestamp(25),
-  });
-  const post = await createPost(claire, {
-    text: "Brume sur la Combe ce matin. Trois chevreuils au gagnage, à quarante mètres du mirador.",
-    audience: "group",
-    groupId: group.id,
-    mediaKeys: await Promise.all(
-      PHOTO_PATHS.slice(0, 3).map((path) => uploadPhoto(claire, path)),
-    ),
-    createdAt: getPastTimestamp(2),
-  });
-  await Promise.all([mathieu, yann].map((user) => likePost(user, post.id)));
-  const comment = await createComment(
-    yann,
-    post.id,
-    "Superbe lumière. Le vieux brocard était avec eux ?",
-  );
-  await createComment(
-    claire,
-    post.id,
-    "Oui, en lisière. Il a déjà perdu ses bois.",
-  );
-  return { mathieu, claire, yann, group, post, comment };
-}
+  captureScreen,
+  enlargeText,
+  SMALL_VIEWPORT,
+} from "./support/captureScreen";
+import { createCommunity, LONG_TEXT, PHOTO_PATHS } from "./support/community";
 
 test("wall, post and photos", async ({ openPhone, createUser }) => {
   const { mathieu, claire, post } = await createCommunity(createUser);
@@ -92,6 +33,8 @@ test("wall, post and photos", async ({ openPhone, createUser }) => {
   await pressButton(page, "Fermer");
 
   await enableAirplaneMode(page);
+  await selectOption(page, "Mes groupes");
+  await captureScreen(page, "posts/wall-groups-offline");
   await pressButton(page, "Commenter (2)");
   await captureScreen(page, "posts/post-offline");
   await disableAirplaneMode(page);
@@ -153,6 +96,7 @@ test("compose, pending and failed", async ({ openPhone, createUser }) => {
   await claire.api.delete(`/groups/${group.id}/members/${mathieu.id}`);
   await disableAirplaneMode(page);
   await getVisibleText(page, "Non envoyé").waitFor();
+  await getVisibleText(page, /^En attente$/).waitFor({ state: "hidden" });
   await captureScreen(page, "posts/wall-failed");
   await page
     .locator('[aria-label^="Options"]:below(:text("Qui vient"))')
@@ -209,71 +153,59 @@ test("posts in English on a small phone", async ({ openPhone, createUser }) => {
   });
   await page.getByRole("img", { name: "Photo 1 of 3" }).waitFor();
   await captureScreen(page, "posts/wall-en-320");
+  await enlargeText(page);
+  await page
+    .getByRole("img", { name: "Photo 1 of 3" })
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, "posts/wall-en-320-large-text");
   await pressButton(page, "Comment (2)");
   await getVisibleText(page, "Oui, en lisière").scrollIntoViewIfNeeded();
   await captureScreen(page, "posts/post-en-320");
+  await enlargeText(page);
+  await captureScreen(page, "posts/post-en-320-large-text");
   await restartApp(page, `/posts/new?groupId=${group.id}`);
   await getVisibleText(page, "Who can see it?").waitFor();
   await captureScreen(page, "posts/compose-en-320");
+  await enlargeText(page);
+  await captureScreen(page, "posts/compose-en-320-large-text");
 });
 
-test("moderation", async ({ openPhone, createUser }) => {
-  const { mathieu, claire, yann, comment } = await createCommunity(createUser);
-  const seller = await createUser("Luc Perrin");
-  const post = await createPost(seller, {
-    text: "Vends lunette de tir neuve à moitié prix. Paiement d’avance uniquement.",
+test("a 2,000-character post, with the camera denied", async ({
+  openPhone,
+  createUser,
+}) => {
+  const page = await openPhone(await createUser(), {
+    previewSettings: { cameraPermission: "denied" },
   });
-  await createFlag(claire, {
-    subjectType: "post",
-    subjectId: post.id,
-    reason: "illegal",
-    note: "Il n’envoie jamais le matériel.",
-  });
-  for (const user of [mathieu, yann]) {
-    await createFlag(user, {
-      subjectType: "post",
-      subjectId: post.id,
-      reason: "spam",
-    });
-  }
-  await createFlag(yann, {
-    subjectType: "user",
-    subjectId: seller.id,
-    reason: "spam",
-  });
-  await createFlag(claire, { subjectType: "comment", subjectId: comment.id });
-  await submitObservation(claire, {
-    description: "Prairie retournée sur 30 m le long du bois.",
-    mediaKey: await uploadPhoto(claire),
-  });
-  await grantModeratorRole(mathieu);
+  await startPost(page, `${LONG_TEXT}\n\n`.repeat(6).slice(0, 1999) + "…");
+  await captureScreen(page, "posts/compose-long");
+  await pressButton(page, "Ajouter une photo");
+  await captureScreen(page, "posts/photo-source-sheet");
+  await pressButton(page, "Prendre une photo");
+  await getVisibleText(page, "Appareil photo non autorisé").waitFor();
+  await captureScreen(page, "posts/camera-denied-dialog");
+  await page.keyboard.press("Escape");
+  await pressButton(page, "Publier");
+  await getVisibleText(page, "Lire la suite").waitFor();
+  await page.getByText("Publication enregistrée").waitFor({ state: "hidden" });
+  await captureScreen(page, "posts/wall-long");
+  await getVisibleText(page, "Lire la suite").click();
+  await captureScreen(page, "posts/post-long");
+  await getVisibleText(page, "Lancez la conversation").scrollIntoViewIfNeeded();
+  await captureScreen(page, "posts/post-long-end");
+});
 
-  const sellerPage = await openPhone(seller);
-  await pressButton(sellerPage, "Commenter (0)");
-  await captureScreen(sellerPage, "posts/post-under-review");
-
-  const smallPage = await openPhone(mathieu, {
-    locale: "en-GB",
-    viewport: SMALL_VIEWPORT,
-  });
-  await restartApp(smallPage, "/moderation");
-  await getVisibleText(smallPage, "3 reports").waitFor();
-  await captureScreen(smallPage, "moderation/flags-en-320");
-
+test("an own post with a comment", async ({ openPhone, createUser }) => {
+  const { mathieu, yann } = await createCommunity(createUser);
+  const post = await createPost(mathieu, { audience: "friends" });
+  await createComment(yann, post.id);
   const page = await openPhone(mathieu);
-  await restartApp(page, "/moderation");
-  await getVisibleText(page, "3 signalements").waitFor();
-  await captureScreen(page, "moderation/flags");
-  await pressButton(page, "Suspendre");
-  await captureScreen(page, "moderation/suspension-dialog");
-  await pressButton(page, "Annuler");
-  await page.getByRole("tab", { name: "Observations" }).click();
-  await page.locator("img[src^='blob:']").last().waitFor();
-  await captureScreen(page, "moderation/observations");
-  await pressButton(page, "Prendre en compte");
-  await getVisibleText(page, "Rien à examiner").waitFor();
-  await captureScreen(page, "moderation/observations-empty");
-  await enableAirplaneMode(page);
-  await getVisibleText(page, "Pas de réseau").waitFor();
-  await captureScreen(page, "moderation/offline");
+  await pressButton(page, "Commenter (1)");
+  await pressButton(page, "Options du commentaire de Yann Berthet");
+  await captureScreen(page, "posts/comment-menu");
+  await pressButton(page, "Supprimer");
+  await captureScreen(page, "posts/comment-delete-dialog");
+  await restartApp(page, `/posts/${post.id}/edit`);
+  await getVisibleText(page, "ne peut plus changer").waitFor();
+  await captureScreen(page, "posts/edit-audience-locked");
 });
