@@ -55,7 +55,7 @@ export function inviteHunters(
   huntDayId: string,
   hunters: User[],
 ): void {
-  const { database, adapters } = session;
+  const { database, adapters, clock } = session;
   const invitations = getInvitations(database, huntDayId);
   const inviteeIds = invitations
     .filter(({ status }) => status !== "requested")
@@ -86,6 +86,8 @@ export function inviteHunters(
           huntDayId,
           userId,
           status: "invited",
+          // The hunt's end is in the live queue, so it can reach the server first.
+          queuedAt: clock.getTimestamp(),
         },
         { isCreation: true },
       );
@@ -108,7 +110,7 @@ export function answerInvitation(
       {
         id: adapters.idGenerator.createId(),
         ...invitation,
-        answeredAt: clock.getTimestamp(),
+        queuedAt: clock.getTimestamp(),
       },
       // A check-in or an acknowledgement waits for the acceptance.
       { isCreation: status === "accepted" },

@@ -54,6 +54,10 @@ function failWrites(phone: Phone, status: number) {
       : createErrorResponse(status, "invalid_input");
 }
 
+async function createInvitee({ server }: Phone) {
+  return { ...(await createServerUser(server)), country: null, photoKey: null };
+}
+
 async function createInvitedPhone(overrides = {}) {
   const phone = await createSignedInPhone();
   const organiser = await createServerUser(phone.server, "Anne Lejeune");
@@ -104,13 +108,25 @@ test("an invitee added to a pending hunt day receives it", async () => {
   );
 });
 
+test("an invitation sent after a delay carries the time at which it was queued", async () => {
+  const phone = await createSignedInPhone();
+  const invitee = await createInvitee(phone);
+  await phone.setConnected(false);
+  const huntDayId = createHuntDay(phone.session, buildInput(), []);
+  const queuedAt = phone.session.clock.getTimestamp();
+  inviteHunters(phone.session, huntDayId, [invitee]);
+  await advanceTime(HOUR_MS);
+
+  await phone.setConnected(true);
+
+  expect(phone.getRequests("POST", "/invitations")).toMatchObject([
+    { body: { queuedAt } },
+  ]);
+});
+
 test("an invitee removed from a pending hunt day stays removed", async () => {
   const phone = await createSignedInPhone();
-  const invitee = {
-    ...(await createServerUser(phone.server)),
-    country: null,
-    photoKey: null,
-  };
+  const invitee = await createInvitee(phone);
   await phone.setConnected(false);
   const huntDayId = createHuntDay(phone.session, buildInput(), [invitee]);
   removeInvitation(phone.session, huntDayId, invitee.id);

@@ -11,7 +11,7 @@ from layon.authorization.users import can_view_user
 from layon.core.database import db, insert_for_users
 from layon.core.errors import ConflictError, ForbiddenError, InvalidFieldError
 from layon.core.replays import create_once
-from layon.hunts.models import MAX_PARTICIPANT_COUNT, HuntDay, Invitation, InvitationStatus, InvitationWrite
+from layon.hunts.models import MAX_PARTICIPANT_COUNT, HuntDay, HuntState, Invitation, InvitationStatus, InvitationWrite
 from layon.hunts.notifications import create_hunt_notifications
 from layon.hunts.queries import HuntDayNotFoundError, lock_visible_hunt_day, require_organiser
 from layon.hunts.transitions import require_open_hunt
@@ -39,10 +39,25 @@ def validate_participant_count(hunt_day: HuntDay, new_person_ids: set[UUID], fie
         raise InvalidFieldError("too_many_participants", field_name, message)
 
 
+def require_open_hunt_at(hunt_day: HuntDay, queued_at: datetime | None) -> None:
+    """Raise ConflictError unless hunt_day is open, or queued_at is no later than its live_ended_at."""
+    is_queued_before_end = queued_at and hunt_day.live_ended_at and queued_at <= hunt_day.live_ended_at
+    if not is_queued_before_end:
+        require_open_hunt(hunt_day)
+
+
+def notify_new_invitees(user: User, invitee_ids: set[UUID], kind: NotificationKind, hunt_day: HuntDay) -> None:
+    """If hunt_day has ended, the phones of invitee_ids pull it, with no inbox entry or mail."""
+    if hunt_day.state is HuntState.ENDED:
+        request_pull(invitee_ids)
+    else:
+        create_hunt_notifications(user, invitee_ids, kind, hunt_day)
+
+
 def add_invitees(user: User, hunt_day: HuntDay, invitee_ids: set[UUID]) -> None:
     insert_for_users(Invitation, invitee_ids, hunt_day_id=hunt_day.id, status=InvitationStatus.INVITED)
     db.session.expire(hunt_day, ["invitations"])
-    create_hunt_notifications(user, invitee_ids, NotificationKind.HUNT_INVITATION, hunt_day)
+    notify_new_invitees(user, invitee_ids, NotificationKind.HUNT_INVITATION, hunt_day)
 
 
 def invite_visible_users(user: User, hunt_day: HuntDay, invitee_ids: set[UUID]) -> None:
@@ -52,16 +67,16 @@ def invite_visible_users(user: User, hunt_day: HuntDay, invitee_ids: set[UUID]) 
     add_invitees(user, hunt_day, set(visible_ids))
 
 
-def invite_user(user: User, hunt_day: HuntDay, invitee_id: UUID) -> None:
+def invite_user(user: User, hunt_day: HuntDay, invitee_id: UUID, queued_at: datetime | None) -> None:
     """Invite invitee_id, or accept their request to take part. An existing invitee keeps their answer."""
     if invitee_id in hunt_day.invitee_ids:
         return
-    require_open_hunt(hunt_day)
+    require_open_hunt_at(hunt_day, queued_at)
     validate_participant_count(hunt_day, {invitee_id}, "userId")
 
     if participation_request := find_invitation(hunt_day, invitee_id):
         participation_request.status = InvitationStatus.ACCEPTED
-        create_hunt_notifications(user, [invitee_id], NotificationKind.HUNT_REQUEST_ACCEPTED, hunt_day)
+        notify_new_invitees(user, {invitee_id}, NotificationKind.HUNT_REQUEST_ACCEPTED, hunt_day)
     else:
         add_invitees(user, hunt_day, {get_visible_user(user, invitee_id).id})
     record_hunt_change(hunt_day)
@@ -79,16 +94,14 @@ def request_participation(user: User, hunt_day: HuntDay) -> None:
     create_hunt_notifications(user, [hunt_day.organiser_id], NotificationKind.HUNT_REQUEST, hunt_day)
 
 
-def answer_invitation(user: User, hunt_day: HuntDay, status: InvitationStatus, answered_at: datetime | None) -> None:
+def answer_invitation(user: User, hunt_day: HuntDay, status: InvitationStatus, queued_at: datetime | None) -> None:
     invitation = find_invitation(hunt_day, user.id)
     if invitation is None or invitation.status is InvitationStatus.REQUESTED:
         raise ForbiddenError("not_invited", f"user_id={user.id} is not invited to hunt_day_id={hunt_day.id}")
     if invitation.status is status:
         return
     # An invitee who accepted offline needs that answer for the reports that they queued after it.
-    is_queued_before_end = answered_at and hunt_day.live_ended_at and answered_at <= hunt_day.live_ended_at
-    if not is_queued_before_end:
-        require_open_hunt(hunt_day)
+    require_open_hunt_at(hunt_day, queued_at)
 
     invitation.status = status
     record_hunt_change(hunt_day)
@@ -101,7 +114,7 @@ def write_invitation(
     hunt_day_id: UUID,
     invitee_id: UUID,
     status: InvitationStatus,
-    answered_at: datetime | None,
+    queued_at: datetime | None,
 ) -> tuple[Invitation | None, bool]:
     """Invite, request or answer, according to status. Returns (invitee_id's current invitation, is_created)."""
     hunt_day = lock_visible_hunt_day(user, hunt_day_id)
@@ -118,11 +131,11 @@ def write_invitation(
         return previous_invitation, False
 
     if status is InvitationStatus.INVITED:
-        invite_user(user, hunt_day, invitee_id)
+        invite_user(user, hunt_day, invitee_id, queued_at)
     elif status is InvitationStatus.REQUESTED:
         request_participation(user, hunt_day)
     else:
-        answer_invitation(user, hunt_day, status, answered_at)
+        answer_invitation(user, hunt_day, status, queued_at)
     return find_invitation(hunt_day, invitee_id), previous_invitation is None
 
 

@@ -97,14 +97,14 @@ def list_invitations(hunt_day_ids: list[UUID]) -> View:
 @blueprint.alt_response(HTTPStatus.OK, schema=schemas.InvitationSchema, success=True)
 @blueprint.alt_response(HTTPStatus.NO_CONTENT, description="A replay whose invitation is removed", success=True)
 def write_invitation(
-    write_id: UUID, hunt_day_id: UUID, invitee_id: UUID, status: InvitationStatus, answered_at: datetime | None = None
+    write_id: UUID, hunt_day_id: UUID, invitee_id: UUID, status: InvitationStatus, queued_at: datetime | None = None
 ) -> tuple[Invitation | None, HTTPStatus]:
     """Invite userId (status invited), answer (accepted, declined) or ask to take part (requested).
 
     Inviting a user who has asked to take part accepts their request.
     """
     invitation, is_created = invitations.write_invitation(
-        get_current_user(), write_id, hunt_day_id, invitee_id, status, answered_at
+        get_current_user(), write_id, hunt_day_id, invitee_id, status, queued_at
     )
     commit_transaction()
     return invitation, get_creation_status(is_created) if invitation else HTTPStatus.NO_CONTENT

@@ -105,4 +105,4 @@ class InvitationWriteSchema(BaseSchema):
     hunt_day_id = fields.UUID(required=True)
     invitee_id = fields.UUID(required=True, data_key="userId")
     status = fields.Enum(InvitationStatus, by_value=True, load_default=InvitationStatus.INVITED)
-    answered_at = Timestamp()
+    queued_at = Timestamp()

@@ -1,4 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
@@ -70,6 +71,21 @@ def test_invite_refuses_cancelled_hunt(client):
     assert invite_user(client, HuntDayFactory(state=HuntState.CANCELLED), UserFactory()).json["code"] == "hunt_closed"
 
 
+def test_invitation_queued_after_end_is_refused(client):
+    hunt_day = HuntDayFactory(is_ended=True)
+    queued_at = (hunt_day.live_ended_at + timedelta(seconds=1)).isoformat()
+
+    assert invite_user(client, hunt_day, UserFactory(), queuedAt=queued_at).json["code"] == "hunt_closed"
+
+
+def test_invitation_queued_before_end_is_stored_without_notification(client):
+    hunt_day, invitee = HuntDayFactory(is_ended=True), UserFactory()
+
+    response = invite_user(client, hunt_day, invitee, queuedAt=hunt_day.live_started_at.isoformat())
+
+    assert (response.status_code, get_notification_kinds(invitee)) == (201, [])
+
+
 def test_concurrent_invitations_respect_participant_limit(app, monkeypatch):
     monkeypatch.setattr(invitations, "MAX_PARTICIPANT_COUNT", 3)
     hunt_day = HuntDayFactory()
@@ -124,9 +140,9 @@ def test_answer_after_end_is_refused(client):
 
 def test_answer_queued_before_end_is_accepted(client):
     invitation = InvitationFactory(status=InvitationStatus.INVITED, hunt_day__is_ended=True)
-    answered_at = invitation.hunt_day.live_started_at.isoformat()
+    queued_at = invitation.hunt_day.live_started_at.isoformat()
 
-    assert answer_invitation(client, invitation, "accepted", answeredAt=answered_at).json["status"] == "accepted"
+    assert answer_invitation(client, invitation, "accepted", queuedAt=queued_at).json["status"] == "accepted"
 
 
 def test_request_notifies_organiser(client):
