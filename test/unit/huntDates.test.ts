@@ -5,6 +5,7 @@ import { getMonthWeeks } from "@/lib/calendar";
 import { createCalendarFile } from "@/lib/calendarFile";
 import {
   convertScheduleToPeriod,
+  getDefaultSchedule,
   getDuplicateSchedule,
 } from "@/lib/huntSchedule";
 import {
@@ -52,6 +53,38 @@ test("the duplicate of an old hunt day is on the next same weekday", () => {
   expect(duplicateHuntDay("2027-12-01T12:00:00Z").startsAt).toBe(
     "2027-12-05T07:00:00.000Z",
   );
+});
+
+test.each([
+  {
+    time: "07:00",
+    expected: { date: "2027-01-08", startTime: "08:30", endTime: "17:00" },
+  },
+  {
+    time: "10:10",
+    expected: { date: "2027-01-08", startTime: "10:30", endTime: "17:00" },
+  },
+  {
+    time: "15:40",
+    expected: { date: "2027-01-08", startTime: "16:00", endTime: "19:00" },
+  },
+  {
+    time: "16:00",
+    expected: { date: "2027-01-09", startTime: "08:30", endTime: "17:00" },
+  },
+])(
+  "the default schedule at $time starts on $expected.date at $expected.startTime",
+  ({ time, expected }) => {
+    expect(
+      getDefaultSchedule(undefined, Date.parse(`2027-01-08T${time}`)),
+    ).toMatchObject(expected);
+  },
+);
+
+test("the default schedule for today at 22:10 ends the next day", () => {
+  expect(
+    getDefaultSchedule("2027-01-08", Date.parse("2027-01-08T22:10")),
+  ).toMatchObject({ startTime: "22:30", endTime: "01:30", endsNextDay: true });
 });
 
 test("an overnight hunt ends at its local time when the clocks change", () => {

@@ -9,11 +9,13 @@ import { createHuntDay } from "@/services/operations/huntDays";
 export default function NewHuntDayScreen(): ReactNode {
   const session = useSession();
   const params = useLocalSearchParams<{ groupId?: string; date?: string }>();
+  const defaultValues = getCreationValues(session, params);
   return (
     <HuntDayForm
       mode="create"
       sourceId={params.groupId}
-      defaultValues={getCreationValues(session, params)}
+      defaultValues={defaultValues}
+      selectedDate={params.date && defaultValues.schedule.date}
       onSubmit={(input, invitees) => {
         const huntDayId = createHuntDay(session, input, invitees);
         router.replace(`/hunt-days/${huntDayId}`);

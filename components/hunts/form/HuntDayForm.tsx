@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { Controller } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -32,6 +32,8 @@ interface Props {
   /** The hunt day or the group that the form was opened from. Each has its own draft. */
   sourceId?: string;
   defaultValues: HuntDayFormValues;
+  /** The date selected in the calendar. It overrides that of a restored draft. */
+  selectedDate?: string;
   onSubmit: (input: HuntDayInput, invitees: User[]) => void;
 }
 
@@ -39,6 +41,7 @@ export function HuntDayForm({
   mode,
   sourceId = "",
   defaultValues,
+  selectedDate,
   onSubmit,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -57,6 +60,13 @@ export function HuntDayForm({
       ),
   });
   const { control } = form;
+
+  useEffect(() => {
+    const schedule = form.getValues("schedule");
+    if (selectedDate && selectedDate !== schedule.date) {
+      form.setValue("schedule", { ...schedule, date: selectedDate });
+    }
+  }, [form, selectedDate]);
 
   return (
     <Screen backgroundColor="surface">
