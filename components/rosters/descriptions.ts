@@ -8,7 +8,7 @@ import {
 import type { RosterPerson } from "@/services/database/queries/rosters";
 import type { AssignmentView } from "@/services/database/queries/standPlans";
 
-/** "14 postés · 4 traqueurs", without those who are absent. */
+/** "14 tireurs · 4 traqueurs", without those who are absent. */
 export function describeRoster(roster: RosterPerson[]): string {
   const people = roster.filter(({ attendance }) => attendance !== "absent");
   const shooterCount = people.filter(({ role }) => role === "shooter").length;

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { useSyncStatus } from "@/hooks/useSyncStatus";
 
-/** Says that `entityKey`'s write has not left the phone. Null once it has. */
+/** Returns the label of `entityKey`'s pending or failed write, or null if it is synced. */
 export function useUnsentLabel(entityKey: string): string | null {
   const { t } = useTranslation();
   const { state } = useSyncStatus(entityKey);

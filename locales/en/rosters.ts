@@ -90,6 +90,7 @@ export const rosters: typeof french = {
     write: "Write the briefing",
     editWarning:
       "After a change, everyone must confirm again that they have read it.",
+    pending: "This briefing has not left yet. Read it aloud.",
     toRead: "To read",
     readBy: "Read by {{readCount}} of {{readerCount}}",
     statuses: {
@@ -121,6 +122,7 @@ export const rosters: typeof french = {
     draftHint: "Draft: the hunters cannot see it yet.",
     pending: "This plan has not left yet. Announce the stands aloud.",
     unassigned: "Without a stand: {{names}}",
+    showAllUnassigned: "Show all {{nameCount}} names",
     discardMessage: "This drive will return to the last plan sent.",
     noStand: {
       title: "No numbered stand",

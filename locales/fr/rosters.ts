@@ -1,6 +1,6 @@
 export const rosters = {
   roles: {
-    shooter: "Posté",
+    shooter: "Tireur",
     beater: "Traqueur",
     dog_handler: "Piqueur",
     companion: "Accompagnateur",
@@ -11,8 +11,8 @@ export const rosters = {
     unknown: "Non pointé",
   },
   counts: {
-    shooters_one: "{{count}} posté",
-    shooters_other: "{{count}} postés",
+    shooters_one: "{{count}} tireur",
+    shooters_other: "{{count}} tireurs",
     beaters_one: "{{count}} traqueur",
     beaters_other: "{{count}} traqueurs",
     companions_one: "{{count}} accompagnateur",
@@ -88,6 +88,8 @@ export const rosters = {
     write: "Rédiger les consignes",
     editWarning:
       "Après une modification, chacun devra de nouveau confirmer sa lecture.",
+    pending:
+      "Ces consignes ne sont pas encore parties. Annoncez-les de vive voix.",
     toRead: "À lire",
     readBy: "Lues par {{readCount}} sur {{readerCount}}",
     statuses: {
@@ -120,6 +122,7 @@ export const rosters = {
     pending:
       "Ce plan n’est pas encore parti. Annoncez les postes de vive voix.",
     unassigned: "Sans poste : {{names}}",
+    showAllUnassigned: "Voir les {{nameCount}} noms",
     discardMessage: "Cette traque retrouvera le dernier plan envoyé.",
     noStand: {
       title: "Aucun poste numéroté",

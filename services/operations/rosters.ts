@@ -1,6 +1,5 @@
 import type { BriefingFormValues } from "@/lib/validation/rosters";
 import { findBriefing } from "@/services/database/queries/briefings";
-import { rosterTables } from "@/services/database/queries/rosterTables";
 import { getInvitationKey } from "@/services/database/queries/invitations";
 import {
   DEFAULT_ENTRY,
@@ -8,6 +7,7 @@ import {
   type RollCallFields,
   type RosterPerson,
 } from "@/services/database/queries/rosters";
+import { rosterTables } from "@/services/database/queries/rosterTables";
 import type { User } from "@/services/database/schema/accounts";
 import type {
   Briefing,

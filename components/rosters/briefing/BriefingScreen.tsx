@@ -26,6 +26,7 @@ import {
 } from "@/components/rosters/descriptions";
 import type { RosterScreenProps } from "@/components/rosters/RosterGate";
 import { RosterList } from "@/components/rosters/RosterList";
+import { RosterSyncNotice } from "@/components/rosters/RosterSyncNotice";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
 import { BRIEFING_FIELD_NAMES } from "@/lib/validation/rosters";
 import {
@@ -37,6 +38,7 @@ import {
   getRoster,
   type RosterPerson,
 } from "@/services/database/queries/rosters";
+import { rosterTables } from "@/services/database/queries/rosterTables";
 
 import { AcknowledgementFooter } from "./AcknowledgementFooter";
 
@@ -114,6 +116,10 @@ export function BriefingScreen({
           )}
           loadState={loadState}
         >
+          <RosterSyncNotice
+            entityKey={rosterTables.briefings.getEntityKey(briefing)}
+            pendingMessage={t("rosters.briefing.pending")}
+          />
           {BRIEFING_FIELD_NAMES.filter((name) => briefing[name]).map((name) => (
             <Card key={name}>
               <View style={styles.heading}>

@@ -22,7 +22,7 @@ interface Props {
   timeZone: string;
 }
 
-/** The phone does not know which drive comes next, so a hunter with several stands says where they are. */
+/** The next drive is unknown, so a hunter with several `assignments` selects the stand to check in at. */
 function StandChoiceButton({
   assignments,
 }: Pick<Props, "assignments">): ReactNode {

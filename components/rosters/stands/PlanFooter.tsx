@@ -2,10 +2,10 @@ import { ShuffleIcon } from "phosphor-react-native/src/icons/Shuffle";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AppText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
 import { ButtonRow } from "@/components/common/ButtonRow";
 import { PinnedFooter } from "@/components/common/PinnedFooter";
-import { AppText } from "@/components/common/AppText";
 import { usePlanDrafts } from "@/hooks/rosters/usePlanDrafts";
 import { useOperationRunner } from "@/hooks/useOperationRunner";
 import type { Drive } from "@/services/database/queries/drives";
@@ -19,7 +19,7 @@ interface Props {
   onDraw: () => void;
 }
 
-/** Sends the drafts of all `drives` together, so that hunters never see a half-made plan. */
+/** Sends the drafts of all `drives` together, so that hunters never see a partial plan. */
 export function PlanFooter({
   huntDayId,
   drives,

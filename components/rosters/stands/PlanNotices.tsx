@@ -1,14 +1,14 @@
-import { ClockIcon } from "phosphor-react-native/src/icons/Clock";
 import { UserCheckIcon } from "phosphor-react-native/src/icons/UserCheck";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Card } from "@/components/common/Card";
+import { Button } from "@/components/common/Button";
 import { Notice } from "@/components/common/Notice";
-import { SyncFailure } from "@/components/sync/SyncFailure";
+import { RosterSyncNotice } from "@/components/rosters/RosterSyncNotice";
 import type { StandPlanState } from "@/hooks/rosters/useStandPlan";
-import { useSyncStatus } from "@/hooks/useSyncStatus";
 import { rosterTables } from "@/services/database/queries/rosterTables";
+
+const MAX_COLLAPSED_NAME_COUNT = 5;
 
 interface Props {
   huntDayId: string;
@@ -16,11 +16,35 @@ interface Props {
   plan: StandPlanState;
 }
 
+function UnassignedNotice({ names }: { names: string[] }): ReactNode {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isTruncated = !isExpanded && names.length > MAX_COLLAPSED_NAME_COUNT;
+
+  return (
+    <Notice
+      message={t("rosters.plan.unassigned", {
+        names: isTruncated
+          ? `${names.slice(0, MAX_COLLAPSED_NAME_COUNT).join(", ")}…`
+          : names.join(", "),
+      })}
+    >
+      {isTruncated && (
+        <Button
+          size="small"
+          variant="secondary"
+          label={t("rosters.plan.showAllUnassigned", {
+            nameCount: names.length,
+          })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </Notice>
+  );
+}
+
 export function PlanNotices({ huntDayId, driveId, plan }: Props): ReactNode {
   const { t } = useTranslation();
-  const syncStatus = useSyncStatus(
-    rosterTables.standPlans.getEntityKey({ huntDayId, driveId }),
-  );
   const assignedCount = plan.stands.filter(({ person }) => person).length;
   const checkedInCount = plan.stands.filter(
     ({ sentAssignment }) => sentAssignment?.checkedInAt,
@@ -31,20 +55,12 @@ export function PlanNotices({ huntDayId, driveId, plan }: Props): ReactNode {
 
   return (
     <>
-      {syncStatus.state === "failed" && (
-        <Card>
-          <SyncFailure item={syncStatus.failedItem} />
-        </Card>
-      )}
-      {syncStatus.state === "pending" && (
-        <Notice icon={ClockIcon} message={t("rosters.plan.pending")} />
-      )}
+      <RosterSyncNotice
+        entityKey={rosterTables.standPlans.getEntityKey({ huntDayId, driveId })}
+        pendingMessage={t("rosters.plan.pending")}
+      />
       {assignedCount > 0 && unassignedNames.length > 0 && (
-        <Notice
-          message={t("rosters.plan.unassigned", {
-            names: unassignedNames.join(", "),
-          })}
-        />
+        <UnassignedNotice key={driveId} names={unassignedNames} />
       )}
       {checkedInCount > 0 && (
         <Notice

@@ -50,15 +50,14 @@ export function StandSheet({
     return role === "shooter" ? Number(otherStandsByPersonId.has(id)) : 2;
   }
 
-  function describeCandidate({ id, role }: RosterPerson): string | undefined {
+  function describeCandidate({ id, role }: RosterPerson): string {
     const otherStand = otherStandsByPersonId.get(id);
     if (otherStand) {
       return t(stand.person ? "rosters.plan.swap" : "rosters.plan.move", {
         number: otherStand.standNumber,
       });
     }
-    // The French name of the shooter's role would read as a check-in here.
-    return role === "shooter" ? undefined : t(`rosters.roles.${role}`);
+    return t(`rosters.roles.${role}`);
   }
 
   function assignPerson({ id }: RosterPerson): void {

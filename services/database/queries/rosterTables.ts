@@ -116,7 +116,7 @@ export function storeRosterRevision(
   );
 }
 
-/** Returns `userId`'s hunt days that are ahead of their stored roster. Live mode pulls for the hunts that it has opened. */
+/** Returns `userId`'s hunt days whose revision exceeds their stored roster's. Live mode pulls for the hunts that it has opened. */
 export function getOutdatedRosters(
   database: Database,
   userId: string,
