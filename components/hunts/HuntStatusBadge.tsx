@@ -13,7 +13,7 @@ interface Props {
   phase: HuntPhase;
 }
 
-/** The one fact about a hunt day that matters most to the user. */
+/** Shows a live, over or cancelled `phase`. Otherwise the user's invitation status or the organiser's counts. */
 export function HuntStatusBadge({ huntDay, phase }: Props): ReactNode {
   const { t } = useTranslation();
   const {

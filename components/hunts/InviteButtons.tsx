@@ -16,17 +16,23 @@ import { showToast } from "@/stores/toastStore";
 
 interface Props {
   inviteeIds: string[];
+  /** Guests count towards the participant limit. */
+  guestCount?: number;
   /** Receives hunters who are not invited yet, and only if they fit within the participant limit. */
   onInvite: (hunters: User[]) => void;
 }
 
-export function InviteButtons({ inviteeIds, onInvite }: Props): ReactNode {
+export function InviteButtons({
+  inviteeIds,
+  guestCount = 0,
+  onInvite,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { database, userId } = useSession();
   const [openSheet, setOpenSheet] = useState<"hunters" | "group" | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const exceedsLimit = (hunters: User[]): boolean =>
-    inviteeIds.length + hunters.length > MAX_INVITEE_COUNT;
+    inviteeIds.length + guestCount + hunters.length > MAX_INVITEE_COUNT;
 
   function inviteSelection(hunters: User[]): void {
     if (exceedsLimit(hunters)) {

@@ -31,6 +31,10 @@ export default function AgendaScreen(): ReactNode {
   const [month, setMonth] = useState(getMonth(today));
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
   const { entries, loadState } = useAgendaEntries(segment, month, timeMs);
+  const markedEntries = entries.filter(
+    ({ huntDay, phase }) =>
+      phase !== "cancelled" && huntDay.ownStatus !== "declined",
+  );
 
   function selectMonth(newMonth: string): void {
     setMonth(newMonth);
@@ -76,7 +80,7 @@ export default function AgendaScreen(): ReactNode {
               month={month}
               today={today}
               selectedDate={selectedDate}
-              marks={entries.filter(({ phase }) => phase !== "cancelled")}
+              marks={markedEntries}
               onMonthChange={selectMonth}
               onDatePress={(date) =>
                 setSelectedDate(date === selectedDate ? null : date)

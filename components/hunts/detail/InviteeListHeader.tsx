@@ -4,9 +4,11 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
 import { InviteButtons } from "@/components/hunts/InviteButtons";
+import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
 import { useSession } from "@/hooks/useSession";
 import { joinDetails } from "@/lib/formatting";
 import type { HuntDayView } from "@/services/database/queries/huntDays";
+import { getGuests } from "@/services/database/queries/rosters";
 import { inviteHunters } from "@/services/operations/invitations";
 import { spacing } from "@/theme";
 
@@ -25,6 +27,7 @@ export function InviteeListHeader({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
+  const guestCount = useDatabaseQuery(getGuests, huntDay.id).length;
   const counts = COUNT_NAMES.filter((name) => huntDay[name] > 0).map((name) =>
     t(`hunts.invitees.${name}`, { count: huntDay[name] }),
   );
@@ -42,6 +45,7 @@ export function InviteeListHeader({
       {isEditable && (
         <InviteButtons
           inviteeIds={inviteeIds}
+          guestCount={guestCount}
           onInvite={(hunters) => inviteHunters(session, huntDay.id, hunters)}
         />
       )}

@@ -9,18 +9,15 @@ import { Card } from "@/components/common/Card";
 import { ListRow } from "@/components/common/ListRow";
 import { AnswerButtons } from "@/components/common/AnswerButtons";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
-import { useSession } from "@/hooks/useSession";
+import { useOperationRunner } from "@/hooks/useOperationRunner";
 import type { HuntDay } from "@/services/database/schema/hunts";
 import { getInvitees } from "@/services/database/queries/invitations";
 import {
   inviteHunters,
   removeInvitation,
 } from "@/services/operations/invitations";
-import { useAsyncAction } from "@/hooks/useAsyncAction";
-import { Notice } from "@/components/common/Notice";
-import type { User } from "@/services/database/schema/accounts";
 
-// Each answer makes room for the next request.
+// The card is not virtualised. Further requests appear as these are answered.
 const MAX_VISIBLE_COUNT = 20;
 
 export function ParticipationRequests({
@@ -29,12 +26,9 @@ export function ParticipationRequests({
   huntDay: HuntDay;
 }): ReactNode {
   const { t } = useTranslation();
-  const session = useSession();
+  const runOperation = useOperationRunner();
   const requesters = useDatabaseQuery(getInvitees, huntDay.id).filter(
     ({ status }) => status === "requested",
-  );
-  const acceptance = useAsyncAction(async (requester: User) =>
-    inviteHunters(session, huntDay.id, [requester]),
   );
   if (requesters.length === 0) {
     return null;
@@ -45,9 +39,6 @@ export function ParticipationRequests({
       <AppText role="heading" variant="header">
         {t("hunts.requests.title", { count: requesters.length })}
       </AppText>
-      {acceptance.errorMessage !== null && (
-        <Notice tone="danger" message={acceptance.errorMessage} />
-      )}
       {requesters.slice(0, MAX_VISIBLE_COUNT).map((requester) => (
         <View key={requester.id}>
           <ListRow
@@ -58,9 +49,15 @@ export function ParticipationRequests({
           <AnswerButtons
             name={requester.displayName}
             size="small"
-            onAccept={() => void acceptance.runAction(requester)}
+            onAccept={() =>
+              runOperation((session) =>
+                inviteHunters(session, huntDay.id, [requester]),
+              )
+            }
             onDecline={() =>
-              removeInvitation(session, huntDay.id, requester.id)
+              runOperation((session) =>
+                removeInvitation(session, huntDay.id, requester.id),
+              )
             }
           />
         </View>

@@ -28,6 +28,9 @@ export default function HuntDayScreen(): ReactNode {
   }
 
   const phase = getHuntPhase(huntDay, timeMs);
+  const roster = isParticipant(huntDay) && (
+    <HuntDayRoster huntDay={huntDay} phase={phase} />
+  );
   return (
     <HuntDayLayout
       huntDay={huntDay}
@@ -40,10 +43,10 @@ export default function HuntDayScreen(): ReactNode {
       {canManageInvitees(huntDay, phase) && (
         <ParticipationRequests huntDay={huntDay} />
       )}
-      {isParticipant(huntDay) && (
-        <HuntDayRoster huntDay={huntDay} phase={phase} />
-      )}
+      {phase !== "over" && roster}
       <HuntDayRows huntDay={huntDay} phase={phase} />
+      {/* After the hunt, the summary row comes first. */}
+      {phase === "over" && roster}
       <HuntDayNotes huntDay={huntDay} />
     </HuntDayLayout>
   );
