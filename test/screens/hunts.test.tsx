@@ -25,7 +25,7 @@ async function fillOvernightForm() {
   const phone = await createSignedInPhone();
   await renderApp(phone, "/hunt-days/new");
   fireEvent.changeText(screen.getByLabelText("Titre"), "Nuit à la hutte");
-  phone.adapters.dateTimePicker.nextValue = "02:00";
+  phone.adapters.dateTimePicker.nextValue = "04:00";
   await pressButton(/^Fin/);
 }
 
@@ -62,7 +62,7 @@ test("the form saves a hunt that ends the next day", async () => {
   );
   await pressButton("Créer la journée");
 
-  expect(screen.getByText(/2\sh le lendemain/)).toBeVisible();
+  expect(screen.getByText(/4\sh le lendemain/)).toBeVisible();
 });
 
 test("the start button becomes enabled when the start window opens", async () => {

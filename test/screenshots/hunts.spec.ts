@@ -1,5 +1,4 @@
 import type { Page } from "@playwright/test";
-import moment from "moment-timezone";
 
 import { test } from "@/test/e2e/support/fixtures";
 import { expectTilesDrawn } from "@/test/e2e/support/map";
@@ -11,102 +10,15 @@ import {
   pressButton,
   restartApp,
 } from "@/test/e2e/support/phone";
-import { addGroupMember, createGroup } from "@/test/support/api/groups";
+import { createHuntDay, createLiveHunt } from "@/test/support/api/hunts";
+import { createDemoTerritory } from "@/test/support/api/territories";
+
 import {
-  answerInvitation,
-  createAcceptedHuntDay,
-  createHuntDay,
-  createLiveHunt,
-  endHunt,
-  startLiveHunt,
-} from "@/test/support/api/hunts";
-import {
-  createDemoTerritory,
-  createTerritory,
-} from "@/test/support/api/territories";
-import type { ApiUser } from "@/test/support/apiUsers";
-
-import { captureScreen, SMALL_VIEWPORT } from "./support/captureScreen";
-
-const MEMBER_NAMES = [
-  "Claire Martin",
-  "Sophie Aubert",
-  "Yann Berthet",
-  "Paul Girard",
-  "Henri Dumas",
-  "Marie-Hélène de La Rochefoucauld-Doudeau",
-];
-
-function getStartTimestamp(dayOffset: number) {
-  return moment
-    .tz("Europe/Paris")
-    .add(dayOffset, "days")
-    .startOf("day")
-    .hour(8)
-    .minute(30)
-    .toISOString();
-}
-
-async function createClubAgenda(
-  createUser: (name: string) => Promise<ApiUser>,
-) {
-  const [user, anne, ...members] = await Promise.all(
-    ["Mathieu Roche", "Anne Lejeune", ...MEMBER_NAMES].map((name) =>
-      createUser(name),
-    ),
-  );
-  const { id: territoryId } = await createDemoTerritory(user);
-  const { id: groupId } = await createGroup(user);
-  await Promise.all(
-    members.map((member) => addGroupMember(user, groupId, member)),
-  );
-
-  const drivenHunt = await createAcceptedHuntDay(user, members.slice(0, 3), {
-    startsAt: getStartTimestamp(1),
-    territoryId,
-    groupId,
-    inviteeIds: members.map(({ id }) => id),
-    notes:
-      "Café à la cabane dès 7 h 45. Gilet orange obligatoire, repas tiré du sac.",
-  });
-  await answerInvitation(members[3], drivenHunt.id, "declined");
-  const openDay = await createHuntDay(user, {
-    title: "Journée découverte",
-    startsAt: getStartTimestamp(16),
-    groupId,
-    isCommunityEvent: true,
-  });
-  await answerInvitation(anne, openDay.id, "requested");
-  const pastHunt = await createAcceptedHuntDay(user, members, {
-    title: "Battue du Nouvel An",
-    startsAt: getStartTimestamp(-5),
-    territoryId,
-  });
-  await startLiveHunt(user, pastHunt.id, pastHunt.startsAt);
-  await endHunt(user, pastHunt.id, pastHunt.endsAt);
-
-  await createHuntDay(anne, {
-    title: "Poussée en Ardenne",
-    startsAt: getStartTimestamp(8),
-    territoryId: (await createTerritory(anne, "Bois de Freyr")).id,
-    inviteeIds: [user.id],
-  });
-  await createHuntDay(anne, {
-    title:
-      "Grande battue de la Saint-Hubert des chasseurs de la Haute-Lesse et de la Semois",
-    startsAt: getStartTimestamp(2),
-    groupId: (
-      await createGroup(anne, { name: "Conseil cynégétique de la Haute-Lesse" })
-    ).id,
-    isCommunityEvent: true,
-  });
-  const cancelledHunt = await createAcceptedHuntDay(anne, [user], {
-    title: "Passée aux canards",
-    startsAt: getStartTimestamp(30),
-  });
-  await anne.api.post(`/hunt-days/${cancelledHunt.id}/cancel`);
-  return user;
-}
+  captureScreen,
+  enlargeText,
+  SMALL_VIEWPORT,
+} from "./support/captureScreen";
+import { createClubAgenda } from "./support/clubAgenda";
 
 async function scrollToEnd(page: Page) {
   await page.mouse.move(4, 400);
@@ -182,6 +94,10 @@ test("organiser's hunt days", async ({ createUser, openPhone }) => {
   await captureScreen(page, "hunts/cancel-dialog");
   await pressButton(page, "Garder");
   await pressButton(page, "Plus d’options");
+  await pressButton(page, "Modifier");
+  await captureScreen(page, "hunts/form-edit");
+  await pressButton(page, "Fermer");
+  await pressButton(page, "Plus d’options");
   await pressButton(page, /^Dupliquer/);
   await captureScreen(page, "hunts/form-duplicate");
   await scrollToEnd(page);
@@ -239,6 +155,24 @@ test("form, pending and failed", async ({ createUser, openPhone, apiUrl }) => {
   await restartApp(page, "/hunt-days/00000000-0000-4000-8000-000000000000");
   await getVisibleText(page, "plus disponible").waitFor();
   await captureScreen(page, "hunts/hunt-day-unavailable");
+});
+
+test("a draft opened from a selected day", async ({
+  createUser,
+  openPhone,
+}) => {
+  const page = await openPhone(await createUser());
+  await openTab(page, "Agenda");
+  await pressButton(page, "Nouvelle journée");
+  await page.getByLabel("Titre").fill("Battue de la Combe");
+  await pressButton(page, "Fermer");
+  await pressButton(page, "Mois suivant");
+  await page.getByRole("radio", { name: /\s20\s/ }).click();
+  await pressButton(page, "Nouvelle journée");
+  await page.getByRole("button", { name: /^Date.*\s20\s/ }).waitFor();
+  await captureScreen(page, "hunts/form-draft");
+  await enlargeText(page);
+  await captureScreen(page, "hunts/form-large-text");
 });
 
 test("starting and joining live mode", async ({ createUser, openPhone }) => {

@@ -2,80 +2,25 @@ import { test } from "@/test/e2e/support/fixtures";
 import { joinLiveHunt } from "@/test/e2e/support/live";
 import { expectTilesDrawn } from "@/test/e2e/support/map";
 import {
+  disableAirplaneMode,
   enableAirplaneMode,
   getVisibleText,
   pressButton,
   restartApp,
 } from "@/test/e2e/support/phone";
-import { createAcceptedHuntDay, startLiveHunt } from "@/test/support/api/hunts";
-import { sendFix } from "@/test/support/api/live";
+import { answerInvitation, inviteHunter } from "@/test/support/api/hunts";
 import * as rosterApi from "@/test/support/api/roster";
-import { createDemoTerritory } from "@/test/support/api/territories";
 
-import { captureScreen, SMALL_VIEWPORT } from "./support/captureScreen";
-
-const HUNTER_NAMES = [
-  "Claire Martin",
-  "Marie-Bernadette de La Tour-Châteauneuf",
-  "Yann Berthet",
-  "Luc Perrin",
-];
-
-async function createUnpreparedHunt(createUser) {
-  const organiser = await createUser("Mathieu Roche");
-  const hunters = await Promise.all(
-    HUNTER_NAMES.map((name) => createUser(name)),
-  );
-  const { id: territoryId, features } = await createDemoTerritory(organiser);
-  const { id } = await createAcceptedHuntDay(organiser, hunters, {
-    territoryId,
-  });
-  return { id, organiser, hunters, features };
-}
-
-async function createPreparedHunt(createUser) {
-  const { id, organiser, hunters, features } =
-    await createUnpreparedHunt(createUser);
-  const [claire, marie, yann, luc] = hunters;
-  const drive = features.find(({ name }) => name === "Les Ronciers");
-  const stands = features.filter(({ standNumber }) => standNumber);
-  for (const person of [organiser, ...hunters]) {
-    const role = person === luc ? "beater" : "shooter";
-    await rosterApi.saveRosterEntry(organiser, id, person.id, {
-      role,
-      attendance: "present",
-      isLicenceChecked: person !== luc,
-    });
-  }
-  await rosterApi.addGuest(organiser, id, "Marcel Vuillet", {
-    role: "dog_handler",
-    attendance: "present",
-  });
-  await rosterApi.addGuest(organiser, id, "Henri Dumas", {
-    attendance: "absent",
-  });
-  await rosterApi.saveBriefing(organiser, id);
-  await rosterApi.acknowledgeBriefing(claire, id);
-  const assignments = [claire, marie, yann, organiser].map((person, index) => ({
-    personId: person.id,
-    stand: stands[index],
-  }));
-  await rosterApi.saveStandPlan(organiser, id, drive, assignments);
-  await rosterApi.saveCheckIn(claire, id, {
-    driveId: drive.id,
-    personId: claire.id,
-    standId: stands[0].id,
-  });
-  await rosterApi.saveCheckIn(marie, id, {
-    driveId: drive.id,
-    personId: marie.id,
-    standId: stands[5].id,
-  });
-  await startLiveHunt(organiser, id);
-  await sendFix(claire, id, { lat: 46.7125, lon: 5.6615 });
-  await sendFix(luc, id, { lat: 46.7045, lon: 5.669 });
-  return { id, organiser, hunter: yann };
-}
+import {
+  captureScreen,
+  enlargeText,
+  SMALL_VIEWPORT,
+} from "./support/captureScreen";
+import {
+  createLargeHunt,
+  createPreparedHunt,
+  createUnpreparedHunt,
+} from "./support/drivenHunts";
 
 test("an organiser prepares a hunt offline", async ({
   createUser,
@@ -167,6 +112,140 @@ test("a hunter reads the briefing and the plan", async ({
   await captureScreen(page, "rosters/roll-call-read-only");
 });
 
+test("a hunter with a stand in two drives", async ({
+  createUser,
+  openPhone,
+}) => {
+  const { id, organiser, hunter, features } =
+    await createPreparedHunt(createUser);
+  const drive = features.find(({ name }) => name === "La Combe");
+  const stand = features.find(({ standNumber }) => standNumber === 1);
+  await rosterApi.saveStandPlan(organiser, id, drive, [
+    { personId: hunter.id, stand },
+  ]);
+  const page = await openPhone(hunter);
+  await joinLiveHunt(page);
+  await expectTilesDrawn(page);
+  await captureScreen(page, "rosters/live-two-stands");
+  await pressButton(page, "Je suis posté");
+  await captureScreen(page, "rosters/stand-choice");
+});
+
+test("a hunter's roster screens without stored data", async ({
+  createUser,
+  openPhone,
+  apiUrl,
+}) => {
+  const { id, organiser } = await createUnpreparedHunt(createUser);
+  const hunter = await createUser("Sophie Aubert");
+  const page = await openPhone(hunter);
+  const rosterUrl = `${apiUrl}/hunt-days/${id}/roster`;
+  await page.route(rosterUrl, () => undefined);
+  await inviteHunter(organiser, id, hunter);
+  await answerInvitation(hunter, id);
+  const huntDayResponse = page.waitForResponse(`${apiUrl}/hunt-days/${id}`);
+  await restartApp(page, `/hunt-days/${id}/briefing`);
+  await huntDayResponse;
+  await captureScreen(page, "rosters/loading");
+  await page.route(rosterUrl, (route) => route.fulfill({ status: 500 }));
+  await restartApp(page, `/hunt-days/${id}/stands`);
+  await getVisibleText(page, "Chargement impossible").waitFor();
+  await captureScreen(page, "rosters/error");
+  await page.unroute(rosterUrl);
+  await enableAirplaneMode(page);
+  await pressButton(page, "Réessayer");
+  await captureScreen(page, "rosters/offline");
+  await disableAirplaneMode(page);
+  await getVisibleText(page, "Pas encore de plan").waitFor();
+  await captureScreen(page, "rosters/plan-read-only-empty");
+  await restartApp(page, `/hunt-days/${id}/briefing`);
+  await getVisibleText(page, "Pas encore de consignes").waitFor();
+  await captureScreen(page, "rosters/briefing-empty");
+
+  await rosterApi.saveBriefing(organiser, id);
+  await pressButton(page, "J’ai lu les consignes");
+  await captureScreen(page, "rosters/briefing-acknowledged");
+  await rosterApi.saveBriefing(organiser, id, {
+    meetingPoint: "Parking de la Combe",
+  });
+  await getVisibleText(page, "Les consignes ont changé").waitFor();
+  await captureScreen(page, "rosters/briefing-outdated");
+  await restartApp(page, `/hunt-days/${id}/briefing/edit`);
+  await getVisibleText(page, "plus disponible").waitFor();
+  await captureScreen(page, "rosters/forbidden");
+});
+
+test("an organiser's pending and refused writes", async ({
+  createUser,
+  openPhone,
+  apiUrl,
+}) => {
+  const { id, organiser } = await createUnpreparedHunt(createUser);
+  const page = await openPhone(organiser);
+  await restartApp(page, `/hunt-days/${id}`);
+  await getVisibleText(page, "Plan des postes").waitFor();
+  await enableAirplaneMode(page);
+  await pressButton(page, /^Consignes/);
+  await page
+    .getByRole("textbox", { name: "Rendez-vous" })
+    .fill("Cabane du Grand Bois");
+  await pressButton(page, "Enregistrer");
+  await pressButton(page, /^Consignes/);
+  await captureScreen(page, "rosters/briefing-pending");
+
+  await page.route(`${apiUrl}/hunt-days/${id}/**`, (route) =>
+    route.request().method() === "PUT"
+      ? route.fulfill({ status: 403, json: { code: "not_hunt_organiser" } })
+      : route.fallback(),
+  );
+  await disableAirplaneMode(page);
+  await getVisibleText(page, "Seul l’organisateur").waitFor();
+  await captureScreen(page, "rosters/briefing-failed");
+  await pressButton(page, "Retour");
+  await pressButton(page, /^Appel/);
+  await page.getByRole("checkbox", { name: "Présent, Claire" }).click();
+  await page.getByRole("button", { name: /Claire.*envoi en échec/ }).waitFor();
+  await captureScreen(page, "rosters/roll-call-failed");
+  await pressButton(page, "Retour");
+  await pressButton(page, /^Plan des postes/);
+  await pressButton(page, "Tirer au sort");
+  await pressButton(page, "Envoyer");
+  await getVisibleText(page, "Seul l’organisateur").waitFor();
+  await captureScreen(page, "rosters/plan-failed");
+});
+
+test("a hunt day with 60 invitees", async ({ createUser, openPhone }) => {
+  const { id, organiser } = await createLargeHunt(createUser);
+  const page = await openPhone(organiser);
+  await restartApp(page, `/hunt-days/${id}`);
+  await pressButton(page, /^Appel/);
+  await captureScreen(page, "rosters/roll-call-60");
+  await enlargeText(page);
+  await captureScreen(page, "rosters/roll-call-large-text");
+  await pressButton(page, "Retour");
+  await captureScreen(page, "rosters/hunt-day-large-text");
+
+  await restartApp(page, `/hunt-days/${id}`);
+  await pressButton(page, /^Plan des postes/);
+  await pressButton(page, "Tirer au sort");
+  await captureScreen(page, "rosters/plan-60");
+  await pressButton(page, /Le gros chêne/);
+  await captureScreen(page, "rosters/stand-sheet-60");
+  await pressButton(page, "Libérer le poste");
+  await pressButton(page, /^Voir les \d+ noms/);
+  await captureScreen(page, "rosters/plan-60-expanded");
+  await pressButton(page, "Retour");
+  await page.mouse.move(4, 400);
+  await page.mouse.wheel(0, 650);
+  await captureScreen(page, "rosters/invitees-60");
+  await pressButton(page, "Plus d’options");
+  await pressButton(page, /^Dupliquer/);
+  await page
+    .getByRole("button", { name: "Retirer Bernard Morel" })
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, "rosters/duplicate-60");
+});
+
 test("a small phone in English", async ({ createUser, openPhone }) => {
   const { id, organiser } = await createPreparedHunt(createUser);
   const page = await openPhone(organiser, {
@@ -185,6 +264,8 @@ test("a small phone in English", async ({ createUser, openPhone }) => {
   await pressButton(page, /^Stand plan/);
   await pressButton(page, "Draw");
   await captureScreen(page, "rosters/small-plan");
+  await enlargeText(page);
+  await captureScreen(page, "rosters/small-plan-large-text");
   await restartApp(page, `/live/${id}`);
   await pressButton(page, "Continue");
   await captureScreen(page, "rosters/small-live");

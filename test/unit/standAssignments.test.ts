@@ -10,6 +10,7 @@ import {
 import { SQUARE } from "@/test/support/api/territories";
 
 const MAX_ITEM_COUNT = 30;
+const PROPERTY_OPTIONS = { seed: 1 };
 
 function buildStand(standNumber: number) {
   return { standId: `stand-${standNumber}`, standNumber, standName: "" };
@@ -65,6 +66,7 @@ test.each(["standId", "personId"])("drawStands never repeats a %s", (key) => {
       ({ result }) =>
         new Set(result.map((row) => row[key])).size === result.length,
     ),
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -75,6 +77,7 @@ test("drawStands keeps the manual assignments", () => {
         plan.filter(({ isManual }) => isManual),
       );
     }),
+    PROPERTY_OPTIONS,
   );
 });
 
@@ -88,6 +91,7 @@ test("drawStands leaves a shooter unassigned only when no stand is free", () => 
           result.some((row) => row.standId === standId),
         ),
     ),
+    PROPERTY_OPTIONS,
   );
 });
 
