@@ -58,6 +58,8 @@ const styles = StyleSheet.create({
   name: { flex: 1 },
   input: {
     minHeight: 156,
+    // A longer text scrolls inside the field, so that the counter and its error stay on screen.
+    maxHeight: 294,
     paddingHorizontal: 0,
     paddingTop: 8,
     fontFamily: fonts.regular,
