@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { colors } from "@/theme";
 
-export const STAND_ICON_SIZE = 36;
+const STAND_ICON_SIZE = 36;
 const VARIANTS = {
   assigned: { fill: "text", content: "surface" },
   free: { fill: "background", content: "textSecondary" },
