@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
     gap: 12,
     minHeight: sizes.button,
     paddingHorizontal: 16,
+    paddingVertical: 6,
     borderRadius: radii.button,
     borderWidth: 1,
     borderColor: googleColors.border,

@@ -62,8 +62,13 @@ test("expired sign-in", async ({ openPhone, createUser, apiUrl }) => {
   await page.route(`${apiUrl}/{me,auth/refresh}`, (route) =>
     route.fulfill({ status: 401, json: { code: "invalid_token" } }),
   );
-  await restartApp(page);
-  await getVisibleText(page, "Continuer avec Google").waitFor();
+  // The reconnection pulls the profile.
+  await enableAirplaneMode(page);
+  await getVisibleText(page, /Hors ligne|Pas de réseau/)
+    .first()
+    .waitFor();
+  await disableAirplaneMode(page);
+  await getVisibleText(page, /expiré/).waitFor();
   await enlargeText(page);
   await captureScreen(page, "accounts/sign-in-expired-320-large-text");
 });
