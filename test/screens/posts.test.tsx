@@ -76,6 +76,7 @@ test("the wall downloads every photo of a post for offline reading", async () =>
 test("a like counts at once while offline", async () => {
   const { phone } = await createPhoneWithPost();
   await renderApp(phone);
+  await pressElement(screen.getByRole("radio", { name: "Tout" }));
   await act(() => phone.setConnected(false));
 
   await pressElement(screen.getByRole("checkbox", { name: "J’aime (0)" }));
