@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, type TextInput, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import { EmptyState } from "@/components/common/EmptyState";
@@ -42,6 +43,7 @@ export function PostThread({ post, loadState }: Props): ReactNode {
   const canDeletePost = useCanDeletePost(post);
   const bottomPadding = useBottomPadding();
   const listRef = useRef<FlashListRef<CommentWithAuthor>>(null);
+  const isMotionReduced = useReducedMotion();
   const inputRef = useRef<TextInput>(null);
   const [openMenu, setOpenMenu] = useState<"post" | "comment" | null>(null);
   const [menuComment, setMenuComment] = useState<CommentWithAuthor | null>(
@@ -51,9 +53,9 @@ export function PostThread({ post, loadState }: Props): ReactNode {
 
   useEffect(() => {
     if (sentCommentCount > 0) {
-      listRef.current?.scrollToEnd({ animated: true });
+      listRef.current?.scrollToEnd({ animated: !isMotionReduced });
     }
-  }, [sentCommentCount]);
+  }, [isMotionReduced, sentCommentCount]);
 
   function openCommentMenu(comment: CommentWithAuthor): void {
     setMenuComment(comment);

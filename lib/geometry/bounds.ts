@@ -24,7 +24,10 @@ export function getBounds(geometries: FeatureGeometry[]): Bounds | null {
 
 export function padBounds(bounds: Bounds, paddingM: number): Bounds {
   const { west, south, east, north } = bounds;
-  const movePosition = (position: Position, bearingDegrees: number) =>
+  const movePosition = (
+    position: Position,
+    bearingDegrees: number,
+  ): Coordinate =>
     toCoordinate(
       destination(position, paddingM, bearingDegrees, { units: "meters" })
         .geometry.coordinates,

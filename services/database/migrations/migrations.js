@@ -9,4 +9,4 @@ import m0000 from './0000_create_tables.sql';
       m0000
     }
   }
-// 45e327d909d273bd3cf0dbb4c211b2877849da49
+  
