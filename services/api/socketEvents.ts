@@ -13,6 +13,7 @@ export interface ServerEvents {
   message: (payload: ApiSchemas["LiveMessage"]) => void;
   report: (payload: ApiSchemas["AnimalReport"]) => void;
   alert: (payload: ApiSchemas["EmergencyAlert"]) => void;
+  "check-in": (payload: ApiSchemas["CheckInBroadcast"]) => void;
   "hunt:changed": (payload: ApiSchemas["HuntRevision"]) => void;
   "hunt:ended": (payload: ApiSchemas["HuntRevision"]) => void;
   "hunt:evicted": (payload: ApiSchemas["HuntRoom"]) => void;

@@ -11,6 +11,7 @@ import {
 import { updateHuntDayRow } from "@/services/database/queries/huntDays";
 import { getEntityItems } from "@/services/database/queries/outboxItems";
 import { storeReceivedPositions } from "@/services/database/queries/positions";
+import { rosterTables } from "@/services/database/queries/rosterTables";
 import type { Session } from "@/services/session";
 
 import { endSharing } from "./fixUploader";
@@ -71,6 +72,18 @@ export function listenToHuntEvents(
     }
     storeReports(database, [report]);
     recordStoredEntry(report);
+  });
+  socket.on("check-in", (broadcast) => {
+    const checkIn = { ...broadcast.checkIn, huntDayId: broadcast.huntDayId };
+    const entityKey = rosterTables.checkIns.getEntityKey(checkIn);
+    if (getEntityItems(database, entityKey).length > 0) {
+      connection.pullIfBehind(broadcast);
+      return;
+    }
+    rosterTables.checkIns.storeRows(database, [checkIn]);
+    // A running roster pull may predate this row, and would delete it.
+    session.pulls.protectConfirmedItem({ entityKey, parentKeys: [] });
+    recordStoredEntry(broadcast);
   });
   socket.on("hunt:changed", connection.pullIfBehind);
   socket.on("hunt:ended", ({ huntDayId, revision }) => {

@@ -12,6 +12,7 @@ import {
   fetchHistory,
   sendFix,
 } from "@/test/support/api/live";
+import { saveCheckIn } from "@/test/support/api/roster";
 
 import { BACKENDS } from "./support/backends";
 
@@ -41,6 +42,23 @@ describe.each(BACKENDS)("$name", ({ createUser, createSocket }) => {
     expect(
       await socket.emitWithAck("hunt:join", { huntDayId: otherHunt.id }),
     ).toMatchObject({ code: "hunt_day_not_found" });
+  });
+
+  test("a check-in is broadcast with its row and the next revision", async () => {
+    const checkIn = {
+      driveId: randomUUID(),
+      personId: user.id,
+      standId: randomUUID(),
+    };
+    const broadcast = waitForEvent(socket, "check-in");
+
+    await saveCheckIn(user, huntDayId, checkIn);
+
+    expect(await broadcast).toEqual({
+      huntDayId,
+      revision: revision + 1,
+      checkIn: { ...checkIn, recordedAt: expect.any(String) },
+    });
   });
 
   test("a position event is acknowledged, then broadcast as an array", async () => {

@@ -9,7 +9,7 @@ COMPRESSION_LEVEL = 1
 
 
 def compress_json_response(response: Response) -> Response:
-    """Gzip a large JSON body. A phone pulls a hunt's roster after each check-in, over a mobile connection."""
+    """Gzip a large JSON body. A phone pulls a hunt's roster after each change to it, over a mobile connection."""
     if not response.is_json or response.is_streamed or len(response.get_data()) < MIN_COMPRESSED_BODY_BYTES:
         return response
     response.vary.add("Accept-Encoding")

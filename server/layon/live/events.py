@@ -6,8 +6,10 @@ from layon.core.database import commit_transaction
 from layon.core.sockets import get_socket_id
 from layon.live import operations, positions, reports, rooms, schemas
 from layon.live.position_broadcasts import Fix
+from layon.rosters.schemas import CheckInBroadcastSchema
 
 PAYLOAD_SCHEMAS = [
+    CheckInBroadcastSchema,
     schemas.HuntRoomSchema,
     schemas.HuntRevisionSchema,
     schemas.PositionEventSchema,

@@ -3,6 +3,7 @@ from marshmallow import fields, validate
 from layon.accounts.schemas import UserSummarySchema
 from layon.core.schemas import BaseSchema, Text, Timestamp
 from layon.hunts.models import MAX_PARTICIPANT_COUNT
+from layon.live.schemas import HuntRevisionSchema
 from layon.rosters.models import (
     MAX_GUEST_NAME_LENGTH,
     MAX_HORN_CODE_LENGTH,
@@ -68,6 +69,10 @@ class StandCheckInUpdateSchema(BaseSchema):
 class StandCheckInSchema(StandCheckInUpdateSchema):
     drive_id = fields.UUID(required=True)
     person_id = fields.UUID(required=True)
+
+
+class CheckInBroadcastSchema(HuntRevisionSchema):
+    check_in = fields.Nested(StandCheckInSchema, required=True)
 
 
 class DriveSessionUpdateSchema(BaseSchema):

@@ -13,10 +13,14 @@ from layon.hunts.notifications import create_hunt_notifications
 from layon.hunts.queries import lock_organised_hunt_day, require_organiser
 from layon.live.changes import record_hunt_change
 from layon.live.participation import get_participant_hunt_day
+from layon.live.rooms import broadcast_after_commit
 from layon.notifications.models import Notification, NotificationKind
 from layon.notifications.operations import request_pull
 from layon.rosters.entries import get_or_create_entries, get_or_create_entry
 from layon.rosters.models import MAX_DRIVE_COUNT, DriveSession, StandAssignment, StandCheckIn, StandPlan
+from layon.rosters.schemas import CheckInBroadcastSchema
+
+check_in_broadcast_schema = CheckInBroadcastSchema()
 
 
 class AssignmentFields(TypedDict):
@@ -106,7 +110,7 @@ def save_check_in(
     if check_in and check_in.recorded_at >= recorded_at:
         return
 
-    db.session.merge(
+    check_in = db.session.merge(
         StandCheckIn(
             hunt_day_id=hunt_day_id,
             person_id=person_id,
@@ -115,5 +119,10 @@ def save_check_in(
             recorded_at=cap_at_current_time(recorded_at),
         )
     )
-    record_hunt_change(hunt_day)
-    request_pull({hunt_day.organiser_id} - {user.id})
+    hunt_day.revision += 1
+    # Check-ins are a hunt's most frequent change, so the event carries the row and no phone pulls the roster.
+    payload = {"hunt_day_id": hunt_day_id, "revision": hunt_day.revision, "check_in": check_in}
+    broadcast_after_commit(hunt_day_id, "check-in", check_in_broadcast_schema.dump(payload))
+    # The organiser's phone is certain to be in the room only while the hunt is live.
+    if hunt_day.state is not HuntState.LIVE:
+        request_pull({hunt_day.organiser_id} - {user.id})

@@ -42,10 +42,16 @@ export function registerRostersRoutes(server: FakeServer) {
           ...body,
         });
         huntDay.revision += 1;
-        server.emitToRoom(`hunt:${huntDayId}`, "hunt:changed", {
-          huntDayId,
-          revision: huntDay.revision,
-        });
+        const room = `hunt:${huntDayId}`;
+        const change = { huntDayId, revision: huntDay.revision };
+        if (name === "checkIns") {
+          server.emitToRoom(room, "check-in", {
+            ...change,
+            checkIn: { ...key, ...body },
+          });
+        } else {
+          server.emitToRoom(room, "hunt:changed", change);
+        }
         return { status: 204 };
       },
     );
