@@ -1,12 +1,30 @@
 import type { Locator, Page } from "@playwright/test";
 
+const MIN_PRESS_INTERVAL_MS = 350;
+
 /** Screens lower in the stack stay in the document, so a text locator must exclude them. */
 export function getVisibleText(scope: Page | Locator, text: string | RegExp) {
   return scope.getByText(text).filter({ visible: true });
 }
 
-export function pressButton(scope: Page | Locator, name: string | RegExp) {
-  return scope.getByRole("button", { name, exact: true }).click();
+/** The app counts two quick presses of one button as a double tap, so a second press waits, as a person's would. */
+export async function pressButton(
+  scope: Page | Locator,
+  name: string | RegExp,
+) {
+  const button = scope.getByRole("button", { name, exact: true });
+  const elapsedMs = await button.evaluate((element: HTMLElement) => {
+    element.addEventListener(
+      "click",
+      () => (element.dataset.pressedAtMs = String(Date.now())),
+      { once: true },
+    );
+    return Date.now() - Number(element.dataset.pressedAtMs ?? 0);
+  });
+  if (elapsedMs < MIN_PRESS_INTERVAL_MS) {
+    await button.page().waitForTimeout(MIN_PRESS_INTERVAL_MS);
+  }
+  await button.click();
 }
 
 export function openTab(page: Page, name: string) {
