@@ -1,4 +1,7 @@
-import { createAuthenticatedClient } from "./api/authenticatedClient";
+import {
+  createAuthenticatedClient,
+  type ResponseObserver,
+} from "./api/authenticatedClient";
 import type { ApiClient } from "./api/types";
 import type { TokenManager } from "./authentication/tokenManager";
 import type { Database } from "./database/database";
@@ -24,6 +27,8 @@ interface SessionResources {
 /** Everything that belongs to one signed-in user. Operations take it as their first argument. */
 export interface Session extends SessionResources {
   api: ApiClient;
+  /** Returns a client like `api` that adds `headers` to each request. */
+  createApiClient(headers: Record<string, string>): ApiClient;
   socket: AppSocket;
   clock: Clock;
   sender: OutboxSender;
@@ -33,17 +38,20 @@ export interface Session extends SessionResources {
 
 export function createSession(resources: SessionResources): Session {
   const { adapters, connectivity, database, tokens } = resources;
+  const observer: ResponseObserver = {
+    onServerResponse(timing) {
+      session.clock.correctOffset(timing);
+      updateConnectivity(connectivity, { isServerReachable: true });
+      session.sender.sendUnansweredItems();
+    },
+    onServerUnreachable: () =>
+      updateConnectivity(connectivity, { isServerReachable: false }),
+  };
   const session: Session = {
     ...resources,
-    api: createAuthenticatedClient(adapters, tokens, {
-      onServerResponse(timing) {
-        session.clock.correctOffset(timing);
-        updateConnectivity(connectivity, { isServerReachable: true });
-        session.sender.sendUnansweredItems();
-      },
-      onServerUnreachable: () =>
-        updateConnectivity(connectivity, { isServerReachable: false }),
-    }),
+    api: createAuthenticatedClient(adapters, tokens, observer),
+    createApiClient: (headers) =>
+      createAuthenticatedClient(adapters, tokens, observer, headers),
     socket: adapters.transport.createSocket(tokens.getAccessToken),
     clock: createClock(database),
     sender: createOutboxSender(() => session),

@@ -97,6 +97,8 @@ export const common: typeof french = {
     not_found: "This no longer exists.",
     id_conflict:
       "This conflicts with another item. Discard it, then start again.",
+    write_superseded:
+      "A more recent change reached the server first. Try again.",
     invalid_image:
       "This file is not a readable photo. Choose a JPEG, PNG or WebP.",
     image_too_large: "This photo is over 10\u00a0MB or 25\u00a0megapixels.",

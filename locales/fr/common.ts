@@ -98,6 +98,8 @@ export const common = {
     not_found: "Ce contenu n’existe plus.",
     id_conflict:
       "Cet envoi est en conflit avec un autre. Abandonnez-le, puis recommencez.",
+    write_superseded:
+      "Une modification plus récente est arrivée avant celle-ci. Réessayez.",
     invalid_image:
       "Ce fichier n’est pas une photo lisible. Choisissez un JPEG, un PNG ou un WebP.",
     image_too_large: "Cette photo dépasse 10\u00a0Mo ou 25\u00a0mégapixels.",

@@ -20,6 +20,7 @@ from layon.core.read_concurrency import acquire_read_permit, release_read_permit
 from layon.core.settings import REDIS_TIMEOUT_OPTIONS, Settings
 from layon.core.sockets import configure_sockets
 from layon.features import register_features
+from layon.receipts.write_order import enforce_write_order
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 MAX_JSON_BODY_BYTES = 2 * 1024 * 1024
@@ -72,6 +73,7 @@ def create_app(settings: Settings, gateways: Gateways) -> Flask:
     # Registered before the limiter, whose key is the authenticated user.
     app.before_request(authenticate_request)
     limiter.init_app(app)
+    app.before_request(enforce_write_order)
     app.after_request(add_common_headers)
     app.after_request(compress_json_response)
     register_features(app, create_api(app))

@@ -26,6 +26,7 @@ from layon.notifications import tasks as notifications_tasks
 from layon.observations import routes as observations_routes
 from layon.personal_data import routes as personal_data_routes
 from layon.posts import routes as posts_routes
+from layon.receipts import tasks as receipts_tasks
 from layon.rosters import routes as rosters_routes
 from layon.territories import routes as territories_routes
 
@@ -60,6 +61,7 @@ TASK_MODULES: list[ModuleType] = [
     live_tasks,
     media_tasks,
     notifications_tasks,
+    receipts_tasks,
 ]
 
 

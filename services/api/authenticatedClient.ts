@@ -29,6 +29,7 @@ export function createAuthenticatedClient(
   adapters: Adapters,
   tokens: TokenManager,
   observer: ResponseObserver,
+  headers: Record<string, string> = {},
 ): ApiClient {
   const client = createAnonymousClient(adapters);
 
@@ -67,6 +68,7 @@ export function createAuthenticatedClient(
   }
 
   client.interceptors.request.use((config) => {
+    config.headers.set(headers);
     config.headers.setAuthorization(`Bearer ${tokens.getAccessToken()}`);
     config.sentAtMs = Date.now();
     return config;

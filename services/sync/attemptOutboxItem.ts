@@ -8,6 +8,7 @@ import {
   updateOutboxItem,
 } from "@/services/database/queries/outboxItems";
 import { setPhotosUploaded } from "@/services/database/queries/photos";
+import { allocateSequenceNumber } from "@/services/database/queries/sequenceNumbers";
 import type { OutboxItem } from "@/services/database/schema/sync";
 import { uploadPhotos } from "@/services/photos/photoTransfers";
 import type { Session } from "@/services/session";
@@ -15,13 +16,25 @@ import type { Session } from "@/services/session";
 import { getStateAfterFailure } from "./retryPolicy";
 import type { OutboxHandler } from "./types";
 
+/** A request that timed out may still reach the server, which refuses it once the entity has a greater number. */
+function sendNumberedRequest(
+  session: Session,
+  handler: OutboxHandler,
+  { entityKey, payload }: OutboxItem,
+): Promise<unknown> {
+  const api = session.createApiClient({
+    "X-Write-Sequence": `${entityKey}=${allocateSequenceNumber(session.database)}`,
+  });
+  return handler.sendPayload({ ...session, api }, payload);
+}
+
 async function sendItemPayload(
   session: Session,
   handler: OutboxHandler,
   item: OutboxItem,
 ): Promise<unknown> {
   try {
-    return await handler.sendPayload(session, item.payload);
+    return await sendNumberedRequest(session, handler, item);
   } catch (error) {
     if (classifyFailure(error).code !== "media_not_found") {
       throw error;
@@ -29,7 +42,7 @@ async function sendItemPayload(
     // The server deletes an upload that stays unattached for 30 days.
     setPhotosUploaded(session.database, item.mediaKeys, false);
     await uploadPhotos(session, item.mediaKeys);
-    return handler.sendPayload(session, item.payload);
+    return sendNumberedRequest(session, handler, item);
   }
 }
 

@@ -3,7 +3,10 @@ import type { FakeSocket } from "./fakeSocket";
 export interface FakeRequest {
   method: string;
   path: string;
+  /** "<sign-in id>.<random id>" */
   token?: string;
+  /** The X-Write-Sequence header. */
+  writeSequence?: string;
   query?;
   body?;
 }
@@ -86,10 +89,30 @@ export class FakeServer {
     if (!userId && !route.isAnonymous) {
       return createErrorResponse(401, "invalid_token");
     }
-    return route.handler({
-      ...request,
-      userId,
-      params: route.pattern.exec(request.path).groups,
-    });
+    const params = route.pattern.exec(request.path).groups;
+    return this.enforceWriteOrder(request, () =>
+      route.handler({ ...request, userId, params }),
+    );
+  }
+
+  private enforceWriteOrder(
+    { token, writeSequence }: FakeRequest,
+    runHandler: () => FakeResponse,
+  ): FakeResponse {
+    if (!writeSequence) {
+      return runHandler();
+    }
+    const sequenceNumbers = this.getTable("writeSequences");
+    const [signInId] = token.split(".");
+    const [entityKey, sequenceNumber] = writeSequence.split("=");
+    const rowKey = `${signInId}:${entityKey}`;
+    if (sequenceNumbers.get(rowKey) > Number(sequenceNumber)) {
+      return createErrorResponse(409, "write_superseded");
+    }
+    const response = runHandler();
+    if (response.status < 400) {
+      sequenceNumbers.set(rowKey, Number(sequenceNumber));
+    }
+    return response;
   }
 }

@@ -16,6 +16,7 @@ function convertRequest(config: InternalAxiosRequestConfig): FakeRequest {
     path: url.pathname,
     query: { ...Object.fromEntries(url.searchParams), ...config.params },
     token: config.headers.Authorization?.toString().replace("Bearer ", ""),
+    writeSequence: config.headers["X-Write-Sequence"],
     body:
       typeof config.data === "string" ? JSON.parse(config.data) : config.data,
   };

@@ -6,6 +6,7 @@ import {
 } from "drizzle-kit/api";
 
 import drizzleConfig from "@/drizzle.config";
+import { openUserDatabase } from "@/services/authentication/userStorage";
 import { openDatabase } from "@/services/database/database";
 import migrations from "@/services/database/migrations/migrations";
 import { getUnsentItems } from "@/services/database/queries/outboxItems";
@@ -13,7 +14,11 @@ import { getProfile } from "@/services/database/queries/users";
 import type { SqliteConnection } from "@/services/device/interfaces/sqliteDriver";
 import { updateProfile } from "@/services/operations/profile";
 import { createFakeSqliteDriver } from "@/test/fakeAdapters/sqliteDriver";
-import { createSignedInPhone } from "@/test/support/phone";
+import {
+  createPhone,
+  createServerUser,
+  createSignedInPhone,
+} from "@/test/support/phone";
 
 // Sorted by name, because a migration appends a column wherever the schema declares it.
 const SCHEMA_QUERIES = [
@@ -118,6 +123,25 @@ test("an item queued before a later migration is sent after it", async () => {
     "Claire Martin",
   );
   expect(getUnsentItems(phone.session.database)).toEqual([]);
+});
+
+test("an item queued under the first release's schema is sent after the upgrade", async () => {
+  const phone = createPhone();
+  const user = await createServerUser(phone.server);
+  const firstJournal = jest.replaceProperty(
+    migrations.journal,
+    "entries",
+    migrations.journal.entries.slice(0, 1),
+  );
+  (await openUserDatabase(phone.adapters, user.id)).run(
+    `insert into outbox_items (queue, kind, entity_key, parent_keys, is_creation, payload, media_keys, summary, created_at)
+     values ('default', 'updateProfile', 'profile', '[]', 0, '{"displayName":"Claire Martin"}', '[]', '', '2027-01-08T08:00:00.000Z')`,
+  );
+  firstJournal.restore();
+
+  await phone.signIn(user);
+
+  expect((await user.api.get("/me")).data.displayName).toBe("Claire Martin");
 });
 
 test("a migration that fails halfway is rolled back", async () => {

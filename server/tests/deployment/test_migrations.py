@@ -3,9 +3,10 @@ from uuid import uuid4
 import pytest
 from flask import Flask
 from flask_migrate import Migrate, downgrade, upgrade
-from sqlalchemy import inspect, text
+from sqlalchemy import inspect, select, text
 
 from dev.databases import create_database_if_missing, drop_database, get_database_url
+from layon.accounts.models import AuthSession
 from layon.app import MIGRATIONS_DIRECTORY
 from layon.core.database import Base, db
 from layon.posts.models import Post
@@ -23,6 +24,12 @@ SCHEMA_QUERY = """
     SELECT indexdef FROM pg_indexes WHERE schemaname = 'public'
 """
 EXTENSIONS_REVISION = "0001"
+FIRST_RELEASE_REVISION = "0002"
+FIRST_RELEASE_ROWS = """
+    INSERT INTO users (id, google_subject, email, display_name, search_name, locale, role, is_mail_enabled, created_at)
+    VALUES (gen_random_uuid(), 'claire', 'claire@example.org', 'Claire', 'claire', 'fr', 'member', true, now());
+    INSERT INTO auth_sessions (id, user_id, created_at) SELECT gen_random_uuid(), id, now() FROM users;
+"""
 
 
 @pytest.fixture
@@ -75,6 +82,17 @@ def test_upgrade_after_downgrade_creates_the_same_schema():
     upgrade()
 
     assert get_schema_definitions() == expected_definitions
+
+
+@pytest.mark.usefixtures("empty_database")
+def test_upgrade_from_the_first_release_keeps_rows():
+    upgrade(revision=FIRST_RELEASE_REVISION)
+    with db.engine.begin() as connection:
+        connection.execute(text(FIRST_RELEASE_ROWS))
+
+    upgrade()
+
+    assert db.session.scalars(select(AuthSession)).one().user.display_name == "Claire"
 
 
 def test_second_upgrade_keeps_rows(app):

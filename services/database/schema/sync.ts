@@ -42,6 +42,12 @@ export const clockOffsets = sqliteTable("clock_offsets", {
   offsetMs: integer().notNull(),
 });
 
+/** The number of the outbox's last attempt. */
+export const sequenceNumbers = sqliteTable("sequence_numbers", {
+  id: integer().primaryKey(),
+  value: integer().notNull(),
+});
+
 export type OutboxQueue = (typeof OUTBOX_QUEUES)[number];
 export type OutboxItem = typeof outboxItems.$inferSelect;
 export type NewOutboxItem = typeof outboxItems.$inferInsert;

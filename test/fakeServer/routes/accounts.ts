@@ -15,8 +15,12 @@ export function getUserSummary(server: FakeServer, userId: string) {
   return { id, displayName, country, photoKey };
 }
 
-function issueToken(tokens: Map<string, string>, userId: string) {
-  const token = randomUUID();
+function issueToken(
+  tokens: Map<string, string>,
+  userId: string,
+  signInId: string,
+) {
+  const token = `${signInId}.${randomUUID()}`;
   tokens.set(token, userId);
   return token;
 }
@@ -45,22 +49,26 @@ export function registerAccountsRoutes(server: FakeServer) {
 
   function signInWithGoogle({ body = null }) {
     const user = getOrCreateUser(JSON.parse(body.idToken));
+    const signInId = randomUUID();
     return {
       status: 200,
       data: {
         user,
-        accessToken: issueToken(server.accessTokens, user.id),
-        refreshToken: issueToken(server.refreshTokens, user.id),
+        accessToken: issueToken(server.accessTokens, user.id, signInId),
+        refreshToken: issueToken(server.refreshTokens, user.id, signInId),
       },
     };
   }
 
   function refreshAccessToken({ token = "" }) {
     const userId = server.refreshTokens.get(token);
+    const [signInId] = token.split(".");
     return userId
       ? {
           status: 200,
-          data: { accessToken: issueToken(server.accessTokens, userId) },
+          data: {
+            accessToken: issueToken(server.accessTokens, userId, signInId),
+          },
         }
       : createErrorResponse(401, "invalid_token");
   }

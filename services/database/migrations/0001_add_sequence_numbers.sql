@@ -1,0 +1,4 @@
+CREATE TABLE `sequence_numbers` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`value` integer NOT NULL
+);
