@@ -7,6 +7,7 @@ import {
   useState,
 } from "react";
 import {
+  Keyboard,
   Platform,
   ScrollView,
   StyleSheet,
@@ -22,6 +23,7 @@ import { useBottomPadding } from "@/hooks/useBottomPadding";
 import { colors, durationsMs, radii, spacing } from "@/theme";
 
 import { AppText } from "./AppText";
+import { SheetToast } from "./Toast";
 
 const HANDLE_HEIGHT = 25;
 
@@ -67,6 +69,13 @@ export function Sheet({
     HANDLE_HEIGHT + contentHeight + footerHeight,
     maxHeight,
   );
+
+  // A field behind the sheet would otherwise keep the keyboard open.
+  useEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [isVisible]);
 
   // open() also animates an open sheet to its new height.
   useEffect(() => {
@@ -148,6 +157,7 @@ export function Sheet({
       >
         {footer}
       </View>
+      {isVisible && <SheetToast />}
     </RBSheet>
   );
 }

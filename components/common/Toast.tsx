@@ -1,22 +1,45 @@
 import { type ReactNode, useEffect } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
-import { useIsOffline } from "@/hooks/useIsOffline";
-import { hideToast, useToastStore } from "@/stores/toastStore";
-import { colors, floatingShadow, radii, sizes, spacing } from "@/theme";
+import { useBottomPadding } from "@/hooks/useBottomPadding";
+import {
+  hideToast,
+  registerOpenSheet,
+  useToastStore,
+} from "@/stores/toastStore";
+import { colors, floatingShadow, radii, spacing } from "@/theme";
 
 import { AppText } from "./AppText";
 
 const TOAST_DURATION_MS = 4000;
-// Below the header's buttons, and clear of the keyboard.
-const TOP_OFFSET = 68;
-const OFFLINE_BANNER_OFFSET = sizes.chip + 12;
+// Clears the tallest bottom controls: the tab bar with the compose button or the map's toolbar.
+const BOTTOM_OFFSET = 148;
 
-export function Toast(): ReactNode {
+interface ToastMessageProps {
+  position: { top: number } | { bottom: number };
+}
+
+function ToastMessage({ position }: ToastMessageProps): ReactNode {
   const toast = useToastStore((state) => state.toast);
-  const insets = useSafeAreaInsets();
-  const bannerOffset = useIsOffline() ? OFFLINE_BANNER_OFFSET : 0;
+  return (
+    toast && (
+      <View role="status" style={[styles.container, position]}>
+        <View style={styles.message}>
+          <AppText variant="bodyMedium" color="surface" isCentered>
+            {toast.message}
+          </AppText>
+        </View>
+      </View>
+    )
+  );
+}
+
+/** Mounted once, above the navigator. It announces each toast and hides it after TOAST_DURATION_MS. */
+export function Toast(): ReactNode {
+  const { toast, openSheetCount } = useToastStore();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const bottom = Math.max(useBottomPadding(), keyboardHeight) + BOTTOM_OFFSET;
 
   useEffect(() => {
     if (!toast) {
@@ -27,30 +50,28 @@ export function Toast(): ReactNode {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  return (
-    toast && (
-      <View
-        role="status"
-        style={[styles.toast, { top: insets.top + TOP_OFFSET + bannerOffset }]}
-      >
-        <AppText variant="bodyMedium" color="surface" isCentered>
-          {toast.message}
-        </AppText>
-      </View>
-    )
-  );
+  return openSheetCount === 0 && <ToastMessage position={{ bottom }} />;
+}
+
+/** Displays the toast over the title of an open sheet. */
+export function SheetToast(): ReactNode {
+  useEffect(() => registerOpenSheet(), []);
+  return <ToastMessage position={{ top: spacing.sheetMargin }} />;
 }
 
 const styles = StyleSheet.create({
-  toast: {
+  container: {
     position: "absolute",
     left: spacing.textMargin,
     right: spacing.textMargin,
-    paddingHorizontal: 16,
-    paddingVertical: 12,
-    borderRadius: radii.tile,
-    backgroundColor: colors.text,
+    alignItems: "center",
     pointerEvents: "none",
+  },
+  message: {
+    paddingHorizontal: 18,
+    paddingVertical: 12,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.text,
     ...floatingShadow,
   },
 });
