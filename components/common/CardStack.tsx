@@ -1,5 +1,6 @@
-import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { useScrollToTop } from "expo-router";
+import { type ReactNode, useRef } from "react";
+import { ScrollView, type ScrollViewProps, StyleSheet } from "react-native";
 
 import { useBottomPadding } from "@/hooks/useBottomPadding";
 import type { LoadState } from "@/hooks/usePull";
@@ -7,17 +8,22 @@ import { spacing } from "@/theme";
 
 import { renderRefreshControl } from "./renderRefreshControl";
 
-interface Props {
+interface Props extends Pick<ScrollViewProps, "onScroll"> {
   children: ReactNode;
   /** Enables pull-to-refresh. */
   loadState?: LoadState;
 }
 
 /** The scrolling body of a screen made of cards. */
-export function CardStack({ children, loadState }: Props): ReactNode {
+export function CardStack({ children, loadState, onScroll }: Props): ReactNode {
   const paddingBottom = useBottomPadding();
+  const scrollViewRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollViewRef);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
+      onScroll={onScroll}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[styles.content, { paddingBottom }]}

@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ScrollViewProps, StyleSheet, View } from "react-native";
 
 import { renderRefreshControl } from "@/components/common/renderRefreshControl";
 import { RowGroupItem } from "@/components/common/RowGroupItem";
@@ -16,7 +16,7 @@ interface Section<Hunter> {
   renderRow: (hunter: Hunter) => ReactNode;
 }
 
-interface Props<Hunter> {
+interface Props<Hunter> extends Pick<ScrollViewProps, "onScroll"> {
   /** A hunter is in at most one section. An empty section is omitted. */
   sections: Section<Hunter>[];
   loadState: LoadState;
@@ -33,6 +33,7 @@ export function HunterList<Hunter extends User>({
   header,
   emptyState,
   footer,
+  onScroll,
 }: Props<Hunter>): ReactNode {
   const paddingBottom = useBottomPadding();
   const rows = sections.flatMap((section) =>
@@ -64,6 +65,7 @@ export function HunterList<Hunter extends User>({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      onScroll={onScroll}
       refreshControl={renderRefreshControl(loadState)}
       contentContainerStyle={{ paddingBottom }}
       ListHeaderComponent={header}

@@ -7,6 +7,7 @@ import { AppText } from "@/components/common/AppText";
 import { AvatarStack } from "@/components/common/AvatarStack";
 import { Badge } from "@/components/common/Badge";
 import { Card } from "@/components/common/Card";
+import { Cover } from "@/components/common/Cover";
 import { SyncBadge } from "@/components/sync/SyncBadge";
 import { SyncFailure } from "@/components/sync/SyncFailure";
 import { useGroupSyncStatus } from "@/hooks/groups/useGroupSyncStatus";
@@ -17,8 +18,7 @@ import {
   type GroupWithMembership,
 } from "@/services/database/queries/groups";
 
-// Leaves the cover visible between the screen's header and the card.
-const COVER_MARGIN = 66;
+import { GroupCover } from "./GroupCover";
 
 interface Props {
   group: GroupWithMembership;
@@ -26,7 +26,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** The top of a group's page. */
+/** The top of a group's page, with its cover. */
 export function GroupCard({ group, children }: Props): ReactNode {
   const { t } = useTranslation();
   const members = useDatabaseQuery(getGroupMembers, group.id, "active");
@@ -34,48 +34,56 @@ export function GroupCard({ group, children }: Props): ReactNode {
   const activeRole = group.status === "active" && group.role;
 
   return (
-    <Card style={styles.card}>
-      <AppText role="heading" variant="cardTitle">
-        {group.name}
-      </AppText>
-      {group.description ? (
-        <AppText variant="secondary" color="textSecondary">
-          {group.description}
+    <View>
+      <Cover>
+        <GroupCover groupId={group.id} style={StyleSheet.absoluteFill} />
+      </Cover>
+      <Card>
+        <AppText role="heading" variant="cardTitle">
+          {group.name}
         </AppText>
-      ) : null}
-      <View style={styles.members}>
-        {activeRole && <AvatarStack users={members} />}
-        <AppText variant="secondary" color="textSecondary" style={styles.count}>
-          {joinDetails(
-            t("groups.memberCount", { count: group.memberCount }),
-            !activeRole &&
-              t(
-                group.requiresApproval
-                  ? "groups.details.approval"
-                  : "groups.details.open",
-              ),
-          )}
-        </AppText>
-        <SyncBadge state={syncStatus.state}>
-          {activeRole && (
-            <Badge
-              icon={CheckCircleIcon}
-              label={t(`groups.roles.${activeRole}`)}
-            />
-          )}
-        </SyncBadge>
-      </View>
-      {syncStatus.state === "failed" ? (
-        <SyncFailure item={syncStatus.failedItem} />
-      ) : (
-        children
-      )}
-    </Card>
+        {group.description ? (
+          <AppText variant="secondary" color="textSecondary">
+            {group.description}
+          </AppText>
+        ) : null}
+        <View style={styles.members}>
+          {activeRole && <AvatarStack users={members} />}
+          <AppText
+            variant="secondary"
+            color="textSecondary"
+            style={styles.count}
+          >
+            {joinDetails(
+              t("groups.memberCount", { count: group.memberCount }),
+              !activeRole &&
+                t(
+                  group.requiresApproval
+                    ? "groups.details.approval"
+                    : "groups.details.open",
+                ),
+            )}
+          </AppText>
+          <SyncBadge state={syncStatus.state}>
+            {activeRole && (
+              <Badge
+                icon={CheckCircleIcon}
+                label={t(`groups.roles.${activeRole}`)}
+              />
+            )}
+          </SyncBadge>
+        </View>
+        {syncStatus.state === "failed" ? (
+          <SyncFailure item={syncStatus.failedItem} />
+        ) : (
+          children
+        )}
+      </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { marginTop: COVER_MARGIN },
   members: {
     flexDirection: "row",
     flexWrap: "wrap",

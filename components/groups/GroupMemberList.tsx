@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import type { ScrollViewProps } from "react-native";
 
+import { AnswerButtons } from "@/components/common/AnswerButtons";
 import { LoadFallback } from "@/components/common/LoadFallback";
 import { HunterList } from "@/components/friends/HunterList";
 import { HunterRow } from "@/components/friends/HunterRow";
-import { AnswerButtons } from "@/components/common/AnswerButtons";
 import { useJoinRequests } from "@/hooks/groups/useJoinRequests";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
 import type { LoadState } from "@/hooks/usePull";
@@ -26,7 +27,7 @@ import {
 
 import { MemberMenu } from "./MemberMenu";
 
-interface Props {
+interface Props extends Pick<ScrollViewProps, "onScroll"> {
   group: GroupWithMembership;
   loadState: LoadState;
   header: ReactElement;
@@ -36,6 +37,7 @@ export function GroupMemberList({
   group,
   loadState,
   header,
+  onScroll,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
@@ -81,6 +83,7 @@ export function GroupMemberList({
   return (
     <HunterList
       header={header}
+      onScroll={onScroll}
       loadState={loadState}
       sections={[
         {

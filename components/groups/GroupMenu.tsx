@@ -21,10 +21,15 @@ import { deleteGroup } from "@/services/operations/groups";
 
 interface Props {
   group: GroupWithMembership;
+  isFloating: boolean;
   onShowMembers: () => void;
 }
 
-export function GroupMenu({ group, onShowMembers }: Props): ReactNode {
+export function GroupMenu({
+  group,
+  isFloating,
+  onShowMembers,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
   const runOperation = useOperationRunner();
@@ -50,6 +55,7 @@ export function GroupMenu({ group, onShowMembers }: Props): ReactNode {
       <RoundButton
         icon={DotsThreeIcon}
         label={t("groups.menu")}
+        isFloating={isFloating}
         onPress={() => setModal("menu")}
       />
       <ActionSheet

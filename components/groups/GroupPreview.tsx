@@ -2,6 +2,7 @@ import { HourglassIcon } from "phosphor-react-native/src/icons/Hourglass";
 import { LockIcon } from "phosphor-react-native/src/icons/Lock";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import type { ScrollViewProps } from "react-native";
 
 import { Button } from "@/components/common/Button";
 import { CardStack } from "@/components/common/CardStack";
@@ -15,13 +16,13 @@ import { leaveGroup } from "@/services/operations/groupMembers";
 import { GroupCard } from "./GroupCard";
 import { JoinButton } from "./JoinButton";
 
-interface Props {
+interface Props extends Pick<ScrollViewProps, "onScroll"> {
   group: GroupWithMembership;
   loadState: LoadState;
 }
 
 /** A group's page for a hunter who is not an active member. */
-export function GroupPreview({ group, loadState }: Props): ReactNode {
+export function GroupPreview({ group, loadState, onScroll }: Props): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
   const hasRequested = group.status === "requested";
@@ -29,7 +30,7 @@ export function GroupPreview({ group, loadState }: Props): ReactNode {
   const reason = hasRequested ? "requested" : "nonMember";
 
   return (
-    <CardStack loadState={loadState}>
+    <CardStack loadState={loadState} onScroll={onScroll}>
       <GroupCard group={group}>
         {hasRequested ? (
           <Button

@@ -1,7 +1,7 @@
 import { UserPlusIcon } from "phosphor-react-native/src/icons/UserPlus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { type ScrollViewProps, StyleSheet, View } from "react-native";
 
 import { CardStack } from "@/components/common/CardStack";
 import { EmptyState } from "@/components/common/EmptyState";
@@ -10,7 +10,6 @@ import { ListRow } from "@/components/common/ListRow";
 import { RowGroup } from "@/components/common/RowGroup";
 import { SegmentedControl } from "@/components/common/SegmentedControl";
 import { GroupHuntList } from "@/components/hunts/GroupHuntList";
-import { ComposeButton } from "@/components/posts/ComposeButton";
 import { PostFeed } from "@/components/posts/PostFeed";
 import { useJoinRequests } from "@/hooks/groups/useJoinRequests";
 import type { LoadState } from "@/hooks/usePull";
@@ -24,7 +23,7 @@ const TABS = ["wall", "members", "hunts"] as const;
 
 export type GroupTab = (typeof TABS)[number];
 
-interface Props {
+interface Props extends Pick<ScrollViewProps, "onScroll"> {
   group: GroupWithMembership;
   loadState: LoadState;
   tab: GroupTab;
@@ -37,6 +36,7 @@ export function GroupTabs({
   loadState,
   tab,
   onChangeTab,
+  onScroll,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const requestCount = useJoinRequests(group).length;
@@ -66,29 +66,32 @@ export function GroupTabs({
   switch (tab) {
     case "wall":
       return (
-        <>
-          <PostFeed
-            scope={{ groupId: group.id }}
-            header={header}
-            onRefresh={loadState.refresh}
-            emptyState={
-              <EmptyState
-                isCompact
-                title={t("groups.empty.wall.title")}
-                message={t("groups.empty.wall.message")}
-              />
-            }
-          />
-          <ComposeButton groupId={group.id} />
-        </>
+        <PostFeed
+          scope={{ groupId: group.id }}
+          header={header}
+          onRefresh={loadState.refresh}
+          onScroll={onScroll}
+          emptyState={
+            <EmptyState
+              isCompact
+              title={t("groups.empty.wall.title")}
+              message={t("groups.empty.wall.message")}
+            />
+          }
+        />
       );
     case "members":
       return (
-        <GroupMemberList group={group} loadState={loadState} header={header} />
+        <GroupMemberList
+          group={group}
+          loadState={loadState}
+          header={header}
+          onScroll={onScroll}
+        />
       );
     case "hunts":
       return (
-        <CardStack>
+        <CardStack onScroll={onScroll}>
           <View style={styles.fullWidth}>{header}</View>
           <GroupHuntList groupId={group.id} />
         </CardStack>

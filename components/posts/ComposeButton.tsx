@@ -4,25 +4,31 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { IconTile } from "@/components/common/IconTile";
+import { ListRow } from "@/components/common/ListRow";
 import { RoundButton } from "@/components/common/RoundButton";
+import { RowGroup } from "@/components/common/RowGroup";
 import { useBottomPadding } from "@/hooks/useBottomPadding";
+import type { FeedScope } from "@/services/database/queries/feeds";
 
 export const COMPOSE_BUTTON_SIZE = 60;
 
 interface Props {
-  /** Preselects this group as the audience. */
-  groupId?: string;
-  /** The tab bar already keeps the button clear of the home bar. */
-  isAboveTabBar?: boolean;
+  /** A group's feed preselects the group as the audience. */
+  scope: FeedScope;
 }
 
-/** Floats over a PostFeed. */
-export function ComposeButton({
-  groupId,
-  isAboveTabBar = false,
-}: Props): ReactNode {
+function openPostForm(scope: FeedScope): void {
+  router.push(
+    "groupId" in scope ? `/posts/new?groupId=${scope.groupId}` : "/posts/new",
+  );
+}
+
+/** Floats over a feed's posts. */
+export function ComposeButton({ scope }: Props): ReactNode {
   const { t } = useTranslation();
   const bottom = useBottomPadding();
+  const isAboveTabBar = "filter" in scope;
   return (
     <RoundButton
       icon={PencilSimpleIcon}
@@ -30,11 +36,23 @@ export function ComposeButton({
       size={COMPOSE_BUTTON_SIZE}
       isPrimary
       isFloating
-      onPress={() =>
-        router.push(groupId ? `/posts/new?groupId=${groupId}` : "/posts/new")
-      }
+      onPress={() => openPostForm(scope)}
       style={[styles.button, !isAboveTabBar && { bottom }]}
     />
+  );
+}
+
+/** Replaces ComposeButton in a feed without posts, where it would cover the empty state's buttons. */
+export function ComposeRow({ scope }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <RowGroup>
+      <ListRow
+        title={t("posts.form.newTitle")}
+        leading={<IconTile icon={PencilSimpleIcon} />}
+        onPress={() => openPostForm(scope)}
+      />
+    </RowGroup>
   );
 }
 

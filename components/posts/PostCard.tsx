@@ -88,12 +88,14 @@ export function PostCard({
 
 const styles = StyleSheet.create({
   card: { paddingTop: 14, paddingBottom: 0 },
+  // A badge that does not fit beside the author's name moves below it.
   header: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
     gap: spacing.gap,
     marginBottom: 2,
   },
-  badge: { maxWidth: "48%" },
+  badge: { maxWidth: "100%" },
 });

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { router } from "expo-router";
+import { router, useScrollToTop } from "expo-router";
 import {
   type ReactElement,
   type ReactNode,
@@ -8,7 +8,7 @@ import {
   useRef,
   useState,
 } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ScrollViewProps, StyleSheet, View } from "react-native";
 
 import { LoadFallback } from "@/components/common/LoadFallback";
 import { renderRefreshControl } from "@/components/common/renderRefreshControl";
@@ -19,7 +19,11 @@ import type { FeedScope } from "@/services/database/queries/feeds";
 import type { PostWithAuthor } from "@/services/database/queries/posts";
 import { spacing } from "@/theme";
 
-import { COMPOSE_BUTTON_SIZE } from "./ComposeButton";
+import {
+  COMPOSE_BUTTON_SIZE,
+  ComposeButton,
+  ComposeRow,
+} from "./ComposeButton";
 import { FeedFooter } from "./FeedFooter";
 import { PostCard } from "./PostCard";
 import { PostMenu } from "./PostMenu";
@@ -29,7 +33,7 @@ const HEADER_ROW = { id: "header" };
 
 type FeedRow = PostWithAuthor | typeof HEADER_ROW;
 
-interface Props {
+interface Props extends Pick<ScrollViewProps, "onScroll"> {
   /** Give the feed a `key` if its scope changes. */
   scope: FeedScope;
   /** Scrolls with the posts, and spans the screen's width. */
@@ -48,9 +52,14 @@ export function PostFeed({
   header,
   emptyState,
   onRefresh,
+  onScroll,
 }: Props): ReactNode {
   const { posts, loadState, nextPageStatus, loadNextPage } = usePostFeed(scope);
-  const paddingBottom = useBottomPadding() + COMPOSE_BUTTON_SIZE + spacing.gap;
+  const canCompose = !("authorId" in scope);
+  const hasComposeButton = canCompose && posts.length > 0;
+  const paddingBottom =
+    useBottomPadding() +
+    (hasComposeButton ? COMPOSE_BUTTON_SIZE + spacing.gap : 0);
   const listRef = useRef<FlashListRef<FeedRow>>(null);
   const [menuPost, setMenuPost] = useState<PostWithAuthor | null>(null);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
@@ -58,6 +67,7 @@ export function PostFeed({
   const rows = useMemo(() => [HEADER_ROW, ...posts], [posts]);
   const unsentPostId = posts.find((post) => post.receivedAt === null)?.id;
 
+  useScrollToTop(listRef);
   useEffect(() => {
     if (unsentPostId) {
       listRef.current?.scrollToTop();
@@ -97,6 +107,7 @@ export function PostFeed({
         renderItem={({ item }) =>
           isPost(item) ? renderPost(item) : <>{header}</>
         }
+        onScroll={onScroll}
         onEndReached={loadNextPage}
         onEndReachedThreshold={1}
         contentContainerStyle={{ paddingBottom }}
@@ -108,16 +119,20 @@ export function PostFeed({
           posts.length > 0 ? (
             <FeedFooter status={nextPageStatus} onLoad={loadNextPage} />
           ) : (
-            <LoadFallback
-              loadState={loadState}
-              skeleton={<SkeletonCard rowCount={1} hasPicture />}
-            >
-              {emptyState}
-            </LoadFallback>
+            <View style={styles.fallback}>
+              {canCompose && <ComposeRow scope={scope} />}
+              <LoadFallback
+                loadState={loadState}
+                skeleton={<SkeletonCard rowCount={1} hasPicture />}
+              >
+                {emptyState}
+              </LoadFallback>
+            </View>
           )
         }
         ListFooterComponentStyle={styles.item}
       />
+      {hasComposeButton && <ComposeButton scope={scope} />}
       {menuPost && (
         <PostMenu
           post={menuPost}
@@ -131,4 +146,5 @@ export function PostFeed({
 
 const styles = StyleSheet.create({
   item: { paddingHorizontal: spacing.cardMargin, paddingBottom: spacing.gap },
+  fallback: { gap: spacing.gap },
 });

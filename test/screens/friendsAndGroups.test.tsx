@@ -73,6 +73,31 @@ test("a member has no control over other members", async () => {
   expect(screen.queryByRole("button", { name: /^Gérer/ })).toBeNull();
 });
 
+describe("a scrolled group page", () => {
+  async function renderScrolledGroup() {
+    const phone = await createSignedInPhone();
+    await renderApp(phone, `/groups/${(await createGroup(phone.user)).id}`);
+    await pressElement(screen.getByRole("tab", { name: "Chasses" }));
+    fireEvent.scroll(screen.getByText("ACCA du Val"), {
+      nativeEvent: { contentOffset: { y: 300 } },
+    });
+  }
+
+  test("repeats the group's name in its bar", async () => {
+    await renderScrolledGroup();
+
+    expect(screen.getAllByText("ACCA du Val")).toHaveLength(2);
+  });
+
+  test("removes the name from its bar when another tab opens", async () => {
+    await renderScrolledGroup();
+
+    await pressElement(screen.getByRole("tab", { name: "Membres" }));
+
+    expect(screen.getAllByText("ACCA du Val")).toHaveLength(1);
+  });
+});
+
 test("a requester sees no tab of the group", async () => {
   const { phone, otherUser } = await createPhoneAndOtherUser();
   await renderApp(phone, `/groups/${(await createGroup(otherUser)).id}`);

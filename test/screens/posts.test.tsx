@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen, within } from "expo-router/testing-library";
+import { Keyboard, ScrollView } from "react-native";
 
 import { createErrorResponse } from "@/test/fakeServer/fakeServer";
 import { createGroup } from "@/test/support/api/groups";
@@ -18,6 +19,14 @@ async function createPhoneWithPost(values = {}) {
 async function writePost(text: string) {
   await pressButton("Nouvelle publication");
   fireEvent.changeText(screen.getByLabelText("Texte de la publication"), text);
+}
+
+async function fillFlagSheet() {
+  await pressButton("Options de la publication");
+  await pressButton("Signaler la publication");
+  await pressElement(
+    screen.getByRole("radio", { name: "Publicité ou arnaque" }),
+  );
 }
 
 test("a post with neither text nor photo is refused", async () => {
@@ -110,11 +119,7 @@ test("a reader flags a post with a reason", async () => {
   const { phone, post } = await createPhoneWithPost();
   await renderApp(phone);
 
-  await pressButton("Options de la publication");
-  await pressButton("Signaler la publication");
-  await pressElement(
-    screen.getByRole("radio", { name: "Publicité ou arnaque" }),
-  );
+  await fillFlagSheet();
   await pressButton("Envoyer le signalement");
 
   expect(phone.getRequests("POST", "/flags")).toMatchObject([
@@ -154,4 +159,40 @@ test("the comment bar empties after each comment", async () => {
 
   expect(phone.getRequests("POST", "/comments")).toHaveLength(2);
   expect(screen.getByLabelText("Votre commentaire")).toHaveDisplayValue("");
+});
+
+test("opening a sheet dismisses the keyboard", async () => {
+  await renderApp(await createSignedInPhone(), "/posts/new");
+  const dismissSpy = jest.spyOn(Keyboard, "dismiss").mockClear();
+
+  await pressButton("Ajouter une photo");
+
+  expect(dismissSpy).toHaveBeenCalledTimes(1);
+});
+
+test("a save that fails in a sheet shows its reason inside the sheet", async () => {
+  const { phone } = await createPhoneWithPost();
+  await renderApp(phone);
+  await fillFlagSheet();
+  const saveError = new Error("createId failed");
+  jest
+    .spyOn(phone.adapters.idGenerator, "createId")
+    .mockImplementationOnce(() => {
+      throw saveError;
+    });
+
+  await pressButton("Envoyer le signalement");
+
+  const sheet = within(screen.getByLabelText("Signaler la publication"));
+  expect(sheet.getByText(/erreur inattendue/)).toBeOnTheScreen();
+  expect(phone.adapters.crashReporter.errors.splice(0)).toEqual([saveError]);
+});
+
+test("pressing the active Wall tab scrolls to the top", async () => {
+  await renderApp(await createSignedInPhone());
+  const scrollToSpy = jest.spyOn(ScrollView.prototype, "scrollTo").mockClear();
+
+  await pressElement(screen.getByRole("tab", { name: "Mur" }));
+
+  expect(scrollToSpy).toHaveBeenCalledWith(expect.objectContaining({ y: 0 }));
 });

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 
 import { Screen } from "@/components/common/Screen";
-import { ComposeButton } from "@/components/posts/ComposeButton";
 import { PostFeed } from "@/components/posts/PostFeed";
 import { WallEmptyState } from "@/components/posts/WallEmptyState";
 import { WallHeader } from "@/components/posts/WallHeader";
@@ -19,7 +18,6 @@ export default function WallScreen(): ReactNode {
           <WallEmptyState filter={filter} onFilterChange={setFilter} />
         }
       />
-      <ComposeButton isAboveTabBar />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
+import type { ScrollViewProps } from "react-native";
 
 import { RowGroupItem } from "@/components/common/RowGroupItem";
 import { useBottomPadding } from "@/hooks/useBottomPadding";
@@ -20,11 +21,10 @@ import { InviteeSheet } from "./InviteeSheet";
 
 const STATUS_ORDER = ["accepted", "invited", "declined"];
 
-interface Props {
+interface Props extends Pick<ScrollViewProps, "onScroll"> {
   huntDay: HuntDayView;
   isEditable: boolean;
   loadState: LoadState;
-  onScroll: (offset: number) => void;
   /** Scrolls above the invitees. */
   children: ReactNode;
 }
@@ -73,7 +73,7 @@ export function InviteeList({
         keyboardShouldPersistTaps="handled"
         refreshing={loadState.isRefreshing}
         onRefresh={loadState.refresh}
-        onScroll={(event) => onScroll(event.nativeEvent.contentOffset.y)}
+        onScroll={onScroll}
         contentContainerStyle={{
           paddingHorizontal: spacing.cardMargin,
           paddingBottom,
