@@ -5,8 +5,9 @@ from datetime import UTC, datetime, timedelta
 from http import HTTPStatus
 from uuid import UUID
 
+import orjson
 from flask_jwt_extended import decode_token
-from sqlalchemy import ARRAY, Uuid, any_, literal, select
+from sqlalchemy import JSON, Text, Uuid, exists, func, literal, select
 
 from layon.accounts.authentication import verify_token
 from layon.accounts.models import AuthSession
@@ -16,7 +17,6 @@ from layon.core.errors import ApiError, UnauthorizedError
 from layon.core.sockets import get_socket_id, socketio, start_worker_loop
 
 SESSION_CHECK_INTERVAL_S = 10
-SESSION_CHECK_CHUNK_SIZE = 250
 TOKEN_RENEWAL_LEAD_TIME = timedelta(minutes=1)
 MAX_EVENTS_PER_MINUTE = 1200
 
@@ -89,23 +89,21 @@ def request_token_renewals() -> None:
             socketio.emit("token:expiring", to=socket_id, ignore_queue=True)
 
 
-def find_active_session_ids(auth_session_ids: list[UUID]) -> set[UUID]:
-    active_ids: set[UUID] = set()
-    # In chunks, because encoding and decoding thousands of ids at once would block the worker's other sockets.
-    for offset in range(0, len(auth_session_ids), SESSION_CHECK_CHUNK_SIZE):
-        chunk = literal(auth_session_ids[offset : offset + SESSION_CHECK_CHUNK_SIZE], ARRAY(Uuid))
-        active_ids.update(db.session.scalars(select(AuthSession.id).where(AuthSession.id == any_(chunk))))
-    return active_ids
+def find_revoked_session_ids(auth_session_ids: list[UUID]) -> set[UUID]:
+    # One JSON parameter, because psycopg would block the worker's sockets while it encodes thousands of ids.
+    ids_json = literal(orjson.dumps(auth_session_ids).decode(), Text).cast(JSON)
+    ids = select(func.json_array_elements_text(ids_json).cast(Uuid).label("id")).subquery()
+    return set(db.session.scalars(select(ids.c.id).where(~exists().where(AuthSession.id == ids.c.id))))
 
 
 def disconnect_invalid_sockets() -> None:
     """Disconnect the sockets whose token has expired or was revoked. The app reconnects with a new token."""
     # A copy, because sockets connect during the queries.
     socket_sessions = dict(sessions_by_socket_id)
-    active_ids = find_active_session_ids([session.auth_session_id for session in socket_sessions.values()])
+    revoked_ids = find_revoked_session_ids([session.auth_session_id for session in socket_sessions.values()])
     current_time = get_current_time()
 
     for socket_id, socket_session in socket_sessions.items():
-        if socket_session.expires_at <= current_time or socket_session.auth_session_id not in active_ids:
+        if socket_session.expires_at <= current_time or socket_session.auth_session_id in revoked_ids:
             sessions_by_socket_id.pop(socket_id, None)
             socketio.server.disconnect(socket_id, ignore_queue=True)
