@@ -1,11 +1,28 @@
 """The statement that stores fixes. It commits by itself, outside the request's session."""
 
-import json
 from collections.abc import Sequence
+from functools import cache
 from typing import Any, TypedDict
 from uuid import UUID
 
-from sqlalchemy import JSON, Executable, Integer, Row, Text, Uuid, and_, bindparam, column, exists, func, select, true
+import orjson
+from sqlalchemy import (
+    JSON,
+    Connection,
+    Engine,
+    Executable,
+    Integer,
+    Row,
+    Text,
+    Uuid,
+    and_,
+    bindparam,
+    column,
+    exists,
+    func,
+    select,
+    true,
+)
 from sqlalchemy.dialects.postgresql import insert
 
 from layon.alerts.models import EmergencyAlert
@@ -76,27 +93,39 @@ WAITING_INSERT = build_guarded_insert(skip_locked=False)
 SKIP_LOCKED_INSERT = build_guarded_insert(skip_locked=True)
 
 
-def execute_insert(statement: Executable, batches: Sequence[FixBatch]) -> dict[int, Row[Any]]:
+def open_connection(engine: Engine) -> Connection:
+    # Autocommit saves the round trips of BEGIN and COMMIT. A statement has committed when execute returns.
+    return engine.connect().execution_options(isolation_level="AUTOCOMMIT")
+
+
+# Never returned to the pool, so that current fixes do not queue behind a burst of handshakes and backlogs.
+get_group_connection = cache(open_connection)
+
+
+def execute_insert(connection: Connection, statement: Executable, batches: Sequence[FixBatch]) -> dict[int, Row[Any]]:
     """Return each batch's hunt by the batch's index. A batch that is not a participant's has none."""
+    indexed_batches = [{"batch_index": index, **batch} for index, batch in enumerate(batches)]
     parameters = {
-        "batches_json": json.dumps(
-            [{"batch_index": index, **batch} for index, batch in enumerate(batches)], default=str
-        ),
+        "batches_json": orjson.dumps(indexed_batches).decode(),
         "min_started_at": get_current_time() - MAX_LIVE_DURATION,
     }
-    # Autocommit saves the round trips of BEGIN and COMMIT. The statement has committed when execute returns.
-    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+    # After an error, leaving this block lets connection reconnect.
+    with connection.begin():
         return {row.batch_index: row for row in connection.execute(statement, parameters)}
 
 
-# Skips the locked hunts, so that one hunt's transaction does not delay the other hunts of a group.
-group_committer = GroupCommitter[FixBatch, Row[Any]](
-    lambda batches: execute_insert(SKIP_LOCKED_INSERT, batches), GROUP_COMMIT_WINDOW_S
-)
+def commit_group(batches: Sequence[FixBatch]) -> dict[int, Row[Any]]:
+    # Skips the locked hunts, so that one hunt's transaction does not delay the other hunts of a group.
+    return execute_insert(get_group_connection(db.engine), SKIP_LOCKED_INSERT, batches)
+
+
+group_committer = GroupCommitter(commit_group, GROUP_COMMIT_WINDOW_S)
 
 
 def commit_fix_batch(batch: FixBatch) -> Row[Any] | None:
     """Commit batch if its hunt accepts fixes. Returns the hunt's columns, or None if the user is no participant."""
     # A statement costs much more CPU than a row, so batches of 0 or 1 fix share one. A backlog would delay them.
-    hunt = group_committer.submit_item(batch) if len(batch["fixes"]) <= 1 else None
-    return hunt or execute_insert(WAITING_INSERT, [batch]).get(0)
+    if len(batch["fixes"]) <= 1 and (hunt := group_committer.submit_item(batch)):
+        return hunt
+    with open_connection(db.engine) as connection:
+        return execute_insert(connection, WAITING_INSERT, [batch]).get(0)

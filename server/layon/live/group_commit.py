@@ -16,12 +16,16 @@ class CommitGroup(Generic[ItemT, ResultT]):
 
 
 class GroupCommitter(Generic[ItemT, ResultT]):
-    """Passes the items submitted within window_s to one call of commit_items, which the first submitter makes."""
+    """Passes the items submitted within window_s to one call of commit_items, which the first submitter makes.
+
+    Calls do not overlap: a group stays open until the previous one has committed, so groups grow under load.
+    """
 
     def __init__(self, commit_items: Callable[[Sequence[ItemT]], Mapping[int, ResultT]], window_s: float) -> None:
         self.commit_items = commit_items
         self.window_s = window_s
-        self.lock = Lock()
+        self.group_lock = Lock()
+        self.commit_lock = Lock()
         self.open_group: CommitGroup[ItemT, ResultT] = CommitGroup()
 
     def submit_item(self, item: ItemT) -> ResultT | None:
@@ -29,7 +33,7 @@ class GroupCommitter(Generic[ItemT, ResultT]):
 
         If commit_items raises, the first submitter gets the exception and the others get None.
         """
-        with self.lock:
+        with self.group_lock:
             group = self.open_group
             index = len(group.items)
             group.items.append(item)
@@ -40,9 +44,10 @@ class GroupCommitter(Generic[ItemT, ResultT]):
 
     def commit_group(self, group: CommitGroup[ItemT, ResultT]) -> None:
         time.sleep(self.window_s)
-        with self.lock:
-            self.open_group = CommitGroup()
-        try:
-            group.results_by_index = self.commit_items(group.items)
-        finally:
-            group.completion.set()
+        with self.commit_lock:
+            with self.group_lock:
+                self.open_group = CommitGroup()
+            try:
+                group.results_by_index = self.commit_items(group.items)
+            finally:
+                group.completion.set()
