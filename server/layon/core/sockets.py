@@ -1,6 +1,7 @@
 import logging
 from collections.abc import Callable, Iterable
-from functools import cache, partial
+from functools import cache, partial, wraps
+from typing import TypeVarTuple
 from uuid import UUID
 from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
@@ -8,24 +9,28 @@ from flask import Flask, current_app, g
 from flask_socketio import SocketIO
 
 from layon.core.broadcast_queue import BroadcastQueue
+from layon.core.room_manager import RoomManager
 from layon.core.settings import Settings
 
 MAX_SOCKET_MESSAGE_BYTES = 256 * 1024
 
 EventHandler = Callable[..., object]
+ArgumentTs = TypeVarTuple("ArgumentTs")
 
 logger = logging.getLogger(__name__)
 socketio = SocketIO()
 handlers_by_event_name: dict[str, EventHandler] = {}
+relayed_functions_by_name: dict[str, Callable[..., None]] = {}
 
 
 def configure_sockets(app: Flask, settings: Settings) -> None:
+    manager = BroadcastQueue(settings.redis_url, relayed_functions_by_name) if settings.redis_url else RoomManager()
     socketio.init_app(
         app,
         async_mode="gevent",
         # Without long polling, several workers need no sticky routing.
         transports=["websocket"],
-        client_manager=BroadcastQueue(settings.redis_url) if settings.redis_url else None,
+        client_manager=manager,
         cors_allowed_origins=settings.socket_origins,
         max_http_buffer_size=MAX_SOCKET_MESSAGE_BYTES,
     )
@@ -80,6 +85,19 @@ def start_worker_loop(task: Callable[[], None], interval_s: float) -> None:
                 logger.exception("Worker loop task=%s failed", task.__name__)
 
     socketio.start_background_task(repeat_task)
+
+
+def run_on_every_worker(function: Callable[[*ArgumentTs], None]) -> Callable[[*ArgumentTs], None]:
+    """Decorate function so that a call is also relayed to the other processes. Its arguments must be JSON values."""
+    relayed_functions_by_name[function.__name__] = function
+
+    @wraps(function)
+    def relay_call(*arguments: *ArgumentTs) -> None:
+        function(*arguments)
+        if isinstance(socketio.server.manager, BroadcastQueue):
+            socketio.server.manager.publish_call(function.__name__, arguments)
+
+    return relay_call
 
 
 def get_user_room(user_id: UUID) -> str:

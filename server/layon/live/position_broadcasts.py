@@ -1,4 +1,7 @@
-"""Sends a room's newest positions together, which costs about 30% less CPU than one broadcast per fix."""
+"""Sends a room's newest positions together, since a frame costs CPU and mobile data whatever its size.
+
+Each worker groups the fixes of all workers for its own sockets, so a phone's traffic is the same with any number.
+"""
 
 from dataclasses import dataclass, field
 from datetime import datetime
@@ -7,12 +10,13 @@ from uuid import UUID
 
 import gevent
 
-from layon.core.sockets import socketio
-from layon.live.rooms import build_revision_payload, get_hunt_room
+from layon.core.sockets import run_on_every_worker
+from layon.live.rooms import build_revision_payload, emit_to_room, get_room_members
 
-BROADCAST_DELAY_S = 2
+BROADCAST_DELAY_S = 2.2
 # About 0.1 m.
 COORDINATE_DIGIT_COUNT = 6
+RECORDED_AT_INDEX = 3
 
 
 class Fix(TypedDict):
@@ -25,21 +29,14 @@ class Fix(TypedDict):
 @dataclass(slots=True)
 class PendingBroadcast:
     revision: int = 0
-    fixes_by_user_id: dict[UUID, Fix] = field(default_factory=dict)
+    positions_by_user_id: dict[str, list[float]] = field(default_factory=dict)
 
 
 pending_broadcasts: dict[UUID, PendingBroadcast] = {}
 
 
-def queue_position_broadcast(hunt_day_id: UUID, revision: int, user_id: UUID, fix: Fix) -> None:
-    if hunt_day_id not in pending_broadcasts:
-        # One timer per room: with a shared one, every socket would be written at once, ahead of any acknowledgement.
-        gevent.spawn_later(BROADCAST_DELAY_S, send_position_broadcast, hunt_day_id)
-    broadcast = pending_broadcasts.setdefault(hunt_day_id, PendingBroadcast())
-    broadcast.revision = max(broadcast.revision, revision)
-    queued_fix = broadcast.fixes_by_user_id.get(user_id)
-    if queued_fix is None or queued_fix["recorded_at"] < fix["recorded_at"]:
-        broadcast.fixes_by_user_id[user_id] = fix
+def broadcast_fix(hunt_day_id: UUID, revision: int, user_id: UUID, fix: Fix) -> None:
+    queue_position(str(hunt_day_id), revision, str(user_id), encode_fix(fix))
 
 
 def encode_fix(fix: Fix) -> list[float]:
@@ -51,10 +48,23 @@ def encode_fix(fix: Fix) -> list[float]:
     ]
 
 
-def send_position_broadcast(hunt_day_id: UUID) -> None:
-    broadcast = pending_broadcasts.pop(hunt_day_id, None)
-    if broadcast is None:
+@run_on_every_worker
+def queue_position(encoded_hunt_day_id: str, revision: int, user_id: str, position: list[float]) -> None:
+    hunt_day_id = UUID(encoded_hunt_day_id)
+    if not get_room_members(hunt_day_id):
         return
-    positions = {str(user_id): encode_fix(fix) for user_id, fix in broadcast.fixes_by_user_id.items()}
-    payload = build_revision_payload(hunt_day_id, broadcast.revision) | {"positions": positions}
-    socketio.emit("position", payload, to=get_hunt_room(hunt_day_id))
+    if hunt_day_id not in pending_broadcasts:
+        pending_broadcasts[hunt_day_id] = PendingBroadcast()
+        # One timer per room: with a shared one, every socket would be written at once, ahead of any acknowledgement.
+        gevent.spawn_later(BROADCAST_DELAY_S, send_position_broadcast, hunt_day_id)
+    broadcast = pending_broadcasts[hunt_day_id]
+    broadcast.revision = max(broadcast.revision, revision)
+    queued_position = broadcast.positions_by_user_id.get(user_id)
+    if queued_position is None or queued_position[RECORDED_AT_INDEX] < position[RECORDED_AT_INDEX]:
+        broadcast.positions_by_user_id[user_id] = position
+
+
+def send_position_broadcast(hunt_day_id: UUID) -> None:
+    if broadcast := pending_broadcasts.pop(hunt_day_id, None):
+        payload = build_revision_payload(hunt_day_id, broadcast.revision)
+        emit_to_room(hunt_day_id, "position", payload | {"positions": broadcast.positions_by_user_id})

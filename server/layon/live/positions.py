@@ -17,7 +17,7 @@ from layon.hunts.models import HuntDay, HuntState
 from layon.hunts.queries import HuntDayNotFoundError
 from layon.live.fix_storage import commit_fix_batch
 from layon.live.models import PositionFix
-from layon.live.position_broadcasts import Fix, queue_position_broadcast
+from layon.live.position_broadcasts import Fix, broadcast_fix
 
 MAX_CLOCK_SKEW = timedelta(minutes=1)
 
@@ -47,7 +47,7 @@ def record_positions(user_id: UUID, hunt_day_id: UUID, fixes: list[Fix]) -> Posi
 
     newest_fix = max(past_fixes, key=itemgetter("recorded_at"), default=None)
     if newest_fix is not None and newest_fix["recorded_at"] >= hunt.live_started_at:
-        queue_position_broadcast(hunt_day_id, hunt.revision, user_id, newest_fix)
+        broadcast_fix(hunt_day_id, hunt.revision, user_id, newest_fix)
     return PositionReceipt(hunt.revision, list_unacknowledged_alerts(user_id, hunt_day_id) if hunt.has_alert else [])
 
 

@@ -1,14 +1,15 @@
 """The hunt rooms of this process's sockets. Eviction reads PostgreSQL only, so it also works while Redis is down."""
 
 from collections.abc import Mapping
-from dataclasses import dataclass
+from dataclasses import dataclass, field
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import select
 
 from layon.authorization.hunts import select_participant_ids
 from layon.core.database import db, run_after_commit
-from layon.core.sockets import socketio, start_worker_loop
+from layon.core.sockets import run_on_every_worker, socketio, start_worker_loop
 from layon.hunts.models import HuntDay
 from layon.live.participation import get_participant_hunt_day
 
@@ -24,16 +25,39 @@ class RoomMember:
     verified_revision: int
 
 
-# By hunt day id, then by socket id.
-room_members: dict[UUID, dict[str, RoomMember]] = {}
+@dataclass(slots=True)
+class HuntRoom:
+    # The highest revision that every member has been sent.
+    announced_revision: int
+    members_by_socket_id: dict[str, RoomMember] = field(default_factory=dict)
+
+
+rooms_by_hunt_day_id: dict[UUID, HuntRoom] = {}
 
 
 def get_hunt_room(hunt_day_id: UUID) -> str:
     return f"hunt:{hunt_day_id}"
 
 
+def get_room_members(hunt_day_id: UUID) -> dict[str, RoomMember]:
+    room = rooms_by_hunt_day_id.get(hunt_day_id)
+    return room.members_by_socket_id if room else {}
+
+
+def emit_to_room(hunt_day_id: UUID, event_name: str, payload: Mapping[str, Any]) -> None:
+    """Emit to this process's sockets in hunt_day_id's room. payload must have the hunt's revision."""
+    if room := rooms_by_hunt_day_id.get(hunt_day_id):
+        room.announced_revision = max(room.announced_revision, payload["revision"])
+        socketio.emit(event_name, payload, to=get_hunt_room(hunt_day_id), ignore_queue=True)
+
+
+@run_on_every_worker
+def broadcast_to_room(encoded_hunt_day_id: str, event_name: str, payload: Mapping[str, object]) -> None:
+    emit_to_room(UUID(encoded_hunt_day_id), event_name, payload)
+
+
 def broadcast_after_commit(hunt_day_id: UUID, event_name: str, payload: Mapping[str, object]) -> None:
-    run_after_commit(lambda: socketio.emit(event_name, payload, to=get_hunt_room(hunt_day_id)))
+    run_after_commit(lambda: broadcast_to_room(str(hunt_day_id), event_name, payload))
 
 
 def build_revision_payload(hunt_day_id: UUID, revision: int) -> dict[str, object]:
@@ -46,7 +70,10 @@ def join_hunt_room(user_id: UUID, hunt_day_id: UUID, socket_id: str) -> int:
     # The socket may have closed during the query.
     if is_socket_connected(socket_id):
         socketio.server.enter_room(socket_id, get_hunt_room(hunt_day_id))
-        room_members.setdefault(hunt_day_id, {})[socket_id] = RoomMember(user_id, revision)
+        room = rooms_by_hunt_day_id.setdefault(hunt_day_id, HuntRoom(revision))
+        # A later revision may have been announced during the query, without this socket.
+        room.announced_revision = min(room.announced_revision, revision)
+        room.members_by_socket_id[socket_id] = RoomMember(user_id, revision)
         start_worker_loop(check_hunt_rooms, ROOM_CHECK_INTERVAL_S)
         start_worker_loop(remove_disconnected_members, MEMBER_CLEANUP_INTERVAL_S)
     return revision
@@ -55,10 +82,10 @@ def join_hunt_room(user_id: UUID, hunt_day_id: UUID, socket_id: str) -> int:
 def leave_hunt_room(hunt_day_id: UUID, socket_id: str) -> None:
     if is_socket_connected(socket_id):
         socketio.server.leave_room(socket_id, get_hunt_room(hunt_day_id))
-    members = room_members.get(hunt_day_id, {})
+    members = get_room_members(hunt_day_id)
     members.pop(socket_id, None)
     if not members:
-        room_members.pop(hunt_day_id, None)
+        rooms_by_hunt_day_id.pop(hunt_day_id, None)
 
 
 def is_socket_connected(socket_id: str) -> bool:
@@ -70,33 +97,40 @@ def evict_member(hunt_day_id: UUID, socket_id: str) -> None:
     socketio.emit("hunt:evicted", {"huntDayId": str(hunt_day_id)}, to=socket_id, ignore_queue=True)
 
 
-def get_unverified_members(hunt_day_id: UUID, revision: int) -> dict[str, RoomMember]:
-    members = room_members.get(hunt_day_id, {})
-    return {socket_id: member for socket_id, member in members.items() if member.verified_revision < revision}
-
-
 def evict_former_participants(hunt_day_id: UUID, revision: int) -> None:
     """Verify the members of hunt_day_id's room who were last verified before revision."""
-    members = get_unverified_members(hunt_day_id, revision)
-    if not members:
+    unverified_members = {
+        socket_id: member
+        for socket_id, member in get_room_members(hunt_day_id).items()
+        if member.verified_revision < revision
+    }
+    if not unverified_members:
         return
     participant_ids = set(db.session.scalars(select_participant_ids(hunt_day_id)))
-    for socket_id, member in members.items():
+    for socket_id, member in unverified_members.items():
         if member.user_id in participant_ids:
             member.verified_revision = revision
         else:
             evict_member(hunt_day_id, socket_id)
 
 
+def announce_missed_revision(hunt_day_id: UUID, revision: int) -> None:
+    """Tell hunt_day_id's room to pull, unless an event has already carried revision to it."""
+    room = rooms_by_hunt_day_id.get(hunt_day_id)
+    if room and room.announced_revision < revision:
+        emit_to_room(hunt_day_id, "hunt:changed", build_revision_payload(hunt_day_id, revision))
+
+
 def remove_disconnected_members() -> None:
-    for hunt_day_id, members in list(room_members.items()):
-        for socket_id in [socket_id for socket_id in members if not is_socket_connected(socket_id)]:
-            leave_hunt_room(hunt_day_id, socket_id)
+    for hunt_day_id in list(rooms_by_hunt_day_id):
+        for socket_id in list(get_room_members(hunt_day_id)):
+            if not is_socket_connected(socket_id):
+                leave_hunt_room(hunt_day_id, socket_id)
 
 
 def check_hunt_rooms() -> None:
-    """Apply the changes that other processes committed: evict former participants and announce the new revision."""
-    hunt_day_ids = list(room_members)
+    """Apply the changes that other processes committed: evict former participants and announce missed revisions."""
+    hunt_day_ids = list(rooms_by_hunt_day_id)
     if not hunt_day_ids:
         return
     rows = db.session.execute(select(HuntDay.id, HuntDay.revision).where(HuntDay.id.in_(hunt_day_ids)))
@@ -105,9 +139,8 @@ def check_hunt_rooms() -> None:
     for hunt_day_id in hunt_day_ids:
         revision = revisions.get(hunt_day_id)
         if revision is None:
-            for socket_id in list(room_members.get(hunt_day_id, {})):
+            for socket_id in list(get_room_members(hunt_day_id)):
                 evict_member(hunt_day_id, socket_id)
-        elif get_unverified_members(hunt_day_id, revision):
+        else:
             evict_former_participants(hunt_day_id, revision)
-            payload = build_revision_payload(hunt_day_id, revision)
-            socketio.emit("hunt:changed", payload, to=get_hunt_room(hunt_day_id), ignore_queue=True)
+            announce_missed_revision(hunt_day_id, revision)

@@ -3,7 +3,7 @@ import pytest
 from layon.core.database import commit_transaction, db
 from layon.hunts.models import HuntDay, InvitationStatus
 from layon.live.changes import record_hunt_change
-from layon.live.rooms import check_hunt_rooms, remove_disconnected_members, room_members
+from layon.live.rooms import check_hunt_rooms, remove_disconnected_members, rooms_by_hunt_day_id
 from tests.factories.hunts import InvitationFactory
 from tests.support.authentication import create_auth_headers
 from tests.support.database import session
@@ -64,6 +64,14 @@ def test_room_check_announces_lost_revision_once(app, hunt_day, socket):
     assert get_received_payloads(socket, "hunt:changed") == [{"huntDayId": str(hunt_day.id), "revision": 7}]
 
 
+def test_room_check_does_not_repeat_delivered_revision(app, client, hunt_day, socket):
+    post_message(client, hunt_day)
+
+    run_room_check(app)
+
+    assert [event["name"] for event in socket.get_received()] == ["message"]
+
+
 def test_room_check_evicts_members_of_deleted_hunt(app, hunt_day, socket):
     session.delete(hunt_day)
     session.commit()
@@ -78,7 +86,7 @@ def test_cleanup_releases_room_of_disconnected_sockets(hunt_day, socket):
 
     remove_disconnected_members()
 
-    assert hunt_day.id not in room_members
+    assert hunt_day.id not in rooms_by_hunt_day_id
 
 
 def test_socket_receives_nothing_after_leaving(client, hunt_day, socket):
