@@ -17,6 +17,7 @@ from layon.core.mail import configure_mail
 from layon.core.openapi import create_api
 from layon.core.rate_limits import limiter
 from layon.core.read_concurrency import acquire_read_permit, release_read_permit
+from layon.core.serialization import OrjsonProvider
 from layon.core.settings import REDIS_TIMEOUT_OPTIONS, Settings
 from layon.core.sockets import configure_sockets
 from layon.features import register_features
@@ -36,6 +37,8 @@ DATABASE_ENGINE_OPTIONS = {
     "max_overflow": 0,
     # Shorter than the app's request timeout of 15 s, so that requests do not accumulate during an outage.
     "pool_timeout": 10,
+    # Reuses the connections whose statements are already prepared.
+    "pool_use_lifo": True,
     "connect_args": {
         # The default of 4 models a hard disk. With it, PostgreSQL scans every user to join 1,000 of them.
         "options": "-c random_page_cost=1.1",
@@ -50,6 +53,7 @@ DATABASE_ENGINE_OPTIONS = {
 
 def create_app(settings: Settings, gateways: Gateways) -> Flask:
     app = Flask(__name__, static_folder=None)
+    app.json = OrjsonProvider(app)
     app.extensions["layon.settings"] = settings
     app.extensions["layon.gateways"] = gateways
     app.config.update(

@@ -56,7 +56,7 @@ export function classifyFailure(error: unknown): Failure {
     kind: isRefused ? "refused" : "transient",
     code: data?.code ?? STATUS_ERROR_CODES[status] ?? "server_error",
     status,
-    // The rate limiter adds Retry-After to every response, so it applies only to a 4xx.
+    // A 5xx follows the outbox's backoff, even if a proxy adds Retry-After.
     retryAfterMs:
       status < 500 ? (Number(headers["retry-after"]) || 0) * SECOND_MS : 0,
   };

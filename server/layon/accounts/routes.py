@@ -2,7 +2,6 @@ from collections.abc import Sequence
 from http import HTTPStatus
 
 from flask_limiter.util import get_remote_address
-from flask_smorest import Blueprint
 
 from layon.accounts import operations, schemas
 from layon.accounts.authentication import (
@@ -14,6 +13,7 @@ from layon.accounts.authentication import (
     verify_token,
 )
 from layon.accounts.models import Country, User
+from layon.core.blueprint import Blueprint
 from layon.core.database import commit_transaction
 from layon.core.rate_limits import SIGN_IN_RATE_LIMIT, limiter
 

@@ -3,12 +3,11 @@ from datetime import datetime
 from http import HTTPStatus
 from uuid import UUID
 
-from flask_smorest import Blueprint
-
 from layon.accounts.authentication import get_current_user
 from layon.alerts import operations, queries
 from layon.alerts.models import EmergencyAlert
 from layon.alerts.schemas import AlertResolutionSchema, EmergencyAlertCreationSchema, EmergencyAlertSchema
+from layon.core.blueprint import Blueprint
 from layon.core.database import commit_transaction
 from layon.core.replays import get_creation_status
 from layon.live.fix_schema import PositionFixSchema

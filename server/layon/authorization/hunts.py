@@ -61,11 +61,13 @@ def can_view_hunt_details(user_id: UUID) -> ColumnElement[bool]:
     own_invitation = aliased(Invitation)
     return or_(
         HuntDay.organiser_id == user_id,
-        exists().where(
+        exists()
+        .where(
             own_invitation.hunt_day_id == HuntDay.id,
             own_invitation.user_id == user_id,
             own_invitation.status != InvitationStatus.REQUESTED,
-        ),
+        )
+        .correlate(HuntDay),
     )
 
 

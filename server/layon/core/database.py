@@ -2,11 +2,13 @@ import enum
 import logging
 from collections.abc import Callable, Iterable
 from datetime import datetime
-from typing import Any
+from functools import cache
+from inspect import signature
+from typing import Any, ParamSpec, TypeVarTuple
 from uuid import UUID
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, MetaData, Row, Text, Uuid, func, literal, true
+from sqlalchemy import DateTime, Enum, MetaData, Result, Row, Select, Text, Uuid, bindparam, func, literal, true
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.orm import DeclarativeBase, registry
 
@@ -27,6 +29,9 @@ CHECKED_TEXT_ENUM = Enum(
 )
 
 AnyRow = Row[*tuple[Any, ...]]
+AnySelect = Select[*tuple[Any, ...]]
+ParamsT = ParamSpec("ParamsT")
+ColumnTs = TypeVarTuple("ColumnTs")
 
 logger = logging.getLogger(__name__)
 
@@ -39,6 +44,32 @@ class Base(DeclarativeBase):
 
 
 db = SQLAlchemy(model_class=Base, session_options={"expire_on_commit": False})
+
+
+def prepare_query(
+    build_statement: Callable[ParamsT, Select[*ColumnTs]],
+) -> Callable[ParamsT, Result[*ColumnTs]]:
+    """Decorate a function that builds a statement, so that calling it executes that statement.
+
+    Building a statement costs more CPU than running it. So build_statement runs only once, with a bound parameter for
+    each argument: it must only pass them on to SQL, and must not read the clock.
+    """
+    names = list(signature(build_statement).parameters)
+    build_with_parameters: Callable[..., Select[*ColumnTs]] = build_statement
+    get_statement = cache(lambda: build_with_parameters(*map(bindparam, names)))
+
+    def execute_statement(*args: ParamsT.args, **kwargs: ParamsT.kwargs) -> Result[*ColumnTs]:
+        return db.session.execute(get_statement(), dict(zip(names, args, strict=False), **kwargs))
+
+    return execute_statement
+
+
+def enable_autocommit() -> None:
+    """Run the session's statements outside a transaction until commit_transaction. Call it before the first one.
+
+    For reads, this saves BEGIN and ROLLBACK. A rollback also makes psycopg discard its prepared statements.
+    """
+    db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
 
 
 def insert_if_absent(model: type[Base], **values: object) -> bool:

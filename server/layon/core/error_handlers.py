@@ -5,6 +5,7 @@ from typing import Any
 
 from flask import Flask
 from flask.typing import ResponseReturnValue
+from flask_limiter import RateLimitExceeded
 from marshmallow import ValidationError
 from psycopg.errors import ForeignKeyViolation
 from sqlalchemy.exc import IntegrityError, OperationalError
@@ -12,6 +13,7 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
 from layon.core.errors import ApiError, InvalidInputError, ServiceUnavailableError
+from layon.core.rate_limits import get_retry_delay_s
 
 HTTP_ERROR_CODES: dict[int, str] = {
     HTTPStatus.NOT_FOUND: "not_found",
@@ -24,7 +26,8 @@ logger = logging.getLogger(__name__)
 
 
 def flatten_messages(messages: Any, path: tuple[str, ...] = ()) -> Iterator[tuple[str, list[str]]]:
-    """Yield (dotted field path, messages) pairs from marshmallow's nested messages."""
+    """Yield (dotted field path, messages) pairs from flask_limiter import RateLimitExceeded
+    from marshmallow's nested messages."""
     if isinstance(messages, dict):
         for key, nested_messages in messages.items():
             yield from flatten_messages(nested_messages, (*path, str(key)))
@@ -49,6 +52,8 @@ def handle_http_exception(error: HTTPException) -> ResponseReturnValue:
         return handle_api_error(convert_validation_error(ValidationError(messages)))
 
     headers = [(name, value) for name, value in error.get_headers() if name != "Content-Type"]
+    if isinstance(error, RateLimitExceeded):
+        headers.append(("Retry-After", str(get_retry_delay_s())))
     return {"code": HTTP_ERROR_CODES.get(status, "bad_request"), "message": error.description}, status, headers
 
 

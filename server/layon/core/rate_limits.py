@@ -1,3 +1,5 @@
+import time
+
 from flask import g, request
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
@@ -17,8 +19,13 @@ def get_rate_limit_key() -> str:
 limiter = Limiter(
     get_rate_limit_key,
     application_limits=[USER_RATE_LIMIT],
-    headers_enabled=True,
     in_memory_fallback_enabled=True,
     # The fallback covers only the first request that finds Redis down. Concurrent ones would answer 500.
     swallow_errors=True,
 )
+
+
+def get_retry_delay_s() -> int:
+    """Return Retry-After for a refused request. The limiter's own headers cost two Redis round trips per request."""
+    assert limiter.current_limit is not None
+    return int(limiter.current_limit.reset_at - time.time())

@@ -4,7 +4,9 @@ from http import HTTPStatus
 from typing import TypeVar
 from uuid import UUID
 
-from layon.core.database import Base, db, insert_if_absent
+from sqlalchemy.dialects.postgresql import insert
+
+from layon.core.database import Base, db
 from layon.core.errors import ConflictError
 
 ModelT = TypeVar("ModelT", bound=Base)
@@ -15,11 +17,12 @@ def create_once(model: type[ModelT], row_id: UUID, owner_field: str, **values: o
 
     Raises ConflictError if the stored row's owner_field differs from values[owner_field].
     """
-    is_created = insert_if_absent(model, id=row_id, **values)
+    if row := db.session.scalar(insert(model).values(id=row_id, **values).on_conflict_do_nothing().returning(model)):
+        return row, True
     row = db.session.get(model, row_id)
     if row is None or getattr(row, owner_field) != values[owner_field]:
         raise ConflictError("id_conflict", f"{model.__name__} id={row_id} conflicts with another row")
-    return row, is_created
+    return row, False
 
 
 def get_creation_status(is_created: bool) -> HTTPStatus:

@@ -5,9 +5,9 @@ from datetime import UTC, datetime
 from typing import Any
 
 from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate
-from sqlalchemy import Row
 
 from layon.core.clock import format_timestamp
+from layon.core.serialization import dump_objects
 
 # PostgreSQL stores neither NUL nor unpaired surrogates.
 UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
@@ -30,11 +30,8 @@ class BaseSchema(Schema):
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         field_obj.data_key = field_obj.data_key or convert_to_camel_case(field_name)
 
-    def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
-        # marshmallow tries obj[attr] first, which costs one exception per column of a Row.
-        if type(obj) is Row:
-            return getattr(obj, attr, default)
-        return super().get_attribute(obj, attr, default)
+    def dump(self, obj: Any, *, many: bool | None = None) -> Any:
+        return dump_objects(self, list(obj)) if many or self.many else dump_objects(self, [obj])[0]
 
 
 class Text(fields.String):

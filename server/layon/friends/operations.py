@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, func, select
+from sqlalchemy import ColumnElement, Select, and_, delete, func, select
 from sqlalchemy.orm import aliased
 
 from layon.accounts.models import User
@@ -9,7 +9,7 @@ from layon.accounts.operations import get_visible_user
 from layon.accounts.queries import bundle_user_summary
 from layon.authorization.users import can_view_friendship
 from layon.core.clock import get_current_time
-from layon.core.database import AnyRow, db, insert_if_absent
+from layon.core.database import AnySelect, db, insert_if_absent, prepare_query
 from layon.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from layon.friends.models import Block, Friendship, FriendshipStatus
 from layon.notifications.models import NotificationKind
@@ -36,9 +36,10 @@ def find_friendship(user: User, other_user_id: UUID) -> Friendship | None:
     return db.session.scalar(select(Friendship).where(is_between_users(user.id, other_user_id)))
 
 
-def get_friendships(user: User) -> Sequence[AnyRow]:
+@prepare_query
+def query_friendships(user_id: UUID) -> AnySelect:
     requester, addressee = aliased(User), aliased(User)
-    return db.session.execute(
+    return (
         select(
             Friendship.__table__,
             bundle_user_summary("requester", requester),
@@ -46,9 +47,9 @@ def get_friendships(user: User) -> Sequence[AnyRow]:
         )
         .join(requester, requester.id == Friendship.requester_id)
         .join(addressee, addressee.id == Friendship.addressee_id)
-        .where(can_view_friendship(user.id))
+        .where(can_view_friendship(user_id))
         .order_by(Friendship.created_at, Friendship.id)
-    ).all()
+    )
 
 
 def require_friendship_capacity(user_id: UUID) -> None:
@@ -114,11 +115,12 @@ def delete_friendship(user: User, other_user_id: UUID) -> None:
         request_pull([other_user_id])
 
 
-def get_blocked_users(user: User) -> Sequence[User]:
-    blocked_ids = select(Block.blocked_id).where(Block.blocker_id == user.id)
-    return db.session.scalars(
+@prepare_query
+def query_blocked_users(user_id: UUID) -> Select[User]:
+    blocked_ids = select(Block.blocked_id).where(Block.blocker_id == user_id)
+    return (
         select(User).where(User.id.in_(blocked_ids)).order_by(User.search_name, User.id).limit(MAX_LISTED_BLOCK_COUNT)
-    ).all()
+    )
 
 
 def block_user(user: User, blocked_id: UUID) -> None:

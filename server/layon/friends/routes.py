@@ -3,12 +3,12 @@ from http import HTTPStatus
 from uuid import UUID
 
 from flask import Response
-from flask_smorest import Blueprint
 
 from layon.accounts.authentication import get_current_user
 from layon.accounts.models import User
 from layon.accounts.operations import get_visible_user
 from layon.accounts.schemas import UserSummarySchema
+from layon.core.blueprint import Blueprint
 from layon.core.database import AnyRow, commit_transaction
 from layon.core.replays import get_creation_status
 from layon.friends import operations, schemas
@@ -27,7 +27,7 @@ def get_user(user_id: UUID) -> User:
 @blueprint.response(HTTPStatus.OK, schemas.FriendshipSchema(many=True))
 def get_friendships() -> Sequence[AnyRow]:
     """List the caller's friendships and the pending requests in both directions."""
-    return operations.get_friendships(get_current_user())
+    return operations.query_friendships(get_current_user().id).all()
 
 
 @blueprint.post("/friendships")
@@ -64,7 +64,7 @@ def delete_friendship(user_id: UUID) -> None:
 @blueprint.get("/blocks")
 @blueprint.response(HTTPStatus.OK, UserSummarySchema(many=True))
 def get_blocked_users() -> Sequence[User]:
-    return operations.get_blocked_users(get_current_user())
+    return operations.query_blocked_users(get_current_user().id).scalars().all()
 
 
 @blueprint.put("/blocks/<uuid:user_id>")

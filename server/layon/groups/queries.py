@@ -4,13 +4,13 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, RowMapping, and_, case, func, select
+from sqlalchemy import RowMapping, and_, case, func, select
 from sqlalchemy.orm import aliased
 
 from layon.accounts.models import User
 from layon.accounts.queries import bundle_user_summary
 from layon.authorization.groups import can_view_group_member, select_active_group_ids, select_own_group_ids
-from layon.core.database import db
+from layon.core.database import AnyRow, AnySelect, db, prepare_query
 from layon.core.errors import NotFoundError
 from layon.core.search import matches_search
 from layon.groups.models import MAX_GROUPS_PER_USER, Group, GroupMember, MembershipStatus
@@ -24,10 +24,10 @@ class GroupNotFoundError(NotFoundError):
         super().__init__("group_not_found", f"group_id={group_id} does not exist")
 
 
-def get_group_rows(user: User, *conditions: ColumnElement[bool], max_count: int) -> Sequence[RowMapping]:
-    """Return GroupSchema's fields for the matching groups, most recently joined first."""
+def select_groups(user_id: UUID) -> AnySelect:
+    """Select GroupSchema's fields as user_id sees them, the most recently joined group first."""
     own_membership = aliased(GroupMember)
-    is_active_member = Group.id.in_(select_active_group_ids(user.id))
+    is_active_member = Group.id.in_(select_active_group_ids(user_id))
     member_count = select(func.count()).where(
         GroupMember.group_id == Group.id, GroupMember.status == MembershipStatus.ACTIVE
     )
@@ -36,7 +36,7 @@ def get_group_rows(user: User, *conditions: ColumnElement[bool], max_count: int)
         .join(Territory)
         .where(TerritoryShare.group_id == Group.id, Territory.deleted_at.is_(None))
     )
-    statement = (
+    return (
         select(
             Group.id,
             Group.name,
@@ -50,41 +50,48 @@ def get_group_rows(user: User, *conditions: ColumnElement[bool], max_count: int)
             case((is_active_member, Group.owner_id)).label("owner_id"),
             case((is_active_member, territory_share_count.scalar_subquery()), else_=0).label("territory_share_count"),
         )
-        .outerjoin(own_membership, and_(own_membership.group_id == Group.id, own_membership.user_id == user.id))
-        .where(*conditions)
+        .outerjoin(own_membership, and_(own_membership.group_id == Group.id, own_membership.user_id == user_id))
         .order_by(Group.last_joined_at.desc(), Group.id)
-        .limit(max_count)
     )
-    return db.session.execute(statement).mappings().all()
 
 
-def get_own_groups(user: User) -> Sequence[RowMapping]:
-    return get_group_rows(user, Group.id.in_(select_own_group_ids(user.id)), max_count=MAX_GROUPS_PER_USER)
+@prepare_query
+def query_own_groups(user_id: UUID) -> AnySelect:
+    return select_groups(user_id).where(Group.id.in_(select_own_group_ids(user_id))).limit(MAX_GROUPS_PER_USER)
 
 
-def search_groups(user: User, query: str) -> Sequence[RowMapping]:
+def search_groups(user: User, query: str) -> Sequence[AnyRow]:
     is_joinable = Group.id.not_in(select_own_group_ids(user.id))
-    return get_group_rows(user, is_joinable, matches_search(Group.search_name, query), max_count=SEARCH_RESULT_COUNT)
+    statement = select_groups(user.id).where(is_joinable, matches_search(Group.search_name, query))
+    return db.session.execute(statement.limit(SEARCH_RESULT_COUNT)).all()
+
+
+@prepare_query
+def query_group(user_id: UUID, group_id: UUID) -> AnySelect:
+    return select_groups(user_id).where(Group.id == group_id)
 
 
 def get_group(user: User, group_id: UUID) -> RowMapping:
-    rows = get_group_rows(user, Group.id == group_id, max_count=1)
-    if not rows:
+    group = query_group(user.id, group_id).mappings().first()
+    if group is None:
         raise GroupNotFoundError(group_id)
-    return rows[0]
+    return group
+
+
+@prepare_query
+def query_members(user_id: UUID, group_id: UUID) -> AnySelect:
+    return (
+        select(
+            GroupMember.group_id, GroupMember.user_id, GroupMember.role, GroupMember.status, bundle_user_summary("user")
+        )
+        .join(GroupMember.user)
+        .where(GroupMember.group_id == group_id, can_view_group_member(user_id))
+        .order_by(GroupMember.created_at, GroupMember.user_id)
+    )
 
 
 def get_group_detail(user: User, group_id: UUID, known_revision: int | None) -> dict[str, Any]:
     # The group is read first: a concurrent change then leaves member_revision behind, and the app fetches again.
     group = get_group(user, group_id)
-    if group["member_revision"] == known_revision:
-        return {**group, "members": None}
-    members = db.session.execute(
-        select(
-            GroupMember.group_id, GroupMember.user_id, GroupMember.role, GroupMember.status, bundle_user_summary("user")
-        )
-        .join(GroupMember.user)
-        .where(GroupMember.group_id == group_id, can_view_group_member(user.id))
-        .order_by(GroupMember.created_at, GroupMember.user_id)
-    ).all()
-    return {**group, "members": members}
+    is_known = group["member_revision"] == known_revision
+    return {**group, "members": None if is_known else query_members(user.id, group_id).all()}

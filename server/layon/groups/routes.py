@@ -3,11 +3,11 @@ from http import HTTPStatus
 from typing import Any
 from uuid import UUID
 
-from flask_smorest import Blueprint
 from sqlalchemy import RowMapping
 
 from layon.accounts.authentication import get_current_user
-from layon.core.database import commit_transaction
+from layon.core.blueprint import Blueprint
+from layon.core.database import AnyRow, commit_transaction
 from layon.core.replays import get_creation_status
 from layon.groups import memberships, operations, queries, schemas
 from layon.groups.models import GroupRole
@@ -17,15 +17,15 @@ blueprint = Blueprint("groups", __name__)
 
 @blueprint.get("/me/groups")
 @blueprint.response(HTTPStatus.OK, schemas.GroupSchema(many=True))
-def get_own_groups() -> Sequence[RowMapping]:
+def get_own_groups() -> Sequence[AnyRow]:
     """List the groups that the caller has joined or asked to join."""
-    return queries.get_own_groups(get_current_user())
+    return queries.query_own_groups(get_current_user().id).all()
 
 
 @blueprint.get("/groups")
 @blueprint.arguments(schemas.GroupSearchSchema, location="query", as_kwargs=True)
 @blueprint.response(HTTPStatus.OK, schemas.GroupSchema(many=True))
-def search_groups(query: str) -> Sequence[RowMapping]:
+def search_groups(query: str) -> Sequence[AnyRow]:
     """Search by name among the groups that the caller could join. Those with the newest members come first."""
     return queries.search_groups(get_current_user(), query)
 

@@ -1,10 +1,10 @@
 from http import HTTPStatus
 
-from flask_smorest import Blueprint
 from marshmallow import fields
 from sqlalchemy import select
 
 from layon.accounts.authentication import allow_anonymous
+from layon.core.blueprint import Blueprint
 from layon.core.database import db
 from layon.core.rate_limits import limiter
 from layon.core.schemas import BaseSchema

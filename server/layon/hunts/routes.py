@@ -1,12 +1,14 @@
+from collections.abc import Sequence
 from datetime import datetime
 from http import HTTPStatus
 from typing import Unpack
 from uuid import UUID
 
-from flask_smorest import Blueprint
+from flask import Response
 
 from layon.accounts.authentication import get_current_user
-from layon.core.database import commit_transaction
+from layon.core.blueprint import Blueprint
+from layon.core.database import AnyRow, commit_transaction
 from layon.core.replays import get_creation_status
 from layon.hunts import invitations, operations, queries, schemas, transitions
 from layon.hunts.models import Invitation, InvitationStatus
@@ -18,7 +20,7 @@ blueprint = Blueprint("hunts", __name__)
 @blueprint.get("/hunt-days")
 @blueprint.arguments(schemas.HuntDayFilterSchema, location="query", as_kwargs=True)
 @blueprint.response(HTTPStatus.OK, schemas.HuntDaySchema(many=True))
-def list_hunt_days(group_id: UUID | None = None) -> list[View]:
+def list_hunt_days(group_id: UUID | None = None) -> Sequence[AnyRow]:
     """List the caller's hunt days, or a group's, without their invitations."""
     return queries.list_hunt_days(get_current_user(), group_id)
 
@@ -26,7 +28,9 @@ def list_hunt_days(group_id: UUID | None = None) -> list[View]:
 @blueprint.get("/community-events")
 @blueprint.arguments(schemas.CommunityEventFilterSchema, location="query", as_kwargs=True)
 @blueprint.response(HTTPStatus.OK, schemas.HuntDaySchema(many=True))
-def list_community_events(starts_from: datetime | None = None, starts_before: datetime | None = None) -> list[View]:
+def list_community_events(
+    starts_from: datetime | None = None, starts_before: datetime | None = None
+) -> Sequence[AnyRow]:
     return queries.list_community_events(get_current_user(), starts_from, starts_before)
 
 
@@ -98,7 +102,7 @@ def list_invitations(hunt_day_ids: list[UUID]) -> View:
 @blueprint.alt_response(HTTPStatus.NO_CONTENT, description="A replay whose invitation is removed", success=True)
 def write_invitation(
     write_id: UUID, hunt_day_id: UUID, invitee_id: UUID, status: InvitationStatus, queued_at: datetime | None = None
-) -> tuple[Invitation | None, HTTPStatus]:
+) -> tuple[Invitation, HTTPStatus] | Response:
     """Invite userId (status invited), answer (accepted, declined) or ask to take part (requested).
 
     Inviting a user who has asked to take part accepts their request.
@@ -107,7 +111,9 @@ def write_invitation(
         get_current_user(), write_id, hunt_day_id, invitee_id, status, queued_at
     )
     commit_transaction()
-    return invitation, get_creation_status(is_created) if invitation else HTTPStatus.NO_CONTENT
+    if invitation is None:
+        return Response(status=HTTPStatus.NO_CONTENT)
+    return invitation, get_creation_status(is_created)
 
 
 @blueprint.delete("/hunt-days/<uuid:hunt_day_id>/invitations/<uuid:user_id>")

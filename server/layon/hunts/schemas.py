@@ -33,11 +33,11 @@ class HuntDaySchema(BaseSchema):
     is_community_event = fields.Boolean(required=True)
     state = fields.Enum(HuntState, by_value=True, required=True)
     revision = fields.Integer(required=True)
-    territory_id = fields.UUID(required=True, allow_none=True, dump_default=None)
-    territory_name = fields.String(required=True, allow_none=True, dump_default=None)
-    notes = fields.String(required=True, allow_none=True, dump_default=None)
-    live_started_at = Timestamp(required=True, allow_none=True, dump_default=None)
-    live_ended_at = Timestamp(required=True, allow_none=True, dump_default=None)
+    territory_id = fields.UUID(required=True, allow_none=True)
+    territory_name = fields.String(required=True, allow_none=True)
+    notes = fields.String(required=True, allow_none=True)
+    live_started_at = Timestamp(required=True, allow_none=True)
+    live_ended_at = Timestamp(required=True, allow_none=True)
 
 
 class InvitationSchema(BaseSchema):

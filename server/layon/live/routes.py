@@ -1,9 +1,8 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from flask_smorest import Blueprint
-
 from layon.accounts.authentication import get_current_user
+from layon.core.blueprint import Blueprint
 from layon.core.database import commit_transaction
 from layon.core.replays import get_creation_status
 from layon.live import operations, positions, reports, schemas

@@ -3,8 +3,8 @@ from typing import Any, cast
 
 from flask import Flask, current_app
 from flask.blueprints import BlueprintSetupState
-from flask_smorest import Blueprint
 
+from layon.core.blueprint import Blueprint
 from layon.core.settings import get_settings
 from layon.maps.rasters_file import load_map_rasters
 from layon.maps.schemas import MapRasterSchema

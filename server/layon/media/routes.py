@@ -2,10 +2,10 @@ from http import HTTPStatus
 from uuid import UUID
 
 from flask import Response, request, send_file
-from flask_smorest import Blueprint
 from werkzeug.datastructures import FileStorage
 
 from layon.accounts.authentication import get_current_user
+from layon.core.blueprint import Blueprint
 from layon.core.database import commit_transaction
 from layon.core.replays import get_creation_status
 from layon.media import operations, schemas

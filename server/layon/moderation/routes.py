@@ -3,10 +3,10 @@ from http import HTTPStatus
 from typing import Any
 from uuid import UUID
 
-from flask_smorest import Blueprint
 from sqlalchemy import RowMapping
 
 from layon.accounts.authentication import get_current_user
+from layon.core.blueprint import Blueprint
 from layon.core.database import commit_transaction
 from layon.core.replays import get_creation_status
 from layon.moderation import flags, operations, schemas

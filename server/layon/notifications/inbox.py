@@ -1,27 +1,28 @@
-from collections.abc import Collection, Sequence
+from collections.abc import Collection
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import Select, delete, select, update
 from sqlalchemy.orm import joinedload
 
 from layon.accounts.models import User
 from layon.authorization.notifications import can_view_notification
 from layon.core.clock import get_current_time
-from layon.core.database import db
+from layon.core.database import db, prepare_query
 from layon.notifications.models import INBOX_SIZE, Notification
 
 RETENTION_PERIOD = timedelta(days=90)
 
 
-def get_notifications(user: User) -> Sequence[Notification]:
-    return db.session.scalars(
+@prepare_query
+def query_notifications(user_id: UUID) -> Select[Notification]:
+    return (
         select(Notification)
-        .where(can_view_notification(user.id))
+        .where(can_view_notification(user_id))
         .options(joinedload(Notification.actor))
         .order_by(Notification.created_at.desc(), Notification.id)
         .limit(INBOX_SIZE)
-    ).all()
+    )
 
 
 def mark_notifications_read(user: User, notification_ids: Collection[UUID]) -> None:

@@ -2,9 +2,8 @@ from collections.abc import Sequence
 from http import HTTPStatus
 from uuid import UUID
 
-from flask_smorest import Blueprint
-
 from layon.accounts.authentication import get_current_user
+from layon.core.blueprint import Blueprint
 from layon.core.database import commit_transaction
 from layon.notifications import inbox, schemas
 from layon.notifications.models import Notification
@@ -16,7 +15,7 @@ blueprint = Blueprint("notifications", __name__, template_folder="templates")
 @blueprint.response(HTTPStatus.OK, schemas.NotificationSchema(many=True))
 def get_notifications() -> Sequence[Notification]:
     """List the caller's 100 latest notifications, newest first."""
-    return inbox.get_notifications(get_current_user())
+    return inbox.query_notifications(get_current_user().id).scalars().all()
 
 
 @blueprint.post("/notifications/read")

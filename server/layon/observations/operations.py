@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from datetime import datetime
 from typing import TypedDict
 from uuid import UUID
@@ -7,7 +6,7 @@ from sqlalchemy import select
 
 from layon.accounts.models import User
 from layon.core.clock import cap_at_current_time
-from layon.core.database import db
+from layon.core.database import AnySelect, prepare_query
 from layon.core.replays import create_once
 from layon.media.operations import require_own_media
 from layon.observations.models import ObservationCategory, SentinelObservation
@@ -45,10 +44,11 @@ def create_observation(user: User, values: ObservationValues) -> tuple[SentinelO
     )
 
 
-def get_own_observations(user: User) -> Sequence[SentinelObservation]:
-    return db.session.scalars(
-        select(SentinelObservation)
-        .where(SentinelObservation.user_id == user.id)
+@prepare_query
+def query_own_observations(user_id: UUID) -> AnySelect:
+    return (
+        select(SentinelObservation.__table__)
+        .where(SentinelObservation.user_id == user_id)
         .order_by(SentinelObservation.created_at.desc(), SentinelObservation.id)
         .limit(MAX_LISTED_OBSERVATION_COUNT)
-    ).all()
+    )

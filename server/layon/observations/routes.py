@@ -1,10 +1,9 @@
 from collections.abc import Sequence
 from http import HTTPStatus
 
-from flask_smorest import Blueprint
-
 from layon.accounts.authentication import get_current_user
-from layon.core.database import commit_transaction
+from layon.core.blueprint import Blueprint
+from layon.core.database import AnyRow, commit_transaction
 from layon.core.replays import get_creation_status
 from layon.observations import operations, schemas
 from layon.observations.models import SentinelObservation
@@ -24,6 +23,6 @@ def create_observation(values: operations.ObservationValues) -> tuple[SentinelOb
 
 @blueprint.get("/observations")
 @blueprint.response(HTTPStatus.OK, schemas.ObservationSchema(many=True))
-def get_own_observations() -> Sequence[SentinelObservation]:
+def get_own_observations() -> Sequence[AnyRow]:
     """List the caller's 500 latest observations, newest first."""
-    return operations.get_own_observations(get_current_user())
+    return operations.query_own_observations(get_current_user().id).all()

@@ -2,9 +2,9 @@ from http import HTTPStatus
 from tempfile import TemporaryFile
 
 from flask import Response, send_file
-from flask_smorest import Blueprint
 
 from layon.accounts.authentication import get_current_user
+from layon.core.blueprint import Blueprint
 from layon.core.database import commit_transaction
 from layon.core.rate_limits import limiter
 from layon.personal_data import deletion
@@ -20,6 +20,8 @@ blueprint = Blueprint("personal_data", __name__)
 @blueprint.response(HTTPStatus.OK, {"type": "string", "format": "binary"}, content_type="application/zip")
 def export_personal_data() -> Response:
     """Download the caller's own data as a ZIP of JSON, GeoJSON and photos."""
+    # Leaves autocommit mode, since the export's server-side cursors need a transaction.
+    commit_transaction()
     archive_file = TemporaryFile()  # noqa: SIM115  # The response closes the file, which deletes it.
     write_export_archive(get_current_user(), archive_file)
     archive_file.seek(0)

@@ -4,9 +4,8 @@ from http import HTTPStatus
 from typing import Any
 from uuid import UUID
 
-from flask_smorest import Blueprint
-
 from layon.accounts.authentication import get_current_user
+from layon.core.blueprint import Blueprint
 from layon.core.database import AnyRow, commit_transaction
 from layon.core.replays import get_creation_status
 from layon.posts import comments, feed, operations, queries, schemas

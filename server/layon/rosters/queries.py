@@ -1,13 +1,25 @@
+from collections import defaultdict
+from collections.abc import Sequence
+from functools import cache
+from operator import attrgetter
 from uuid import UUID
 
-from sqlalchemy import func, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import bindparam, func, select
 
 from layon.accounts.models import User
-from layon.core.database import db
+from layon.accounts.queries import bundle_user_summary
+from layon.core.database import AnyRow, AnySelect, Base, db, prepare_query
 from layon.hunts.queries import View
 from layon.live.participation import get_participant_hunt_day
-from layon.rosters.models import Briefing, BriefingAcknowledgement, DriveSession, RosterEntry, StandCheckIn, StandPlan
+from layon.rosters.models import (
+    Briefing,
+    BriefingAcknowledgement,
+    DriveSession,
+    RosterEntry,
+    StandAssignment,
+    StandCheckIn,
+    StandPlan,
+)
 
 
 def count_guests(hunt_day_id: UUID) -> int:
@@ -15,23 +27,44 @@ def count_guests(hunt_day_id: UUID) -> int:
     return db.session.scalars(statement).one()
 
 
+@cache
+def select_hunt_rows(model: type[Base]) -> AnySelect:
+    return select(model.__table__).filter_by(hunt_day_id=bindparam("hunt_day_id"))
+
+
+def get_hunt_rows(model: type[Base], hunt_day_id: UUID) -> Sequence[AnyRow]:
+    """Return rows, which load several times faster than instances of model."""
+    return db.session.execute(select_hunt_rows(model), {"hunt_day_id": hunt_day_id}).all()
+
+
+@prepare_query
+def query_roster_users(hunt_day_id: UUID) -> AnySelect:
+    return (
+        select(bundle_user_summary("user"))
+        .join(RosterEntry, RosterEntry.user_id == User.id)
+        .where(RosterEntry.hunt_day_id == hunt_day_id)
+    )
+
+
+def get_stand_plans(hunt_day_id: UUID) -> list[View]:
+    plans = get_hunt_rows(StandPlan, hunt_day_id)
+    assignments_by_drive_id = defaultdict(list)
+    for assignment in sorted(get_hunt_rows(StandAssignment, hunt_day_id), key=attrgetter("stand_number")):
+        assignments_by_drive_id[assignment.drive_id].append(assignment)
+    return [{**plan._asdict(), "assignments": assignments_by_drive_id[plan.drive_id]} for plan in plans]
+
+
 def get_roster(user: User, hunt_day_id: UUID) -> View:
-    # The revision is read first, so that a concurrent change makes the phone pull again.
-    revision = get_participant_hunt_day(user.id, hunt_day_id).revision
-    entries = db.session.scalars(
-        select(RosterEntry).filter_by(hunt_day_id=hunt_day_id).options(joinedload(RosterEntry.user))
-    ).all()
     view: View = {
-        "revision": revision,
-        "entries": entries,
-        "users": [entry.user for entry in entries if entry.user],
-        "acknowledgements": db.session.scalars(
-            select(BriefingAcknowledgement).filter_by(hunt_day_id=hunt_day_id)
-        ).all(),
-        "stand_plans": db.session.scalars(select(StandPlan).filter_by(hunt_day_id=hunt_day_id)).all(),
-        "check_ins": db.session.scalars(select(StandCheckIn).filter_by(hunt_day_id=hunt_day_id)).all(),
-        "drive_sessions": db.session.scalars(select(DriveSession).filter_by(hunt_day_id=hunt_day_id)).all(),
+        # The revision is read first, so that a concurrent change makes the phone pull again.
+        "revision": get_participant_hunt_day(user.id, hunt_day_id).revision,
+        "entries": get_hunt_rows(RosterEntry, hunt_day_id),
+        "users": query_roster_users(hunt_day_id).scalars().all(),
+        "acknowledgements": get_hunt_rows(BriefingAcknowledgement, hunt_day_id),
+        "stand_plans": get_stand_plans(hunt_day_id),
+        "check_ins": get_hunt_rows(StandCheckIn, hunt_day_id),
+        "drive_sessions": get_hunt_rows(DriveSession, hunt_day_id),
     }
-    if briefing := db.session.get(Briefing, hunt_day_id):
-        view["briefing"] = briefing
+    if briefings := get_hunt_rows(Briefing, hunt_day_id):
+        view["briefing"] = briefings[0]
     return view

@@ -2,9 +2,8 @@ from datetime import datetime
 from http import HTTPStatus
 from uuid import UUID
 
-from flask_smorest import Blueprint
-
 from layon.accounts.authentication import get_current_user
+from layon.core.blueprint import Blueprint
 from layon.core.database import commit_transaction
 from layon.hunts.queries import View
 from layon.rosters import briefings, drive_log, entries, queries, schemas, stand_plans
