@@ -2,7 +2,11 @@ import { MINUTE_MS } from "@/lib/time";
 import { findHuntDay } from "@/services/database/queries/huntDays";
 import { getUnsentItems } from "@/services/database/queries/outboxItems";
 import { findPosition } from "@/services/database/queries/positions";
-import { createHuntDay, inviteHunter } from "@/test/support/api/hunts";
+import {
+  createHuntDay,
+  inviteHunter,
+  removeInvitee,
+} from "@/test/support/api/hunts";
 
 import {
   type ClusterHunt,
@@ -235,9 +239,7 @@ describe("a participant removed through worker 0", () => {
       );
       cluster.redis.setMode(redisMode);
 
-      await organiser.api.delete(
-        `/hunt-days/${huntDayId}/invitations/${participant.id}`,
-      );
+      await removeInvitee(organiser, huntDayId, participant);
       await waitUntilPassing(() =>
         expect(client.eventNames).toContain("hunt:evicted"),
       );

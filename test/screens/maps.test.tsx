@@ -1,9 +1,7 @@
 import { act, screen } from "expo-router/testing-library";
 
 import { MINUTE_MS } from "@/lib/time";
-import { createFeature, saveFeatures } from "@/services/operations/features";
-import { createTerritory } from "@/services/operations/territories";
-import { SQUARE } from "@/test/support/api/territories";
+import { saveFeatures } from "@/services/operations/features";
 import { addMapRaster } from "@/test/support/mapRasters";
 import { createSignedInPhone } from "@/test/support/phone";
 import {
@@ -12,17 +10,13 @@ import {
   pressElement,
   renderApp,
 } from "@/test/support/renderApp";
+import { createLocalTerritory } from "@/test/support/territories";
 
 const OWN_POSITION = { lat: 46.005, lon: 5.02 };
 
 async function createTerritoryPhone() {
   const phone = await createSignedInPhone();
-  const territoryId = createTerritory(phone.session, "Le Grand Bois");
-  createFeature(phone.session, territoryId, {
-    type: "boundary",
-    name: "",
-    geometry: SQUARE,
-  });
+  const territoryId = createLocalTerritory(phone.session);
   return Object.assign(phone, { territoryId });
 }
 
@@ -44,7 +38,7 @@ test("the cadastre draws the operator's raster with its attribution", async () =
   expect(screen.getByText("© IGN")).toBeOnTheScreen();
 });
 
-test("a cadastre that is not configured says so", async () => {
+test("a cadastre that is not configured shows an explanation", async () => {
   await renderApp(await createTerritoryPhone(), "/map");
 
   await selectLayer("Cadastre");
@@ -152,7 +146,7 @@ test("the storage screen downloads a territory's map", async () => {
   expect(screen.getByText("Téléchargé · 2,0 Mo")).toBeOnTheScreen();
 });
 
-test("deleting an offline map asks first", async () => {
+test("deleting an offline map needs a confirmation", async () => {
   const phone = await createTerritoryPhone();
   await renderApp(phone, "/offline-maps");
   await pressButton(/^Télécharger la carte/);

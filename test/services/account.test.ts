@@ -4,6 +4,7 @@ import { importPhoto } from "@/services/photos/photoFiles";
 import { profilePull } from "@/services/sync/features/accounts";
 import { getDraft, saveDraft } from "@/stores/draftStore";
 import { PICKED_PHOTO } from "@/test/fakeAdapters/photoPicker";
+import { dropResponses } from "@/test/support/interceptors";
 import {
   advanceTime,
   createSignedInPhone,
@@ -16,16 +17,8 @@ jest.mock("@react-native-async-storage/async-storage", () =>
   ),
 );
 
-async function failDeletion(
-  phone: Phone,
-  { isDelivered }: { isDelivered: boolean },
-) {
-  phone.transport.interceptor = (_request, forwardRequest) => {
-    if (isDelivered) {
-      forwardRequest();
-    }
-    return null;
-  };
+async function failDeletion(phone: Phone, interceptor) {
+  phone.transport.interceptor = interceptor;
   await expect(deleteAccount(phone.session)).rejects.toThrow("Network Error");
   await advanceTime();
   phone.transport.interceptor = null;
@@ -46,7 +39,7 @@ test("deleteAccount deletes the database, files and drafts", async () => {
 
 test("a deletion whose response is lost deletes the database after a restart", async () => {
   const phone = await createSignedInPhone();
-  await failDeletion(phone, { isDelivered: true });
+  await failDeletion(phone, dropResponses);
 
   await phone.restartApp();
 
@@ -56,7 +49,7 @@ test("a deletion whose response is lost deletes the database after a restart", a
 test("a deletion that never reached the server keeps the sign-in", async () => {
   const phone = await createSignedInPhone();
 
-  await failDeletion(phone, { isDelivered: false });
+  await failDeletion(phone, () => null);
   await advanceTime(MINUTE_MS);
 
   expect(phone.session).not.toBeNull();
@@ -64,7 +57,7 @@ test("a deletion that never reached the server keeps the sign-in", async () => {
 
 test("an expiry after a failed deletion and a token refresh keeps the database", async () => {
   const phone = await createSignedInPhone();
-  await failDeletion(phone, { isDelivered: false });
+  await failDeletion(phone, () => null);
   await phone.session.tokens.refreshAccessToken();
 
   phone.server.accessTokens.clear();

@@ -18,6 +18,7 @@ import {
 } from "@/test/support/api/alerts";
 import { createAcceptedHuntDay, endHunt } from "@/test/support/api/hunts";
 import { buildFix } from "@/test/support/api/live";
+import { delayResponses, dropResponses } from "@/test/support/interceptors";
 import {
   createInviteePhone,
   createSharingPhone,
@@ -54,8 +55,7 @@ describe("sending", () => {
 
   test("an alert whose response is lost is stored once", async () => {
     const { phone, organiser, huntDayId } = await createInviteePhone();
-    phone.transport.interceptor = (_request, forwardRequest) =>
-      forwardRequest() && null;
+    phone.transport.interceptor = dropResponses;
 
     raiseAlert(phone.session, huntDayId, null);
     await advanceTime(12 * SECOND_MS);
@@ -155,12 +155,7 @@ describe("receiving in the foreground", () => {
 
   test("a slow pull keeps an alert that arrived during its request", async () => {
     const { phone, organiser, huntDayId } = await createInviteePhone();
-    phone.transport.interceptor = (_request, forwardRequest) => {
-      const response = forwardRequest();
-      return new Promise((resolve) =>
-        setTimeout(() => resolve(response), SECOND_MS),
-      );
-    };
+    phone.transport.interceptor = delayResponses(SECOND_MS);
     void phone.session.pulls.runPull(alertsPull);
     await advanceTime();
 
@@ -220,7 +215,7 @@ describe("receiving in the background", () => {
     expect(notifier.isNotificationVisible).toBe(true);
   });
 
-  test("the upload that learns of the end also learns of an alert", async () => {
+  test("an alert is notified after an upload that the ended hunt refuses", async () => {
     const { organiser, huntDayId, deliverPositions, notifier } =
       await createBackgroundPhone();
     await endHunt(organiser, huntDayId);

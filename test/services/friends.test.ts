@@ -9,7 +9,6 @@ import {
   sendFriendRequest,
   unblockHunter,
 } from "@/services/operations/friends";
-import { discardOutboxItem } from "@/services/sync/discardOutboxItem";
 import { getUserSummary } from "@/test/fakeServer/routes/accounts";
 import {
   blockUser,
@@ -17,6 +16,8 @@ import {
   requestFriendship,
 } from "@/test/support/api/friends";
 import type { ApiUser } from "@/test/support/apiUsers";
+import { dropWrites } from "@/test/support/interceptors";
+import { discardFirstItem } from "@/test/support/outbox";
 import { createServerUser, createSignedInPhone } from "@/test/support/phone";
 
 /** Returns a phone that went offline after pulling what `prepareServer` created. */
@@ -97,10 +98,7 @@ test("discarding an unsent request deletes it without a connection", async () =>
   const { phone, hunter, getState } = await createOfflinePhone();
   sendFriendRequest(phone.session, hunter);
 
-  discardOutboxItem(
-    phone.session,
-    getUnsentItems(phone.session.database)[0].id,
-  );
+  discardFirstItem(phone.session);
 
   expect(getState()).toBeUndefined();
 });
@@ -118,8 +116,7 @@ test("a pull deletes a friendship that the other hunter ended", async () => {
 test("a pull does not undo an unsent block", async () => {
   const { phone, hunter, getState } =
     await createOfflinePhone(createFriendship);
-  phone.transport.interceptor = ({ method }, forwardRequest) =>
-    method === "PUT" ? null : forwardRequest();
+  phone.transport.interceptor = dropWrites;
   blockHunter(phone.session, hunter);
 
   await phone.setConnected(true);

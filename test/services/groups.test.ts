@@ -5,7 +5,6 @@ import {
   getGroupMembers,
   getOwnGroups,
 } from "@/services/database/queries/groups";
-import { getUnsentItems } from "@/services/database/queries/outboxItems";
 import {
   approveMember,
   joinGroup,
@@ -14,7 +13,6 @@ import {
   setMemberRole,
 } from "@/services/operations/groupMembers";
 import * as operations from "@/services/operations/groups";
-import { discardOutboxItem } from "@/services/sync/discardOutboxItem";
 import {
   createGroupPull,
   groupsPull,
@@ -25,6 +23,8 @@ import {
   createGroup,
   requestMembership,
 } from "@/test/support/api/groups";
+import { dropWrites } from "@/test/support/interceptors";
+import { discardFirstItem } from "@/test/support/outbox";
 import {
   createServerUser,
   createSignedInPhone,
@@ -57,15 +57,6 @@ function getMemberNames(phone: Phone, groupId: string) {
   return getGroupMembers(phone.session.database, groupId, "active").map(
     (member) => member.displayName,
   );
-}
-
-function dropWriteRequests(phone: Phone) {
-  phone.transport.interceptor = ({ method }, forwardRequest) =>
-    method === "GET" ? forwardRequest() : null;
-}
-
-function discardFirstItem({ session }: Phone) {
-  discardOutboxItem(session, getUnsentItems(session.database)[0].id);
 }
 
 test("members are available offline, in alphabetical order", async () => {
@@ -157,7 +148,7 @@ test("an offline renaming keeps the approval that was turned on meanwhile", asyn
 
 test("pulls keep a group whose creation is unsent", async () => {
   const phone = await createSignedInPhone();
-  dropWriteRequests(phone);
+  phone.transport.interceptor = dropWrites;
   const groupId = operations.createGroup(phone.session, GROUP_VALUES);
 
   await phone.session.pulls.runPull(groupsPull);
@@ -171,7 +162,7 @@ test("discarding a creation deletes the group", async () => {
   await phone.setConnected(false);
   operations.createGroup(phone.session, GROUP_VALUES);
 
-  discardFirstItem(phone);
+  discardFirstItem(phone.session);
 
   expect(getOwnGroups(phone.session.database)).toEqual([]);
 });
@@ -190,7 +181,7 @@ test("creation is refused at the limit of groups", async () => {
 
 test("a pull does not restore a group whose deletion is unsent", async () => {
   const { phone, groupId } = await createOfflineAdmin();
-  dropWriteRequests(phone);
+  phone.transport.interceptor = dropWrites;
   operations.deleteGroup(
     phone.session,
     findGroup(phone.session.database, groupId),
@@ -232,7 +223,7 @@ test("the last admin cannot leave", async () => {
   );
 });
 
-test("an admin hands over and leaves while offline", async () => {
+test("an admin promotes a member and leaves while offline", async () => {
   const { phone, otherUser, groupId, member } = await createOfflineAdmin();
   setMemberRole(phone.session, member, "admin");
   leaveGroup(phone.session, groupId);
@@ -246,7 +237,7 @@ test("an admin hands over and leaves while offline", async () => {
 
 test("a pull does not restore a member whose removal is unsent", async () => {
   const { phone, groupId, member } = await createOfflineAdmin();
-  dropWriteRequests(phone);
+  phone.transport.interceptor = dropWrites;
   removeMember(phone.session, member);
 
   await phone.setConnected(true);
@@ -257,7 +248,7 @@ test("a pull does not restore a member whose removal is unsent", async () => {
 test("discarding a removal restores the member on the next pull", async () => {
   const { phone, groupId, member } = await createOfflineAdmin();
   removeMember(phone.session, member);
-  discardFirstItem(phone);
+  discardFirstItem(phone.session);
 
   await phone.setConnected(true);
 
@@ -280,7 +271,7 @@ test("a pull stores no member of a group that the user is leaving", async () => 
   const { phone, groupId, member } = await createOfflineAdmin();
   setMemberRole(phone.session, member, "admin");
   await phone.setConnected(true);
-  dropWriteRequests(phone);
+  phone.transport.interceptor = dropWrites;
   leaveGroup(phone.session, groupId);
 
   await phone.session.pulls.runPull(groupsPull);

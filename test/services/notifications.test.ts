@@ -5,6 +5,7 @@ import {
 import { markNotificationsRead } from "@/services/operations/notifications";
 import { notificationsPull } from "@/services/sync/features/notifications";
 import { addNotification } from "@/test/fakeServer/routes/notifications";
+import { dropWrites } from "@/test/support/interceptors";
 import { createSignedInPhone, type Phone } from "@/test/support/phone";
 
 async function receiveNotification(phone: Phone, values = {}) {
@@ -32,8 +33,7 @@ test("a notification read offline is marked on the server after reconnection", a
 
 test("a pull adds a notification without undoing an unsent read mark", async () => {
   const phone = await createSignedInPhone();
-  phone.transport.interceptor = ({ method }, forwardRequest) =>
-    method === "POST" ? null : forwardRequest();
+  phone.transport.interceptor = dropWrites;
   markNotificationsRead(phone.session, [(await receiveNotification(phone)).id]);
 
   await receiveNotification(phone);

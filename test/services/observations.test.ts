@@ -1,13 +1,13 @@
 import { MINUTE_MS } from "@/lib/time";
-import { isConfirmationRequired } from "@/lib/validation/observation";
 import { getObservations } from "@/services/database/queries/observations";
 import { getUnsentItems } from "@/services/database/queries/outboxItems";
 import { createObservation } from "@/services/operations/observations";
 import { importPhoto } from "@/services/photos/photoFiles";
-import { discardOutboxItem } from "@/services/sync/discardOutboxItem";
 import { observationsPull } from "@/services/sync/features/observations";
 import { PICKED_PHOTO } from "@/test/fakeAdapters/photoPicker";
 import { fetchOwnObservations } from "@/test/support/api/observations";
+import { dropWrites } from "@/test/support/interceptors";
+import { discardFirstItem } from "@/test/support/outbox";
 import { advanceTime, createSignedInPhone } from "@/test/support/phone";
 
 const VALUES = {
@@ -40,8 +40,7 @@ test("a lost response leaves one observation, one photo and no unsent item", asy
 
 test("a pull keeps an unsent observation", async () => {
   const phone = await createSignedInPhone();
-  phone.transport.interceptor = ({ method }, forwardRequest) =>
-    method === "POST" ? null : forwardRequest();
+  phone.transport.interceptor = dropWrites;
   createObservation(phone.session, VALUES);
 
   await phone.session.pulls.runPull(observationsPull);
@@ -68,27 +67,7 @@ test("discarding an unsent observation deletes its row", async () => {
   await phone.setConnected(false);
   createObservation(phone.session, VALUES);
 
-  discardOutboxItem(
-    phone.session,
-    getUnsentItems(phone.session.database)[0].id,
-  );
+  discardFirstItem(phone.session);
 
   expect(getObservations(phone.session.database)).toEqual([]);
 });
-
-test.each([
-  { accuracyM: 100, expected: false },
-  { accuracyM: 100.1, expected: true },
-])(
-  "isConfirmationRequired returns $expected for accuracyM $accuracyM",
-  ({ accuracyM, expected }) => {
-    expect(
-      isConfirmationRequired({
-        lat: 46,
-        lon: 5,
-        accuracyM,
-        isConfirmed: false,
-      }),
-    ).toBe(expected);
-  },
-);

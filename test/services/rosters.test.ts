@@ -8,7 +8,6 @@ import {
 } from "@/services/database/queries/briefings";
 import { getDrives } from "@/services/database/queries/drives";
 import { findHuntDay } from "@/services/database/queries/huntDays";
-import { getUnsentItems } from "@/services/database/queries/outboxItems";
 import {
   getGuests,
   getRollCall,
@@ -28,11 +27,15 @@ import {
   saveBriefing,
   updateRosterEntries,
 } from "@/services/operations/rosters";
-import { discardOutboxItem } from "@/services/sync/discardOutboxItem";
-import { createErrorResponse } from "@/test/fakeServer/fakeServer";
-import { createAcceptedHuntDay, createHuntDay } from "@/test/support/api/hunts";
+import {
+  createAcceptedHuntDay,
+  createHuntDay,
+  removeInvitee,
+} from "@/test/support/api/hunts";
 import * as rosterApi from "@/test/support/api/roster";
+import { failWrites } from "@/test/support/interceptors";
 import { createInviteePhone } from "@/test/support/liveHunt";
+import { discardFirstItem } from "@/test/support/outbox";
 import {
   advanceTime,
   createSignedInPhone,
@@ -115,9 +118,7 @@ test("a removed invitee's phone deletes the briefing", async () => {
     await createHunterPhone();
   await receiveBriefing();
 
-  await organiser.api.delete(
-    `/hunt-days/${huntDayId}/invitations/${phone.user.id}`,
-  );
+  await removeInvitee(organiser, huntDayId, phone.user);
   await runPulls(phone);
 
   expect(getBriefing()).toBeUndefined();
@@ -147,10 +148,7 @@ test("an unsent check-in survives a pull", async () => {
   const { phone, session, receiveStand, receiveBriefing, getAssignment } =
     await createHunterPhone();
   await receiveStand(3);
-  phone.transport.interceptor = ({ method }, forwardRequest) =>
-    method === "GET"
-      ? forwardRequest()
-      : createErrorResponse(503, "server_error");
+  phone.transport.interceptor = failWrites(503, "server_error");
   saveCheckIn(session, getAssignment(), true);
 
   await receiveBriefing();
@@ -165,7 +163,7 @@ test("a check-in discarded offline is no longer shown", async () => {
   await phone.setConnected(false);
   saveCheckIn(session, getAssignment(), true);
 
-  discardOutboxItem(session, getUnsentItems(session.database)[0].id);
+  discardFirstItem(session);
 
   expect(getAssignment().checkedInAt).toBeNull();
 });

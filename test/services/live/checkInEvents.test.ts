@@ -4,6 +4,7 @@ import { SECOND_MS } from "@/lib/time";
 import { rosterTables } from "@/services/database/queries/rosterTables";
 import { createRosterPull } from "@/services/sync/features/rosters/rosterPull";
 import { saveCheckIn } from "@/test/support/api/roster";
+import { delayResponses } from "@/test/support/interceptors";
 import { createSharingPhone } from "@/test/support/liveHunt";
 import { advanceTime } from "@/test/support/phone";
 
@@ -34,11 +35,7 @@ test("a check-in reaches the phone without a request", async () => {
 
 test("a roster response that predates a check-in does not delete it", async () => {
   const context = await createSharingPhone();
-  context.phone.transport.interceptor = async (_request, forwardRequest) => {
-    const response = forwardRequest();
-    await new Promise((resolve) => setTimeout(resolve, 5 * SECOND_MS));
-    return response;
-  };
+  context.phone.transport.interceptor = delayResponses(5 * SECOND_MS);
   void context.phone.session.pulls.runPull(createRosterPull(context.huntDayId));
   await advanceTime(SECOND_MS);
 

@@ -4,12 +4,13 @@ import { getUnsentItems } from "@/services/database/queries/outboxItems";
 import { findPosition } from "@/services/database/queries/positions";
 import { sendMessage } from "@/services/operations/live";
 import { reportAnimal } from "@/services/operations/reports";
-import { discardOutboxItem } from "@/services/sync/discardOutboxItem";
 import { createMessage, sendFix } from "@/test/support/api/live";
+import { dropResponses } from "@/test/support/interceptors";
 import {
   createInviteePhone,
   createSharingPhone,
 } from "@/test/support/liveHunt";
+import { discardFirstItem } from "@/test/support/outbox";
 import { advanceTime, type Phone } from "@/test/support/phone";
 
 function getChatTexts(phone: Phone, huntDayId: string) {
@@ -109,8 +110,7 @@ test("an older fix does not move a marker back", async () => {
 
 test("a report whose response is lost exists once on the server and in the chat", async () => {
   const { phone, huntDayId } = await createInviteePhone();
-  phone.transport.interceptor = (_request, forwardRequest) =>
-    forwardRequest() && null;
+  phone.transport.interceptor = dropResponses;
   reportAnimal(
     phone.session,
     huntDayId,
@@ -139,15 +139,12 @@ test("a message delayed by a coverage gap is listed where it arrived", async () 
   expect(getChatTexts(phone, huntDayId)).toEqual(["A", "Delayed"]);
 });
 
-test("a discarded message leaves the chat", async () => {
+test("a discarded message is removed from the chat", async () => {
   const { phone, huntDayId } = await createInviteePhone();
   await phone.setConnected(false);
   sendMessage(phone.session, huntDayId, "A");
 
-  discardOutboxItem(
-    phone.session,
-    getUnsentItems(phone.session.database)[0].id,
-  );
+  discardFirstItem(phone.session);
 
   expect(getChatTexts(phone, huntDayId)).toEqual([]);
 });

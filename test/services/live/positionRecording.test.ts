@@ -10,6 +10,7 @@ import {
   startLiveHunt,
 } from "@/test/support/api/hunts";
 import { fetchHistory } from "@/test/support/api/live";
+import { dropResponses } from "@/test/support/interceptors";
 import {
   createInviteePhone,
   createSharingPhone,
@@ -153,8 +154,7 @@ describe("uploading", () => {
     const { phone, deliverPositions, getServerFixes } =
       await createSharingPhone();
     phone.adapters.deviceMonitor.setForeground(false);
-    phone.transport.interceptor = (_request, forwardRequest) =>
-      forwardRequest() && null;
+    phone.transport.interceptor = dropResponses;
     await deliverPositions(1);
 
     phone.transport.interceptor = null;

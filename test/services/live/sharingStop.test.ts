@@ -6,6 +6,7 @@ import {
   createAcceptedHuntDay,
   createLiveHunt,
   endHunt,
+  removeInvitee,
 } from "@/test/support/api/hunts";
 import {
   createInviteePhone,
@@ -24,9 +25,7 @@ test.each([
   [
     "a removal",
     ({ phone, organiser, huntDayId }) =>
-      organiser.api.delete(
-        `/hunt-days/${huntDayId}/invitations/${phone.user.id}`,
-      ),
+      removeInvitee(organiser, huntDayId, phone.user),
   ],
   ["a sign-out", ({ phone }) => phone.services.authentication.signOut()],
 ])("%s stops the task", async (_name, runAction) => {
@@ -38,7 +37,7 @@ test.each([
   expect(context.locationTask.isStarted).toBe(false);
 });
 
-test("a phone in the background learns of the end from its upload, and drops its buffer", async () => {
+test("in the background, an upload after the end stops the task and clears the buffer", async () => {
   const { phone, organiser, huntDayId, locationTask, deliverPositions } =
     await createSharingPhone();
   phone.adapters.deviceMonitor.setForeground(false);
@@ -50,13 +49,11 @@ test("a phone in the background learns of the end from its upload, and drops its
   expect(getBufferedFixes(phone)).toEqual([]);
 });
 
-test("a phone in the background learns of its removal from its upload", async () => {
+test("in the background, an upload after a removal stops the task", async () => {
   const { phone, organiser, huntDayId, locationTask, deliverPositions } =
     await createSharingPhone();
   phone.adapters.deviceMonitor.setForeground(false);
-  await organiser.api.delete(
-    `/hunt-days/${huntDayId}/invitations/${phone.user.id}`,
-  );
+  await removeInvitee(organiser, huntDayId, phone.user);
 
   await deliverPositions(1);
 

@@ -113,7 +113,7 @@ test("queuing a layer that is downloading adds no second map", async () => {
   expect(phone.getDownload().id).toBe(id);
 });
 
-test("a territory that leaves the phone takes its tiles with it", async () => {
+test("a deleted territory's tiles and pack are deleted", async () => {
   const phone = await createMapPhone();
   await phone.downloadLayer();
 

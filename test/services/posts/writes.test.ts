@@ -16,11 +16,12 @@ import {
   updatePost,
 } from "@/services/operations/posts";
 import { importPhoto } from "@/services/photos/photoFiles";
-import { discardOutboxItem } from "@/services/sync/discardOutboxItem";
 import { createFeedPull } from "@/services/sync/features/posts/feedPulls";
 import { createPostPull } from "@/services/sync/features/posts/postPull";
 import { PICKED_PHOTO } from "@/test/fakeAdapters/photoPicker";
 import { createErrorResponse } from "@/test/fakeServer/fakeServer";
+import { dropWrites } from "@/test/support/interceptors";
+import { discardFirstItem } from "@/test/support/outbox";
 import {
   advanceTime,
   createSignedInPhone,
@@ -36,10 +37,6 @@ const VALUES: PostFormValues = {
 
 function getServerRows(phone: Phone, tableName: string) {
   return [...phone.server.getTable(tableName).values()];
-}
-
-function dropWrites({ method }, forwardRequest) {
-  return method === "GET" ? forwardRequest() : null;
 }
 
 function dropPostResponses({ path }, forwardRequest) {
@@ -180,7 +177,7 @@ test("discarding a deletion restores the post offline", async () => {
   await phone.setConnected(false);
   deletePost(session, findVisiblePost(database, postId));
 
-  discardOutboxItem(session, getUnsentItems(database)[0].id);
+  discardFirstItem(session);
 
   expect(findVisiblePost(database, postId)).toMatchObject(VALUES);
 });

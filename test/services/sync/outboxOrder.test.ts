@@ -1,7 +1,8 @@
+import { HOUR_MS } from "@/lib/time";
 import { getUnsentItems } from "@/services/database/queries/outboxItems";
-import { discardOutboxItem } from "@/services/sync/discardOutboxItem";
 import { createErrorResponse } from "@/test/fakeServer/fakeServer";
 import { createNotePhone } from "@/test/support/notes";
+import { discardFirstItem } from "@/test/support/outbox";
 import { advanceTime } from "@/test/support/phone";
 
 const REFUSAL = createErrorResponse(400, "bad_request");
@@ -61,7 +62,7 @@ test("a default item in backoff does not delay a live item", async () => {
   expect(receivedNotes).toEqual(["report"]);
 });
 
-test("a live item's parent overtakes a default item in backoff", async () => {
+test("a live item's parent is sent before a default item in backoff", async () => {
   const { enqueueNote, receivedNotes, faults } = await createNotePhone();
   faults.set("photo", null);
 
@@ -73,7 +74,7 @@ test("a live item's parent overtakes a default item in backoff", async () => {
   expect(receivedNotes).toEqual(["hunt", "report"]);
 });
 
-test("an emergency item goes before everything except its parent's creation", async () => {
+test("an emergency item is sent before everything except its parent's creation", async () => {
   const { phone, enqueueNote, receivedNotes } = await createNotePhone();
   await phone.setConnected(false);
   enqueueNote("post");
@@ -92,7 +93,7 @@ test("the child of a failed creation waits without using an attempt", async () =
 
   enqueueNote("parent");
   enqueueNote("child", { parentKeys: ["parent"] });
-  await advanceTime(3_600_000);
+  await advanceTime(HOUR_MS);
 
   expect(getUnsentItems(phone.session.database)[1]).toMatchObject({
     summary: "child",
@@ -132,10 +133,7 @@ test("discarding a creation reverts its descendants, newest first", async () => 
   enqueueNote("grandchild", { parentKeys: ["child"] });
   enqueueNote("unrelated");
 
-  discardOutboxItem(
-    phone.session,
-    getUnsentItems(phone.session.database)[0].id,
-  );
+  discardFirstItem(phone.session);
 
   expect(revertedNotes).toEqual(["grandchild", "child", "parent"]);
 });

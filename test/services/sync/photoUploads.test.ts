@@ -1,9 +1,8 @@
 import { MINUTE_MS } from "@/lib/time";
-import { getUnsentItems } from "@/services/database/queries/outboxItems";
 import { updateProfile } from "@/services/operations/profile";
 import { importPhoto } from "@/services/photos/photoFiles";
-import { discardOutboxItem } from "@/services/sync/discardOutboxItem";
 import { PICKED_PHOTO } from "@/test/fakeAdapters/photoPicker";
+import { discardFirstItem } from "@/test/support/outbox";
 import { advanceTime, createSignedInPhone } from "@/test/support/phone";
 
 async function queueProfilePhoto(phone) {
@@ -44,10 +43,7 @@ test("discarding an item deletes its unsent photo", async () => {
   await phone.setConnected(false);
   await queueProfilePhoto(phone);
 
-  discardOutboxItem(
-    phone.session,
-    getUnsentItems(phone.session.database)[0].id,
-  );
+  discardFirstItem(phone.session);
   await advanceTime();
 
   expect(phone.adapters.fileStore.files.size).toBe(0);
@@ -58,7 +54,7 @@ test("an item discarded during its photo's upload is not sent", async () => {
   const { session } = phone;
   phone.transport.interceptor = ({ path }, forwardRequest) => {
     if (path === "/media") {
-      discardOutboxItem(session, getUnsentItems(session.database)[0].id);
+      discardFirstItem(session);
     }
     return forwardRequest();
   };

@@ -1,20 +1,17 @@
 import { HOUR_MS, MINUTE_MS } from "@/lib/time";
 import { createLiveQuery } from "@/services/database/liveQuery";
 import { markPullCompleted } from "@/services/database/queries/completedPulls";
-import { getUnsentItems } from "@/services/database/queries/outboxItems";
 import { getProfile } from "@/services/database/queries/users";
 import { updateProfile } from "@/services/operations/profile";
-import { discardOutboxItem } from "@/services/sync/discardOutboxItem";
 import { profilePull } from "@/services/sync/features/accounts";
 import { createErrorResponse } from "@/test/fakeServer/fakeServer";
+import { failWrites } from "@/test/support/interceptors";
+import { discardFirstItem } from "@/test/support/outbox";
 import { advanceTime, createSignedInPhone } from "@/test/support/phone";
 
 async function createPhoneWithFailedEdit() {
   const phone = await createSignedInPhone();
-  phone.transport.interceptor = ({ method }, forwardRequest) =>
-    method === "PATCH"
-      ? createErrorResponse(422, "invalid_input")
-      : forwardRequest();
+  phone.transport.interceptor = failWrites(422, "invalid_input");
   updateProfile(phone.session, { displayName: "Local name" });
   await advanceTime();
   return phone;
@@ -31,7 +28,7 @@ test("a pull keeps a row that has an outbox item", async () => {
 test("discarding an edit restores the server's version", async () => {
   const { session, user } = await createPhoneWithFailedEdit();
 
-  discardOutboxItem(session, getUnsentItems(session.database)[0].id);
+  discardFirstItem(session);
   await advanceTime();
 
   expect(getProfile(session.database).displayName).toBe(user.displayName);

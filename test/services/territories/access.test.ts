@@ -2,22 +2,22 @@ import { HOUR_MS, MINUTE_MS } from "@/lib/time";
 import { getFeatures } from "@/services/database/queries/features";
 import { getUnsentItems } from "@/services/database/queries/outboxItems";
 import { getTerritories } from "@/services/database/queries/territories";
-import { createFeature } from "@/services/operations/features";
 import { answerInvitation } from "@/services/operations/invitations";
 import {
   createTerritory,
   removeTerritory,
 } from "@/services/operations/territories";
 import { territoriesPull } from "@/services/sync/features/territories";
-import { createErrorResponse } from "@/test/fakeServer/fakeServer";
 import { createHuntDay, startLiveHunt } from "@/test/support/api/hunts";
 import * as api from "@/test/support/api/territories";
+import { failWrites } from "@/test/support/interceptors";
 import {
   advanceTime,
   createServerUser,
   createSignedInPhone,
   type Phone,
 } from "@/test/support/phone";
+import { createLocalTerritory } from "@/test/support/territories";
 
 function getRoles({ session }: Phone) {
   return getTerritories(session.database).map(({ role }) => role);
@@ -47,12 +47,7 @@ async function createGuestPhone() {
 test("a territory and its feature created offline are sent after a restart", async () => {
   const phone = await createSignedInPhone();
   await phone.setConnected(false);
-  const territoryId = createTerritory(phone.session, "Le Grand Bois");
-  createFeature(phone.session, territoryId, {
-    type: "boundary",
-    name: "",
-    geometry: api.SQUARE,
-  });
+  createLocalTerritory(phone.session);
 
   await phone.restartApp();
   await phone.setConnected(true);
@@ -65,10 +60,7 @@ test("a pull does not restore a territory whose deletion is unsent", async () =>
   const phone = await createSignedInPhone();
   createTerritory(phone.session, "Le Grand Bois");
   await advanceTime();
-  phone.transport.interceptor = ({ method }, forwardRequest) =>
-    method === "DELETE"
-      ? createErrorResponse(503, "server_error")
-      : forwardRequest();
+  phone.transport.interceptor = failWrites(503, "server_error");
   removeTerritory(phone.session, getTerritories(phone.session.database)[0]);
 
   await phone.session.pulls.runPull(territoriesPull);

@@ -13,10 +13,10 @@ import {
   saveFeatures,
   updateFeature,
 } from "@/services/operations/features";
-import { discardOutboxItem } from "@/services/sync/discardOutboxItem";
 import { territoriesPull } from "@/services/sync/features/territories";
 import { createFakeServer } from "@/test/fakeServer/createFakeServer";
 import * as api from "@/test/support/api/territories";
+import { discardFirstItem } from "@/test/support/outbox";
 import {
   advanceTime,
   createPhone,
@@ -59,10 +59,6 @@ function renameFeature(phone: Phone, featureId: string, name: string) {
 
 function pullTerritories({ session }: Phone) {
   return session.pulls.runPull(territoriesPull);
-}
-
-function discardFirstItem({ session }: Phone) {
-  discardOutboxItem(session, getUnsentItems(session.database)[0].id);
 }
 
 /** Runs `action` while the device clock, but not the server's, is off by `skewMs`. */
@@ -161,7 +157,7 @@ test("discarding an edit restores the server's version", async () => {
   await phone.setConnected(false);
   renameFeature(phone, featureId, "Discarded");
 
-  discardFirstItem(phone);
+  discardFirstItem(phone.session);
   await phone.setConnected(true);
 
   expect(getStoredFeature(phone, featureId).name).toBe("Original");
@@ -173,7 +169,7 @@ test("discarding a creation deletes the feature and its later edits", async () =
   const featureId = createFeature(phone.session, territoryId, DRIVE);
   renameFeature(phone, featureId, "Edited");
 
-  discardFirstItem(phone);
+  discardFirstItem(phone.session);
 
   expect(getStoredFeature(phone, featureId)).toBeUndefined();
 });

@@ -33,6 +33,16 @@ export function inviteHunter(
   });
 }
 
+export function removeInvitee(
+  organiser: ApiUser,
+  huntDayId: string,
+  invitee: ApiUser,
+) {
+  return organiser.api.delete(
+    `/hunt-days/${huntDayId}/invitations/${invitee.id}`,
+  );
+}
+
 /** The status "requested" asks to take part. */
 export function answerInvitation(
   invitee: ApiUser,

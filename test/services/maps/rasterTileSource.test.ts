@@ -1,94 +1,15 @@
-import { getBoundsCenter } from "@/lib/geometry/bounds";
-import type { BaseLayer } from "@/lib/maps/baseLayers";
 import { getRegionBounds } from "@/lib/maps/offlineRegions";
 import { MINUTE_MS, SECOND_MS } from "@/lib/time";
-import { getMapTiles } from "@/services/maps/mapTiles";
-import { advanceTime, type Phone } from "@/test/support/phone";
+import { advanceTime } from "@/test/support/phone";
 
-import { createMapPhone, SQUARE_BOUNDS, SQUARE_TILE_COUNT } from "./support";
+import {
+  createMapPhone,
+  getSquareTiles,
+  SQUARE_BOUNDS,
+  SQUARE_TILE_COUNT,
+} from "./support";
 
-const OUTDOORS_STYLE_URL = "mapbox://styles/mapbox/outdoors-v12";
 const CENTER_TILE = "16/33679/23313";
-
-function getSquareTiles(
-  phone: Phone,
-  { layer = "topographic" as BaseLayer, zoom = 15, isOffline = false },
-) {
-  return getMapTiles(phone.session, {
-    layer,
-    isOffline,
-    viewport: {
-      center: getBoundsCenter(SQUARE_BOUNDS),
-      zoom,
-      bounds: SQUARE_BOUNDS,
-    },
-  });
-}
-
-describe("the Mapbox TileSource", () => {
-  test("asks for a pack of zoom 12 to 16 over the padded bounds", async () => {
-    const phone = await createMapPhone();
-
-    await phone.downloadLayer("relief");
-
-    expect([...phone.adapters.mapboxPacks.packs.values()]).toEqual([
-      {
-        name: phone.getDownload().id,
-        style: {
-          url: OUTDOORS_STYLE_URL,
-          hillshadeTileset: "mapbox://mapbox.mapbox-terrain-dem-v1",
-        },
-        bounds: getRegionBounds(SQUARE_BOUNDS),
-        minZoom: 12,
-        maxZoom: 16,
-      },
-    ]);
-  });
-
-  test("does not count 0 of 0 resources as complete", async () => {
-    const phone = await createMapPhone();
-    phone.adapters.mapboxPacks.isInstant = false;
-    await phone.downloadLayer("satellite");
-
-    phone.adapters.mapboxPacks.listeners.onProgress({
-      completedResourceCount: 0,
-      requiredResourceCount: 0,
-      byteCount: 0,
-    });
-    await advanceTime();
-
-    expect(phone.getDownload().state).toBe("queued");
-  });
-
-  test("fails a pack that never reports progress", async () => {
-    const phone = await createMapPhone();
-    phone.adapters.mapboxPacks.isInstant = false;
-
-    await phone.downloadLayer("satellite");
-    await advanceTime(10 * MINUTE_MS);
-
-    expect(phone.getDownload()).toMatchObject({
-      state: "failed",
-      errorCode: "tiles_unreachable",
-    });
-  });
-
-  test("draws offline a style that a pack holds", async () => {
-    const phone = await createMapPhone();
-
-    await phone.downloadLayer();
-
-    expect(getSquareTiles(phone, { isOffline: true }).mapboxStyle).toEqual({
-      url: OUTDOORS_STYLE_URL,
-    });
-  });
-
-  test("draws no style offline without a pack", async () => {
-    const phone = await createMapPhone();
-
-    expect(getSquareTiles(phone, { isOffline: true }).mapboxStyle).toBeNull();
-  });
-});
 
 describe("the raster TileSource", () => {
   test("fetches each tile of zoom 12 to 16 once", async () => {
@@ -271,46 +192,3 @@ describe("the raster TileSource", () => {
     });
   });
 });
-
-test.each([
-  { layer: "satellite", isOffline: true, expectedLayer: "topographic" },
-  { layer: "satellite", isOffline: false, expectedLayer: null },
-  { layer: "topographic", isOffline: true, expectedLayer: null },
-] as const)(
-  "the fallback for $layer is $expectedLayer when isOffline is $isOffline",
-  async ({ expectedLayer, ...view }) => {
-    const phone = await createMapPhone();
-
-    await phone.downloadLayer("topographic");
-
-    expect(getSquareTiles(phone, view).fallbackLayer).toBe(expectedLayer);
-  },
-);
-
-test("offline, a layer that is not downloaded draws the tiles of its fallback", async () => {
-  const phone = await createMapPhone();
-
-  await phone.downloadLayer("topographic");
-
-  expect(
-    getSquareTiles(phone, { layer: "satellite", isOffline: true }),
-  ).toEqual({
-    ...getSquareTiles(phone, { layer: "topographic", isOffline: true }),
-    fallbackLayer: "topographic",
-  });
-});
-
-test.each([
-  { zoom: 11, isOffline: true, expected: true },
-  { zoom: 12, isOffline: true, expected: false },
-  { zoom: 11, isOffline: false, expected: false },
-])(
-  "isBelowStoredZoom is $expected at zoom $zoom when isOffline is $isOffline",
-  async ({ expected, ...view }) => {
-    const phone = await createMapPhone();
-
-    await phone.downloadLayer();
-
-    expect(getSquareTiles(phone, view).isBelowStoredZoom).toBe(expected);
-  },
-);
