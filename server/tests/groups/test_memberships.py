@@ -161,7 +161,7 @@ def test_last_admin_cannot_be_demoted(client):
     assert set_member_role(client, group.owner, group, group.owner_id, "member").json["code"] == "last_group_admin"
 
 
-def test_promoted_member_succeeds_departing_owner(client):
+def test_promoted_member_becomes_owner_when_owner_leaves(client):
     member = GroupMemberFactory()
     group = member.group
     set_member_role(client, group.owner, group, member.user_id, "admin")
@@ -201,7 +201,7 @@ def test_concurrent_removals_or_demotions_keep_one_admin(app, method, is_mutual,
     assert count_rows(GroupMember, GroupMember.role == GroupRole.ADMIN) == 1
 
 
-def test_leave_all_groups_hands_over_to_earliest_member(app):
+def test_leave_all_groups_transfers_ownership_to_earliest_member(app):
     earliest_member = GroupMemberFactory()
     group = GroupMemberFactory(group=earliest_member.group).group
 

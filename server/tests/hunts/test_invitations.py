@@ -1,4 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 from uuid import uuid4
 
@@ -10,6 +9,7 @@ from tests.factories.accounts import UserFactory
 from tests.factories.friends import BlockFactory
 from tests.factories.hunts import HuntDayFactory, InvitationFactory
 from tests.support.authentication import create_auth_headers
+from tests.support.concurrency import post_concurrently
 from tests.support.database import count_rows, reload_row
 from tests.support.hunts import get_notification_kinds, post_invitation
 
@@ -92,10 +92,7 @@ def test_concurrent_invitations_respect_participant_limit(app, monkeypatch):
     headers = create_auth_headers(hunt_day.organiser)
     bodies = [{"huntDayId": hunt_day.id, "userId": user.id} for user in UserFactory.create_batch(4)]
 
-    with ThreadPoolExecutor() as executor:
-        responses = executor.map(
-            lambda body: app.test_client().post("/invitations", json=body, headers=headers), bodies
-        )
+    responses = post_concurrently(app, "/invitations", bodies, headers)
 
     assert sorted(response.status_code for response in responses) == [201, 201, 422, 422]
 

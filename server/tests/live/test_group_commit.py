@@ -1,3 +1,4 @@
+import time
 from concurrent.futures import ThreadPoolExecutor, wait
 from datetime import UTC, datetime
 from functools import partial
@@ -15,6 +16,7 @@ from tests.support.database import record_statements, session
 
 GROUP_SIZE = 2
 TIMEOUT_S = 10
+POLL_INTERVAL_S = 0.001
 
 
 @pytest.fixture
@@ -26,7 +28,7 @@ def wait_for_full_group(monkeypatch):
 
         def commit_full_group(group):
             while len(group.items) < GROUP_SIZE:
-                pass
+                time.sleep(POLL_INTERVAL_S)
             commit_group(group)
 
         monkeypatch.setattr(committer, "commit_group", commit_full_group)

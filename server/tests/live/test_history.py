@@ -4,14 +4,8 @@ from layon.hunts.models import HuntState, InvitationStatus
 from tests.factories.accounts import UserFactory
 from tests.factories.hunts import HuntDayFactory, InvitationFactory
 from tests.factories.live import AnimalReportFactory, LiveMessageFactory, PositionFixFactory
-from tests.support.authentication import create_auth_headers
 from tests.support.database import record_statements
-from tests.support.live import post_message, post_report
-
-
-def fetch_history(client, hunt_day, after_revision=0):
-    path = f"/hunt-days/{hunt_day.id}/history?afterRevision={after_revision}"
-    return client.get(path, headers=create_auth_headers(hunt_day.organiser)).json
+from tests.support.live import fetch_history, post_message, post_report
 
 
 def test_history_returns_entries_after_the_revision(client, hunt_day):

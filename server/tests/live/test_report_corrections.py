@@ -6,7 +6,7 @@ from layon.hunts.models import InvitationStatus
 from tests.factories.accounts import UserFactory
 from tests.factories.hunts import InvitationFactory
 from tests.support.authentication import create_auth_headers
-from tests.support.live import build_report, get_received_payloads, post_report
+from tests.support.live import build_report, fetch_history, get_received_payloads, post_report
 
 
 def add_participant(hunt_day):
@@ -25,11 +25,6 @@ def put_search_outcome(client, user, report, outcome="found"):
 
 def delete_report(client, user, report):
     return client.delete(f"/reports/{report['id']}", headers=create_auth_headers(user))
-
-
-def get_history_reports(client, hunt_day, after_revision=0):
-    path = f"/hunt-days/{hunt_day.id}/history?afterRevision={after_revision}"
-    return client.get(path, headers=create_auth_headers(hunt_day.organiser)).json["reports"]
 
 
 @pytest.mark.parametrize("change_report", [put_correction, delete_report])
@@ -94,7 +89,7 @@ def test_history_returns_tombstone_without_position_or_note(client, hunt_day):
 
     delete_report(client, hunt_day.organiser, report)
 
-    [tombstone] = get_history_reports(client, hunt_day, report["revision"])
+    [tombstone] = fetch_history(client, hunt_day, report["revision"])["reports"]
     assert (tombstone["isDeleted"], tombstone["lat"], tombstone["note"]) == (True, 0, None)
 
 

@@ -1,4 +1,4 @@
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 from uuid import uuid4
 
 import pytest
@@ -10,6 +10,7 @@ from tests.factories.base import CURRENT_TIME
 from tests.factories.friends import BlockFactory
 from tests.factories.posts import ContentFlagFactory, PostFactory
 from tests.support.authentication import create_auth_headers
+from tests.support.concurrency import run_concurrently
 from tests.support.database import count_rows, reload_row
 
 
@@ -33,8 +34,9 @@ def test_three_concurrent_flags_hide_a_post(app):
     body = {"subjectType": "post", "subjectId": post.id}
     headers_per_user = [create_auth_headers(user) for user in UserFactory.create_batch(3)]
 
-    with ThreadPoolExecutor() as pool:
-        list(pool.map(lambda headers: app.test_client().post("/flags", json=body, headers=headers), headers_per_user))
+    run_concurrently(
+        *(partial(app.test_client().post, "/flags", json=body, headers=headers) for headers in headers_per_user)
+    )
 
     assert reload_row(post).state is PostState.UNDER_REVIEW
 

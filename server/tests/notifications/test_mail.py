@@ -1,6 +1,5 @@
 import smtplib
 import ssl
-from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
 from datetime import UTC, datetime, timedelta
 from threading import Thread
@@ -21,6 +20,7 @@ from tests.factories.friends import BlockFactory
 from tests.factories.hunts import InvitationFactory
 from tests.factories.notifications import NotificationFactory
 from tests.support.authentication import create_auth_headers
+from tests.support.concurrency import run_concurrently
 from tests.support.database import count_rows
 from tests.support.smtp import SMTP_HOST, RecordingSmtpServer, create_certificate_pem
 
@@ -162,7 +162,7 @@ def test_server_without_mail_settings_queues_no_mail(app):
     assert count_rows(Notification, Notification.is_mail_pending) == 0
 
 
-def test_periodic_task_sends_once_what_broker_outage_left(client, smtp_server):
+def test_periodic_task_sends_mail_once_after_broker_outage(client, smtp_server):
     invitation = InvitationFactory()
     headers = create_auth_headers(invitation.hunt_day.organiser)
     with patch.object(send_pending_mail, "delay", side_effect=OperationalError("Redis is down")):
@@ -178,8 +178,7 @@ def test_periodic_task_sends_once_what_broker_outage_left(client, smtp_server):
 def test_concurrent_workers_send_each_mail_once(smtp_server):
     expected_recipients = [create_pending_mail().user.email for _ in range(6)]
 
-    with ThreadPoolExecutor() as executor:
-        list(executor.map(lambda _: send_pending_mail(), range(3)))
+    run_concurrently(*[send_pending_mail] * 3)
 
     assert sorted(get_recipients(smtp_server)) == sorted(expected_recipients)
 
@@ -210,9 +209,9 @@ def test_untrusted_certificate_is_refused(smtp_server, monkeypatch):
         send_pending_mail()
 
 
-def test_silent_server_causes_timeout(smtp_server, monkeypatch):
+def test_unresponsive_server_causes_timeout(smtp_server, monkeypatch):
     create_pending_mail()
-    smtp_server.is_silent = True
+    smtp_server.is_unresponsive = True
     monkeypatch.setattr("layon.core.mail.SMTP_TIMEOUT_S", 0.05)
 
     with pytest.raises(smtplib.SMTPServerDisconnected, match="timed out"):

@@ -21,6 +21,7 @@ from tests.support.authentication import create_auth_headers
 from tests.support.concurrency import run_concurrently
 from tests.support.database import count_rows, reload_row
 from tests.support.images import upload_media
+from tests.support.live import fetch_history
 
 
 def delete_account(client, user):
@@ -33,8 +34,7 @@ def get_notification_kinds(client, user):
 
 def fetch_changed_report(client, hunt_day):
     """Return the one report that a phone at revision 1 receives."""
-    path = f"/hunt-days/{hunt_day.id}/history?afterRevision=1"
-    [report] = client.get(path, headers=create_auth_headers(hunt_day.organiser)).json["reports"]
+    [report] = fetch_history(client, hunt_day, after_revision=1)["reports"]
     return report
 
 

@@ -36,7 +36,7 @@ def test_comment_length_counts_code_points(client, length, expected_status):
     assert create_comment(client, UserFactory(), PostFactory(), text="🐗" * length).status_code == expected_status
 
 
-def test_post_takes_500_comments(client):
+def test_post_has_at_most_500_comments(client):
     post = PostFactory()
     values = {"post_id": post.id, "author_id": post.author_id, "text": "Bravo", "created_at": post.created_at}
     session.execute(insert(Comment), [{"id": uuid4(), **values} for _ in range(MAX_COMMENT_COUNT - 1)])
@@ -61,7 +61,7 @@ def test_replayed_comment_is_not_restored(client):
 
 
 @pytest.mark.parametrize("user_path", ["author", "post.author", "post.group.owner"])
-def test_comment_is_deleted_by(client, user_path):
+def test_comment_is_deleted_by_its_author_the_post_author_or_a_group_admin(client, user_path):
     comment = CommentFactory(post__group=GroupFactory())
 
     delete_comment(client, attrgetter(user_path)(comment), comment)

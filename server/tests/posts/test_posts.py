@@ -162,7 +162,7 @@ def test_delete_returns_404_for_admin_of_another_group(client):
 
 
 @pytest.mark.parametrize(("is_liked", "expected_like_count"), [(True, 1), (False, 0)])
-def test_like_states_the_target(client, is_liked, expected_like_count):
+def test_like_is_set_to_is_liked_rather_than_toggled(client, is_liked, expected_like_count):
     like = LikeFactory()
 
     client.put(f"/posts/{like.post_id}/like", json={"isLiked": is_liked}, headers=create_auth_headers(like.user))

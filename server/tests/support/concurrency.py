@@ -1,4 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 from threading import Barrier
 
 
@@ -12,3 +13,7 @@ def run_concurrently(*functions):
 
     with ThreadPoolExecutor(len(functions)) as executor:
         return list(executor.map(run_function, functions))
+
+
+def post_concurrently(app, path, bodies, headers):
+    return run_concurrently(*(partial(app.test_client().post, path, json=body, headers=headers) for body in bodies))

@@ -44,6 +44,11 @@ def post_report(client, hunt_day, **overrides):
     )
 
 
+def fetch_history(client, hunt_day, after_revision=0):
+    path = f"/hunt-days/{hunt_day.id}/history?afterRevision={after_revision}"
+    return client.get(path, headers=create_auth_headers(hunt_day.organiser)).json
+
+
 def get_received_payloads(socket, event_name):
     events = [event for event in socket.get_received() if event["name"] == event_name]
     # The test client wraps the payload in a list, except for the event named "message".

@@ -30,7 +30,7 @@ def create_certificate_pem():
 class SmtpHandler(BaseRequestHandler):
     def handle(self):
         self.reader = self.request.makefile("rb")
-        if self.server.is_silent:
+        if self.server.is_unresponsive:
             self.reader.read()
             return
         self.send_reply(220)
@@ -72,4 +72,4 @@ class RecordingSmtpServer(ThreadingTCPServer):
         self.tls_context.load_cert_chain(certificate_path)
         self.messages = []
         self.refusal_codes = {}
-        self.is_silent = False
+        self.is_unresponsive = False

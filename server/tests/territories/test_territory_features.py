@@ -1,7 +1,6 @@
 import json
 import math
 import random
-from concurrent.futures import ThreadPoolExecutor
 from itertools import permutations
 from pathlib import Path
 
@@ -11,6 +10,7 @@ from layon.territories import features
 from layon.territories.models import Feature
 from tests.factories.territories import POINT, FeatureFactory, TerritoryFactory, TerritoryShareFactory
 from tests.support.authentication import create_auth_headers
+from tests.support.concurrency import post_concurrently
 from tests.support.database import count_rows, record_statements, reload_row
 from tests.support.territories import build_feature, create_timestamp, get_feature_page, post_feature
 
@@ -50,7 +50,7 @@ def test_geometry_validation_matches_shared_vector(client, territory, vector):
 
 
 @pytest.mark.parametrize(("vertex_count", "expected_code"), [(10_000, None), (10_001, "too_many_vertices")])
-def test_vertex_limit(client, territory, vertex_count, expected_code):
+def test_feature_has_at_most_10000_vertices(client, territory, vertex_count, expected_code):
     response = post_feature(client, territory, build_feature(geometry=build_circle(vertex_count)))
 
     assert response.json.get("code") == expected_code
@@ -188,10 +188,7 @@ def test_concurrent_writes_get_distinct_revisions(app, client, territory):
     headers = create_auth_headers(territory.owner)
     bodies = [build_feature(territoryId=territory.id) for _ in range(4)] * 2
 
-    with ThreadPoolExecutor(4) as executor:
-        responses = list(
-            executor.map(lambda body: app.test_client().post("/features", json=body, headers=headers), bodies)
-        )
+    responses = post_concurrently(app, "/features", bodies, headers)
 
     assert sorted(response.status_code for response in responses) == [200] * 4 + [201] * 4
     assert get_feature_page(client, territory).json["revision"] == 4
