@@ -1,8 +1,7 @@
 import type { Position } from "geojson";
 
-import { toCoordinate } from "@/lib/geometry/positions";
 import type { Bounds } from "@/lib/geometry/types";
-import { containsBounds, getPointBounds } from "@/lib/maps/boundsRelations";
+import { isInBounds } from "@/lib/maps/boundsRelations";
 
 import type { Drawing, VertexAddress } from "./drawing";
 
@@ -34,10 +33,6 @@ export function isSelectedVertex(
   return (
     selection?.ringIndex === ringIndex && selection.vertexIndex === vertexIndex
   );
-}
-
-export function isInBounds(position: Position, bounds: Bounds): boolean {
-  return containsBounds(bounds, getPointBounds(toCoordinate(position)));
 }
 
 /** Returns the on-screen distance as a fraction of the view's width. */

@@ -2,6 +2,7 @@ import type { Position } from "geojson";
 import proj4 from "proj4";
 
 import type { Bounds } from "../geometry/types";
+import { isInBounds } from "../maps/boundsRelations";
 import { MapFileError } from "./errors";
 
 interface Projection {
@@ -62,10 +63,8 @@ export function createPositionConverter(crsName: string): PositionConverter {
   }
 
   const converter = proj4(projection.definition, "WGS84");
-  const { west, south, east, north } = projection.bounds;
   return (position) => {
-    const [lon, lat] = converter.forward(position);
-    const isInside = lon >= west && lon <= east && lat >= south && lat <= north;
-    return isInside ? [lon, lat] : null;
+    const wgs84Position = converter.forward(position);
+    return isInBounds(wgs84Position, projection.bounds) ? wgs84Position : null;
   };
 }

@@ -1,3 +1,6 @@
+import type { Position } from "geojson";
+
+import { toCoordinate } from "@/lib/geometry/positions";
 import type { Bounds, Coordinate } from "@/lib/geometry/types";
 
 export function getPointBounds({ lat, lon }: Coordinate): Bounds {
@@ -11,6 +14,10 @@ export function containsBounds(outer: Bounds, inner: Bounds): boolean {
     outer.east >= inner.east &&
     outer.north >= inner.north
   );
+}
+
+export function isInBounds(position: Position, bounds: Bounds): boolean {
+  return containsBounds(bounds, getPointBounds(toCoordinate(position)));
 }
 
 /** Returns null if `first` and `second` do not overlap. */

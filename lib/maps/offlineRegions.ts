@@ -9,7 +9,7 @@ export const MAX_OFFLINE_AREA_HECTARES = 50_000;
 
 const MIN_ZOOM = 12;
 const MAX_ZOOM = 16;
-// The room that a map leaves for a territory on the smallest phones, in points.
+// The size of the map inside its padding on the smallest phones, in points.
 const OVERVIEW_SIZE = { width: 256, height: 256 };
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 const MARGIN_M = 500;

@@ -10,6 +10,7 @@ import {
 import type { Locale } from "@/lib/time";
 import { i18next } from "@/locales";
 
+import { MAX_GUEST_NAME_LENGTH } from "./rosters";
 import { createTextSchema } from "./text";
 
 export const MAX_NOTE_LENGTH = 500;
@@ -18,7 +19,6 @@ export const MAX_TAG_NUMBER_LENGTH = 30;
 export const SEX_CHOICES = ["unknown", "male", "female"] as const;
 
 const MAX_SPECIES_NAME_LENGTH = 40;
-const MAX_GUEST_NAME_LENGTH = 40;
 const MAX_WEIGHT_KG = 500;
 const WEIGHT_PATTERN = /^\d*[.,]?\d{0,3}$/;
 

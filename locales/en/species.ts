@@ -108,7 +108,7 @@ export const species: typeof french = {
     jay_one: "jay",
     jay_other: "jays",
     wolf_one: "wolf",
-    wolf_other: "wolfs",
+    wolf_other: "wolves",
     lynx_one: "lynx",
     lynx_other: "lynx",
   },

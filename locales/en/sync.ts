@@ -4,7 +4,7 @@ export const sync: typeof french = {
   title: "Unsent items",
   offline: "Offline",
   offlineForm: "No network: this will be sent as soon as it returns.",
-  offlineList: "No network: your items will leave as soon as it returns.",
+  offlineList: "No network: your items will be sent as soon as it returns.",
   pending: "Pending",
   failed: "Not sent",
   queued: "Saved on this phone. It is sent automatically.",
@@ -15,7 +15,7 @@ export const sync: typeof french = {
   empty: {
     title: "Everything is sent",
     message:
-      "With no network, what you save waits here, then leaves by itself.",
+      "With no network, what you save waits here, then is sent automatically.",
   },
   discard: {
     action: "Discard",
