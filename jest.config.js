@@ -18,7 +18,7 @@ const COMMON_OPTIONS = {
   roots: ["<rootDir>/test"],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
   // Reading a global is slow in Jest's sandbox, and drizzle reads these for each column of each query.
-  sandboxInjectedGlobals: ["Array", "Object", "Symbol"],
+  sandboxInjectedGlobals: ["Array", "Object"],
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")}))`,
     "/node_modules/@react-native/babel-preset/",
