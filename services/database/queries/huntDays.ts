@@ -6,6 +6,7 @@ import {
   inArray,
   lt,
   ne,
+  notInArray,
   or,
   type SQL,
   sql,
@@ -21,6 +22,8 @@ import {
   type InvitationStatus,
   type NewHuntDay,
 } from "@/services/database/schema/hunts";
+import { animalReports } from "@/services/database/schema/live";
+import { rosterEntries } from "@/services/database/schema/rosters";
 import { upsertRows } from "@/services/database/upsertRows";
 
 import { deleteInvitations, getInvitees } from "./invitations";
@@ -128,14 +131,51 @@ export function getParticipants(database: Database, huntDayId: string): User[] {
   return huntDay ? [huntDay.organiser, ...acceptedInvitees] : [];
 }
 
-/** Returns the hunt days that the user took part in and that are over at `timeMs`. */
-export function getPastOutings(
+/** Returns the hunt days that the user organised or accepted, and that are over at `timeMs`. */
+export function getPastHuntDays(
   database: Database,
   timeMs: number,
 ): HuntDayView[] {
   return getOwnHuntDays(database).filter(
     (huntDay) =>
       isParticipant(huntDay) && getHuntPhase(huntDay, timeMs) === "over",
+  );
+}
+
+/** A report whose hunter is the user overrides their absence: they arrived after the roll call. */
+function getMissedHuntDayIds(database: Database): Set<string> {
+  const ownId = getProfile(database).id;
+  const reportedHuntDayIds = database
+    .select({ id: animalReports.huntDayId })
+    .from(animalReports)
+    .where(
+      and(
+        eq(animalReports.hunterId, ownId),
+        eq(animalReports.isDeleted, false),
+      ),
+    );
+  const absences = database
+    .select({ huntDayId: rosterEntries.huntDayId })
+    .from(rosterEntries)
+    .where(
+      and(
+        eq(rosterEntries.personId, ownId),
+        eq(rosterEntries.attendance, "absent"),
+        notInArray(rosterEntries.huntDayId, reportedHuntDayIds),
+      ),
+    )
+    .all();
+  return new Set(absences.map(({ huntDayId }) => huntDayId));
+}
+
+/** Returns the past hunt days from which the user was not absent. */
+export function getPastOutings(
+  database: Database,
+  timeMs: number,
+): HuntDayView[] {
+  const missedIds = getMissedHuntDayIds(database);
+  return getPastHuntDays(database, timeMs).filter(
+    ({ id }) => !missedIds.has(id),
   );
 }
 

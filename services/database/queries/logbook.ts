@@ -1,9 +1,12 @@
+import { eq } from "drizzle-orm";
+
 import { getSeasonYear } from "@/lib/reports/seasons";
 import type { Database } from "@/services/database/database";
 import { historyCursors } from "@/services/database/schema/live";
+import { rosterRevisions } from "@/services/database/schema/rosters";
 
 import { getHunterReports, type ReportView } from "./animalReports";
-import { getPastOutings, type HuntDayView } from "./huntDays";
+import { getPastHuntDays, getPastOutings, type HuntDayView } from "./huntDays";
 import { getProfile } from "./users";
 
 export interface Outing {
@@ -29,19 +32,26 @@ export function getOutings(database: Database, timeMs: number): Outing[] {
   return [...outings.values()];
 }
 
-/** Returns the past outings whose stored history is behind the server's, latest first. */
+/** Returns the past hunt days whose stored history or roster is behind the server's, latest first. */
 export function getOutdatedOutings(
   database: Database,
   timeMs: number,
 ): Pick<HuntDayView, "id" | "revision">[] {
   const storedRevisions = new Map(
     database
-      .select()
+      .select({ history: historyCursors, roster: rosterRevisions })
       .from(historyCursors)
+      .innerJoin(
+        rosterRevisions,
+        eq(rosterRevisions.huntDayId, historyCursors.huntDayId),
+      )
       .all()
-      .map((cursor) => [cursor.huntDayId, cursor.storedRevision]),
+      .map(({ history, roster }) => [
+        history.huntDayId,
+        Math.min(history.storedRevision, roster.revision),
+      ]),
   );
-  return getPastOutings(database, timeMs)
+  return getPastHuntDays(database, timeMs)
     .filter(({ id, revision }) => revision > (storedRevisions.get(id) ?? 0))
     .map(({ id, revision }) => ({ id, revision }))
     .reverse();

@@ -4,30 +4,44 @@ import { getOutdatedOutings } from "@/services/database/queries/logbook";
 import { watchLiveQuery } from "@/services/database/watchLiveQuery";
 import type { Session } from "@/services/session";
 import { createHistoryPull } from "@/services/sync/features/live/historyPull";
+import { createRosterPull } from "@/services/sync/features/rosters/rosterPull";
 import type { Pull } from "@/services/sync/types";
 
 // A lost connection costs at most one batch.
 const BATCH_OUTING_COUNT = 10;
 
-type HistoriesByHuntDayId = Map<string, ApiSchemas["HuntHistory"][]>;
+interface PulledOuting {
+  id: string;
+  history: ApiSchemas["HuntHistory"][];
+  roster: ApiSchemas["Roster"];
+}
 
-/** Fetches the history of one batch of outdated outings. watchOutdatedOutings starts the next batch. */
-export const logbookPull: Pull<HistoriesByHuntDayId> = {
+/** Fetches the history and roster of one batch of outdated outings. watchOutdatedOutings starts the next batch. */
+export const logbookPull: Pull<PulledOuting[]> = {
   key: "logbook",
   async fetchData(session) {
     const outings = getOutdatedOutings(
       session.database,
       session.clock.getTimeMs(),
     );
-    const histories: HistoriesByHuntDayId = new Map();
+    const pulledOutings: PulledOuting[] = [];
     for (const { id } of outings.slice(0, BATCH_OUTING_COUNT)) {
-      histories.set(id, await createHistoryPull(id).fetchData(session));
+      const [history, roster] = await Promise.all([
+        createHistoryPull(id).fetchData(session),
+        createRosterPull(id).fetchData(session),
+      ]);
+      pulledOutings.push({ id, history, roster });
     }
-    return histories;
+    return pulledOutings;
   },
-  storeData(session, histories, guard) {
-    for (const [huntDayId, pages] of histories) {
-      createHistoryPull(huntDayId).storeData(session, pages, guard);
+  storeData(session, pulledOutings, guard) {
+    for (const { id, history, roster } of pulledOutings) {
+      createHistoryPull(id).storeData(
+        session,
+        history,
+        guard.createChildGuard(),
+      );
+      createRosterPull(id).storeData(session, roster, guard.createChildGuard());
     }
   },
 };
