@@ -1,5 +1,5 @@
 import { matchesSearch } from "@/lib/text";
-import { fetchUsers } from "@/services/api/users";
+import { fetchUsers, MAX_USER_SEARCH_COUNT } from "@/services/api/users";
 import { getOtherUsers } from "@/services/database/queries/users";
 import type { User } from "@/services/database/schema/accounts";
 
@@ -13,6 +13,7 @@ const MAX_RESULT_COUNT = 100;
 export function useHunterSearch(query: string): {
   hunters: User[];
   loadState: LoadState;
+  isTruncated: boolean;
 } {
   const knownHunters = useDatabaseQuery(getOtherUsers);
   const trimmedQuery = query.trim();
@@ -35,5 +36,8 @@ export function useHunterSearch(query: string): {
   return {
     hunters: [...huntersById.values()].slice(0, MAX_RESULT_COUNT),
     loadState: search,
+    isTruncated:
+      huntersById.size > MAX_RESULT_COUNT ||
+      search.data?.length === MAX_USER_SEARCH_COUNT,
   };
 }

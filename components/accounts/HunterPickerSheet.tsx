@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Avatar } from "@/components/common/Avatar";
 import { Button } from "@/components/common/Button";
 import { EmptyState } from "@/components/common/EmptyState";
+import { ListFootnote } from "@/components/common/ListFootnote";
 import { LoadFallback } from "@/components/common/LoadFallback";
 import { SearchField } from "@/components/common/SearchField";
 import { SelectableRow } from "@/components/common/SelectableRow";
@@ -34,7 +35,7 @@ function HunterOptions({
 }: HunterOptionsProps): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
-  const { hunters, loadState } = useHunterSearch(query);
+  const { hunters, loadState, isTruncated } = useHunterSearch(query);
   const options = hunters.filter(
     (hunter) => !excludedUserIds.includes(hunter.id),
   );
@@ -72,6 +73,9 @@ function HunterOptions({
             />
           );
         })}
+        {isTruncated && (
+          <ListFootnote message={t("friends.hunters.truncated")} />
+        )}
         {options.length === 0 && (
           <LoadFallback loadState={loadState} isCompact>
             <EmptyState

@@ -2,13 +2,10 @@ import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
 import type { LoadState } from "@/hooks/usePull";
 import { useRemoteData } from "@/hooks/useRemoteData";
 import { matchesSearch } from "@/lib/text";
-import { fetchUsers } from "@/services/api/users";
+import { fetchUsers, MAX_USER_SEARCH_COUNT } from "@/services/api/users";
 import { getBlockedUsers } from "@/services/database/queries/blocks";
 import { getOtherUsers } from "@/services/database/queries/users";
 import type { Country, User } from "@/services/database/schema/accounts";
-
-// The server's SEARCH_RESULT_COUNT.
-const MAX_RESULT_COUNT = 50;
 
 interface HunterDirectory {
   hunters: User[];
@@ -37,6 +34,6 @@ export function useHunterDirectory(
     hunters: hunters.filter((hunter) => !blockedIds.includes(hunter.id)),
     loadState: search,
     isLocal,
-    isTruncated: search.data?.length === MAX_RESULT_COUNT,
+    isTruncated: search.data?.length === MAX_USER_SEARCH_COUNT,
   };
 }

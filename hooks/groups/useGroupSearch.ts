@@ -2,7 +2,10 @@ import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
 import { type LoadState, usePull } from "@/hooks/usePull";
 import { useRemoteData } from "@/hooks/useRemoteData";
 import { matchesSearch } from "@/lib/text";
-import { fetchJoinableGroups } from "@/services/api/groups";
+import {
+  fetchJoinableGroups,
+  MAX_GROUP_SEARCH_COUNT,
+} from "@/services/api/groups";
 import type { ApiSchemas } from "@/services/api/types";
 import {
   getOwnGroups,
@@ -15,6 +18,7 @@ interface GroupSearch {
   ownLoadState: LoadState;
   otherGroups: ApiSchemas["Group"][];
   otherLoadState: LoadState;
+  isTruncated: boolean;
 }
 
 /** Lists the user's matching groups from the phone, and the other matching groups from the server. */
@@ -36,5 +40,6 @@ export function useGroupSearch(query: string): GroupSearch {
     ownLoadState: { ...ownLoadState, refresh: refreshLists },
     otherGroups: (search.data ?? []).filter((group) => !ownIds.has(group.id)),
     otherLoadState: search,
+    isTruncated: search.data?.length === MAX_GROUP_SEARCH_COUNT,
   };
 }

@@ -5,6 +5,7 @@ export const groups: typeof french = {
   create: "Create a group",
   ownGroups: "My groups",
   discover: "Discover",
+  truncated: "Narrow your search to see other groups.",
   results: "Results",
   memberCount_one: "{{count}} member",
   memberCount_other: "{{count}} members",

@@ -3,6 +3,7 @@ export const groups = {
   create: "Créer un groupe",
   ownGroups: "Mes groupes",
   discover: "À découvrir",
+  truncated: "Précisez votre recherche pour voir d’autres groupes.",
   results: "Résultats",
   memberCount_one: "{{count}} membre",
   memberCount_other: "{{count}} membres",

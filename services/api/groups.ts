@@ -15,6 +15,9 @@ export async function fetchOwnGroups(
   return (await api.get("/me/groups")).data;
 }
 
+/** The server returns no more matches than this. */
+export const MAX_GROUP_SEARCH_COUNT = 30;
+
 export async function fetchJoinableGroups(
   api: ApiClient,
   query: string,

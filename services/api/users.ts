@@ -3,6 +3,9 @@ import type { ApiClient, ApiSchemas } from "./types";
 
 type UserSearch = paths["/users"]["get"]["parameters"]["query"];
 
+/** The server returns no more matches than this. */
+export const MAX_USER_SEARCH_COUNT = 50;
+
 export async function fetchProfile(
   api: ApiClient,
 ): Promise<ApiSchemas["Profile"]> {

@@ -7,6 +7,7 @@ import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { CardStack } from "@/components/common/CardStack";
 import { EmptyState } from "@/components/common/EmptyState";
+import { ListFootnote } from "@/components/common/ListFootnote";
 import { LoadFallback } from "@/components/common/LoadFallback";
 import { RoundButton } from "@/components/common/RoundButton";
 import { RowGroup } from "@/components/common/RowGroup";
@@ -25,7 +26,7 @@ function openGroupForm(): void {
 export default function GroupsScreen(): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
-  const { ownGroups, ownLoadState, otherGroups, otherLoadState } =
+  const { ownGroups, ownLoadState, otherGroups, otherLoadState, isTruncated } =
     useGroupSearch(query.trim());
   const isSearching = query.trim() !== "";
   const emptyReason =
@@ -82,6 +83,7 @@ export default function GroupsScreen(): ReactNode {
         {otherGroups.map((group) => (
           <JoinableGroupCard key={group.id} group={group} />
         ))}
+        {isTruncated && <ListFootnote message={t("groups.truncated")} />}
         {otherGroups.length === 0 && (
           <LoadFallback loadState={otherLoadState} isCompact>
             <EmptyState

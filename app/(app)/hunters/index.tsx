@@ -3,10 +3,10 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/common/AppText";
 import { Chip } from "@/components/common/Chip";
 import { ChipRow } from "@/components/common/ChipRow";
 import { EmptyState } from "@/components/common/EmptyState";
+import { ListFootnote } from "@/components/common/ListFootnote";
 import { LoadFallback } from "@/components/common/LoadFallback";
 import { Notice } from "@/components/common/Notice";
 import { Screen } from "@/components/common/Screen";
@@ -77,9 +77,7 @@ export default function HuntersScreen(): ReactNode {
         }
         footer={
           isTruncated && (
-            <AppText variant="secondary" color="textSecondary" isCentered>
-              {t("friends.hunters.truncated")}
-            </AppText>
+            <ListFootnote message={t("friends.hunters.truncated")} />
           )
         }
       />

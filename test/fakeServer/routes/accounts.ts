@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { matchesSearch } from "@/lib/text";
+import { MAX_USER_SEARCH_COUNT } from "@/services/api/users";
 import {
   createErrorResponse,
   type FakeServer,
@@ -108,6 +109,7 @@ export function registerAccountsRoutes(server: FakeServer) {
           user.id !== userId &&
           matchesSearch(user.displayName, query.query ?? ""),
       )
+      .slice(0, MAX_USER_SEARCH_COUNT)
       .map((user) => getUserSummary(server, user.id)),
   }));
 }

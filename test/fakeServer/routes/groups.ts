@@ -1,4 +1,5 @@
 import { matchesSearch } from "@/lib/text";
+import { MAX_GROUP_SEARCH_COUNT } from "@/services/api/groups";
 import {
   createErrorResponse,
   type FakeServer,
@@ -72,9 +73,11 @@ export function registerGroupsRoutes(server: FakeServer) {
   }));
   server.addRoute("GET", "/groups", ({ userId, query }) => ({
     status: 200,
-    data: serializeGroups(userId).filter(
-      (group) => !group.status && matchesSearch(group.name, query.query),
-    ),
+    data: serializeGroups(userId)
+      .filter(
+        (group) => !group.status && matchesSearch(group.name, query.query),
+      )
+      .slice(0, MAX_GROUP_SEARCH_COUNT),
   }));
   server.addRoute("POST", "/groups", ({ userId, body }) => {
     const group = {
