@@ -9,16 +9,25 @@ import { BackButton } from "@/components/common/BackButton";
 import { Screen } from "@/components/common/Screen";
 import { useServices } from "@/hooks/useServices";
 
+// At a larger scale, "connaissance" breaks inside the word in a 320-point window.
+const MAX_TITLE_SCALE = 1.3;
+
 export default function ProfileSetupScreen(): ReactNode {
   const { t } = useTranslation();
   const { authentication } = useServices();
   const header = (
     <View style={styles.header}>
-      <View style={styles.titleRow}>
-        <AppText role="heading" variant="screenTitle" style={styles.title}>
+      <View>
+        <AppText
+          role="heading"
+          variant="screenTitle"
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        >
           {t("accounts.setup.title")}
         </AppText>
-        <BackButton kind="close" onPress={authentication.signOut} />
+        <View style={styles.closeButton}>
+          <BackButton kind="close" onPress={authentication.signOut} />
+        </View>
       </View>
       <AppText color="textSecondary">{t("accounts.setup.message")}</AppText>
     </View>
@@ -35,6 +44,6 @@ export default function ProfileSetupScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   header: { gap: 10, paddingTop: 30 },
-  titleRow: { flexDirection: "row", gap: 8 },
-  title: { flex: 1 },
+  // Beside the title's short first line, which leaves the whole width to the second.
+  closeButton: { position: "absolute", top: 0, right: 0 },
 });

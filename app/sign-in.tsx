@@ -3,13 +3,14 @@ import { LinearGradient } from "expo-linear-gradient";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import landscape from "@/assets/images/landscape-dawn.webp";
 import { AppIcon } from "@/components/accounts/AppIcon";
 import { GoogleButton } from "@/components/accounts/GoogleButton";
 import { AppText } from "@/components/common/AppText";
+import { HeroBackground } from "@/components/common/HeroBackground";
 import { Notice } from "@/components/common/Notice";
 import { PinnedFooter } from "@/components/common/PinnedFooter";
 import { Screen } from "@/components/common/Screen";
@@ -33,7 +34,7 @@ export default function SignInScreen(): ReactNode {
   } = useAsyncAction(authentication.signIn);
 
   return (
-    <Screen hasHero>
+    <Screen>
       <View aria-hidden style={styles.landscape}>
         <Image
           source={landscape}
@@ -51,43 +52,50 @@ export default function SignInScreen(): ReactNode {
           style={styles.linkScrim}
         />
       </View>
-      <View style={styles.brand}>
-        <AppIcon />
-        <AppText role="heading" variant="numeral">
-          {t("common.appName")}
-        </AppText>
-        <AppText color="textSecondary" isCentered style={styles.tagline}>
-          {t("accounts.signIn.tagline")}
-        </AppText>
-      </View>
-      <View style={styles.actions}>
-        <PinnedFooter>
-          {hasExpired && <Notice message={t("accounts.signIn.expired")} />}
-          {errorMessage ? (
-            <Notice tone="danger" message={errorMessage} />
-          ) : (
-            <OfflineNotice message={t("accounts.signIn.offline")} />
-          )}
-          <GoogleButton isLoading={isRunning} onPress={signIn} />
-          <Touchable
-            role="link"
-            onPress={() => router.push("/community-rules")}
-            style={styles.rulesLink}
-          >
-            <AppText variant="label" color="surface" isCentered>
-              {t("accounts.signIn.acceptance")}
-              {"\n"}
-              <AppText
-                variant="secondaryStrong"
-                color="surface"
-                style={styles.rulesName}
-              >
-                {t("accounts.signIn.rules")}
+      {/* Above the landscape, whose opaque top would cut the circles in a short window. */}
+      <HeroBackground />
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.brand}>
+          <AppIcon />
+          <AppText role="heading" variant="numeral">
+            {t("common.appName")}
+          </AppText>
+          <AppText color="textSecondary" isCentered style={styles.tagline}>
+            {t("accounts.signIn.tagline")}
+          </AppText>
+        </View>
+        <View style={styles.actions}>
+          <PinnedFooter>
+            {hasExpired && <Notice message={t("accounts.signIn.expired")} />}
+            {errorMessage ? (
+              <Notice tone="danger" message={errorMessage} />
+            ) : (
+              <OfflineNotice message={t("accounts.signIn.offline")} />
+            )}
+            <GoogleButton isLoading={isRunning} onPress={signIn} />
+            <Touchable
+              role="link"
+              onPress={() => router.push("/community-rules")}
+              style={styles.rulesLink}
+            >
+              <AppText variant="label" color="surface" isCentered>
+                {t("accounts.signIn.acceptance")}
+                {"\n"}
+                <AppText
+                  variant="secondaryStrong"
+                  color="surface"
+                  style={styles.rulesName}
+                >
+                  {t("accounts.signIn.rules")}
+                </AppText>
               </AppText>
-            </AppText>
-          </Touchable>
-        </PinnedFooter>
-      </View>
+            </Touchable>
+          </PinnedFooter>
+        </View>
+      </ScrollView>
     </Screen>
   );
 }
@@ -104,15 +112,17 @@ const styles = StyleSheet.create({
   gradient: { height: "24%" },
   // Keeps the white rules link at 4.5:1 over the light gaps between the trees.
   linkScrim: { height: 170 },
+  content: { flexGrow: 1 },
   brand: {
-    flex: 11,
+    flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
     gap: 14,
+    paddingTop: spacing.gap,
     paddingHorizontal: spacing.textMargin,
   },
   tagline: { maxWidth: 272, fontSize: 18, lineHeight: 25 },
-  actions: { flex: 9, justifyContent: "flex-end" },
+  actions: { flexGrow: 1, justifyContent: "flex-end" },
   rulesLink: { minHeight: sizes.touchTarget, justifyContent: "center" },
   rulesName: { textDecorationLine: "underline" },
 });

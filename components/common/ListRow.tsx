@@ -7,6 +7,8 @@ import { type ColorName, colors, sizes } from "@/theme";
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
 
+const MIN_TEXTS_WIDTH = 136;
+
 export interface ListRowProps {
   title: string;
   subtitle?: string;
@@ -14,6 +16,8 @@ export interface ListRowProps {
   leading?: ReactNode;
   /** Replaces the caret of a pressable row; null removes it. A string shows as secondary text. */
   trailing?: ReactNode;
+  /** Replaces the caret, and moves below the texts when it would leave them less than MIN_TEXTS_WIDTH. */
+  badge?: ReactNode;
   /** A control beside the pressable area, so that buttons never nest. */
   action?: ReactNode;
   onPress?: () => void;
@@ -25,21 +29,25 @@ export function ListRow({
   titleColor,
   leading,
   trailing,
+  badge,
   action,
   onPress,
 }: ListRowProps): ReactNode {
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
-        <AppText variant="bodyMedium" color={titleColor} numberOfLines={2}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="secondary" color="textSecondary">
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.texts}>
+          <AppText variant="bodyMedium" color={titleColor} numberOfLines={2}>
+            {title}
           </AppText>
-        ) : null}
+          {subtitle ? (
+            <AppText variant="secondary" color="textSecondary">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {badge}
       </View>
       {typeof trailing === "string" ? (
         <AppText
@@ -53,7 +61,7 @@ export function ListRow({
       ) : (
         trailing
       )}
-      {onPress && trailing === undefined && !action && (
+      {onPress && trailing === undefined && !badge && !action && (
         <CaretRightIcon size={16} weight="bold" color={colors.text} />
       )}
     </>
@@ -83,6 +91,14 @@ const styles = StyleSheet.create({
     minHeight: sizes.row,
     paddingVertical: 8,
   },
-  texts: { flex: 1 },
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 12,
+    rowGap: 4,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXTS_WIDTH },
   value: { maxWidth: "50%", textAlign: "right" },
 });

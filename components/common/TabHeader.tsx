@@ -19,7 +19,7 @@ export function TabHeader({ title, children }: Props): ReactNode {
         <AppText
           role="heading"
           variant="screenTitle"
-          numberOfLines={2}
+          numberOfLines={3}
           style={styles.title}
         >
           {title}

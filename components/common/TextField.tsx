@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 15,
     borderRadius: radii.field,
     borderWidth: 1.5,
-    borderColor: colors.border,
+    borderColor: colors.borderStrong,
     backgroundColor: colors.surface,
   },
   singleLineFrame: { flexDirection: "row", alignItems: "center", gap: 8 },

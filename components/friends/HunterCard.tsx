@@ -92,8 +92,14 @@ export function HunterCard({ hunter, isBlocked }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: 14, marginHorizontal: spacing.cardMargin },
-  identity: { flexDirection: "row", alignItems: "center", gap: 14 },
-  texts: { flex: 1, gap: 4 },
+  // A name that does not fit on one line beside the avatar moves below it.
+  identity: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: 14,
+  },
+  texts: { maxWidth: "100%", gap: 4 },
   details: {
     flexDirection: "row",
     flexWrap: "wrap",

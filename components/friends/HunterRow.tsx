@@ -13,12 +13,10 @@ import { joinDetails } from "@/lib/formatting";
 import type { User } from "@/services/database/schema/accounts";
 import { colors } from "@/theme";
 
-const SYNC_INDICATORS = {
-  synced: undefined,
-  // A pending row keeps its action, and a badge beside it would leave no width for the name.
-  pending: <ClockIcon size={20} weight="bold" color={colors.accentText} />,
-  failed: <SyncBadge state="failed" />,
-};
+// A pending row keeps its action, and a badge beside it would leave no width for the name.
+const PENDING_ICON = (
+  <ClockIcon size={20} weight="bold" color={colors.accentText} />
+);
 
 interface Props {
   hunter: User;
@@ -43,6 +41,7 @@ export function HunterRow({
   const { t } = useTranslation();
   const syncStatus = useSyncStatus(entityKey);
   const country = hunter.country && t(`common.countries.${hunter.country}`);
+  const isPending = syncStatus.state === "pending";
   const hasFailed = syncStatus.state === "failed";
   const controls = hasFailed ? (
     <SyncFailure item={syncStatus.failedItem} />
@@ -55,11 +54,12 @@ export function HunterRow({
       <ListRow
         title={hunter.displayName}
         subtitle={joinDetails(
-          syncStatus.state === "pending" ? t("friends.unsent") : country,
+          isPending ? t("friends.unsent") : country,
           detail,
         )}
         leading={<Avatar user={hunter} />}
-        trailing={SYNC_INDICATORS[syncStatus.state]}
+        trailing={isPending ? PENDING_ICON : undefined}
+        badge={hasFailed && <SyncBadge state="failed" />}
         action={!hasFailed && action}
         onPress={() => router.push(`/hunters/${hunter.id}`)}
       />

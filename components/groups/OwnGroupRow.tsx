@@ -30,15 +30,15 @@ export function OwnGroupRow({
         group.status === "requested" && t("groups.details.requested"),
       )}
       leading={<GroupCover groupId={group.id} />}
-      trailing={
-        requestCount > 0 || state !== "synced" ? (
+      badge={
+        (requestCount > 0 || state !== "synced") && (
           <SyncBadge state={state}>
             <Badge
               tone="accent"
               label={t("groups.requestCount", { count: requestCount })}
             />
           </SyncBadge>
-        ) : undefined
+        )
       }
       onPress={() => router.push(`/groups/${group.id}`)}
     />

@@ -49,18 +49,21 @@ export function CommentBar({ postId, inputRef, onSent }: Props): ReactNode {
     <View style={[styles.bar, { paddingBottom }]}>
       <Field errorMessage={text === "" ? undefined : fieldState.error?.message}>
         <View style={styles.row}>
-          <TextInput
-            ref={inputRef}
-            value={text}
-            onChangeText={onChange}
-            aria-label={t("posts.comments.input")}
-            placeholder={t("posts.comments.input")}
-            placeholderTextColor={colors.textSecondary}
-            cursorColor={colors.primary}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            multiline
-            style={styles.input}
-          />
+          <View style={styles.frame}>
+            <TextInput
+              ref={inputRef}
+              value={text}
+              onChangeText={onChange}
+              aria-label={t("posts.comments.input")}
+              placeholder={t("posts.comments.input")}
+              placeholderTextColor={colors.textSecondary}
+              cursorColor={colors.primary}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              multiline
+              hitSlop={spacing.gap}
+              style={styles.input}
+            />
+          </View>
           <View style={styles.trailing}>
             {text.length >= MIN_COUNTED_LENGTH && (
               <CharacterCount text={text} maxLength={MAX_COMMENT_LENGTH} />
@@ -89,18 +92,21 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.gap },
-  input: {
+  // The frame's padding keeps scrolled text clear of the rounded corners.
+  frame: {
     flex: 1,
-    minHeight: sizes.touchTarget,
-    maxHeight: 132,
-    paddingHorizontal: 16,
-    paddingTop: 14,
-    paddingBottom: 8,
+    paddingVertical: spacing.gap,
     borderRadius: radii.sheet,
+    backgroundColor: colors.background,
+  },
+  input: {
+    minHeight: sizes.touchTarget - 2 * spacing.gap,
+    maxHeight: 116,
+    paddingHorizontal: 16,
+    paddingVertical: 6,
     fontFamily: fonts.regular,
     fontSize: 16,
     color: colors.text,
-    backgroundColor: colors.background,
     textAlignVertical: "top",
   },
   trailing: { alignItems: "flex-end", gap: 4 },

@@ -29,16 +29,16 @@ export function CommentRow({ comment, onOpenMenu }: Props): ReactNode {
   return (
     <View style={styles.row}>
       <View style={styles.header}>
-        <AuthorLink author={comment.author} details={age} />
-        <View style={styles.trailing}>
+        <View style={styles.author}>
+          <AuthorLink author={comment.author} details={age} />
           <SyncBadge state={syncStatus.state} />
-          <MenuButton
-            label={t("posts.menus.comment.open", {
-              name: comment.author.displayName,
-            })}
-            onPress={onOpenMenu}
-          />
-        </View>
+        </View>{" "}
+        <MenuButton
+          label={t("posts.menus.comment.open", {
+            name: comment.author.displayName,
+          })}
+          onPress={onOpenMenu}
+        />
       </View>
       <AppText selectable>{comment.text}</AppText>
       {syncStatus.state === "failed" && (
@@ -50,11 +50,14 @@ export function CommentRow({ comment, onOpenMenu }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { gap: 4, paddingTop: spacing.gap, paddingBottom: 14 },
-  header: {
+  header: { flexDirection: "row" },
+  author: {
+    flex: 1,
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
+    alignSelf: "center",
     justifyContent: "space-between",
     gap: 4,
   },
-  trailing: { flexDirection: "row", alignItems: "center" },
 });

@@ -4,7 +4,7 @@ export const accounts: typeof french = {
   signIn: {
     tagline: "Your ground and your team, even with no signal.",
     google: "Continue with Google",
-    offline: "No network: you need one to sign in.",
+    offline: "You need a connection to sign in.",
     acceptance: "By continuing, you accept the",
     rules: "community rules",
     expired:
@@ -53,13 +53,13 @@ export const accounts: typeof french = {
     message:
       "A ZIP file with your profile, posts, territories, hunts, observations and photos.",
     action: "Export my data",
-    offline: "No network: you need one to export.",
+    offline: "You need a connection to export your data.",
   },
   deletion: {
     action: "Delete my account",
     title: "Account deletion",
     submit: "Delete permanently",
-    offline: "No network: you need one to delete your account.",
+    offline: "You need a connection to delete your account.",
     confirmTitle: "Delete your account?",
     confirmMessage: "Deletion is immediate. Nothing can be recovered.",
     done: "Your account has been deleted.",
@@ -70,9 +70,9 @@ export const accounts: typeof french = {
           "Profile, posts, comments, photos, messages, reports, positions and observations.",
       },
       hunts: {
-        title: "Your coming hunts are cancelled",
+        title: "Your upcoming hunts are cancelled",
         message:
-          "The invitees are told. They keep past hunts, without your name.",
+          "The invitees are notified. They keep past hunts, without your name.",
       },
       territories: {
         title: "Your territories are handed over or erased",
@@ -108,7 +108,7 @@ export const accounts: typeof french = {
     action: "Sign out",
     cancel: "Stay signed in",
     title: "Sign out?",
-    message: "You will need a network to sign in again.",
+    message: "You will need a connection to sign in again.",
     unsentMessage_one:
       "{{count}} item has not been sent. It will wait for your next sign-in on this phone.",
     unsentMessage_other:

@@ -2,7 +2,7 @@ export const accounts = {
   signIn: {
     tagline: "Votre territoire et votre équipe, même sans réseau.",
     google: "Continuer avec Google",
-    offline: "Pas de réseau : il en faut pour se connecter.",
+    offline: "Il faut du réseau pour vous connecter.",
     acceptance: "En continuant, vous acceptez les",
     rules: "règles de la communauté",
     expired:
@@ -51,13 +51,13 @@ export const accounts = {
     message:
       "Un fichier ZIP avec votre profil, vos publications, vos territoires, vos chasses, vos observations et vos photos.",
     action: "Exporter mes données",
-    offline: "Pas de réseau : il en faut pour exporter.",
+    offline: "Il faut du réseau pour exporter vos données.",
   },
   deletion: {
     action: "Supprimer mon compte",
     title: "Suppression du compte",
     submit: "Supprimer définitivement",
-    offline: "Pas de réseau : il en faut pour supprimer votre compte.",
+    offline: "Il faut du réseau pour supprimer votre compte.",
     confirmTitle: "Supprimer votre compte ?",
     confirmMessage:
       "La suppression est immédiate. Rien ne pourra être récupéré.",

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CardStack } from "@/components/common/CardStack";
 import { LoadFallback } from "@/components/common/LoadFallback";
 import { Screen } from "@/components/common/Screen";
 import { ScreenHeader } from "@/components/common/ScreenHeader";
@@ -33,7 +34,9 @@ export default function EditGroupScreen(): ReactNode {
       {group?.role === "admin" ? (
         <GroupForm group={group} onSubmit={saveGroup} />
       ) : (
-        <LoadFallback loadState={loadState} />
+        <CardStack>
+          <LoadFallback loadState={loadState} />
+        </CardStack>
       )}
     </Screen>
   );
