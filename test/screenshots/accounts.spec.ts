@@ -6,14 +6,16 @@ import {
   openTab,
   pickGalleryPhotos,
   pressButton,
-  restartApp,
 } from "@/test/e2e/support/phone";
+import { grantModeratorRole } from "@/test/support/api/posts";
 
 import {
   captureScreen,
   enlargeText,
   SMALL_VIEWPORT,
 } from "./support/captureScreen";
+import { LONG_NAME } from "./support/community";
+import { openLink } from "./support/openLink";
 
 test("sign-in and profile setup", async ({ openPhone }) => {
   const page = await openPhone(null);
@@ -26,6 +28,10 @@ test("sign-in and profile setup", async ({ openPhone }) => {
   await disableAirplaneMode(page);
   await pressButton(page, /Google/);
   await captureScreen(page, "accounts/test-login");
+  await page.route("**/auth/google", async (route) => {
+    await captureScreen(page, "accounts/sign-in-loading");
+    await route.continue();
+  });
   await pressButton(page, /Nouveau compte/);
   await pressButton(page, "Commencer");
   await captureScreen(page, "accounts/profile-setup-invalid");
@@ -36,6 +42,12 @@ test("sign-in and profile setup", async ({ openPhone }) => {
   await pickGalleryPhotos(page);
   await page.locator("img[src^='blob:']").waitFor();
   await captureScreen(page, "accounts/profile-setup-photo");
+  await pressButton(page, "Choisir une photo de profil");
+  await captureScreen(page, "accounts/photo-sheet-with-photo");
+  await pressButton(page, "Retirer la photo");
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await enlargeText(page);
+  await captureScreen(page, "accounts/profile-setup-320-large-text");
 });
 
 test("sign-in and profile setup in English on a small phone", async ({
@@ -49,9 +61,7 @@ test("sign-in and profile setup in English on a small phone", async ({
   await captureScreen(page, "accounts/sign-in-en-320");
   await pressButton(page, /Google/);
   await pressButton(page, /Nouveau compte/);
-  await page
-    .getByLabel("Display name")
-    .fill("Marie-Hélène de La Rochefoucauld-Doudeau");
+  await page.getByLabel("Display name").fill(LONG_NAME);
   await captureScreen(page, "accounts/profile-setup-en-320");
 });
 
@@ -71,6 +81,10 @@ test("expired sign-in", async ({ openPhone, createUser, apiUrl }) => {
   await getVisibleText(page, /expiré/).waitFor();
   await enlargeText(page);
   await captureScreen(page, "accounts/sign-in-expired-320-large-text");
+  await enableAirplaneMode(page);
+  await getVisibleText(page, "Il faut du réseau").waitFor();
+  await enlargeText(page);
+  await captureScreen(page, "accounts/sign-in-expired-offline-320-large-text");
 });
 
 test("unsent items", async ({ openPhone, apiUrl }) => {
@@ -93,6 +107,10 @@ test("unsent items", async ({ openPhone, apiUrl }) => {
   await disableAirplaneMode(page);
   await getVisibleText(page, "Non envoyé").waitFor();
   await captureScreen(page, "sync/unsent-items-failed");
+  await pressButton(page, "Retour");
+  await openTab(page, "Profil");
+  await captureScreen(page, "profile/profile-failed");
+  await pressButton(page, /^Envois/);
   await pressButton(page, "Abandonner");
   await captureScreen(page, "sync/discard-dialog");
   await pressButton(page, "Garder");
@@ -100,7 +118,29 @@ test("unsent items", async ({ openPhone, apiUrl }) => {
   await pressButton(page, "Réessayer");
   await getVisibleText(page, "Tout est envoyé").waitFor();
   await captureScreen(page, "sync/unsent-items-empty");
-  await restartApp(page, "/unknown-route");
+});
+
+test("an unknown link and a render error", async ({
+  openPhone,
+  createUser,
+}) => {
+  const user = await createUser();
+  await grantModeratorRole(user);
+  const page = await openPhone(user);
+  await openLink(page, "/unknown-route");
   await getVisibleText(page, "plus disponible").waitFor();
-  await captureScreen(page, "sync/not-found");
+  await captureScreen(page, "navigation/not-found");
+
+  // React and the preview's crash reporter log the render error, which would fail the test.
+  page.removeAllListeners("console");
+  // FlaggedSubjectCard throws on a subject without its fields.
+  await page.route("**/moderation/flags*", (route) =>
+    route.fulfill({ json: [{ subjectId: user.id }] }),
+  );
+  await openLink(page, "/moderation");
+  await getVisibleText(page, "rencontré un problème").waitFor();
+  await captureScreen(page, "navigation/recovery");
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await enlargeText(page);
+  await captureScreen(page, "navigation/recovery-320-large-text");
 });

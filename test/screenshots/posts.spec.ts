@@ -4,17 +4,23 @@ import {
   enableAirplaneMode,
   getVisibleText,
   pressButton,
-  restartApp,
 } from "@/test/e2e/support/phone";
 import { selectOption, startPost, swipeLeft } from "@/test/e2e/support/posts";
 import { createComment, createPost } from "@/test/support/api/posts";
 
 import {
+  captureBothTextSizes,
   captureScreen,
   enlargeText,
   SMALL_VIEWPORT,
 } from "./support/captureScreen";
-import { createCommunity, LONG_TEXT, PHOTO_PATHS } from "./support/community";
+import {
+  createCommunity,
+  LONG_NAME,
+  LONG_TEXT,
+  PHOTO_PATHS,
+} from "./support/community";
+import { openLink } from "./support/openLink";
 
 test("wall, post and photos", async ({ openPhone, createUser }) => {
   const { mathieu, claire, post } = await createCommunity(createUser);
@@ -40,13 +46,14 @@ test("wall, post and photos", async ({ openPhone, createUser }) => {
   await disableAirplaneMode(page);
   await getVisibleText(page, "Superbe lumière").waitFor();
   await captureScreen(page, "posts/post");
+  await enableAirplaneMode(page);
   await pressButton(page, "Options de la publication");
+  await captureScreen(page, "posts/post-menu-reader");
   await pressButton(page, "Signaler la publication");
   await pressButton(page, "Envoyer le signalement");
-  await captureScreen(page, "moderation/flag-sheet-invalid");
+  await captureScreen(page, "moderation/flag-sheet-invalid-offline");
   await page.keyboard.press("Escape");
 
-  await enableAirplaneMode(page);
   await page.getByLabel("Votre commentaire").fill("J’y monte samedi.");
   await pressButton(page, "Envoyer le commentaire");
   await captureScreen(page, "posts/comment-pending");
@@ -62,7 +69,7 @@ test("wall, post and photos", async ({ openPhone, createUser }) => {
   await pressButton(page, "Envoyer le commentaire");
   await captureScreen(page, "posts/comment-too-long");
   await claire.api.delete(`/posts/${post.id}`);
-  await restartApp(page, `/posts/${post.id}`);
+  await openLink(page, `/posts/${post.id}`);
   await getVisibleText(page, "plus disponible").waitFor();
   await captureScreen(page, "posts/post-unavailable");
 });
@@ -84,14 +91,15 @@ test("compose, pending and failed", async ({ openPhone, createUser }) => {
     "Miradors vérifiés et layons dégagés. Tout est prêt pour samedi !",
     PHOTO_PATHS.slice(1, 3),
   );
-  await page.getByText("Publication enregistrée").waitFor({ state: "hidden" });
   await captureScreen(page, "posts/compose");
   await pressButton(page, "Effacer le brouillon");
   await captureScreen(page, "posts/compose-discard-dialog");
   await pressButton(page, "Garder");
   await pressButton(page, "Publier");
-  await page.getByText("Publication enregistrée").waitFor({ state: "hidden" });
   await captureScreen(page, "posts/wall-pending");
+  await pressButton(page, /^Hors ligne/);
+  await captureScreen(page, "sync/unsent-posts");
+  await pressButton(page, "Retour");
 
   await claire.api.delete(`/groups/${group.id}/members/${mathieu.id}`);
   await disableAirplaneMode(page);
@@ -110,22 +118,15 @@ test("compose, pending and failed", async ({ openPhone, createUser }) => {
   await captureScreen(page, "posts/edit-failed-post");
 });
 
-test("wall without posts", async ({ openPhone, createUser, apiUrl }) => {
+test("an empty wall, and the end of a page", async ({
+  openPhone,
+  createUser,
+}) => {
   const user = await createUser();
   const page = await openPhone(user);
   await getVisibleText(page, "encore calme").waitFor();
   await captureScreen(page, "posts/wall-empty");
-  await page.route(`${apiUrl}/posts?filter=all*`, () => undefined);
-  await selectOption(page, "Tout");
-  await captureScreen(page, "posts/wall-loading");
-  await page.route(`${apiUrl}/posts?filter=groups*`, (route) =>
-    route.fulfill({ status: 500 }),
-  );
   await selectOption(page, "Mes groupes");
-  await captureScreen(page, "posts/wall-error");
-  await enableAirplaneMode(page);
-  await pressButton(page, "Réessayer");
-  await captureScreen(page, "posts/wall-offline");
 
   for (let number = 1; number <= 21; number += 1) {
     await createPost(user, {
@@ -133,18 +134,26 @@ test("wall without posts", async ({ openPhone, createUser, apiUrl }) => {
       audience: "friends",
     });
   }
-  await disableAirplaneMode(page);
+  await page.route(/\/posts\?.*cursor=/, (route) =>
+    route.fulfill({ status: 500 }),
+  );
   await selectOption(page, "Amis");
   await getVisibleText(page, "Mirador 21").hover();
-  await enableAirplaneMode(page);
   await page.mouse.wheel(0, 5000);
-  await getVisibleText(page, "Il faut du réseau").scrollIntoViewIfNeeded();
+  await getVisibleText(page, "Mirador 2 vérifié").waitFor();
+  await getVisibleText(page, "n’ont pas pu être chargées").waitFor();
+  await page.mouse.wheel(0, 5000);
+  await captureScreen(page, "posts/wall-end-error");
+  await enableAirplaneMode(page);
+  await pressButton(page, "Réessayer");
+  await getVisibleText(page, "Il faut du réseau").waitFor();
   await captureScreen(page, "posts/wall-end-offline");
 });
 
 test("posts in English on a small phone", async ({ openPhone, createUser }) => {
   const { mathieu, group } = await createCommunity(createUser, {
-    authorName: "Marie-Hélène de La Rochefoucauld-Doudeau",
+    readerName: "Pierre-Emmanuel Roche",
+    authorName: LONG_NAME,
     groupName: "Association communale de chasse agréée de Saint-Laurent",
   });
   const page = await openPhone(mathieu, {
@@ -152,22 +161,25 @@ test("posts in English on a small phone", async ({ openPhone, createUser }) => {
     viewport: SMALL_VIEWPORT,
   });
   await page.getByRole("img", { name: "Photo 1 of 3" }).waitFor();
-  await captureScreen(page, "posts/wall-en-320");
-  await enlargeText(page);
-  await page
-    .getByRole("img", { name: "Photo 1 of 3" })
-    .scrollIntoViewIfNeeded();
-  await captureScreen(page, "posts/wall-en-320-large-text");
+  await captureBothTextSizes(page, "posts/wall-en-320");
+  await pressButton(page, "Photo 1 of 3");
+  await captureBothTextSizes(page, "posts/viewer-en-320");
+  await pressButton(page, "Close");
   await pressButton(page, "Comment (2)");
   await getVisibleText(page, "Oui, en lisière").scrollIntoViewIfNeeded();
-  await captureScreen(page, "posts/post-en-320");
+  await captureBothTextSizes(page, "posts/post-en-320");
+  await enableAirplaneMode(page);
+  await page.getByLabel("Your comment").fill("See you on Saturday.");
+  await pressButton(page, "Send comment");
+  await getVisibleText(page, /^Pending$/).waitFor();
   await enlargeText(page);
-  await captureScreen(page, "posts/post-en-320-large-text");
-  await restartApp(page, `/posts/new?groupId=${group.id}`);
+  await getVisibleText(page, "See you on Saturday.").scrollIntoViewIfNeeded();
+  await captureScreen(page, "posts/comment-pending-en-320-large-text");
+  await pressButton(page, /^Offline/);
+  await captureBothTextSizes(page, "sync/unsent-items-en-320");
+  await openLink(page, `/posts/new?groupId=${group.id}`);
   await getVisibleText(page, "Who can see it?").waitFor();
-  await captureScreen(page, "posts/compose-en-320");
-  await enlargeText(page);
-  await captureScreen(page, "posts/compose-en-320-large-text");
+  await captureBothTextSizes(page, "posts/compose-en-320");
 });
 
 test("a 2,000-character post, with the camera denied", async ({
@@ -177,8 +189,15 @@ test("a 2,000-character post, with the camera denied", async ({
   const page = await openPhone(await createUser(), {
     previewSettings: { cameraPermission: "denied" },
   });
-  await startPost(page, `${LONG_TEXT}\n\n`.repeat(6).slice(0, 1999) + "…");
-  await captureScreen(page, "posts/compose-long");
+  const text = `${LONG_TEXT}\n\n`.repeat(6).trim();
+  await startPost(page, text, PHOTO_PATHS);
+  await pressButton(page, "Publier");
+  await captureScreen(page, "posts/compose-too-long");
+  await page
+    .getByLabel("Texte de la publication")
+    .fill(`${text.slice(0, 1999)}…`);
+  await pressButton(page, "Retirer la photo 4");
+  await captureScreen(page, "posts/compose-max-height");
   await pressButton(page, "Ajouter une photo");
   await captureScreen(page, "posts/photo-source-sheet");
   await pressButton(page, "Prendre une photo");
@@ -187,7 +206,6 @@ test("a 2,000-character post, with the camera denied", async ({
   await page.keyboard.press("Escape");
   await pressButton(page, "Publier");
   await getVisibleText(page, "Lire la suite").waitFor();
-  await page.getByText("Publication enregistrée").waitFor({ state: "hidden" });
   await captureScreen(page, "posts/wall-long");
   await getVisibleText(page, "Lire la suite").click();
   await captureScreen(page, "posts/post-long");
@@ -205,7 +223,7 @@ test("an own post with a comment", async ({ openPhone, createUser }) => {
   await captureScreen(page, "posts/comment-menu");
   await pressButton(page, "Supprimer");
   await captureScreen(page, "posts/comment-delete-dialog");
-  await restartApp(page, `/posts/${post.id}/edit`);
+  await openLink(page, `/posts/${post.id}/edit`);
   await getVisibleText(page, "ne peut plus changer").waitFor();
   await captureScreen(page, "posts/edit-audience-locked");
 });

@@ -15,7 +15,10 @@ export async function captureScreen(page: Page, name: string) {
     captureCount += 1
   ) {
     await page.waitForTimeout(CAPTURE_INTERVAL_MS);
-    const capture = await page.screenshot({ path: `screenshots/${name}.png` });
+    const capture = await page.screenshot({
+      path: `screenshots/${name}.png`,
+      animations: "disabled",
+    });
     if (previousCapture?.equals(capture)) {
       return;
     }
@@ -26,12 +29,22 @@ export async function captureScreen(page: Page, name: string) {
 /** Scales the text that is now mounted, as a phone's 130% text size does. react-native-web has no such setting. */
 export function enlargeText(page: Page) {
   return page.evaluate((fontScale) => {
-    const selector = ":is([dir=auto], input, textarea):not([data-enlarged])";
-    for (const element of document.querySelectorAll<HTMLElement>(selector)) {
+    const selector =
+      ":is([dir=auto], [dir=auto] span, input, textarea):not([data-enlarged])";
+    const elements = [...document.querySelectorAll<HTMLElement>(selector)];
+    // Children first, so that an inherited size is not scaled twice.
+    for (const element of elements.reverse()) {
       const { fontSize, lineHeight } = getComputedStyle(element);
       element.style.fontSize = `calc(${fontSize} * ${fontScale})`;
       element.style.lineHeight = `calc(${lineHeight} * ${fontScale})`;
       element.dataset.enlarged = "true";
     }
   }, LARGE_FONT_SCALE);
+}
+
+/** Saves <name>.png, then <name>-large-text.png. The mounted text stays enlarged. */
+export async function captureBothTextSizes(page: Page, name: string) {
+  await captureScreen(page, name);
+  await enlargeText(page);
+  await captureScreen(page, `${name}-large-text`);
 }

@@ -12,6 +12,7 @@ import {
 export const PHOTO_PATHS = ["dawn", "autumn", "winter", "dusk"].map(
   (name) => `assets/images/landscape-${name}.webp`,
 );
+export const LONG_NAME = "Marie-Hélène de La Rochefoucauld-Doudeau";
 export const LONG_TEXT =
   "Première neige dans le Jura. Partis à l’aube avec les deux setters, nous avons remonté toute la combe sans un arrêt. Vers midi, Naya s’est figée au bord d’une coupe, la tête haute, et Oslo a patronné à vingt mètres. La bécasse est partie derrière un épicéa, sans me laisser la moindre chance. Nous l’avons relevée deux fois avant de lui laisser la montagne. Retour à la nuit, trempés et heureux.";
 
@@ -21,12 +22,14 @@ function getPastTimestamp(hourCount: number) {
 
 export async function createCommunity(
   createUser,
-  { authorName = "Claire Martin", groupName = "ACCA du Val" } = {},
+  {
+    readerName = "Mathieu Roche",
+    authorName = "Claire Martin",
+    groupName = "ACCA du Val",
+  } = {},
 ) {
   const [mathieu, claire, yann] = await Promise.all(
-    ["Mathieu Roche", authorName, "Yann Berthet"].map((name) =>
-      createUser(name),
-    ),
+    [readerName, authorName, "Yann Berthet"].map((name) => createUser(name)),
   );
   const group = await createGroup(claire, { name: groupName });
   await addGroupMember(claire, group.id, mathieu);
