@@ -1,6 +1,7 @@
 from datetime import timedelta
 from pathlib import Path
 
+import orjson
 from flask import Flask, Response
 from flask_jwt_extended import JWTManager
 from flask_migrate import Migrate
@@ -28,10 +29,21 @@ MAX_JSON_BODY_BYTES = 2 * 1024 * 1024
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 # Longer than the closed season, so that a hunter is still signed in on opening day.
 REFRESH_TOKEN_LIFETIME = timedelta(days=730)
+POSTGRESQL_SETTINGS = {
+    # The default of 4 models a hard disk. With it, PostgreSQL scans every user to join 1,000 of them.
+    "random_page_cost": 1.1,
+    # Starting a parallel worker, or compiling a query, takes longer than any request's query.
+    "max_parallel_workers_per_gather": 0,
+    "jit": "off",
+    # Timestamps then load without a time zone conversion.
+    "timezone": "UTC",
+}
 # No pool_pre_ping, which costs a round trip per fix: the first error on a closed connection discards the whole pool.
 DATABASE_ENGINE_OPTIONS = {
     # Keeps coordinates and user text out of logged exceptions.
     "hide_parameters": True,
+    "json_serializer": orjson.dumps,
+    "json_deserializer": orjson.loads,
     "pool_size": 20,
     # Overflow connections would be opened and closed again in each burst.
     "max_overflow": 0,
@@ -40,8 +52,7 @@ DATABASE_ENGINE_OPTIONS = {
     # Reuses the connections whose statements are already prepared.
     "pool_use_lifo": True,
     "connect_args": {
-        # The default of 4 models a hard disk. With it, PostgreSQL scans every user to join 1,000 of them.
-        "options": "-c random_page_cost=1.1",
+        "options": " ".join(f"-c {name}={value}" for name, value in POSTGRESQL_SETTINGS.items()),
         # Without these, a connection to a host that drops packets occupies the pool for up to two hours.
         "connect_timeout": 5,
         "keepalives_idle": 10,

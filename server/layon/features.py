@@ -9,6 +9,7 @@ from layon.accounts import events as accounts_events
 from layon.accounts import routes as accounts_routes
 from layon.alerts import routes as alerts_routes
 from layon.alerts import tasks as alerts_tasks
+from layon.deferred_jobs import tasks as deferred_jobs_tasks
 from layon.friends import routes as friends_routes
 from layon.groups import routes as groups_routes
 from layon.health import routes as health_routes
@@ -24,6 +25,7 @@ from layon.moderation import routes as moderation_routes
 from layon.notifications import routes as notifications_routes
 from layon.notifications import tasks as notifications_tasks
 from layon.observations import routes as observations_routes
+from layon.personal_data import deletion as personal_data_deletion
 from layon.personal_data import routes as personal_data_routes
 from layon.posts import routes as posts_routes
 from layon.receipts import tasks as receipts_tasks
@@ -51,16 +53,18 @@ ROUTE_MODULES: list[ModuleType] = [
 COMMAND_MODULES: list[ModuleType] = [
     moderation_commands,
 ]
-# Importing these modules registers their socket handlers and Celery tasks.
+# Importing these modules registers their socket handlers, Celery tasks and deferred jobs.
 EVENT_MODULES: list[ModuleType] = [
     accounts_events,
     live_events,
 ]
 TASK_MODULES: list[ModuleType] = [
     alerts_tasks,
+    deferred_jobs_tasks,
     live_tasks,
     media_tasks,
     notifications_tasks,
+    personal_data_deletion,
     receipts_tasks,
 ]
 

@@ -1,10 +1,12 @@
 from typing import Any
 
-from sqlalchemy.orm import Bundle
+from sqlalchemy import Label
 
 from layon.accounts.models import User
 
+USER_SUMMARY_COLUMNS = (User.id, User.display_name, User.country, User.photo_key)
 
-def bundle_user_summary(name: str, user: type[User] = User) -> Bundle[Any]:
-    """Nest UserSummarySchema's columns under name. A long list loads several times faster as rows than as models."""
-    return Bundle(name, user.id, user.display_name, user.country, user.photo_key)
+
+def label_user_summary(field_name: str, user: type[User] = User) -> list[Label[Any]]:
+    """Label user's columns for the nested field field_name. A long list loads far faster as rows than as models."""
+    return [getattr(user, column.key).label(f"{field_name}.{column.key}") for column in USER_SUMMARY_COLUMNS]

@@ -4,7 +4,7 @@ from sqlalchemy import ColumnElement, CompoundSelect, SQLColumnExpression, and_,
 from sqlalchemy.orm import aliased
 
 from layon.authorization.groups import select_active_group_ids
-from layon.authorization.users import select_blocked_user_ids
+from layon.authorization.users import select_hidden_user_ids
 from layon.groups.models import GroupMember, MembershipStatus
 from layon.hunts.models import HuntDay, Invitation, InvitationStatus
 
@@ -52,7 +52,7 @@ def can_view_hunt_day(user_id: UUID) -> ColumnElement[bool]:
     is_listed = or_(is_published_event(), HuntDay.group_id.in_(select_active_group_ids(user_id)))
     return or_(
         HuntDay.id.in_(select_own_hunt_day_ids(user_id)),
-        and_(is_listed, HuntDay.organiser_id.not_in(select_blocked_user_ids(user_id))),
+        and_(is_listed, HuntDay.organiser_id.not_in(select_hidden_user_ids(user_id))),
     )
 
 

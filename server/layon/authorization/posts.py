@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, CompoundSelect, Select, and_, or_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from layon.authorization.groups import select_active_group_ids, select_administered_group_ids
-from layon.authorization.users import select_blocked_user_ids, select_friend_ids
+from layon.authorization.users import select_friend_ids, select_hidden_user_ids
 from layon.posts.models import Audience, Comment, Post, PostState
 
 
@@ -42,7 +42,7 @@ class PostGrants:
 
 def get_post_grants(user_id: UUID) -> PostGrants:
     group_ids = select_active_group_ids(user_id)
-    is_shared = and_(Post.state == PostState.PUBLISHED, Post.author_id.not_in(select_blocked_user_ids(user_id)))
+    is_shared = and_(Post.state == PostState.PUBLISHED, Post.author_id.not_in(select_hidden_user_ids(user_id)))
     is_own = and_(
         Post.author_id == user_id,
         Post.state != PostState.DELETED,
@@ -68,7 +68,7 @@ def can_delete_post(user_id: UUID) -> ColumnElement[bool]:
 
 def is_comment_listed(user_id: UUID) -> ColumnElement[bool]:
     """Match the comments that user_id sees under a post that they may see."""
-    return and_(~Comment.is_deleted, Comment.author_id.not_in(select_blocked_user_ids(user_id)))
+    return and_(~Comment.is_deleted, Comment.author_id.not_in(select_hidden_user_ids(user_id)))
 
 
 def can_view_comment(user_id: UUID) -> ColumnElement[bool]:

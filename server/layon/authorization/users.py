@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, CompoundSelect, and_, or_, select, union_all
 
 from layon.accounts.models import User
+from layon.deferred_jobs.models import DeferredJob, JobKind
 from layon.friends.models import Block, Friendship, FriendshipStatus
 
 
@@ -14,16 +15,17 @@ def select_friend_ids(user_id: UUID) -> CompoundSelect[UUID]:
     )
 
 
-def select_blocked_user_ids(user_id: UUID) -> CompoundSelect[UUID]:
-    """Select the users whom user_id blocks and those who block user_id."""
+def select_hidden_user_ids(user_id: UUID) -> CompoundSelect[UUID]:
+    """Select the users whom user_id blocks, those who block user_id, and the deleted accounts not yet purged."""
     return union_all(
         select(Block.blocked_id).where(Block.blocker_id == user_id),
         select(Block.blocker_id).where(Block.blocked_id == user_id),
+        select(DeferredJob.subject_id).where(DeferredJob.kind == JobKind.PURGE_USER),
     )
 
 
 def can_view_user(user_id: UUID) -> ColumnElement[bool]:
-    return and_(User.country.is_not(None), User.id.not_in(select_blocked_user_ids(user_id)))
+    return and_(User.country.is_not(None), User.id.not_in(select_hidden_user_ids(user_id)))
 
 
 def can_view_friendship(user_id: UUID) -> ColumnElement[bool]:

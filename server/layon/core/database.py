@@ -8,8 +8,28 @@ from typing import Any, ParamSpec, TypeVarTuple
 from uuid import UUID
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, MetaData, Result, Row, Select, Text, Uuid, bindparam, func, literal, true
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    DateTime,
+    Enum,
+    MetaData,
+    Result,
+    Row,
+    Select,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    cast,
+    column,
+    func,
+    literal,
+    select,
+    true,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, Insert, insert
 from sqlalchemy.orm import DeclarativeBase, registry
 
 AFTER_COMMIT_KEY = "after_commit_callbacks"
@@ -72,6 +92,11 @@ def enable_autocommit() -> None:
     db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
 
 
+def is_any_of(id_column: SQLColumnExpression[UUID], ids: list[UUID]) -> ColumnElement[bool]:
+    """Like in_, with one array in place of a parameter per id, so that one prepared statement serves any length."""
+    return id_column == any_(cast(ids, ARRAY(Uuid)))
+
+
 def insert_if_absent(model: type[Base], **values: object) -> bool:
     """Insert a row unless it violates a unique constraint. Returns whether this call inserted it."""
     statement = insert(model).values(values).on_conflict_do_nothing().returning(true())
@@ -82,6 +107,20 @@ def insert_for_users(model: type[Base], user_ids: Iterable[UUID], **values: obje
     """Insert one row of model per user_id, each with values. One array is far cheaper than parameters per row."""
     user_id = func.unnest(literal(list(user_ids), ARRAY(Uuid)))
     db.session.execute(insert(model).values(user_id=user_id, **values).inline())
+
+
+def build_bulk_insert(model: type[Base]) -> Insert:
+    """Build an INSERT whose parameter "rows" lists dicts with every column of model.
+
+    They travel as one JSON value, which is far cheaper than a parameter per column and row.
+    """
+    table = model.metadata.tables[model.__tablename__]
+    rows = (
+        func.json_to_recordset(bindparam("rows", type_=JSON))
+        .table_valued(*(column(table_column.name, table_column.type) for table_column in table.columns))
+        .render_derived(with_types=True)
+    )
+    return insert(table).from_select(table.columns.keys(), select(rows))
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

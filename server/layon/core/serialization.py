@@ -1,17 +1,20 @@
 """Writes responses from their marshmallow schemas, several times faster than Schema.dump and the json module."""
 
 from collections.abc import Mapping, Sequence
-from itertools import chain, islice
-from operator import attrgetter, itemgetter
+from itertools import chain, islice, repeat
+from operator import attrgetter
 from typing import Any
 
 import orjson
 from flask import Response
 from flask.json.provider import DefaultJSONProvider
 from marshmallow import Schema, fields
+from sqlalchemy import Row
 
 # Every enum is a StrEnum.
 JSON_NATIVE_FIELD_TYPES = (fields.String, fields.Enum, fields.Boolean, fields.Number)
+
+Columns = Mapping[str, Sequence[Any]]
 
 
 class OrjsonProvider(DefaultJSONProvider):
@@ -25,19 +28,37 @@ def dump_objects(schema: Schema, objects: Sequence[Any]) -> list[dict[str, Any]]
 
     objects must have the same type and attributes. A field that they lack is omitted. Dump hooks do not run.
     """
-    if not objects:
-        return []
-    is_mapping = isinstance(objects[0], Mapping)
-    create_getter = itemgetter if is_mapping else attrgetter
-    columns = {}
+    return dump_columns(schema, read_columns(schema, objects)) if objects else []
+
+
+def read_columns(schema: Schema, objects: Sequence[Any]) -> Columns:
+    first_object = objects[0]
+    if isinstance(first_object, Row):
+        return dict(zip(first_object._fields, zip(*objects, strict=True), strict=True))
+    if isinstance(first_object, Mapping):
+        return {name: [mapping[name] for mapping in objects] for name in first_object}
+    names = [field.attribute or field_name for field_name, field in schema.dump_fields.items()]
+    return {name: list(map(attrgetter(name), objects)) for name in names if hasattr(first_object, name)}
+
+
+def dump_columns(schema: Schema, columns: Columns) -> list[dict[str, Any]]:
+    """A nested field, such as author, may come from columns named "author.id" and so on."""
+    dumped_columns = {}
     for field_name, field in schema.dump_fields.items():
-        attribute = field.attribute or field_name
-        if attribute in objects[0] if is_mapping else hasattr(objects[0], attribute):
-            columns[field.data_key or field_name] = dump_column(field, list(map(create_getter(attribute), objects)))
-    return [dict(zip(columns, values, strict=False)) for values in zip(*columns.values(), strict=True)]
+        name, key = field.attribute or field_name, field.data_key or field_name
+        if name in columns:
+            dumped_columns[key] = dump_column(field, columns[name])
+        elif isinstance(field, fields.Nested) and (nested_columns := get_prefixed_columns(columns, f"{name}.")):
+            dumped_columns[key] = dump_columns(field.schema, nested_columns)
+    rows = zip(*dumped_columns.values(), strict=True)
+    return list(map(dict, map(zip, repeat(dumped_columns), rows)))
 
 
-def dump_column(field: fields.Field[Any], values: list[Any]) -> list[Any]:
+def get_prefixed_columns(columns: Columns, prefix: str) -> Columns:
+    return {name.removeprefix(prefix): values for name, values in columns.items() if name.startswith(prefix)}
+
+
+def dump_column(field: fields.Field[Any], values: Sequence[Any]) -> Sequence[Any]:
     if isinstance(field, JSON_NATIVE_FIELD_TYPES):
         return values
     present_values = [value for value in values if value is not None]

@@ -6,7 +6,7 @@ from sqlalchemy.orm import aliased
 
 from layon.accounts.models import User
 from layon.accounts.operations import get_visible_user
-from layon.accounts.queries import bundle_user_summary
+from layon.accounts.queries import label_user_summary
 from layon.authorization.users import can_view_friendship
 from layon.core.clock import get_current_time
 from layon.core.database import AnySelect, db, insert_if_absent, prepare_query
@@ -42,8 +42,8 @@ def query_friendships(user_id: UUID) -> AnySelect:
     return (
         select(
             Friendship.__table__,
-            bundle_user_summary("requester", requester),
-            bundle_user_summary("addressee", addressee),
+            *label_user_summary("requester", requester),
+            *label_user_summary("addressee", addressee),
         )
         .join(requester, requester.id == Friendship.requester_id)
         .join(addressee, addressee.id == Friendship.addressee_id)

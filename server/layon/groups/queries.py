@@ -8,7 +8,7 @@ from sqlalchemy import RowMapping, and_, case, func, select
 from sqlalchemy.orm import aliased
 
 from layon.accounts.models import User
-from layon.accounts.queries import bundle_user_summary
+from layon.accounts.queries import label_user_summary
 from layon.authorization.groups import can_view_group_member, select_active_group_ids, select_own_group_ids
 from layon.core.database import AnyRow, AnySelect, db, prepare_query
 from layon.core.errors import NotFoundError
@@ -82,7 +82,7 @@ def get_group(user: User, group_id: UUID) -> RowMapping:
 def query_members(user_id: UUID, group_id: UUID) -> AnySelect:
     return (
         select(
-            GroupMember.group_id, GroupMember.user_id, GroupMember.role, GroupMember.status, bundle_user_summary("user")
+            GroupMember.group_id, GroupMember.user_id, GroupMember.role, GroupMember.status, *label_user_summary("user")
         )
         .join(GroupMember.user)
         .where(GroupMember.group_id == group_id, can_view_group_member(user_id))

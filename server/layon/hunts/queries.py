@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import Select, select, true
 
 from layon.accounts.models import User
-from layon.accounts.queries import bundle_user_summary
+from layon.accounts.queries import USER_SUMMARY_COLUMNS, label_user_summary
 from layon.authorization.hunts import (
     can_view_hunt_day,
     can_view_hunt_details,
@@ -69,7 +69,7 @@ def select_visible_hunt_days(user_id: UUID) -> AnySelect:
         select(
             HuntDay.id,
             HuntDay.organiser_id,
-            bundle_user_summary("organiser"),
+            *label_user_summary("organiser"),
             HuntDay.group_id,
             Group.name.label("group_name"),
             HuntDay.title,
@@ -128,7 +128,7 @@ def query_community_events(user_id: UUID, starts_from: datetime, starts_before: 
 @prepare_query
 def query_invitations(user_id: UUID, hunt_day_ids: list[UUID]) -> AnySelect:
     return (
-        select(Invitation.hunt_day_id, Invitation.user_id, Invitation.status, bundle_user_summary("user"))
+        select(Invitation.hunt_day_id, Invitation.user_id, Invitation.status, *USER_SUMMARY_COLUMNS)
         .join(Invitation.hunt_day)
         .join(Invitation.user)
         .where(HuntDay.id.in_(hunt_day_ids), can_view_invitation(user_id))
@@ -136,8 +136,9 @@ def query_invitations(user_id: UUID, hunt_day_ids: list[UUID]) -> AnySelect:
 
 
 def list_invitations(user: User, hunt_day_ids: list[UUID]) -> View:
-    invitations = query_invitations(user.id, hunt_day_ids).all()
-    return {"invitations": invitations, "users": {invitation.user for invitation in invitations}}
+    # Each row has the fields of both an invitation and its user.
+    rows = query_invitations(user.id, hunt_day_ids).all()
+    return {"invitations": rows, "users": {row.id: row for row in rows}.values()}
 
 
 @prepare_query

@@ -1,8 +1,8 @@
 """Account deletion. What other hunters depend on is handed over; the foreign keys' cascades delete the rest."""
 
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import delete, exists, select, union
 from sqlalchemy.orm import selectinload
 
 from layon.accounts.models import Locale, User
@@ -11,30 +11,33 @@ from layon.authorization.territories import select_permanent_grants
 from layon.authorization.users import can_view_user, select_friend_ids
 from layon.core.clock import get_current_time
 from layon.core.database import db, run_after_commit
-from layon.core.errors import ConflictError
+from layon.deferred_jobs.models import JobKind
+from layon.deferred_jobs.tasks import register_job
 from layon.groups.memberships import leave_all_groups
 from layon.groups.models import Group
 from layon.hunts.models import HuntDay, HuntState, InvitationStatus
 from layon.hunts.notifications import create_hunt_notifications
-from layon.hunts.transitions import cancel_hunt_day
+from layon.hunts.transitions import cancel_hunt_day, end_locked_hunt
 from layon.live.changes import record_hunt_change
+from layon.live.models import LiveMessage
 from layon.live.reports import release_reports
 from layon.media.models import Media
 from layon.media.storage import delete_media_files
 from layon.notifications.models import Notification, NotificationKind
 from layon.notifications.operations import create_notifications, request_pull
+from layon.personal_data.deactivation import build_anonymous_profile
 from layon.rosters.models import Briefing
 from layon.territories.access import announce_territory_change
 from layon.territories.models import ShareRole, Territory, TerritoryRole, TerritoryShare
 from layon.territories.sharing import delete_share, revoke_link
 
-ANONYMOUS_USER_NAMES = {Locale.FR: "Compte supprimé", Locale.EN: "Deleted account"}
 
-
-def delete_account(user: User) -> None:
-    """Delete user and their content. Raises ConflictError while a hunt that user organises is live."""
-    # The lock also keeps concurrent requests from adding rows that refer to user.
-    if db.session.scalar(select(User.id).where(User.id == user.id).with_for_update()) is None:
+@register_job(JobKind.PURGE_USER)
+def purge_user(user_id: UUID) -> None:
+    """Delete a deactivated user and their content."""
+    # The lock keeps the requests that are still running from adding rows that refer to user.
+    user = db.session.get(User, user_id, with_for_update=True)
+    if user is None:
         return
 
     delete_sent_notifications(user)
@@ -59,9 +62,11 @@ def delete_sent_notifications(user: User) -> None:
 
 
 def release_hunt_days(user: User) -> None:
+    # The new revision makes the phones drop user's messages, also from a hunt that user was removed from.
+    message_hunt_day_ids = select(LiveMessage.hunt_day_id).where(LiveMessage.author_id == user.id)
     hunt_days = db.session.scalars(
         select(HuntDay)
-        .where(HuntDay.id.in_(select_own_hunt_day_ids(user.id)))
+        .where(HuntDay.id.in_(union(select_own_hunt_day_ids(user.id), message_hunt_day_ids)))
         .options(selectinload(HuntDay.invitations))
         .order_by(HuntDay.id)
         .with_for_update(key_share=True)
@@ -84,7 +89,8 @@ def is_unfinished(hunt_day: HuntDay) -> bool:
 def release_organised_hunt_day(user: User, hunt_day: HuntDay) -> None:
     """Cancel an upcoming hunt_day. If it has invitees, they keep it, with their reports, under an anonymous user."""
     if hunt_day.state is HuntState.LIVE:
-        raise ConflictError("live_hunt_in_progress", f"user_id={user.id} organises the live hunt_day_id={hunt_day.id}")
+        # A start that was concurrent with the deactivation.
+        end_locked_hunt(hunt_day, get_current_time())
     if is_unfinished(hunt_day):
         cancel_hunt_day(user, hunt_day.id)
     if hunt_day.invitations:
@@ -94,14 +100,7 @@ def release_organised_hunt_day(user: User, hunt_day: HuntDay) -> None:
 
 
 def build_anonymous_user(locale: Locale) -> User:
-    """Nobody can sign in as this user, and without a country it appears in no search."""
-    return User(
-        google_subject=f"deleted:{uuid4()}",
-        email="",
-        display_name=ANONYMOUS_USER_NAMES[locale],
-        is_mail_enabled=False,
-        created_at=get_current_time(),
-    )
+    return User(**build_anonymous_profile(locale), created_at=get_current_time())
 
 
 def leave_hunt_day(user: User, hunt_day: HuntDay) -> None:

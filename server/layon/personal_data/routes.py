@@ -7,7 +7,7 @@ from layon.accounts.authentication import get_current_user
 from layon.core.blueprint import Blueprint
 from layon.core.database import commit_transaction
 from layon.core.rate_limits import limiter
-from layon.personal_data import deletion
+from layon.personal_data.deactivation import deactivate_account
 from layon.personal_data.export import write_export_archive
 
 EXPORT_RATE_LIMIT = "2/minute"
@@ -32,5 +32,5 @@ def export_personal_data() -> Response:
 @blueprint.response(HTTPStatus.NO_CONTENT)
 def delete_account() -> None:
     """Delete the caller's account, which revokes every token of it."""
-    deletion.delete_account(get_current_user())
+    deactivate_account(get_current_user())
     commit_transaction()

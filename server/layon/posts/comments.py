@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, exists, func, select, update
 
 from layon.accounts.models import User
-from layon.accounts.queries import bundle_user_summary
+from layon.accounts.queries import label_user_summary
 from layon.authorization.posts import can_delete_comment, can_view_comment, is_comment_listed
 from layon.core.clock import cap_at_current_time
 from layon.core.database import AnyRow, db
@@ -24,7 +24,7 @@ NOTIFICATION_EXCERPT_LENGTH = 60
 def get_comments(user: User, post_id: UUID) -> Sequence[AnyRow]:
     require_visible_post(select(Post), user, post_id)
     return db.session.execute(
-        select(Comment.__table__, bundle_user_summary("author"))
+        select(Comment.__table__, *label_user_summary("author"))
         .join(User, User.id == Comment.author_id)
         .where(Comment.post_id == post_id, is_comment_listed(user.id))
         .order_by(Comment.created_at, Comment.id)

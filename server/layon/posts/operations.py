@@ -13,6 +13,8 @@ from layon.core.clock import cap_at_current_time, get_current_time
 from layon.core.database import AnyRow, db, insert_if_absent
 from layon.core.errors import ConflictError, ForbiddenError, InvalidFieldError
 from layon.core.replays import create_once
+from layon.deferred_jobs.models import JobKind
+from layon.deferred_jobs.tasks import defer_job, register_job
 from layon.groups.models import Group
 from layon.media.operations import require_own_media
 from layon.notifications.operations import request_pull
@@ -89,10 +91,16 @@ def erase_post(actor: User, post_id: UUID, *conditions: ColumnElement[bool]) -> 
     )
     if author_id is None:
         return False
-    db.session.execute(update(Comment).where(Comment.post_id == post_id).values(is_deleted=True, text=""))
-    db.session.execute(delete(Like).where(Like.post_id == post_id))
+    defer_job(JobKind.PURGE_POST, post_id)
     request_pull({author_id} - {actor.id})
     return True
+
+
+@register_job(JobKind.PURGE_POST)
+def purge_post(post_id: UUID) -> None:
+    """Erase the comments and likes of a deleted post. Nobody can see them by then."""
+    db.session.execute(update(Comment).where(Comment.post_id == post_id).values(is_deleted=True, text=""))
+    db.session.execute(delete(Like).where(Like.post_id == post_id))
 
 
 def set_like(user: User, post_id: UUID, is_liked: bool) -> None:

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import Select, exists, func, select
 
 from layon.accounts.models import User
-from layon.accounts.queries import bundle_user_summary
+from layon.accounts.queries import label_user_summary
 from layon.authorization.posts import can_view_post, is_comment_listed
 from layon.core.database import AnyRow, db
 from layon.core.errors import NotFoundError
@@ -24,7 +24,7 @@ def select_posts(user_id: UUID) -> Select[*tuple[Any, ...]]:
     return (
         select(
             Post.__table__,
-            bundle_user_summary("author"),
+            *label_user_summary("author"),
             Group.name.label("group_name"),
             like_count.label("like_count"),
             exists().where(Like.post_id == Post.id, Like.user_id == user_id).label("is_liked"),

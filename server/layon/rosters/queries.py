@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, func, select
 
 from layon.accounts.models import User
-from layon.accounts.queries import bundle_user_summary
+from layon.accounts.queries import USER_SUMMARY_COLUMNS
 from layon.core.database import AnyRow, AnySelect, Base, db, prepare_query
 from layon.hunts.queries import View
 from layon.live.participation import get_participant_hunt_day
@@ -40,7 +40,7 @@ def get_hunt_rows(model: type[Base], hunt_day_id: UUID) -> Sequence[AnyRow]:
 @prepare_query
 def query_roster_users(hunt_day_id: UUID) -> AnySelect:
     return (
-        select(bundle_user_summary("user"))
+        select(*USER_SUMMARY_COLUMNS)
         .join(RosterEntry, RosterEntry.user_id == User.id)
         .where(RosterEntry.hunt_day_id == hunt_day_id)
     )
@@ -59,7 +59,7 @@ def get_roster(user: User, hunt_day_id: UUID) -> View:
         # The revision is read first, so that a concurrent change makes the phone pull again.
         "revision": get_participant_hunt_day(user.id, hunt_day_id).revision,
         "entries": get_hunt_rows(RosterEntry, hunt_day_id),
-        "users": query_roster_users(hunt_day_id).scalars().all(),
+        "users": query_roster_users(hunt_day_id).all(),
         "acknowledgements": get_hunt_rows(BriefingAcknowledgement, hunt_day_id),
         "stand_plans": get_stand_plans(hunt_day_id),
         "check_ins": get_hunt_rows(StandCheckIn, hunt_day_id),

@@ -1,17 +1,16 @@
 """Last-writer-wins storage of features, and their pull by revision."""
 
 import json
-from collections.abc import Sequence
-from dataclasses import dataclass
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass, replace
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
-from sqlalchemy.exc import IntegrityError
+from sqlalchemy import Executable, func, select, true
 
 from layon.accounts.models import User
-from layon.core.clock import cap_at_current_time
-from layon.core.database import AnyRow, db
+from layon.core.clock import get_current_time
+from layon.core.database import AnyRow, AnySelect, build_bulk_insert, db, is_any_of, prepare_query
 from layon.core.errors import ConflictError
 from layon.territories.access import (
     announce_territory_change,
@@ -20,7 +19,7 @@ from layon.territories.access import (
     lock_territory,
 )
 from layon.territories.geometry import Geometry, count_vertices, require_valid_geometry
-from layon.territories.models import Feature, FeatureCategory, FeatureType
+from layon.territories.models import Feature, FeatureCategory, FeatureType, Territory
 
 MAX_FEATURE_COUNT = 5000
 MAX_PAGE_FEATURE_COUNT = 1000
@@ -49,31 +48,50 @@ class FeaturePage:
     has_more: bool
 
 
-def get_precedence(version: FeatureVersion | Feature) -> tuple[datetime, bool, str]:
+def get_precedence(version: FeatureVersion | AnyRow) -> tuple[datetime, bool, str]:
     """Order versions by time. On a tie a tombstone wins, then the content decides, whatever the delivery order."""
     content = [version.name, version.notes, version.type, version.category, version.stand_number, version.geometry]
     return version.updated_at, version.deleted, json.dumps(content, sort_keys=True)
 
 
-def apply_version(feature: Feature, version: FeatureVersion, revision: int) -> None:
-    for field_name, value in vars(version).items():
-        setattr(feature, field_name, value)
-    feature.updated_at = cap_at_current_time(version.updated_at)
-    feature.vertex_count = count_vertices(version.geometry)
-    feature.revision = revision
+def build_feature_upsert() -> Executable:
+    """Build the statement that stores features. It returns no row for an id that belongs to another territory."""
+    statement = build_bulk_insert(Feature)
+    return statement.on_conflict_do_update(
+        index_elements=[Feature.id],
+        set_=statement.excluded,
+        where=Feature.territory_id == statement.excluded.territory_id,
+    ).returning(true())
+
+
+FEATURE_UPSERT = build_feature_upsert()
 
 
 def count_features(territory_id: UUID) -> int:
     return db.session.scalars(select(func.count()).where(Feature.territory_id == territory_id, ~Feature.deleted)).one()
 
 
-def flush_features(territory_id: UUID) -> None:
-    try:
-        db.session.flush()
-    except IntegrityError as error:
-        raise ConflictError("id_conflict", f"A feature id is not in territory_id={territory_id}") from error
-    if count_features(territory_id) > MAX_FEATURE_COUNT:
+def store_versions(territory: Territory, versions: Collection[FeatureVersion]) -> None:
+    """Store each of versions under a new revision. territory must be locked."""
+    rows = [
+        {
+            **vars(version),
+            "territory_id": territory.id,
+            "vertex_count": count_vertices(version.geometry),
+            "revision": revision,
+        }
+        for revision, version in enumerate(versions, start=territory.revision + 1)
+    ]
+    territory.revision += len(rows)
+    if len(db.session.execute(FEATURE_UPSERT, {"rows": rows}).all()) < len(rows):
+        raise ConflictError("id_conflict", f"A feature id is not in territory_id={territory.id}")
+    if count_features(territory.id) > MAX_FEATURE_COUNT:
         raise ConflictError("too_many_features", f"A territory has at most {MAX_FEATURE_COUNT} features")
+
+
+@prepare_query
+def query_features(territory_id: UUID, feature_ids: list[UUID]) -> AnySelect:
+    return select(Feature.__table__).where(Feature.territory_id == territory_id, is_any_of(Feature.id, feature_ids))
 
 
 def save_features(user: User, territory_id: UUID, versions: Sequence[FeatureVersion]) -> set[UUID]:
@@ -85,25 +103,19 @@ def save_features(user: User, territory_id: UUID, versions: Sequence[FeatureVers
             require_valid_geometry(version.geometry)
 
     lock_territory(territory)
-    initial_revision = territory.revision
     feature_ids = {version.id for version in versions}
-    statement = select(Feature).where(Feature.territory_id == territory_id, Feature.id.in_(feature_ids))
-    features_by_id = {feature.id: feature for feature in db.session.scalars(statement)}
-    created_ids = feature_ids - features_by_id.keys()
-
+    stored_rows = {row.id: row for row in query_features(territory_id, list(feature_ids))}
+    winning_versions: dict[UUID, FeatureVersion] = {}
+    current_time = get_current_time()
     for version in versions:
-        if version.id not in features_by_id:
-            features_by_id[version.id] = Feature(territory_id=territory_id)
-        elif get_precedence(version) <= get_precedence(features_by_id[version.id]):
-            continue
-        territory.revision += 1
-        apply_version(features_by_id[version.id], version, territory.revision)
+        current_version = winning_versions.get(version.id) or stored_rows.get(version.id)
+        if current_version is None or get_precedence(version) > get_precedence(current_version):
+            winning_versions[version.id] = replace(version, updated_at=min(version.updated_at, current_time))
 
-    if territory.revision != initial_revision:
-        db.session.add_all(features_by_id.values())
-        flush_features(territory_id)
+    if winning_versions:
+        store_versions(territory, winning_versions.values())
         announce_territory_change(user, territory_id)
-    return created_ids
+    return feature_ids - stored_rows.keys()
 
 
 def save_feature(user: User, territory_id: UUID, version: FeatureVersion) -> tuple[Feature, bool]:
@@ -112,23 +124,25 @@ def save_feature(user: User, territory_id: UUID, version: FeatureVersion) -> tup
     return db.session.get_one(Feature, version.id), version.id in created_ids
 
 
-def get_feature_page(user: User, territory_id: UUID, after_revision: int) -> FeaturePage:
-    """Return the next features changed after after_revision, tombstones included."""
-    territory = get_territory_access(user, territory_id).territory
+def select_feature_page(territory_id: UUID, after_revision: int) -> AnySelect:
     preceding_vertex_count = func.sum(Feature.vertex_count).over(order_by=Feature.revision) - Feature.vertex_count
     candidates = (
-        select(Feature.id, preceding_vertex_count.label("preceding_vertex_count"))
+        select(Feature.__table__, preceding_vertex_count.label("preceding_vertex_count"))
         .where(Feature.territory_id == territory_id, Feature.revision > after_revision)
         .order_by(Feature.revision)
         .limit(MAX_PAGE_FEATURE_COUNT)
         .subquery()
     )
-    # Rows load faster than models.
-    features = db.session.execute(
-        select(Feature.__table__)
-        .join(candidates, candidates.c.id == Feature.id)
+    return (
+        select(candidates)
         .where(candidates.c.preceding_vertex_count < MAX_PAGE_VERTEX_COUNT)
-        .order_by(Feature.revision)
-    ).all()
+        .order_by(candidates.c.revision)
+    )
+
+
+def get_feature_page(user: User, territory_id: UUID, after_revision: int) -> FeaturePage:
+    """Return the next features changed after after_revision, tombstones included."""
+    territory = get_territory_access(user, territory_id).territory
+    features = db.session.execute(select_feature_page(territory_id, after_revision)).all()
     revision = features[-1].revision if features else territory.revision
     return FeaturePage(features, revision, has_more=revision < territory.revision)

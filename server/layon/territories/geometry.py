@@ -68,12 +68,11 @@ def count_vertices(geometry: Geometry) -> int:
     return sum(len(ring[1:]) for rings in get_polygons(geometry) for ring in rings)
 
 
-def has_self_intersection(ring: Ring) -> bool:
-    polygon = shapely.Polygon(ring)
+def has_self_intersection(polygon: shapely.Polygon) -> bool:
     if polygon.exterior.is_simple:
         return False
 
-    segments = [shapely.LineString(segment) for segment in pairwise(ring)]
+    segments = [shapely.LineString(segment) for segment in pairwise(polygon.exterior.coords)]
     segment_index = shapely.STRtree(segments)
     running_counts = accumulate(len(segment_index.query(segment, predicate="crosses")) for segment in segments)
     if any(crossing_count > MAX_TOLERATED_CROSSING_COUNT for crossing_count in running_counts):
@@ -92,7 +91,9 @@ def require_valid_geometry(geometry: Geometry) -> None:
         raise InvalidFieldError("too_few_vertices", "geometry", f"A ring needs {MIN_RING_VERTEX_COUNT} vertices")
     if count_vertices(geometry) > MAX_VERTEX_COUNT:
         raise InvalidFieldError("too_many_vertices", "geometry", f"A feature has at most {MAX_VERTEX_COUNT} vertices")
-    if any(has_self_intersection(ring) for ring in rings):
+    # shapely.Polygon would convert each vertex in Python.
+    shapes = [shapely.polygons(ring) for ring in rings]
+    if any(has_self_intersection(shape) for shape in shapes):
         raise InvalidFieldError("self_intersection", "geometry", "A ring intersects itself")
-    if any(shapely.Polygon(ring).area < MIN_RING_AREA_SQUARE_DEGREES for ring in rings):
+    if any(shape.area < MIN_RING_AREA_SQUARE_DEGREES for shape in shapes):
         raise InvalidFieldError("zero_area", "geometry", "A ring has zero area")

@@ -11,6 +11,8 @@ from layon.core.clock import cap_at_current_time, get_current_time
 from layon.core.database import db
 from layon.core.errors import ConflictError
 from layon.core.replays import create_once
+from layon.deferred_jobs.models import JobKind
+from layon.deferred_jobs.tasks import defer_job, register_job
 from layon.hunts.models import HuntDay
 from layon.territories.access import (
     TerritoryAccess,
@@ -99,13 +101,20 @@ def rename_territory(user: User, territory_id: UUID, name: str) -> Territory:
 
 
 def delete_territory(user: User, territory_id: UUID) -> None:
-    """Delete territory_id's contents and detach it from its hunts. Does nothing if user cannot see it."""
+    """End all access to territory_id. Does nothing if user cannot see it."""
     if find_territory_access(user, territory_id) is None:
         return
     territory = get_owned_territory(user, territory_id)
     announce_territory_change(user, territory_id)
 
     territory.deleted_at = get_current_time()
-    db.session.execute(update(HuntDay).where(HuntDay.territory_id == territory_id).values(territory_id=None))
-    for model in (Feature, TerritoryShare, TerritoryLink):
+    for model in (TerritoryShare, TerritoryLink):
         db.session.execute(delete(model).where(model.territory_id == territory_id))
+    defer_job(JobKind.PURGE_TERRITORY, territory_id)
+
+
+@register_job(JobKind.PURGE_TERRITORY)
+def purge_territory(territory_id: UUID) -> None:
+    """Delete the features of a deleted territory, and detach it from its hunts. Nobody can see either by then."""
+    db.session.execute(update(HuntDay).where(HuntDay.territory_id == territory_id).values(territory_id=None))
+    db.session.execute(delete(Feature).where(Feature.territory_id == territory_id))

@@ -1,16 +1,18 @@
 from datetime import datetime, timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import ColumnElement, func, or_, select, update
 
 from layon.accounts.models import User
 from layon.accounts.operations import get_visible_user
 from layon.authorization.groups import select_active_group_ids, select_active_member_ids
-from layon.authorization.users import select_blocked_user_ids
+from layon.authorization.users import select_hidden_user_ids
 from layon.core.clock import cap_at_current_time, get_current_time
 from layon.core.database import db
 from layon.core.errors import ConflictError, InvalidFieldError, NotFoundError
 from layon.core.replays import create_once
+from layon.deferred_jobs.models import JobKind
+from layon.deferred_jobs.tasks import defer_job, register_job
 from layon.groups.models import Group
 from layon.notifications.models import NotificationKind
 from layon.notifications.operations import create_notifications, request_pull
@@ -45,6 +47,7 @@ def add_share(territory: Territory, recipient: User | Group, role: ShareRole) ->
         raise ConflictError("too_many_shares", f"A territory has at most {MAX_SHARE_COUNT} shares")
 
     share = TerritoryShare(
+        id=uuid4(),
         territory_id=territory.id,
         user_id=recipient.id if isinstance(recipient, User) else None,
         group_id=recipient.id if isinstance(recipient, Group) else None,
@@ -60,19 +63,26 @@ def save_share(territory: Territory, recipient: User | Group, role: ShareRole) -
     share = find_share(territory.id, recipient.id)
     if share is None:
         share = add_share(territory, recipient, role)
-        create_notifications(
-            territory.owner,
-            get_recipient_user_ids(share),
-            NotificationKind.TERRITORY_SHARED,
-            territory.id,
-            territory.name,
-        )
+        if isinstance(recipient, Group):
+            defer_job(JobKind.ANNOUNCE_SHARE, share.id)
+        else:
+            announce_share(share.id)
         return share, True
 
     if share.role is not role:
         share.role = role
         request_pull(get_recipient_user_ids(share))
     return share, False
+
+
+@register_job(JobKind.ANNOUNCE_SHARE)
+def announce_share(share_id: UUID) -> None:
+    """Notify the recipients of share_id, unless it has been revoked."""
+    if share := db.session.get(TerritoryShare, share_id):
+        territory, recipient_ids = share.territory, get_recipient_user_ids(share)
+        create_notifications(
+            territory.owner, recipient_ids, NotificationKind.TERRITORY_SHARED, territory.id, territory.name
+        )
 
 
 def share_with_user(user: User, territory_id: UUID, recipient_id: UUID, role: ShareRole) -> tuple[TerritoryShare, bool]:
@@ -139,7 +149,7 @@ def redeem_link(user: User, link_id: UUID) -> Territory:
     link = db.session.scalar(
         select(TerritoryLink)
         .join(TerritoryLink.territory)
-        .where(TerritoryLink.id == link_id, Territory.owner_id.not_in(select_blocked_user_ids(user.id)))
+        .where(TerritoryLink.id == link_id, Territory.owner_id.not_in(select_hidden_user_ids(user.id)))
     )
     if link is None:
         raise NotFoundError("link_not_found", "The link does not exist")

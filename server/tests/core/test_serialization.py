@@ -46,3 +46,9 @@ def test_dump_omits_missing_attributes():
     sample = {"created_at": datetime(2026, 9, 13, 7, 30, tzinfo=UTC)}
 
     assert SampleSchema().dump(sample) == {"createdAt": "2026-09-13T07:30:00.000Z"}
+
+
+def test_dump_nests_prefixed_columns():
+    sample = {"author.display_name": "Claire", "author.country": Country.FR}
+
+    assert SampleSchema().dump(sample) == {"author": {"displayName": "Claire", "country": "FR"}}

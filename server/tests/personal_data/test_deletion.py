@@ -12,7 +12,7 @@ from tests.factories.accounts import UserFactory
 from tests.factories.friends import BlockFactory
 from tests.factories.groups import GroupFactory, GroupMemberFactory
 from tests.factories.hunts import HuntDayFactory, InvitationFactory
-from tests.factories.live import AnimalReportFactory
+from tests.factories.live import AnimalReportFactory, LiveMessageFactory
 from tests.factories.notifications import NotificationFactory
 from tests.factories.observations import ObservationFactory
 from tests.factories.posts import CommentFactory, PostFactory
@@ -215,6 +215,16 @@ def test_organiser_is_notified_when_participant_is_deleted(client):
     delete_account(client, invitation.user)
 
     assert get_notification_kinds(client, invitation.hunt_day.organiser) == ["hunt_invitation_declined"]
+
+
+def test_deletion_increments_revision_of_hunt_that_user_wrote_in_before_removal(client):
+    hunt_day = HuntDayFactory(is_live=True, revision=1)
+    author = UserFactory()
+    LiveMessageFactory(hunt_day=hunt_day, author=author)
+
+    delete_account(client, author)
+
+    assert reload_row(hunt_day).revision == 2
 
 
 def test_concurrent_deletions_notify_once(app, client):
