@@ -1,6 +1,7 @@
 import { SECOND_MS } from "@/lib/time";
 import type { ApiSchemas } from "@/services/api/types";
 import type { Session } from "@/services/session";
+import { alertsPull } from "@/services/sync/features/alerts";
 import type { Pull } from "@/services/sync/types";
 
 import { createHuntPulls } from "./huntPulls";
@@ -23,6 +24,10 @@ export interface HuntConnection {
   updateRooms(huntDayIds: string[]): void;
   /** Records that the socket has lost its rooms. */
   handleDisconnect(): void;
+  /** Records that the server has removed the socket from the room of `huntDayId`. */
+  handleEviction(huntDayId: string): void;
+  /** Whether a joined room runs `pull` whenever its data changes, so that nothing else needs to. */
+  isCoveredByRoom(pull: Pull): boolean;
   /** Pulls the hunts that receive no event, on a network that carries requests but no socket. */
   pullUnjoinedHunts(): void;
   /** Pulls if the hunt has changes up to `revision` that the phone lacks. */
@@ -100,6 +105,18 @@ export function createHuntConnection(
         room.isJoined = false;
       }
     },
+    handleEviction(huntDayId) {
+      const room = rooms.get(huntDayId);
+      if (room) {
+        room.isJoined = false;
+      }
+    },
+    // alertsPull also returns the alerts of the hunts that have no room.
+    isCoveredByRoom: ({ key }) =>
+      key !== alertsPull.key &&
+      [...rooms.values()].some(
+        (room) => room.isJoined && room.pulls.some((pull) => pull.key === key),
+      ),
     pullUnjoinedHunts() {
       if (getSession().connectivity.getState().isForeground) {
         [...rooms.values()].filter((room) => !room.isJoined).forEach(runPulls);

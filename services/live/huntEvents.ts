@@ -82,7 +82,7 @@ export function listenToHuntEvents(
     }
     rosterTables.checkIns.storeRows(database, [checkIn]);
     // A running roster pull may predate this row, and would delete it.
-    session.pulls.protectConfirmedItem({ entityKey, parentKeys: [] });
+    session.pulls.protectFromRunningPulls({ entityKey, parentKeys: [] });
     recordStoredEntry(broadcast);
   });
   socket.on("hunt:changed", connection.pullIfBehind);
@@ -90,5 +90,8 @@ export function listenToHuntEvents(
     connection.pullIfBehind({ huntDayId, revision });
     updateHuntDayRow(database, huntDayId, { state: "ended", revision });
   });
-  socket.on("hunt:evicted", ({ huntDayId }) => endSharing(session, huntDayId));
+  socket.on("hunt:evicted", ({ huntDayId }) => {
+    connection.handleEviction(huntDayId);
+    endSharing(session, huntDayId);
+  });
 }

@@ -23,7 +23,7 @@ import { alertsPull } from "@/services/sync/features/alerts";
 
 import { createAlarm } from "./alarm";
 import { createFixUploader } from "./fixUploader";
-import { createHuntConnection } from "./huntConnection";
+import { createHuntConnection, type HuntConnection } from "./huntConnection";
 import { listenToHuntEvents } from "./huntEvents";
 import { createLocationTracker, type TrackingPurpose } from "./locationTracker";
 import { convertToFix, recordFix } from "./recordFix";
@@ -33,7 +33,7 @@ const RETRY_INTERVAL_MS = 15 * SECOND_MS;
 const MIN_RECEIPT_INTERVAL_MS = 12 * SECOND_MS;
 
 /** Makes the location task, the rooms, the uploads and the alarm follow the database, with or without a screen. */
-export interface LiveService {
+export interface LiveService extends Pick<HuntConnection, "isCoveredByRoom"> {
   /** Returns the function that stops it. */
   startService(): () => void;
   /** Runs by itself on each change, except that of the location permission. */
@@ -111,8 +111,9 @@ export function createLiveService(
   /** Applies a deadline that has passed, and repeats a start, join or upload that has failed. */
   function retryActiveHunts(): void {
     if (liveHunts.getSnapshot().length > 0) {
-      applyActiveHunts();
+      // First, because a room counts as joined from the moment that its join is sent.
       connection.pullUnjoinedHunts();
+      applyActiveHunts();
     }
   }
 
@@ -192,5 +193,10 @@ export function createLiveService(
     }
   }
 
-  return { startService, applyActiveHunts, handlePositions };
+  return {
+    startService,
+    applyActiveHunts,
+    handlePositions,
+    isCoveredByRoom: connection.isCoveredByRoom,
+  };
 }

@@ -59,7 +59,7 @@ function recordConfirmation(
       handler.storeResult?.(session, result, item.payload);
     }
   });
-  session.pulls.protectConfirmedItem(item);
+  session.pulls.protectFromRunningPulls(item);
   handler.onConfirmed?.(session, item.payload);
 }
 

@@ -28,15 +28,15 @@ function handleUnavailableData(
   }
 }
 
-/** Runs `pull` once, and never rejects. `confirmedItems` grows during the request with the writes that the server confirms. */
+/** Runs `pull` once, and never rejects. `protectedKeys` grows during the request with the writes that the server confirms or broadcasts. */
 export async function attemptPull(
   session: Session,
   pull: Pull,
-  confirmedItems: ItemKeys[],
+  protectedKeys: ItemKeys[],
 ): Promise<PullOutcome> {
   const { database } = session;
   const createGuard = (): PullGuard =>
-    createPullGuard([...getOutboxKeys(database), ...confirmedItems]);
+    createPullGuard([...getOutboxKeys(database), ...protectedKeys]);
 
   try {
     const data = await pull.fetchData(session);

@@ -16,11 +16,11 @@ export interface PullRunner {
   runPull(pull: Pull): Promise<PullOutcome>;
   /** Adds `pull` to those of runWatchedPulls, which are also retried after a failure. Returns the inverse function. */
   watchPull(pull: Pull): () => void;
-  runWatchedPulls(): Promise<void>;
+  runWatchedPulls(shouldRun?: (pull: Pull) => boolean): Promise<void>;
   /** Runs again the pulls that skipped a protected row. */
   runIncompletePulls(): void;
-  /** Keeps the running pulls, whose responses may predate `item`, from undoing it. */
-  protectConfirmedItem(item: ItemKeys): void;
+  /** Keeps the running pulls from undoing a confirmed or received write, which their responses may predate. */
+  protectFromRunningPulls(keys: ItemKeys): void;
   stopPulls(): void;
 }
 
@@ -28,7 +28,7 @@ export function createPullRunner(getSession: () => Session): PullRunner {
   const outcomes: PullRunner["outcomes"] = createStore(() => ({}));
   const runningPulls = new Map<string, Promise<PullOutcome>>();
   const repeatedKeys = new Set<string>();
-  const confirmedItemLists = new Set<ItemKeys[]>();
+  const protectedKeyLists = new Set<ItemKeys[]>();
   const incompletePulls = new Map<string, Pull>();
   const watchedPulls: Pull[] = [];
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -45,11 +45,11 @@ export function createPullRunner(getSession: () => Session): PullRunner {
   }
 
   async function repeatUntilCurrent(pull: Pull): Promise<PullOutcome> {
-    const confirmedItems: ItemKeys[] = [];
-    confirmedItemLists.add(confirmedItems);
+    const protectedKeys: ItemKeys[] = [];
+    protectedKeyLists.add(protectedKeys);
     incompletePulls.delete(pull.key);
-    const outcome = await attemptPull(getSession(), pull, confirmedItems);
-    confirmedItemLists.delete(confirmedItems);
+    const outcome = await attemptPull(getSession(), pull, protectedKeys);
+    protectedKeyLists.delete(protectedKeys);
     runningPulls.delete(pull.key);
     outcomes.setState({ [pull.key]: outcome });
 
@@ -61,7 +61,7 @@ export function createPullRunner(getSession: () => Session): PullRunner {
     }
     const isOutdated =
       outcome === "incomplete" &&
-      confirmedItems.length > 0 &&
+      protectedKeys.length > 0 &&
       !getSession().sender.isSending();
     return repeatedKeys.delete(pull.key) || isOutdated
       ? runPull(pull)
@@ -98,11 +98,12 @@ export function createPullRunner(getSession: () => Session): PullRunner {
       watchedPulls.push(pull);
       return () => void watchedPulls.splice(watchedPulls.indexOf(pull), 1);
     },
-    runWatchedPulls: () => runDistinctPulls(watchedPulls),
+    runWatchedPulls: (shouldRun = () => true) =>
+      runDistinctPulls(watchedPulls.filter(shouldRun)),
     runIncompletePulls: () =>
       void runDistinctPulls([...incompletePulls.values()]),
-    protectConfirmedItem: (item) =>
-      confirmedItemLists.forEach((confirmedItems) => confirmedItems.push(item)),
+    protectFromRunningPulls: (keys) =>
+      protectedKeyLists.forEach((protectedKeys) => protectedKeys.push(keys)),
     stopPulls() {
       isStopped = true;
       clearTimeout(retryTimer);

@@ -1,4 +1,5 @@
 import type { TranslationKey } from "@/locales";
+import type { ApiSchemas } from "@/services/api/types";
 import type { OutboxQueue } from "@/services/database/schema/sync";
 import type { Session } from "@/services/session";
 
@@ -19,10 +20,14 @@ export interface OutboxHandler<Payload = unknown, Result = unknown> {
   revertWrite?(session: Session, payload: Payload): void;
 }
 
+export type PushTopic = ApiSchemas["PushPayload"]["topics"][number];
+
 /** How server data reaches the local database. */
 export interface Pull<Data = unknown> {
   /** Pulls with the same key never overlap. */
   key: string;
+  /** A push that lists topics runs the pull only if this is one of them. */
+  topic?: PushTopic;
   fetchData(session: Session): Promise<Data>;
   /** Runs in a transaction. Must ask `guard` before it overwrites or deletes a row that the user can write. */
   storeData(session: Session, data: Data, guard: PullGuard): void;
@@ -32,7 +37,7 @@ export interface Pull<Data = unknown> {
 
 export interface FeatureSync {
   handlers: OutboxHandler[];
-  /** Run at start, on reconnection, on return to the foreground and on each push. */
+  /** Run at start, on reconnection, on return to the foreground and on a push. */
   pulls: Pull[];
   /** Starts the feature's work that outlives its screens. Returns the function that stops it at sign-out. */
   startService?(session: Session): () => void;

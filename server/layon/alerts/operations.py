@@ -17,6 +17,7 @@ from layon.hunts.queries import HuntDayNotFoundError
 from layon.live.position_broadcasts import Fix
 from layon.live.rooms import broadcast_after_commit
 from layon.notifications.operations import request_pull
+from layon.notifications.topics import PushTopic
 
 alert_schema = EmergencyAlertSchema()
 
@@ -53,7 +54,7 @@ def broadcast_alert(alert: EmergencyAlert, hunt_day: HuntDay) -> None:
 def notify_participants(alert: EmergencyAlert, hunt_day: HuntDay) -> None:
     """Also reach the open apps that are not in the hunt's room, as before its start and after its end."""
     broadcast_alert(alert, hunt_day)
-    request_pull([alert.sender_id, *db.session.scalars(select_participant_ids(hunt_day.id))])
+    request_pull([alert.sender_id, *db.session.scalars(select_participant_ids(hunt_day.id))], PushTopic.ALERTS)
 
 
 def set_position(alert: EmergencyAlert, fix: Fix) -> None:
@@ -111,7 +112,7 @@ def acknowledge_alert(user_id: UUID, alert_id: UUID) -> EmergencyAlert:
     if user_id != alert.sender_id and user_id not in alert.acknowledged_user_ids:
         alert.acknowledgements.append(AlertAcknowledgement(user_id=user_id, created_at=get_current_time()))
         broadcast_alert(alert, hunt_day)
-        request_pull([alert.sender_id])
+        request_pull([alert.sender_id], PushTopic.ALERTS)
     return alert
 
 

@@ -13,6 +13,7 @@ from layon.notifications.mail_content import MAIL_TEXTS
 from layon.notifications.models import Notification, NotificationKind
 from layon.notifications.schemas import PushPayloadSchema
 from layon.notifications.tasks import send_pending_mail
+from layon.notifications.topics import PushTopic, get_notification_topics
 
 push_payload_schema = PushPayloadSchema()
 
@@ -37,17 +38,19 @@ def create_notifications(
         created_at=get_current_time(),
         is_mail_pending=is_mailed,
     )
-    push_after_commit(recipient_ids, kind, subject_id)
+    push_after_commit(recipient_ids, kind, subject_id, get_notification_topics(kind))
     if is_mailed:
         enqueue_task(send_pending_mail)
 
 
-def request_pull(user_ids: Iterable[UUID]) -> None:
-    """Make the open apps of user_ids pull after the commit, with no inbox entry."""
-    push_after_commit(set(user_ids), kind=None, subject_id=None)
+def request_pull(user_ids: Iterable[UUID], *topics: PushTopic) -> None:
+    """Make the open apps of user_ids pull topics (by default, everything) after the commit, with no inbox entry."""
+    push_after_commit(set(user_ids), kind=None, subject_id=None, topics=topics)
 
 
-def push_after_commit(user_ids: Collection[UUID], kind: NotificationKind | None, subject_id: UUID | None) -> None:
+def push_after_commit(
+    user_ids: Collection[UUID], kind: NotificationKind | None, subject_id: UUID | None, topics: Collection[PushTopic]
+) -> None:
     if user_ids:
-        payload = push_payload_schema.dump({"kind": kind, "subject_id": subject_id})
+        payload = push_payload_schema.dump({"kind": kind, "subject_id": subject_id, "topics": topics})
         run_after_commit(lambda: get_gateways().push.notify(user_ids, payload))

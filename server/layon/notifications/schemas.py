@@ -3,6 +3,7 @@ from marshmallow import fields, validate
 from layon.accounts.schemas import UserSummarySchema
 from layon.core.schemas import BaseSchema, Timestamp
 from layon.notifications.models import INBOX_SIZE, NotificationKind
+from layon.notifications.topics import PushTopic
 
 
 class NotificationSchema(BaseSchema):
@@ -21,7 +22,12 @@ class ReadNotificationsSchema(BaseSchema):
 
 
 class PushPayloadSchema(BaseSchema):
-    """The `push` socket event, on which the app pulls. Both fields are null for a change with no inbox entry."""
+    """The `push` socket event, on which the app pulls. kind and subjectId are null without an inbox entry."""
 
     kind = fields.Enum(NotificationKind, by_value=True, required=True, allow_none=True)
     subject_id = fields.UUID(required=True, allow_none=True)
+    topics = fields.List(
+        fields.Enum(PushTopic, by_value=True),
+        required=True,
+        metadata={"description": "What may have changed. Empty if anything may have."},
+    )

@@ -9,6 +9,7 @@ from layon.hunts.queries import lock_organised_hunt_day
 from layon.live.changes import record_hunt_change
 from layon.live.participation import get_participant_hunt_day
 from layon.notifications.operations import request_pull
+from layon.notifications.topics import PushTopic
 from layon.rosters.models import Briefing, BriefingAcknowledgement
 
 
@@ -23,7 +24,7 @@ def save_briefing(user: User, hunt_day_id: UUID, updated_at: datetime, texts: di
 
     db.session.merge(Briefing(hunt_day_id=hunt_day_id, updated_at=updated_at, **texts))
     record_hunt_change(hunt_day)
-    request_pull({user.id, *hunt_day.get_user_ids(InvitationStatus.ACCEPTED)})
+    request_pull({user.id, *hunt_day.get_user_ids(InvitationStatus.ACCEPTED)}, PushTopic.HUNTS)
 
 
 def acknowledge_briefing(user: User, hunt_day_id: UUID, briefing_updated_at: datetime) -> None:
@@ -38,4 +39,4 @@ def acknowledge_briefing(user: User, hunt_day_id: UUID, briefing_updated_at: dat
         BriefingAcknowledgement(hunt_day_id=hunt_day_id, user_id=user.id, briefing_updated_at=briefing_updated_at)
     )
     record_hunt_change(hunt_day)
-    request_pull([hunt_day.organiser_id])
+    request_pull([hunt_day.organiser_id], PushTopic.HUNTS)

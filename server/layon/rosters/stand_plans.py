@@ -16,6 +16,7 @@ from layon.live.participation import get_participant_hunt_day
 from layon.live.rooms import broadcast_after_commit
 from layon.notifications.models import Notification, NotificationKind
 from layon.notifications.operations import request_pull
+from layon.notifications.topics import PushTopic
 from layon.rosters.entries import get_or_create_entries, get_or_create_entry
 from layon.rosters.models import MAX_DRIVE_COUNT, DriveSession, StandAssignment, StandCheckIn, StandPlan
 from layon.rosters.schemas import CheckInBroadcastSchema
@@ -95,7 +96,7 @@ def save_stand_plan(user: User, hunt_day_id: UUID, drive_id: UUID, fields: PlanF
         if assignment.stand_id != previous_stand_ids.get(assignment.person_id)
     }
     notify_reassigned_users(user, hunt_day, reassigned_ids)
-    request_pull(hunt_day.get_user_ids(InvitationStatus.ACCEPTED) - reassigned_ids)
+    request_pull(hunt_day.get_user_ids(InvitationStatus.ACCEPTED) - reassigned_ids, PushTopic.HUNTS)
 
 
 def save_check_in(
@@ -125,4 +126,4 @@ def save_check_in(
     broadcast_after_commit(hunt_day_id, "check-in", check_in_broadcast_schema.dump(payload))
     # The organiser's phone is certain to be in the room only while the hunt is live.
     if hunt_day.state is not HuntState.LIVE:
-        request_pull({hunt_day.organiser_id} - {user.id})
+        request_pull({hunt_day.organiser_id} - {user.id}, PushTopic.HUNTS)

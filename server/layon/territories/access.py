@@ -12,6 +12,7 @@ from layon.authorization.territories import EDITING_ROLES, select_grants, select
 from layon.core.database import db
 from layon.core.errors import ForbiddenError, NotFoundError
 from layon.notifications.operations import request_pull
+from layon.notifications.topics import PushTopic
 from layon.territories.models import Territory, TerritoryRole
 
 MAX_LISTED_TERRITORY_COUNT = 500
@@ -86,4 +87,6 @@ def lock_territory(territory: Territory) -> None:
 
 def announce_territory_change(actor: User, territory_id: UUID) -> None:
     """Make the other users who have access to territory_id at the time of this call pull after the commit."""
-    request_pull(set(db.session.scalars(select_territory_user_ids(territory_id))) - {actor.id})
+    user_ids = set(db.session.scalars(select_territory_user_ids(territory_id))) - {actor.id}
+    # A hunt day includes its territory's name.
+    request_pull(user_ids, PushTopic.TERRITORIES, PushTopic.HUNTS)

@@ -78,6 +78,7 @@ export const resolveAlertHandler: OutboxHandler<
 
 export const alertsPull: Pull<{ alerts: Alert[]; unlistedIds: string[] }> = {
   key: "alerts",
+  topic: "alerts",
   async fetchData({ api, database }) {
     // Read first, since the response may predate an alert that the socket delivers during the request.
     const storedIds = getAlerts(database).map(({ id }) => id);

@@ -91,6 +91,7 @@ function convertFriendship(
 
 export const friendshipsPull: Pull<ApiSchemas["Friendship"][]> = {
   key: "friendships",
+  topic: "friends",
   fetchData: ({ api }) => fetchFriendships(api),
   storeData({ database, userId: ownId }, friendships, guard) {
     // An unsent block has already deleted its friendship on this phone.

@@ -29,6 +29,7 @@ function hasKnownKind({ kind }: ApiSchemas["Notification"]): boolean {
 
 export const notificationsPull: Pull<ApiSchemas["Notification"][]> = {
   key: "notifications",
+  topic: "inbox",
   fetchData: ({ api }) => fetchNotifications(api),
   storeData({ database }, entries, guard) {
     const protectedReadIds = guard.canOverwrite(INBOX_ENTITY_KEY)

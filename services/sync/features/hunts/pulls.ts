@@ -36,6 +36,7 @@ type OwnHuntDays = ApiSchemas["InvitationList"] & {
 /** Fetches the whole list, then the invitations of the hunt days whose revision has changed. */
 export const huntDaysPull: Pull<OwnHuntDays> = {
   key: "huntDays",
+  topic: "hunts",
   async fetchData({ api, database }) {
     const huntDays = await fetchHuntDays(api);
     const revisions = getHuntDayRevisions(database);
@@ -73,6 +74,7 @@ export function createHuntDayPull(
 ): Pull<ApiSchemas["HuntDayDetail"]> {
   return {
     key: getHuntDayKey(huntDayId),
+    topic: "hunts",
     fetchData: ({ api }) => fetchHuntDay(api, huntDayId),
     storeData: ({ database }, detail, guard) =>
       storeHuntDayDetail(database, detail, guard),
@@ -103,6 +105,7 @@ function replaceListedHuntDays(
 export function createGroupHuntDaysPull(groupId: string): Pull<HuntDayList> {
   return {
     key: `groupHuntDays:${groupId}`,
+    topic: "hunts",
     fetchData: ({ api }) => fetchHuntDays(api, groupId),
     storeData({ database }, huntDays, guard) {
       const storedHuntDays = getGroupHuntDays(database, groupId);
@@ -117,6 +120,7 @@ export function createCommunityEventsPull(
 ): Pull<HuntDayList> {
   return {
     key: `communityEvents:${startsFrom}:${startsBefore}`,
+    topic: "hunts",
     fetchData: ({ api }) => fetchCommunityEvents(api, startsFrom, startsBefore),
     storeData({ database }, events, guard) {
       const storedEvents = getCommunityEvents(

@@ -21,6 +21,7 @@ type HistoryPage = ApiSchemas["HuntHistory"];
 export function createHistoryPull(huntDayId: string): Pull<HistoryPage[]> {
   return {
     key: `huntHistory:${huntDayId}`,
+    topic: "hunts",
     async fetchData({ api, database }) {
       const { storedRevision } = getHistoryCursor(database, huntDayId);
       let page = await fetchHuntHistory(api, huntDayId, storedRevision);

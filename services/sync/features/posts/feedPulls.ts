@@ -109,6 +109,7 @@ export function createFeedPull(scope: FeedScope): Pull<FeedPage> {
   const feedKey = getFeedKey(scope);
   return {
     key: feedKey,
+    topic: "posts",
     fetchData: (session) => fetchNewestPosts(session, scope),
     storeData(session, page, guard) {
       deleteMissingEntries(session.database, feedKey, page, guard);

@@ -77,6 +77,7 @@ export function createPostPull(postId: string): Pull<PostWithComments | null> {
   const postKey = getPostKey(postId);
   return {
     key: postKey,
+    topic: "posts",
     async fetchData({ api, database }) {
       const isUnsent = getEntityItems(database, postKey).some(
         (item) => item.isCreation,

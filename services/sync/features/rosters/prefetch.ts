@@ -12,6 +12,7 @@ const PREFETCH_DURATION_AFTER_END_MS = 48 * HOUR_MS;
 export function startRosterPrefetch({
   database,
   pulls,
+  live,
   clock,
   userId,
 }: Session): () => void {
@@ -38,7 +39,9 @@ export function startRosterPrefetch({
       if (!unwatchFunctionsByVersion.has(version)) {
         const pull = createRosterPull(huntDayId);
         unwatchFunctionsByVersion.set(version, pulls.watchPull(pull));
-        void pulls.runPull(pull);
+        if (!live.isCoveredByRoom(pull)) {
+          void pulls.runPull(pull);
+        }
       }
     }
   }

@@ -20,6 +20,7 @@ export function createRosterPull(
 
   return {
     key: `roster:${huntDayId}`,
+    topic: "hunts",
     fetchData: ({ api }) => fetchRoster(api, huntDayId),
     storeData({ database }, roster, guard) {
       function replaceRows<Row>(

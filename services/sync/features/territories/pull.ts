@@ -176,6 +176,7 @@ function removeUnlistedTerritory(
 /** Also fetches the features of each territory whose revision has advanced, so that all are available offline. */
 export const territoriesPull: Pull<PulledTerritory[]> = {
   key: "territories",
+  topic: "territories",
   fetchData: fetchTerritoriesWithChanges,
   storeData(session, pulledTerritories, guard) {
     const { database } = session;
