@@ -5,14 +5,14 @@ from datetime import UTC, datetime, timedelta
 from http import HTTPStatus
 from uuid import UUID
 
+import jwt
 import orjson
-from flask_jwt_extended import decode_token
 from sqlalchemy import JSON, Text, Uuid, exists, func, literal, select
 
 from layon.accounts.authentication import verify_token
 from layon.accounts.models import AuthSession
 from layon.core.clock import get_current_time
-from layon.core.database import db
+from layon.core.database import db, enable_autocommit
 from layon.core.errors import ApiError, UnauthorizedError
 from layon.core.sockets import get_socket_id, socketio, start_worker_loop
 
@@ -37,13 +37,14 @@ class SocketSession:
 sessions_by_socket_id: dict[str, SocketSession] = {}
 
 
-def get_token_expiry(access_token: str) -> datetime:
-    expires_at = datetime.fromtimestamp(decode_token(access_token, allow_expired=True)["exp"], UTC)
+def get_token_expiry(verified_token: str) -> datetime:
+    expires_at = datetime.fromtimestamp(jwt.decode(verified_token, options={"verify_signature": False})["exp"], UTC)
     # Tokens use the system clock, which the gateway clock may differ from.
     return get_current_time() + (expires_at - datetime.now(UTC))
 
 
 def open_socket_session(access_token: str) -> AuthSession:
+    enable_autocommit()
     auth_session = verify_token(access_token, "access")
     sessions_by_socket_id[get_socket_id()] = SocketSession(
         auth_session.user_id, auth_session.id, get_token_expiry(access_token)
@@ -56,6 +57,7 @@ def open_socket_session(access_token: str) -> AuthSession:
 def renew_socket_session(access_token: str) -> None:
     """Keep the socket open until access_token expires. access_token must belong to the handshake's sign-in."""
     socket_session = sessions_by_socket_id[get_socket_id()]
+    enable_autocommit()
     if verify_token(access_token, "access").id != socket_session.auth_session_id:
         raise UnauthorizedError("invalid_token", "The token belongs to another sign-in than the socket's")
     socket_session.expires_at = get_token_expiry(access_token)
@@ -98,6 +100,7 @@ def find_revoked_session_ids(auth_session_ids: list[UUID]) -> set[UUID]:
 
 def disconnect_invalid_sockets() -> None:
     """Disconnect the sockets whose token has expired or was revoked. The app reconnects with a new token."""
+    enable_autocommit()
     # A copy, because sockets connect during the queries.
     socket_sessions = dict(sessions_by_socket_id)
     revoked_ids = find_revoked_session_ids([session.auth_session_id for session in socket_sessions.values()])

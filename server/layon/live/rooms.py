@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from layon.authorization.hunts import select_participant_ids
-from layon.core.database import db, run_after_commit
+from layon.core.database import db, enable_autocommit, run_after_commit
 from layon.core.sockets import run_on_every_worker, socketio, start_worker_loop
 from layon.hunts.models import HuntDay
 from layon.live.participation import get_participant_hunt_day
@@ -66,6 +66,7 @@ def build_revision_payload(hunt_day_id: UUID, revision: int) -> dict[str, object
 
 def join_hunt_room(user_id: UUID, hunt_day_id: UUID, socket_id: str) -> int:
     """Add socket_id to hunt_day_id's room and return the hunt's revision. user_id must be a participant."""
+    enable_autocommit()
     revision = get_participant_hunt_day(user_id, hunt_day_id).revision
     # The socket may have closed during the query.
     if is_socket_connected(socket_id):
@@ -133,6 +134,7 @@ def check_hunt_rooms() -> None:
     hunt_day_ids = list(rooms_by_hunt_day_id)
     if not hunt_day_ids:
         return
+    enable_autocommit()
     rows = db.session.execute(select(HuntDay.id, HuntDay.revision).where(HuntDay.id.in_(hunt_day_ids)))
     revisions = {row.id: row.revision for row in rows}
 
