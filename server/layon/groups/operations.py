@@ -54,7 +54,7 @@ def require_membership_capacity(user: User) -> None:
 
 
 def request_member_pulls(group: Group) -> None:
-    request_pull(db.session.scalars(select(GroupMember.user_id).where(GroupMember.group_id == group.id)))
+    request_pull(db.session.scalars(select(GroupMember.user_id).where(GroupMember.group_id == group.id)).all())
 
 
 def record_member_change(group: Group, changed_user_ids: Iterable[UUID] = ()) -> None:

@@ -8,7 +8,7 @@ from sqlalchemy import select
 from layon.accounts.models import User
 from layon.accounts.operations import get_visible_user
 from layon.authorization.users import can_view_user
-from layon.core.database import db, insert_for_users
+from layon.core.database import db, insert_for_users, is_any_of
 from layon.core.errors import ConflictError, ForbiddenError, InvalidFieldError
 from layon.core.replays import create_once
 from layon.hunts.models import MAX_PARTICIPANT_COUNT, HuntDay, HuntState, Invitation, InvitationStatus, InvitationWrite
@@ -63,7 +63,9 @@ def add_invitees(user: User, hunt_day: HuntDay, invitee_ids: set[UUID]) -> None:
 def invite_visible_users(user: User, hunt_day: HuntDay, invitee_ids: set[UUID]) -> None:
     """Invite invitee_ids to the new hunt_day. Deleted and blocked users are skipped, so that the creation succeeds."""
     validate_participant_count(hunt_day, invitee_ids, "inviteeIds")
-    visible_ids = db.session.scalars(select(User.id).where(User.id.in_(invitee_ids), can_view_user(user.id)))
+    visible_ids = db.session.scalars(
+        select(User.id).where(is_any_of(User.id, list(invitee_ids)), can_view_user(user.id))
+    )
     add_invitees(user, hunt_day, set(visible_ids))
 
 

@@ -39,6 +39,8 @@ class Notification(Base):
     __table_args__ = (
         Index(None, "user_id", "created_at"),
         Index("ix_notifications_pending_mail", "created_at", postgresql_where=text("is_mail_pending")),
+        # Finds the entries that a new stand plan replaces, without reading each participant's inbox.
+        Index("ix_notifications_stand_assigned", "subject_id", postgresql_where=text("kind = 'hunt_stand_assigned'")),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)

@@ -1,13 +1,12 @@
 """The roll call, and guests without an account."""
 
-from collections.abc import Collection
 from typing import TypedDict
 from uuid import UUID
 
 from sqlalchemy import select
 
 from layon.accounts.models import User
-from layon.core.database import db
+from layon.core.database import db, is_any_of
 from layon.core.errors import ConflictError, NotFoundError
 from layon.hunts.invitations import validate_participant_count
 from layon.hunts.models import HuntDay
@@ -24,23 +23,26 @@ class EntryFields(TypedDict):
     is_licence_checked: bool
 
 
-def get_or_create_entries(hunt_day: HuntDay, person_ids: Collection[UUID]) -> dict[UUID, RosterEntry]:
-    """Return entries by person id, creating those of the organiser and invitees. Unknown person_ids are omitted."""
-    statement = select(RosterEntry).where(RosterEntry.hunt_day_id == hunt_day.id, RosterEntry.person_id.in_(person_ids))
-    entries = {entry.person_id: entry for entry in db.session.scalars(statement)}
-    user_ids = {hunt_day.organiser_id, *hunt_day.invitee_ids}.intersection(person_ids)
-    for user_id in user_ids - entries.keys():
-        entries[user_id] = RosterEntry(hunt_day_id=hunt_day.id, person_id=user_id, user_id=user_id)
-        db.session.add(entries[user_id])
-    db.session.flush()
-    return entries
+def create_missing_entries(hunt_day: HuntDay, person_ids: list[UUID]) -> set[UUID]:
+    """Give an entry to the organiser and the invitees among person_ids. Returns the person_ids that then have one."""
+    statement = select(RosterEntry.person_id).where(
+        RosterEntry.hunt_day_id == hunt_day.id, is_any_of(RosterEntry.person_id, person_ids)
+    )
+    stored_ids = set(db.session.scalars(statement))
+    new_ids = set(person_ids) - stored_ids
+    if new_ids:
+        new_ids &= {hunt_day.organiser_id, *hunt_day.invitee_ids}
+        db.session.add_all(
+            RosterEntry(hunt_day_id=hunt_day.id, person_id=user_id, user_id=user_id) for user_id in new_ids
+        )
+        db.session.flush()
+    return stored_ids | new_ids
 
 
 def get_or_create_entry(hunt_day: HuntDay, person_id: UUID) -> RosterEntry:
-    entry = get_or_create_entries(hunt_day, [person_id]).get(person_id)
-    if entry is None:
+    if not create_missing_entries(hunt_day, [person_id]):
         raise NotFoundError("roster_person_not_found", f"person_id={person_id} is not in hunt_day_id={hunt_day.id}")
-    return entry
+    return db.session.get_one(RosterEntry, (hunt_day.id, person_id))
 
 
 def add_guest(user: User, hunt_day: HuntDay, guest_id: UUID, fields: EntryFields) -> None:

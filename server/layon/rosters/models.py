@@ -89,9 +89,7 @@ class StandPlan(Base):
     drive_name: Mapped[str] = mapped_column(String(MAX_NAME_LENGTH))
     updated_at: Mapped[datetime]
 
-    assignments: Mapped[list["StandAssignment"]] = relationship(
-        cascade="all, delete-orphan", passive_deletes=True, lazy="selectin", order_by="StandAssignment.stand_number"
-    )
+    assignments: Mapped[list["StandAssignment"]] = relationship(cascade="all, delete-orphan", passive_deletes=True)
 
 
 class StandAssignment(Base):

@@ -6,7 +6,7 @@ from sqlalchemy import delete, func, select
 
 from layon.accounts.models import User
 from layon.core.clock import cap_at_current_time, get_current_time
-from layon.core.database import db
+from layon.core.database import build_bulk_insert, db, is_any_of
 from layon.core.errors import ConflictError, InvalidFieldError
 from layon.hunts.models import HuntDay, HuntState, InvitationStatus
 from layon.hunts.notifications import create_hunt_notifications
@@ -17,9 +17,11 @@ from layon.live.rooms import broadcast_after_commit
 from layon.notifications.models import Notification, NotificationKind
 from layon.notifications.operations import request_pull
 from layon.notifications.topics import PushTopic
-from layon.rosters.entries import get_or_create_entries, get_or_create_entry
+from layon.rosters.entries import create_missing_entries, get_or_create_entry
 from layon.rosters.models import MAX_DRIVE_COUNT, DriveSession, StandAssignment, StandCheckIn, StandPlan
 from layon.rosters.schemas import CheckInBroadcastSchema
+
+ASSIGNMENT_INSERT = build_bulk_insert(StandAssignment)
 
 check_in_broadcast_schema = CheckInBroadcastSchema()
 
@@ -58,12 +60,27 @@ def notify_reassigned_users(user: User, hunt_day: HuntDay, person_ids: set[UUID]
     recipient_ids = person_ids & hunt_day.get_user_ids(InvitationStatus.ACCEPTED)
     db.session.execute(
         delete(Notification).where(
-            Notification.user_id.in_(recipient_ids),
+            is_any_of(Notification.user_id, list(recipient_ids)),
             Notification.kind == NotificationKind.HUNT_STAND_ASSIGNED,
             Notification.subject_id == hunt_day.id,
         )
     )
     create_hunt_notifications(user, recipient_ids, NotificationKind.HUNT_STAND_ASSIGNED, hunt_day)
+
+
+def replace_assignments(plan: StandPlan, assignments: list[AssignmentFields]) -> set[UUID]:
+    """Return the ids of the people who have a new stand."""
+    plan_key = {"hunt_day_id": plan.hunt_day_id, "drive_id": plan.drive_id}
+    deletion = (
+        delete(StandAssignment).filter_by(**plan_key).returning(StandAssignment.person_id, StandAssignment.stand_id)
+    )
+    previous_stand_ids = {row.person_id: row.stand_id for row in db.session.execute(deletion)}
+    db.session.execute(ASSIGNMENT_INSERT, {"rows": [{**assignment, **plan_key} for assignment in assignments]})
+    return {
+        assignment["person_id"]
+        for assignment in assignments
+        if assignment["stand_id"] != previous_stand_ids.get(assignment["person_id"])
+    }
 
 
 def save_stand_plan(user: User, hunt_day_id: UUID, drive_id: UUID, fields: PlanFields) -> None:
@@ -77,24 +94,16 @@ def save_stand_plan(user: User, hunt_day_id: UUID, drive_id: UUID, fields: PlanF
     elif plan.updated_at >= fields["updated_at"]:
         return
 
-    entries = get_or_create_entries(hunt_day, [assignment["person_id"] for assignment in fields["assignments"]])
-    previous_stand_ids = {assignment.person_id: assignment.stand_id for assignment in plan.assignments}
+    person_ids = create_missing_entries(hunt_day, [assignment["person_id"] for assignment in fields["assignments"]])
     plan.drive_name = fields["drive_name"]
     plan.updated_at = cap_at_current_time(fields["updated_at"])
-    plan.assignments = []
     db.session.add(plan)
-    # A single flush would insert before it deletes, which violates the unique constraints on a swap.
-    db.session.flush()
-    plan.assignments = [
-        StandAssignment(**assignment) for assignment in fields["assignments"] if assignment["person_id"] in entries
-    ]
-
     record_hunt_change(hunt_day)
-    reassigned_ids = {
-        assignment.person_id
-        for assignment in plan.assignments
-        if assignment.stand_id != previous_stand_ids.get(assignment.person_id)
-    }
+    db.session.flush()
+
+    reassigned_ids = replace_assignments(
+        plan, [assignment for assignment in fields["assignments"] if assignment["person_id"] in person_ids]
+    )
     notify_reassigned_users(user, hunt_day, reassigned_ids)
     request_pull(hunt_day.get_user_ids(InvitationStatus.ACCEPTED) - reassigned_ids, PushTopic.HUNTS)
 

@@ -5,11 +5,11 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import Select, func, select
 
 from layon.accounts.models import User
 from layon.authorization.territories import EDITING_ROLES, select_grants, select_territory_user_ids
-from layon.core.database import db
+from layon.core.database import AnySelect, db, prepare_query
 from layon.core.errors import ForbiddenError, NotFoundError
 from layon.notifications.operations import request_pull
 from layon.notifications.topics import PushTopic
@@ -30,26 +30,42 @@ def get_highest_role(role_names: Sequence[str]) -> TerritoryRole:
     return next(role for role in TerritoryRole if role in role_names)
 
 
-def get_territory_accesses(user: User, *conditions: ColumnElement[bool]) -> list[TerritoryAccess]:
-    """Return user's own territories, then those of their hunts, then the others."""
+def select_accesses(user_id: UUID) -> AnySelect:
+    """Select the arguments of build_access: user_id's own territories, then those of their hunts, then the others."""
     grants = select_grants()
     hunt_starts_at = func.min(grants.c.hunt_starts_at)
-    rows = db.session.execute(
+    return (
         select(Territory, func.array_agg(grants.c.role), hunt_starts_at, func.max(grants.c.expires_at))
         .join(grants, grants.c.territory_id == Territory.id)
-        .where(grants.c.user_id == user.id, Territory.deleted_at.is_(None), *conditions)
+        .where(grants.c.user_id == user_id, Territory.deleted_at.is_(None))
         .group_by(Territory.id)
-        .order_by(Territory.owner_id != user.id, hunt_starts_at, Territory.created_at, Territory.id)
-        .limit(MAX_LISTED_TERRITORY_COUNT)
+        .order_by(Territory.owner_id != user_id, hunt_starts_at, Territory.created_at, Territory.id)
     )
-    return [
-        TerritoryAccess(territory, get_highest_role(role_names), starts_at, ends_at)
-        for territory, role_names, starts_at, ends_at in rows
-    ]
+
+
+def build_access(
+    territory: Territory, role_names: Sequence[str], starts_at: datetime | None, ends_at: datetime | None
+) -> TerritoryAccess:
+    return TerritoryAccess(territory, get_highest_role(role_names), starts_at, ends_at)
+
+
+@prepare_query
+def query_accesses(user_id: UUID) -> AnySelect:
+    return select_accesses(user_id).limit(MAX_LISTED_TERRITORY_COUNT)
+
+
+def get_territory_accesses(user: User) -> list[TerritoryAccess]:
+    return [build_access(*row) for row in query_accesses(user.id)]
+
+
+@prepare_query
+def query_access(user_id: UUID, territory_id: UUID) -> AnySelect:
+    return select_accesses(user_id).where(Territory.id == territory_id)
 
 
 def find_territory_access(user: User, territory_id: UUID) -> TerritoryAccess | None:
-    return next(iter(get_territory_accesses(user, Territory.id == territory_id)), None)
+    row = query_access(user.id, territory_id).first()
+    return build_access(*row) if row else None
 
 
 def get_territory_access(user: User, territory_id: UUID) -> TerritoryAccess:
@@ -85,8 +101,14 @@ def lock_territory(territory: Territory) -> None:
         raise NotFoundError("territory_not_found", f"territory_id={territory.id} was deleted")
 
 
+@prepare_query
+def query_other_user_ids(user_id: UUID, territory_id: UUID) -> Select[UUID]:
+    user_ids = select_territory_user_ids(territory_id)
+    return user_ids.where(user_ids.selected_columns.user_id != user_id)
+
+
 def announce_territory_change(actor: User, territory_id: UUID) -> None:
     """Make the other users who have access to territory_id at the time of this call pull after the commit."""
-    user_ids = set(db.session.scalars(select_territory_user_ids(territory_id))) - {actor.id}
+    user_ids = query_other_user_ids(actor.id, territory_id).scalars().all()
     # A hunt day includes its territory's name.
     request_pull(user_ids, PushTopic.TERRITORIES, PushTopic.HUNTS)

@@ -3,12 +3,12 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, func, or_, select, update
+from sqlalchemy import Select, delete, func, or_, select, update
 from sqlalchemy.orm import joinedload
 
 from layon.accounts.models import User
 from layon.core.clock import cap_at_current_time, get_current_time
-from layon.core.database import db
+from layon.core.database import db, is_any_of, prepare_query
 from layon.core.errors import ConflictError
 from layon.core.replays import create_once
 from layon.deferred_jobs.models import JobKind
@@ -33,36 +33,44 @@ class TerritoryListing(TerritoryAccess):
     link: TerritoryLink | None
 
 
+@prepare_query
+def query_visible_shares(user_id: UUID, owned_ids: list[UUID]) -> Select[TerritoryShare]:
+    return (
+        select(TerritoryShare)
+        .where(or_(is_any_of(TerritoryShare.territory_id, owned_ids), TerritoryShare.user_id == user_id))
+        .options(joinedload(TerritoryShare.user), joinedload(TerritoryShare.group))
+    )
+
+
 def get_visible_shares(user: User, owned_ids: list[UUID]) -> defaultdict[UUID, list[TerritoryShare]]:
     """Return, by territory id, every share of owned_ids and user's own shares of other territories."""
     shares_by_territory_id = defaultdict(list)
-    for share in db.session.scalars(
-        select(TerritoryShare)
-        .where(or_(TerritoryShare.territory_id.in_(owned_ids), TerritoryShare.user_id == user.id))
-        .options(joinedload(TerritoryShare.user), joinedload(TerritoryShare.group))
-    ):
+    for share in query_visible_shares(user.id, owned_ids).scalars():
         shares_by_territory_id[share.territory_id].append(share)
     return shares_by_territory_id
 
 
-def get_active_links(territory_ids: list[UUID]) -> dict[UUID, TerritoryLink]:
-    links = db.session.scalars(
-        select(TerritoryLink).where(
-            TerritoryLink.territory_id.in_(territory_ids),
-            ~TerritoryLink.is_revoked,
-            TerritoryLink.expires_at > get_current_time(),
-        )
+@prepare_query
+def query_active_links(territory_ids: list[UUID], current_time: datetime) -> Select[TerritoryLink]:
+    return select(TerritoryLink).where(
+        is_any_of(TerritoryLink.territory_id, territory_ids),
+        ~TerritoryLink.is_revoked,
+        TerritoryLink.expires_at > current_time,
     )
-    return {link.territory_id: link for link in links}
+
+
+@prepare_query
+def query_users(user_ids: list[UUID]) -> Select[User]:
+    return select(User).where(is_any_of(User.id, user_ids))
 
 
 def get_territory_listings(user: User) -> list[TerritoryListing]:
     accesses = get_territory_accesses(user)
     owned_ids = [access.territory.id for access in accesses if access.role is TerritoryRole.OWNER]
-    owner_ids = {access.territory.owner_id for access in accesses}
-    owners = {owner.id: owner for owner in db.session.scalars(select(User).where(User.id.in_(owner_ids)))}
+    owner_ids = [access.territory.owner_id for access in accesses]
+    owners = {owner.id: owner for owner in query_users(owner_ids).scalars()}
     shares = get_visible_shares(user, owned_ids)
-    links = get_active_links(owned_ids)
+    links = {link.territory_id: link for link in query_active_links(owned_ids, get_current_time()).scalars()}
     return [
         TerritoryListing(
             **vars(access),
