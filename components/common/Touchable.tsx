@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from "react";
+import type { ReactNode } from "react";
 import {
   Pressable,
   type PressableProps,
@@ -6,9 +6,8 @@ import {
   type ViewStyle,
 } from "react-native";
 
+import { useDoubleTapGuard } from "@/hooks/useDoubleTapGuard";
 import { PRESSED_OPACITY } from "@/theme";
-
-const DOUBLE_TAP_INTERVAL_MS = 300;
 
 interface Props extends Omit<PressableProps, "style" | "onPress"> {
   onPress: () => void;
@@ -23,22 +22,12 @@ export function Touchable({
   isRepeatable = false,
   ...pressableProps
 }: Props): ReactNode {
-  const lastPressAtMs = useRef(0);
-
-  function handlePress(): void {
-    if (
-      isRepeatable ||
-      Math.abs(Date.now() - lastPressAtMs.current) >= DOUBLE_TAP_INTERVAL_MS
-    ) {
-      lastPressAtMs.current = Date.now();
-      onPress();
-    }
-  }
+  const runGuardedAction = useDoubleTapGuard();
 
   return (
     <Pressable
       role="button"
-      onPress={handlePress}
+      onPress={() => (isRepeatable ? onPress() : runGuardedAction(onPress))}
       style={({ pressed }) => [style, pressed && { opacity: PRESSED_OPACITY }]}
       {...pressableProps}
     />

@@ -6,6 +6,7 @@ import { Button } from "@/components/common/Button";
 import { ButtonRow } from "@/components/common/ButtonRow";
 import { Card } from "@/components/common/Card";
 import { Notice } from "@/components/common/Notice";
+import { useDoubleTapGuard } from "@/hooks/useDoubleTapGuard";
 import { useOperationRunner } from "@/hooks/useOperationRunner";
 import { formatSearchOutcome } from "@/lib/reports/formatting";
 import { countOutcomes, isSearchOpen } from "@/lib/reports/totals";
@@ -27,6 +28,7 @@ interface Props {
 export function OpenSearches({ huntDay, reports }: Props): ReactNode {
   const { t } = useTranslation();
   const runOperation = useOperationRunner();
+  const runGuardedAction = useDoubleTapGuard();
   const openReports = reports.filter(isSearchOpen);
   if (openReports.length === 0) {
     return null;
@@ -51,8 +53,10 @@ export function OpenSearches({ huntDay, reports }: Props): ReactNode {
                 size="small"
                 variant={outcome === "found" ? "primary" : "secondary"}
                 onPress={() =>
-                  runOperation((session) =>
-                    setSearchOutcome(session, report, outcome),
+                  runGuardedAction(() =>
+                    runOperation((session) =>
+                      setSearchOutcome(session, report, outcome),
+                    ),
                   )
                 }
               />

@@ -55,7 +55,7 @@ export const hunts: typeof french = {
     leave: "I can’t come",
     leaveTitle: "No longer coming?",
     leaveMessage:
-      "The organiser will be told. You will lose access to live mode and to the map lent for this hunt.",
+      "The organiser will be told. You will lose access to live mode and to the map shared for this hunt.",
     stay: "I’m coming",
     declined: "You declined this invitation.",
   },
@@ -137,6 +137,9 @@ export const hunts: typeof french = {
     group: "Group",
     inviteHunters: "Invite hunters",
     inviteGroup: "Invite a whole group",
+    showOthers_one: "Show {{count}} more",
+    showOthers_other: "Show {{count}} more",
+    showFewer: "Show fewer",
     groupAdded_zero: "This group has nobody else to invite.",
     groupAdded_one: "{{count}} member added to the invitees.",
     groupAdded_other: "{{count}} members added to the invitees.",

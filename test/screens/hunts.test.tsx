@@ -143,3 +143,33 @@ test("a duplicate invites the same hunters", async () => {
 
   expect(await fetchInviteeHuntDays()).toHaveLength(2);
 });
+
+test("the form collapses a long list of invitees until it is expanded", async () => {
+  const phone = await createSignedInPhone();
+  const invitees = await Promise.all(
+    Array.from({ length: 8 }, () => createServerUser(phone.server)),
+  );
+  const { id } = await createAcceptedHuntDay(phone.user, invitees);
+  await renderApp(phone, `/hunt-days/${id}`);
+  await pressButton("Plus d’options");
+  await pressButton(/^Dupliquer/);
+  expect(screen.getAllByLabelText(/^Retirer /)).toHaveLength(5);
+
+  await pressButton("Voir les 3 autres");
+
+  expect(screen.getAllByLabelText(/^Retirer /)).toHaveLength(8);
+});
+
+test("a double tap on the refusal does not press the button that replaces it", async () => {
+  const phone = await createSignedInPhone();
+  const { id } = await createHuntDay(await createServerUser(phone.server), {
+    inviteeIds: [phone.user.id],
+  });
+  await renderApp(phone, `/hunt-days/${id}`);
+
+  fireEvent.press(screen.getByRole("button", { name: /^Refuser/ }));
+  await advanceAppTime(100);
+  await pressButton("Je viens finalement");
+
+  expect(screen.getByText("Vous avez refusé cette invitation.")).toBeVisible();
+});

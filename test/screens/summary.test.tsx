@@ -4,7 +4,11 @@ import { endHunt } from "@/test/support/api/hunts";
 import { createReport, fetchHistory } from "@/test/support/api/live";
 import { createInviteePhone } from "@/test/support/liveHunt";
 import { advanceTime } from "@/test/support/phone";
-import { pressButton, renderApp } from "@/test/support/renderApp";
+import {
+  advanceAppTime,
+  pressButton,
+  renderApp,
+} from "@/test/support/renderApp";
 
 /** An ended hunt with one report, which is the signed-in invitee's unless `isOrganiserReport`. */
 async function createEndedHunt(
@@ -43,6 +47,18 @@ test("a wounded animal is listed with its position until it is marked", async ()
   await pressButton(/^Non retrouvé/);
 
   expect(screen.queryByText(/46.50000, 5.50000/)).toBeNull();
+});
+
+test("a double tap marks only one of two wounded animals", async () => {
+  const { phone, huntDayId } = await createEndedHunt({ kind: "wounded" });
+  await createReport(phone.user, huntDayId, { kind: "wounded" });
+  await renderApp(phone, `/hunt-days/${huntDayId}/summary`);
+
+  fireEvent.press(screen.getAllByRole("button", { name: /^Retrouvé/ })[0]);
+  await advanceAppTime(100);
+  await pressButton(/^Retrouvé/);
+
+  expect(screen.getByText("1 animal blessé à rechercher")).toBeVisible();
 });
 
 test("a weight typed with a comma is saved", async () => {

@@ -8,6 +8,7 @@ import { Button } from "@/components/common/Button";
 import { Notice } from "@/components/common/Notice";
 import { PinnedFooter } from "@/components/common/PinnedFooter";
 import { AnswerButtons } from "@/components/common/AnswerButtons";
+import { useDoubleTapGuard } from "@/hooks/useDoubleTapGuard";
 import { useIsOffline } from "@/hooks/useIsOffline";
 import { useSession } from "@/hooks/useSession";
 import { canOpenLiveMode, type HuntPhase, isOpenPhase } from "@/lib/huntTiming";
@@ -32,8 +33,9 @@ function MainActions({ huntDay, phase, timeMs }: Props): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
   const canJoin = canOpenLiveMode(huntDay, phase, useIsOffline());
-  const acceptInvitation = (): void =>
-    answerInvitation(session, huntDay.id, "accepted");
+  const runGuardedAction = useDoubleTapGuard();
+  const sendAnswer = (status: "accepted" | "declined"): void =>
+    runGuardedAction(() => answerInvitation(session, huntDay.id, status));
   const joinButton = (
     <Button
       variant="accent"
@@ -73,8 +75,8 @@ function MainActions({ huntDay, phase, timeMs }: Props): ReactNode {
         <AnswerButtons
           name={huntDay.title}
           size="regular"
-          onAccept={acceptInvitation}
-          onDecline={() => answerInvitation(session, huntDay.id, "declined")}
+          onAccept={() => sendAnswer("accepted")}
+          onDecline={() => sendAnswer("declined")}
         />
       );
     case "declined":
@@ -84,7 +86,7 @@ function MainActions({ huntDay, phase, timeMs }: Props): ReactNode {
           <Button
             variant="secondary"
             label={t("hunts.answer.join")}
-            onPress={acceptInvitation}
+            onPress={() => sendAnswer("accepted")}
           />
         </>
       );

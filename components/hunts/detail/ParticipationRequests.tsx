@@ -9,6 +9,7 @@ import { Card } from "@/components/common/Card";
 import { ListRow } from "@/components/common/ListRow";
 import { AnswerButtons } from "@/components/common/AnswerButtons";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
+import { useDoubleTapGuard } from "@/hooks/useDoubleTapGuard";
 import { useOperationRunner } from "@/hooks/useOperationRunner";
 import type { HuntDay } from "@/services/database/schema/hunts";
 import { getInvitees } from "@/services/database/queries/invitations";
@@ -27,6 +28,9 @@ export function ParticipationRequests({
 }): ReactNode {
   const { t } = useTranslation();
   const runOperation = useOperationRunner();
+  const runGuardedAction = useDoubleTapGuard();
+  const answerRequest: typeof runOperation = (operation) =>
+    runGuardedAction(() => runOperation(operation));
   const requesters = useDatabaseQuery(getInvitees, huntDay.id).filter(
     ({ status }) => status === "requested",
   );
@@ -50,12 +54,12 @@ export function ParticipationRequests({
             name={requester.displayName}
             size="small"
             onAccept={() =>
-              runOperation((session) =>
+              answerRequest((session) =>
                 inviteHunters(session, huntDay.id, [requester]),
               )
             }
             onDecline={() =>
-              runOperation((session) =>
+              answerRequest((session) =>
                 removeInvitation(session, huntDay.id, requester.id),
               )
             }

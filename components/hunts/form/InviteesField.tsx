@@ -1,16 +1,20 @@
 import { XIcon } from "phosphor-react-native/src/icons/X";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { type Control, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
+import { Chip } from "@/components/common/Chip";
 import { Field } from "@/components/common/Field";
 import { Touchable } from "@/components/common/Touchable";
 import { InviteButtons } from "@/components/hunts/InviteButtons";
+import { useDoubleTapGuard } from "@/hooks/useDoubleTapGuard";
 import { joinDetails } from "@/lib/formatting";
 import type { HuntDayFormValues } from "@/lib/validation/hunts";
 import { colors, radii, sizes, spacing } from "@/theme";
+
+const MAX_COLLAPSED_CHIP_COUNT = 5;
 
 export function InviteesField({
   control,
@@ -22,6 +26,13 @@ export function InviteesField({
     control,
     name: "invitees",
   }).field;
+  const runGuardedAction = useDoubleTapGuard();
+  const [isExpanded, setIsExpanded] = useState(false);
+  // The last ones, so that the user sees those just added.
+  const visibleInvitees = isExpanded
+    ? invitees
+    : invitees.slice(-MAX_COLLAPSED_CHIP_COUNT);
+  const overflowCount = invitees.length - MAX_COLLAPSED_CHIP_COUNT;
 
   return (
     <Field
@@ -36,7 +47,7 @@ export function InviteesField({
       />
       {invitees.length > 0 && (
         <View style={styles.chips}>
-          {invitees.map((invitee) => (
+          {visibleInvitees.map((invitee) => (
             <Touchable
               key={invitee.id}
               aria-label={t("hunts.invitees.removeNamed", {
@@ -44,7 +55,9 @@ export function InviteesField({
               })}
               hitSlop={4}
               onPress={() =>
-                onChange(invitees.filter(({ id }) => id !== invitee.id))
+                runGuardedAction(() =>
+                  onChange(invitees.filter(({ id }) => id !== invitee.id)),
+                )
               }
               style={styles.chip}
             >
@@ -61,6 +74,16 @@ export function InviteesField({
               </View>
             </Touchable>
           ))}
+          {overflowCount > 0 && (
+            <Chip
+              label={
+                isExpanded
+                  ? t("hunts.invitees.showFewer")
+                  : t("hunts.invitees.showOthers", { count: overflowCount })
+              }
+              onPress={() => runGuardedAction(() => setIsExpanded(!isExpanded))}
+            />
+          )}
         </View>
       )}
     </Field>

@@ -63,6 +63,7 @@ export function TimeZoneRow({ value, onChange }: Props): ReactNode {
       <Sheet
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
+        onDismissed={() => setQuery("")}
         title={t("hunts.form.timeZone")}
       >
         <SearchField
