@@ -38,6 +38,8 @@ export function RosterList<Item>({
         </RowGroupItem>
       )}
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       refreshControl={renderRefreshControl(loadState)}
       contentContainerStyle={{
         paddingHorizontal: spacing.cardMargin,

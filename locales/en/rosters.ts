@@ -28,11 +28,12 @@ export const rosters: typeof french = {
     pending: "not sent yet",
     failed: "sending failed",
   },
+  search: "Search for a person",
   rollCall: {
     title: "Roll call and roles",
     hint: "Attendance, licences, people without the app",
     instructions:
-      "Tick the checked licence, then the attendance. Tap a name to change the role.",
+      "Tick the licence once checked, then attendance. Tap a name to change the role.",
     figures: {
       present_one: "present",
       present_other: "present",
@@ -40,6 +41,10 @@ export const rosters: typeof french = {
       unknown_other: "to check",
       absent_one: "absent",
       absent_other: "absent",
+    },
+    noMatch: {
+      title: "Nobody by that name",
+      message: "Check the spelling, or try the first name alone.",
     },
     role: "Role",
     withoutApp: "no app",
@@ -90,7 +95,7 @@ export const rosters: typeof french = {
     write: "Write the briefing",
     editWarning:
       "After a change, everyone must confirm again that they have read it.",
-    pending: "This briefing has not left yet. Read it aloud.",
+    pending: "This briefing has not been sent yet. Read it aloud.",
     toRead: "To read",
     readBy: "Read by {{readCount}} of {{readerCount}}",
     statuses: {
@@ -109,7 +114,6 @@ export const rosters: typeof french = {
     release: "Release the stand",
     swap: "Swap with their stand {{number}}",
     move: "Move from stand {{number}}",
-    search: "Search for a person",
     noCandidate: "Nobody matches. Absent people are not listed.",
     manualHint: "The draw keeps the stands assigned by hand.",
     showAll: "Show the territory’s other stands",
@@ -117,10 +121,10 @@ export const rosters: typeof french = {
       elsewhere: "outside this drive",
       unmapped: "not on the map",
     },
-    draw: "Draw",
+    draw: "Draw lots",
     draft: "Draft",
     draftHint: "Draft: the hunters cannot see it yet.",
-    pending: "This plan has not left yet. Announce the stands aloud.",
+    pending: "This plan has not been sent yet. Announce the stands aloud.",
     unassigned: "Without a stand: {{names}}",
     showAllUnassigned: "Show all {{nameCount}} names",
     discardMessage: "This drive will return to the last plan sent.",

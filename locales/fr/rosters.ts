@@ -26,11 +26,12 @@ export const rosters = {
     pending: "pas encore envoyé",
     failed: "envoi en échec",
   },
+  search: "Rechercher une personne",
   rollCall: {
     title: "Appel et rôles",
     hint: "Présents, permis, personnes sans l’appli",
     instructions:
-      "Cochez le permis vérifié, puis la présence. Touchez un nom pour changer son rôle.",
+      "Cochez le permis une fois vérifié, puis la présence. Touchez un nom pour changer son rôle.",
     figures: {
       present_one: "présent",
       present_other: "présents",
@@ -38,6 +39,10 @@ export const rosters = {
       unknown_other: "à pointer",
       absent_one: "absent",
       absent_other: "absents",
+    },
+    noMatch: {
+      title: "Personne à ce nom",
+      message: "Vérifiez l’orthographe, ou cherchez le prénom seul.",
     },
     role: "Rôle",
     withoutApp: "sans l’appli",
@@ -89,7 +94,7 @@ export const rosters = {
     editWarning:
       "Après une modification, chacun devra de nouveau confirmer sa lecture.",
     pending:
-      "Ces consignes ne sont pas encore parties. Annoncez-les de vive voix.",
+      "Ces consignes ne sont pas encore envoyées. Annoncez-les de vive voix.",
     toRead: "À lire",
     readBy: "Lues par {{readCount}} sur {{readerCount}}",
     statuses: {
@@ -108,7 +113,6 @@ export const rosters = {
     release: "Libérer le poste",
     swap: "Échanger avec son poste {{number}}",
     move: "Déplacer depuis le poste {{number}}",
-    search: "Rechercher une personne",
     noCandidate: "Personne ne correspond. Les absents ne sont pas proposés.",
     manualHint: "Le tirage au sort conserve les postes attribués à la main.",
     showAll: "Voir les autres postes du territoire",
@@ -120,7 +124,7 @@ export const rosters = {
     draft: "Brouillon",
     draftHint: "Brouillon : les chasseurs ne le voient pas encore.",
     pending:
-      "Ce plan n’est pas encore parti. Annoncez les postes de vive voix.",
+      "Ce plan n’est pas encore envoyé. Annoncez les postes de vive voix.",
     unassigned: "Sans poste : {{names}}",
     showAllUnassigned: "Voir les {{nameCount}} noms",
     discardMessage: "Cette traque retrouvera le dernier plan envoyé.",

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { act, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { sendFix } from "@/test/support/api/live";
 import * as rosterApi from "@/test/support/api/roster";
@@ -94,4 +94,19 @@ test("a participant acknowledges the briefing", async () => {
   expect(
     (await rosterApi.fetchRoster(organiser, huntDayId)).acknowledgements,
   ).toMatchObject([{ userId: phone.user.id }]);
+});
+
+test("a search in a long roll call lists only the matching people", async () => {
+  const { phone, organiser, huntDayId } = await createSharingPhone();
+  for (let guestIndex = 0; guestIndex < 10; guestIndex += 1) {
+    await rosterApi.addGuest(organiser, huntDayId, `Émile ${guestIndex}`);
+  }
+  await renderApp(phone, `/hunt-days/${huntDayId}/roster`);
+
+  fireEvent.changeText(
+    screen.getByLabelText("Rechercher une personne"),
+    "emile 7",
+  );
+
+  expect(screen.getByText(/^Émile/)).toHaveTextContent("Émile 7");
 });

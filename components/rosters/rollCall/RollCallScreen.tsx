@@ -2,19 +2,23 @@ import { UserMinusIcon } from "phosphor-react-native/src/icons/UserMinus";
 import { UserPlusIcon } from "phosphor-react-native/src/icons/UserPlus";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
 import { Card } from "@/components/common/Card";
 import { ConfirmDialog } from "@/components/common/ConfirmDialog";
+import { EmptyState } from "@/components/common/EmptyState";
 import { NumeralRow } from "@/components/common/NumeralRow";
 import { PinnedFooter } from "@/components/common/PinnedFooter";
 import { Screen } from "@/components/common/Screen";
 import { ScreenHeader } from "@/components/common/ScreenHeader";
+import { PersonSearchField } from "@/components/rosters/PersonSearchField";
 import type { RosterScreenProps } from "@/components/rosters/RosterGate";
 import { RosterList } from "@/components/rosters/RosterList";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
 import { useOperationRunner } from "@/hooks/useOperationRunner";
+import { matchesSearch } from "@/lib/text";
 import {
   getRollCall,
   isOnRoster,
@@ -22,6 +26,7 @@ import {
   type RosterPerson,
 } from "@/services/database/queries/rosters";
 import { updateRosterEntries } from "@/services/operations/rosters";
+import { spacing } from "@/theme";
 
 import { GuestSheet } from "./GuestSheet";
 import { PersonSheet } from "./PersonSheet";
@@ -39,17 +44,23 @@ export function RollCallScreen({
   const people = useDatabaseQuery(getRollCall, huntDay.id).filter(
     (person) => isEditable || isOnRoster(person),
   );
+  const [query, setQuery] = useState("");
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [visibleModal, setVisibleModal] = useState<
     "guest" | "person" | "absences" | null
   >(null);
 
+  const isSearching = query.trim() !== "";
+  const listedPeople = isSearching
+    ? people.filter(({ displayName }) => matchesSearch(displayName, query))
+    : people;
   const selectedPerson = people.find(({ id }) => id === selectedId);
   const uncheckedPeople = people.filter(
     ({ attendance }) => attendance === "unknown",
   );
   const canMarkOthersAbsent =
     isEditable &&
+    !isSearching &&
     uncheckedPeople.length > 0 &&
     people.some(({ attendance }) => attendance === "present");
   const figures = FIGURE_ATTENDANCES.map((attendance) => {
@@ -83,8 +94,16 @@ export function RollCallScreen({
   return (
     <Screen>
       <ScreenHeader title={t("rosters.rollCall.title")} />
+      <PersonSearchField
+        personCount={people.length}
+        query={query}
+        onChange={setQuery}
+        style={styles.search}
+      />
       <RosterList
-        items={people}
+        // The key scrolls back to the first match.
+        key={String(isSearching)}
+        items={listedPeople}
         getKey={({ id }) => id}
         loadState={loadState}
         renderRow={(person) => (
@@ -106,14 +125,23 @@ export function RollCallScreen({
           )
         }
       >
-        <Card>
-          <NumeralRow figures={figures} />
-          {isEditable && (
-            <AppText variant="secondary" color="textSecondary">
-              {t("rosters.rollCall.instructions")}
-            </AppText>
-          )}
-        </Card>
+        {!isSearching && (
+          <Card>
+            <NumeralRow figures={figures} />
+            {isEditable && (
+              <AppText variant="secondary" color="textSecondary">
+                {t("rosters.rollCall.instructions")}
+              </AppText>
+            )}
+          </Card>
+        )}
+        {isSearching && listedPeople.length === 0 && (
+          <EmptyState
+            isCompact
+            title={t("rosters.rollCall.noMatch.title")}
+            message={t("rosters.rollCall.noMatch.message")}
+          />
+        )}
       </RosterList>
       {isEditable && (
         <PinnedFooter>
@@ -152,3 +180,7 @@ export function RollCallScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.cardMargin, paddingBottom: spacing.gap },
+});

@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: spacing.gap,
   },
-  stand: { flexGrow: 100, flexBasis: 170 },
+  stand: { flexGrow: 100, flexBasis: 140 },
   button: { flexGrow: 1, marginVertical: spacing.gap },
 });

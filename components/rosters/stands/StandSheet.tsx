@@ -5,18 +5,16 @@ import { View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { Avatar } from "@/components/common/Avatar";
 import { Button } from "@/components/common/Button";
-import { SearchField } from "@/components/common/SearchField";
 import { SelectableRow } from "@/components/common/SelectableRow";
 import { Sheet } from "@/components/common/Sheet";
 import { SwitchRow } from "@/components/common/SwitchRow";
+import { PersonSearchField } from "@/components/rosters/PersonSearchField";
 import type { PlanStand, StandPlanState } from "@/hooks/rosters/useStandPlan";
 import { useOperationRunner } from "@/hooks/useOperationRunner";
 import { joinDetails } from "@/lib/formatting";
 import { matchesSearch } from "@/lib/text";
 import type { RosterPerson } from "@/services/database/queries/rosters";
 import { saveCheckIn } from "@/services/operations/drives";
-
-const MIN_PERSON_COUNT_FOR_SEARCH = 12;
 
 interface Props {
   stand: PlanStand;
@@ -104,13 +102,11 @@ export function StandSheet({
         )
       }
     >
-      {plan.availablePeople.length >= MIN_PERSON_COUNT_FOR_SEARCH && (
-        <SearchField
-          label={t("rosters.plan.search")}
-          value={query}
-          onChangeText={setQuery}
-        />
-      )}
+      <PersonSearchField
+        personCount={plan.availablePeople.length}
+        query={query}
+        onChange={setQuery}
+      />
       <View role="radiogroup">
         {candidates.map((person) => (
           <SelectableRow
