@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { test } from "@/test/e2e/support/fixtures";
 import { joinLiveHunt } from "@/test/e2e/support/live";
 import {
@@ -6,6 +8,7 @@ import {
   getVisibleText,
   pressButton,
   restartApp,
+  setPreviewSetting,
 } from "@/test/e2e/support/phone";
 import {
   createAlert,
@@ -39,7 +42,7 @@ async function createHunt(createUser) {
   return { organiser, invitees, huntDayId: id };
 }
 
-test("sending an alert", async ({ createUser, openPhone }) => {
+test("sending an alert", async ({ createUser, openPhone, apiUrl }) => {
   const { organiser, invitees, huntDayId } = await createHunt(createUser);
   const page = await openPhone(invitees[0]);
   await restartApp(page, `/emergency/${huntDayId}`);
@@ -59,6 +62,21 @@ test("sending an alert", async ({ createUser, openPhone }) => {
   await pressButton(page, "Mettre fin");
   await pressButton(page, "Retour");
   await captureScreen(page, "alerts/resolved");
+
+  await setPreviewSetting(page, "locationPermission", "approximate");
+  await restartApp(page, `/emergency/${randomUUID()}`);
+  await getVisibleText(page, /pas sur ce téléphone/).waitFor();
+  await captureScreen(page, "alerts/sos-missing-hunt");
+  await page.route(`${apiUrl}/alerts`, (route) =>
+    route.fulfill({ status: 404, json: { code: "hunt_day_not_found" } }),
+  );
+  await restartApp(page, `/emergency/${huntDayId}`);
+  await pressButton(page, "Maintenir pour alerter");
+  await pressButton(page, "Alerter");
+  await getVisibleText(page, "Réessayer").waitFor();
+  await captureScreen(page, "alerts/failed");
+  await enlargeText(page);
+  await captureScreen(page, "alerts/failed-large-text");
 });
 
 test("receiving an alert", async ({ createUser, openPhone }) => {
@@ -81,7 +99,7 @@ test("receiving an alert", async ({ createUser, openPhone }) => {
   await captureScreen(page, "alerts/ended");
   await pressButton(page, "Retour");
   await captureScreen(page, "alerts/tabs");
-  await pressButton(page, /Alerte de Henri Dumas/);
+  await pressButton(page, /Alerte\s: Henri Dumas/);
   await getVisibleText(page, /Déchargez/).waitFor();
   await enlargeText(page);
   await captureScreen(page, "alerts/acknowledged-large-text");
@@ -120,4 +138,7 @@ test("a small phone in English without location access", async ({
   await pressButton(page, "Hold to alert");
   await pressButton(page, "Alert");
   await captureScreen(page, "alerts/small-not-sent");
+  await pressButton(page, "Back");
+  await getVisibleText(page, "Your alert").waitFor();
+  await captureScreen(page, "alerts/small-own-bar");
 });

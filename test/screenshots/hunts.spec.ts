@@ -19,6 +19,7 @@ import {
   SMALL_VIEWPORT,
 } from "./support/captureScreen";
 import { createClubAgenda } from "./support/clubAgenda";
+import { delayFailure } from "./support/delayFailure";
 
 async function scrollToEnd(page: Page) {
   await page.mouse.move(4, 400);
@@ -70,6 +71,11 @@ test("agenda and invitee's hunt days", async ({ createUser, openPhone }) => {
   await captureScreen(page, "hunts/event");
   await pressButton(page, "Demander à participer");
   await captureScreen(page, "hunts/event-requested");
+  await pressButton(page, "Retour");
+  await openTab(page, "Mes chasses");
+  await getVisibleText(page, "Poussée en Ardenne").waitFor();
+  await enlargeText(page);
+  await captureScreen(page, "hunts/agenda-large-text");
 });
 
 test("organiser's hunt days", async ({ createUser, openPhone }) => {
@@ -96,12 +102,22 @@ test("organiser's hunt days", async ({ createUser, openPhone }) => {
   await pressButton(page, "Plus d’options");
   await pressButton(page, "Modifier");
   await captureScreen(page, "hunts/form-edit");
+  await pressButton(page, /^Territoire/);
+  await captureScreen(page, "hunts/territory-sheet");
+  await page.getByRole("radio", { name: "Le Grand Bois" }).click();
+  await pressButton(page, /^Groupe/);
+  await captureScreen(page, "hunts/group-sheet");
+  await page.getByRole("radio", { name: "ACCA du Val" }).click();
   await pressButton(page, "Fermer");
   await pressButton(page, "Plus d’options");
   await pressButton(page, /^Dupliquer/);
   await captureScreen(page, "hunts/form-duplicate");
   await scrollToEnd(page);
   await captureScreen(page, "hunts/form-invitees");
+  await pressButton(page, "Inviter des chasseurs");
+  await page.getByRole("searchbox").fill("Anne Lejeune");
+  await page.getByRole("checkbox", { name: "Anne Lejeune" }).first().click();
+  await captureScreen(page, "hunts/hunter-sheet");
 });
 
 test("form, pending and failed", async ({ createUser, openPhone, apiUrl }) => {
@@ -117,6 +133,9 @@ test("form, pending and failed", async ({ createUser, openPhone, apiUrl }) => {
   await pressButton(page, /^Fuseau/);
   await captureScreen(page, "hunts/time-zone-sheet");
   await page.getByRole("radio", { name: "Paris" }).click();
+  await pressButton(page, /^Territoire/);
+  await captureScreen(page, "hunts/territory-sheet-empty");
+  await page.getByRole("radio", { name: "Aucun territoire" }).click();
   await pressButton(page, /^Début/);
   await page.getByRole("radio", { name: "21" }).click();
   await captureScreen(page, "hunts/time-sheet");
@@ -155,6 +174,35 @@ test("form, pending and failed", async ({ createUser, openPhone, apiUrl }) => {
   await restartApp(page, "/hunt-days/00000000-0000-4000-8000-000000000000");
   await getVisibleText(page, "plus disponible").waitFor();
   await captureScreen(page, "hunts/hunt-day-unavailable");
+});
+
+test("an agenda and a hunt day that are not stored", async ({
+  createUser,
+  openPhone,
+  apiUrl,
+}) => {
+  const user = await createUser();
+  const { id } = await createHuntDay(user);
+  const page = await openPhone(null, {
+    previewSettings: { account: user.account },
+  });
+  const failListRequests = await delayFailure(page, `${apiUrl}/hunt-days`);
+  await pressButton(page, /Google/);
+  await openTab(page, "Agenda");
+  await captureScreen(page, "hunts/agenda-loading");
+  await failListRequests();
+  await captureScreen(page, "hunts/agenda-error");
+  await openTab(page, "Communauté");
+  await pressButton(page, "Mois précédent");
+  await getVisibleText(page, "Aucun événement").waitFor();
+  await captureScreen(page, "hunts/community-empty");
+
+  const failRequests = await delayFailure(page, `${apiUrl}/hunt-days/${id}`);
+  await restartApp(page, `/hunt-days/${id}`);
+  await getVisibleText(page, "Journée de chasse").waitFor();
+  await captureScreen(page, "hunts/hunt-day-loading");
+  await failRequests();
+  await captureScreen(page, "hunts/hunt-day-error");
 });
 
 test("a draft opened from a selected day", async ({

@@ -25,6 +25,7 @@ import {
   enlargeText,
   SMALL_VIEWPORT,
 } from "./support/captureScreen";
+import { delayFailure } from "./support/delayFailure";
 
 const HUNTERS = [
   { name: "Claire Martin", lat: 46.7135, lon: 5.6625, ageS: 2 },
@@ -227,6 +228,9 @@ test("30 markers close together", async ({ createUser, openPhone }) => {
   await joinLiveHunt(page);
   await expectTilesDrawn(page);
   await captureScreen(page, "live/30-markers");
+  await pressButton(page, /^30 participants proches/);
+  await expectTilesDrawn(page);
+  await captureScreen(page, "live/30-markers-pressed");
   await setMapCamera(page, LARGE_HUNT_CENTER, 15.7);
   await captureScreen(page, "live/30-markers-zoomed");
   await enlargeText(page);
@@ -236,13 +240,21 @@ test("30 markers close together", async ({ createUser, openPhone }) => {
   await enlargeText(page);
   await captureScreen(page, "live/report-large-text");
   await pressButton(page, "Annoncer 1 chevreuil vu");
-  await pressButton(page, "Participants");
+  await pressButton(page, "Discussion");
+  await pressButton(page, "Promeneur en vue");
+  await enlargeText(page);
+  await captureScreen(page, "live/chat-large-text");
+  await pressButton(page, /localisés/);
   await getVisibleText(page, "Terminer la chasse").waitFor();
   await enlargeText(page);
   await captureScreen(page, "live/participants-large-text");
 });
 
-test("a hunt that has not started", async ({ createUser, openPhone }) => {
+test("a hunt that has not started", async ({
+  createUser,
+  openPhone,
+  apiUrl,
+}) => {
   const [organiser, invitee] = [
     await createUser(),
     await createUser("Claire Martin"),
@@ -279,16 +291,25 @@ test("a hunt that has not started", async ({ createUser, openPhone }) => {
     await getVisibleText(page, text).waitFor();
     await captureScreen(page, `live/${name}`);
   }
-  await page.route("**/history?*", () => undefined);
+  const failHistoryRequests = await delayFailure(page, "**/history?*");
   await restartApp(page, `/chat/${randomUUID()}`);
   await getVisibleText(page, "Discussion").waitFor();
   await captureScreen(page, "live/history-loading");
-  await page.route("**/history?*", (route) => route.fulfill({ status: 500 }));
-  await restartApp(page, `/chat/${randomUUID()}`);
-  await getVisibleText(page, "Chargement impossible").waitFor();
+  await failHistoryRequests();
   await captureScreen(page, "live/history-error");
+  const unknownId = randomUUID();
+  const failRequests = await delayFailure(
+    page,
+    `${apiUrl}/hunt-days/${unknownId}`,
+  );
+  await restartApp(page, `/live/${unknownId}`);
+  await getVisibleText(page, "Chasse en direct").waitFor();
+  await captureScreen(page, "live/loading");
+  await failRequests();
+  await captureScreen(page, "live/error");
+  await page.unrouteAll();
   await enableAirplaneMode(page);
-  await restartApp(page, `/live/${randomUUID()}`);
+  await pressButton(page, "Réessayer");
   await getVisibleText(page, /pas encore sur votre téléphone/).waitFor();
   await captureScreen(page, "live/unknown-offline");
 });

@@ -14,7 +14,11 @@ import {
   SQUARE,
 } from "@/test/support/mapFiles";
 
-import { captureScreen, SMALL_VIEWPORT } from "./support/captureScreen";
+import {
+  captureScreen,
+  enlargeText,
+  SMALL_VIEWPORT,
+} from "./support/captureScreen";
 
 const SKIPPED_ITEMS = [
   { name: "Chemin de la Croix", geometry: OPEN_LINE },
@@ -119,6 +123,9 @@ test("import in English on a small phone", async ({
   await captureScreen(page, "mapFiles/rows-en-320");
   await pressButton(page, /Poste 128/);
   await captureScreen(page, "mapFiles/point-choice-en-320");
+  await page.keyboard.press("Escape");
+  await enlargeText(page);
+  await captureScreen(page, "mapFiles/rows-large-text");
 });
 
 test("export sheet", async ({ createUser, openPhone }) => {

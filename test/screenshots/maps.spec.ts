@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { MINUTE_MS } from "@/lib/time";
 import { expect, test } from "@/test/e2e/support/fixtures";
 import {
   expectTilesDrawn,
@@ -26,6 +27,7 @@ import {
   enlargeText,
   SMALL_VIEWPORT,
 } from "./support/captureScreen";
+import { delayFailure } from "./support/delayFailure";
 
 const DEMO_CENTER = { lat: 46.7106, lon: 5.6687 };
 const LONG_NAME = "Société de chasse de Saint-Laurent-la-Roche";
@@ -45,6 +47,16 @@ function buildPoint(lon: number, lat: number, standNumber?: number) {
 async function selectLayer(page: Page, name: string | RegExp) {
   await page.getByRole("radio", { name }).click();
   await waitUntilMapIdle(page);
+}
+
+function replaceRasters(page: Page, transformRasters) {
+  return page.route("**/map-rasters", async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      json: transformRasters(await response.json()),
+    });
+  });
 }
 
 test("layer sheet and storage", async ({ openPhone, createUser }) => {
@@ -112,17 +124,12 @@ test("no Mapbox token, and a storage screen that cannot load", async ({
   const page = await openPhone(null, {
     previewSettings: { account: user.account, hasMapToken: false },
   });
-  await page.route(`${apiUrl}/territories`, () => undefined);
+  const failRequests = await delayFailure(page, `${apiUrl}/territories`);
   await pressButton(page, /Google/);
-  await openTab(page, "Carte");
-  await restartApp(page, "/offline-maps");
-  await getVisibleText(page, "Cartes hors ligne").waitFor();
+  await openTab(page, "Profil");
+  await pressButton(page, /^Cartes hors ligne/);
   await captureScreen(page, "maps/storage-loading");
-  await page.route(`${apiUrl}/territories`, (route) =>
-    route.fulfill({ status: 500 }),
-  );
-  await restartApp(page, "/offline-maps");
-  await getVisibleText(page, "Réessayer").waitFor();
+  await failRequests();
   await captureScreen(page, "maps/storage-error");
   await page.unroute(`${apiUrl}/territories`);
   await restartApp(page, "/map");
@@ -151,13 +158,9 @@ test("limits and a missing cadastre", async ({ openPhone, createUser }) => {
 
   await createFeature(user, territory.id, buildPoint(5.6, 46.6));
   await createFeature(user, territory.id, buildPoint(6, 47));
-  await page.context().route("**/map-rasters", async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({
-      response,
-      json: (await response.json()).filter(({ layer }) => layer !== "cadastre"),
-    });
-  });
+  await replaceRasters(page, (rasters) =>
+    rasters.filter(({ layer }) => layer !== "cadastre"),
+  );
   await restartApp(page, "/map");
   await getVisibleText(page, "2 points").waitFor();
   await expectTilesDrawn(page);
@@ -165,6 +168,44 @@ test("limits and a missing cadastre", async ({ openPhone, createUser }) => {
   await captureScreen(page, "maps/layer-sheet-too-large");
   await selectLayer(page, "Cadastre");
   await captureScreen(page, "maps/layer-sheet-no-cadastre");
+});
+
+test("a cadastre that cannot be downloaded, and no position fix", async ({
+  openPhone,
+  createUser,
+}) => {
+  const user = await createUser();
+  await createDemoTerritory(user);
+  const page = await openPhone(null, {
+    previewSettings: { account: user.account },
+  });
+  await replaceRasters(page, (rasters) =>
+    rasters.map((raster) => ({
+      ...raster,
+      isDownloadable: raster.layer !== "cadastre",
+    })),
+  );
+  await pressButton(page, /Google/);
+  await openTab(page, "Carte");
+  await pressButton(page, "Fond de carte");
+  await selectLayer(page, "Cadastre");
+  await getVisibleText(page, /pas téléchargeables/).waitFor();
+  await captureScreen(page, "maps/layer-sheet-online-only");
+  await page.keyboard.press("Escape");
+  await expectTilesDrawn(page);
+  await captureScreen(page, "maps/cadastre");
+
+  // The app has already read the permission, so this only stops the simulated fixes.
+  await setPreviewSetting(page, "locationPermission", "denied");
+  await page.clock.install();
+  await pressButton(page, "Centrer sur ma position");
+  await page.getByLabel("Recherche de votre position").waitFor();
+  await page.clock.fastForward(MINUTE_MS);
+  await getVisibleText(page, "Position introuvable").waitFor();
+  await captureScreen(page, "maps/location-timeout");
+  await pressButton(page, "Fermer");
+  await enlargeText(page);
+  await captureScreen(page, "maps/map-large-text");
 });
 
 test("5,000 points and an inaccurate position", async ({

@@ -8,7 +8,11 @@ import {
   pressButton,
   restartApp,
 } from "@/test/e2e/support/phone";
-import { answerInvitation, inviteHunter } from "@/test/support/api/hunts";
+import {
+  answerInvitation,
+  createHuntDay,
+  inviteHunter,
+} from "@/test/support/api/hunts";
 import * as rosterApi from "@/test/support/api/roster";
 
 import {
@@ -16,6 +20,7 @@ import {
   enlargeText,
   SMALL_VIEWPORT,
 } from "./support/captureScreen";
+import { delayFailure } from "./support/delayFailure";
 import {
   createLargeHunt,
   createPreparedHunt,
@@ -37,6 +42,8 @@ test("an organiser prepares a hunt offline", async ({
 
   await pressButton(page, /^Appel/);
   await pressButton(page, "Ajouter une personne");
+  await pressButton(page, "Ajouter");
+  await captureScreen(page, "rosters/guest-sheet-invalid");
   await page.getByLabel("Prénom et nom").fill("Marcel Vuillet");
   await captureScreen(page, "rosters/guest-sheet");
   await pressButton(page, "Ajouter");
@@ -140,16 +147,14 @@ test("a hunter's roster screens without stored data", async ({
   const hunter = await createUser("Sophie Aubert");
   const page = await openPhone(hunter);
   const rosterUrl = `${apiUrl}/hunt-days/${id}/roster`;
-  await page.route(rosterUrl, () => undefined);
+  const failRequests = await delayFailure(page, rosterUrl);
   await inviteHunter(organiser, id, hunter);
   await answerInvitation(hunter, id);
   const huntDayResponse = page.waitForResponse(`${apiUrl}/hunt-days/${id}`);
-  await restartApp(page, `/hunt-days/${id}/briefing`);
+  await restartApp(page, `/hunt-days/${id}/stands`);
   await huntDayResponse;
   await captureScreen(page, "rosters/loading");
-  await page.route(rosterUrl, (route) => route.fulfill({ status: 500 }));
-  await restartApp(page, `/hunt-days/${id}/stands`);
-  await getVisibleText(page, "Chargement impossible").waitFor();
+  await failRequests();
   await captureScreen(page, "rosters/error");
   await page.unroute(rosterUrl);
   await enableAirplaneMode(page);
@@ -212,6 +217,13 @@ test("an organiser's pending and refused writes", async ({
   await pressButton(page, "Envoyer");
   await getVisibleText(page, "Seul l’organisateur").waitFor();
   await captureScreen(page, "rosters/plan-failed");
+
+  await restartApp(
+    page,
+    `/hunt-days/${(await createHuntDay(organiser)).id}/stands`,
+  );
+  await getVisibleText(page, "Aucun poste numéroté").waitFor();
+  await captureScreen(page, "rosters/plan-no-stand");
 });
 
 test("a hunt day with 60 invitees", async ({ createUser, openPhone }) => {
@@ -220,6 +232,12 @@ test("a hunt day with 60 invitees", async ({ createUser, openPhone }) => {
   await restartApp(page, `/hunt-days/${id}`);
   await pressButton(page, /^Appel/);
   await captureScreen(page, "rosters/roll-call-60");
+  await page.getByRole("searchbox").fill("helene");
+  await captureScreen(page, "rosters/roll-call-search");
+  await page.getByRole("searchbox").fill("Zacharie");
+  await captureScreen(page, "rosters/roll-call-no-match");
+  await pressButton(page, "Effacer la recherche");
+  await getVisibleText(page, "Anne Aubert").waitFor();
   await enlargeText(page);
   await captureScreen(page, "rosters/roll-call-large-text");
   await pressButton(page, "Retour");
@@ -232,18 +250,19 @@ test("a hunt day with 60 invitees", async ({ createUser, openPhone }) => {
   await pressButton(page, /Le gros chêne/);
   await captureScreen(page, "rosters/stand-sheet-60");
   await pressButton(page, "Libérer le poste");
-  await pressButton(page, /^Voir les \d+ noms/);
-  await captureScreen(page, "rosters/plan-60-expanded");
+  await pressButton(page, "Voir leurs noms");
+  await captureScreen(page, "rosters/unassigned-sheet");
+  await pressButton(page, "Fermer");
   await pressButton(page, "Retour");
   await page.mouse.move(4, 400);
   await page.mouse.wheel(0, 650);
   await captureScreen(page, "rosters/invitees-60");
   await pressButton(page, "Plus d’options");
   await pressButton(page, /^Dupliquer/);
-  await page
-    .getByRole("button", { name: "Retirer Bernard Morel" })
-    .scrollIntoViewIfNeeded();
+  await page.getByLabel("Notes pour les invités").scrollIntoViewIfNeeded();
   await captureScreen(page, "rosters/duplicate-60");
+  await pressButton(page, "Voir les 55 autres");
+  await captureScreen(page, "rosters/duplicate-60-expanded");
 });
 
 test("a small phone in English", async ({ createUser, openPhone }) => {
@@ -262,11 +281,14 @@ test("a small phone in English", async ({ createUser, openPhone }) => {
   await pressButton(page, "Done");
   await pressButton(page, "Back");
   await pressButton(page, /^Stand plan/);
-  await pressButton(page, "Draw");
+  await pressButton(page, "Draw lots");
   await captureScreen(page, "rosters/small-plan");
   await enlargeText(page);
   await captureScreen(page, "rosters/small-plan-large-text");
   await restartApp(page, `/live/${id}`);
   await pressButton(page, "Continue");
+  await expectTilesDrawn(page);
   await captureScreen(page, "rosters/small-live");
+  await enlargeText(page);
+  await captureScreen(page, "rosters/small-live-large-text");
 });

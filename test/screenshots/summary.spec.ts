@@ -20,6 +20,7 @@ import {
   enlargeText,
   SMALL_VIEWPORT,
 } from "./support/captureScreen";
+import { delayFailure } from "./support/delayFailure";
 
 const PAST_OUTINGS = [
   {
@@ -122,6 +123,8 @@ test("a summary and a logbook in English on a small phone", async ({
   await pressButton(page, "Add an animal");
   await pressButton(page, "Save");
   await captureScreen(page, "summary/small-form-invalid");
+  await page.getByRole("radio", { name: "Other" }).click();
+  await captureScreen(page, "summary/small-species-sheet");
 });
 
 test("a logbook, and a summary without reports", async ({
@@ -151,6 +154,8 @@ test("a logbook, and a summary without reports", async ({
   await restartApp(page, `/hunt-days/${huntDayId}/summary`);
   await getVisibleText(page, "Aucun animal annoncé").waitFor();
   await captureScreen(page, "summary/empty-offline");
+  await pressButton(page, "Ajouter un animal");
+  await captureScreen(page, "summary/form-new");
 });
 
 test("a summary and a logbook that are not stored", async ({
@@ -171,13 +176,11 @@ test("a summary and a logbook that are not stored", async ({
     ["logbook", "/logbook", `${apiUrl}/hunt-days`],
     ["totals", `/hunt-days/${huntDayId}/summary`, "**/history?*"],
   ]) {
-    await page.route(requestUrl, () => undefined);
+    const failRequests = await delayFailure(page, requestUrl);
     await restartApp(page, path);
     await getVisibleText(page, /^(Carnet|Tableau) de chasse$/).waitFor();
     await captureScreen(page, `summary/${name}-loading`);
-    await page.route(requestUrl, (route) => route.fulfill({ status: 500 }));
-    await restartApp(page, path);
-    await getVisibleText(page, "Chargement impossible").waitFor();
+    await failRequests();
     await captureScreen(page, `summary/${name}-error`);
     await page.unroute(requestUrl);
   }

@@ -27,6 +27,7 @@ import {
   enlargeText,
   SMALL_VIEWPORT,
 } from "./support/captureScreen";
+import { delayFailure } from "./support/delayFailure";
 
 const LONG_NAME = "Forêt domaniale de Saint-Hubert-les-Bois";
 const HEXAGON = [
@@ -168,6 +169,9 @@ test("map, features and roles", async ({ openPhone, createUser, apiUrl }) => {
   await page.getByLabel("Notes").fill("Échelle à réparer.");
   await pressButton(page, "Enregistrer");
   await capturePage(page, "features");
+  await page.getByRole("searchbox").fill("Palombière");
+  await capturePage(page, "features-no-match");
+  await pressButton(page, "Effacer la recherche");
   await pressButton(page, /Carrefour Poste/);
   await page.getByLabel("N° du poste").fill("0");
   await pressButton(page, "Enregistrer");
@@ -190,12 +194,15 @@ test("map, features and roles", async ({ openPhone, createUser, apiUrl }) => {
   await capturePage(page, "leave-dialog");
 });
 
-test("sharing", async ({ openPhone, createUser }) => {
+test("sharing", async ({ openPhone, createUser, apiUrl }) => {
   const { user, territory } = await createClub(createUser);
   const page = await openPhone(user);
   await restartApp(page, `/territories/${territory.id}`);
   await getVisibleText(page, "Yann Berthet").waitFor();
   await capturePage(page, "territory");
+  await pressButton(page, "Partager avec des chasseurs");
+  await capturePage(page, "share-hunters");
+  await page.keyboard.press("Escape");
   await pressButton(page, /Yann Berthet/);
   await capturePage(page, "share-actions");
   await pressButton(page, "Retirer l’accès");
@@ -216,6 +223,18 @@ test("sharing", async ({ openPhone, createUser }) => {
   await pressButton(page, "Garder");
   await pressButton(page, "Supprimer le territoire");
   await capturePage(page, "delete-dialog");
+  await pressButton(page, "Garder");
+
+  await page.route(`${apiUrl}/territories/${territory.id}`, (route) =>
+    route.fulfill({ status: 403, json: { code: "territory_not_owned" } }),
+  );
+  await pressButton(page, "Renommer");
+  await page.getByLabel("Nom du territoire").fill(LONG_NAME);
+  await capturePage(page, "rename");
+  await pressButton(page, "Enregistrer");
+  await getVisibleText(page, /Seul le propriétaire/).waitFor();
+  await getVisibleText(page, LONG_NAME).scrollIntoViewIfNeeded();
+  await capturePage(page, "territory-failed");
 });
 
 test("links and load failures", async ({ openPhone, createUser, apiUrl }) => {
@@ -228,7 +247,7 @@ test("links and load failures", async ({ openPhone, createUser, apiUrl }) => {
   const page = await openPhone(null, {
     previewSettings: { account: (await createUser()).account },
   });
-  await page.route(`${apiUrl}/territories`, () => undefined);
+  const failListRequests = await delayFailure(page, `${apiUrl}/territories`);
 
   await page.goto(`/territory-link/${expiredLink.id}`);
   await getVisibleText(page, /Connectez-vous/).waitFor();
@@ -244,15 +263,24 @@ test("links and load failures", async ({ openPhone, createUser, apiUrl }) => {
   await getVisibleText(page, /désactivé/).waitFor();
   await capturePage(page, "link-revoked");
 
+  const failRedemption = await delayFailure(
+    page,
+    `${apiUrl}/territory-links/redeem`,
+  );
+  await restartApp(page, `/territory-link/${revokedLink.id}`);
+  await getVisibleText(page, "Territoire partagé").waitFor();
+  await capturePage(page, "link-loading");
+  await failRedemption();
+  await capturePage(page, "link-error");
+
   await restartApp(page, "/map");
   await captureMap(page, "map-loading");
-  await page.route(`${apiUrl}/territories`, (route) =>
-    route.fulfill({ status: 500 }),
-  );
-  await restartApp(page, "/map");
-  await captureMap(page, "map-error");
   await pressButton(page, "Territoires");
+  await capturePage(page, "list-loading");
+  await failListRequests();
   await capturePage(page, "list-error");
+  await pressButton(page, "Retour");
+  await captureMap(page, "map-error");
   await page.unroute(`${apiUrl}/territories`);
   await restartApp(page, `/territories/${id}`);
   await getVisibleText(page, /plus disponible/).waitFor();
@@ -297,4 +325,6 @@ test("English on a small phone", async ({ openPhone, createUser }) => {
   await capturePage(page, "list-en-320");
   await pressButton(page, /Le Grand Bois/);
   await capturePage(page, "territory-en-320");
+  await enlargeText(page);
+  await capturePage(page, "territory-large-text");
 });

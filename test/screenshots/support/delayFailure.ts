@@ -1,0 +1,20 @@
+import type { Page } from "@playwright/test";
+
+import { getVisibleText } from "@/test/e2e/support/phone";
+
+/**
+ * Leaves the requests to `url` pending, for a loading state. The returned function answers them
+ * and all later ones with a 500, and waits for the error state.
+ */
+export async function delayFailure(page: Page, url: string) {
+  let releaseRequests: () => void;
+  const release = new Promise<void>((resolve) => (releaseRequests = resolve));
+  await page.route(url, async (route) => {
+    await release;
+    await route.fulfill({ status: 500 });
+  });
+  return async () => {
+    releaseRequests();
+    await getVisibleText(page, "Chargement impossible").waitFor();
+  };
+}
