@@ -42,7 +42,7 @@ export const rosters = {
     },
     noMatch: {
       title: "Personne à ce nom",
-      message: "Vérifiez l’orthographe, ou cherchez le prénom seul.",
+      message: "Essayez le prénom ou le nom seul.",
     },
     role: "Rôle",
     withoutApp: "sans l’appli",
@@ -126,7 +126,8 @@ export const rosters = {
     pending:
       "Ce plan n’est pas encore envoyé. Annoncez les postes de vive voix.",
     unassigned: "Sans poste : {{names}}",
-    showAllUnassigned: "Voir les {{nameCount}} noms",
+    unassignedCount: "{{shooterCount}} tireurs sans poste",
+    showUnassigned: "Voir leurs noms",
     discardMessage: "Cette traque retrouvera le dernier plan envoyé.",
     noStand: {
       title: "Aucun poste numéroté",

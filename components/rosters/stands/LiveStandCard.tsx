@@ -35,6 +35,7 @@ function StandChoiceButton({
       <Button
         label={t("rosters.checkIn.action")}
         icon={ListNumbersIcon}
+        variant="secondary"
         onPress={() => setIsSheetVisible(true)}
         style={styles.button}
       />
