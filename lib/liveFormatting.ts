@@ -22,6 +22,13 @@ export function formatAge(ageMs: number): string {
     : i18next.t("live.age.hours", { count: Math.floor(ageMs / HOUR_MS) });
 }
 
+/** "12 s – 7 min", or one age if the extremes of `agesMs` read the same. */
+export function formatAgeRange(agesMs: number[]): string {
+  const minAge = formatAge(Math.min(...agesMs));
+  const maxAge = formatAge(Math.max(...agesMs));
+  return minAge === maxAge ? minAge : `${minAge} – ${maxAge}`;
+}
+
 /** "240 m au sud". */
 export function formatRelativePosition(
   origin: Coordinate,

@@ -50,15 +50,3 @@ export function isFixReliable(
     getPositionAgeMs(fix, currentTimeMs) <= MAX_RELIABLE_AGE_MS
   );
 }
-
-/** Whether one of `positions` lies south of `position`, within `radiusM`. */
-export function hasSouthernNeighbor(
-  position: Coordinate,
-  positions: Coordinate[],
-  radiusM: number,
-): boolean {
-  return positions.some(
-    (neighbor) =>
-      neighbor.lat < position.lat && getDistanceM(position, neighbor) < radiusM,
-  );
-}

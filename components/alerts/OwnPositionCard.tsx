@@ -1,7 +1,7 @@
 import { GpsSlashIcon } from "phosphor-react-native/src/icons/GpsSlash";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking, View } from "react-native";
+import { Linking, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
@@ -39,7 +39,9 @@ function SpokenCoordinate({
         <AppText variant="label" color="textSecondary">
           {t(`alerts.position.${AXES[axisIndex]}`)}
         </AppText>
-        <AppText variant="screenTitle">{degrees}</AppText>
+        <AppText variant="screenTitle" style={styles.degrees}>
+          {degrees}
+        </AppText>
       </View>
     ),
   );
@@ -94,3 +96,5 @@ export function OwnPositionCard({ fix, isReliable }: EmergencyFix): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ degrees: { letterSpacing: 1.5 } });

@@ -1,6 +1,11 @@
 import { useKeepAwake } from "expo-keep-awake";
 import { type ReactNode, useEffect, useRef, useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -19,6 +24,7 @@ import { useBottomPadding } from "@/hooks/useBottomPadding";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
 import { useSession } from "@/hooks/useSession";
 import type { Coordinate } from "@/lib/geometry/types";
+import { MAX_MAP_ZOOM } from "@/lib/maps/camera";
 import type { LiveHunt } from "@/services/database/queries/liveHunts";
 import { getCurrentOwnAssignments } from "@/services/database/queries/standPlans";
 import { openLiveMode } from "@/services/operations/live";
@@ -31,18 +37,21 @@ import { ReportMarkers } from "./markers/ReportMarkers";
 import { NoNetworkNotice } from "./NoNetworkNotice";
 import { ParticipantsSheet } from "./ParticipantsSheet";
 import { ReportSheet } from "./report/ReportSheet";
-import { SharingExplanationSheet } from "./SharingExplanationSheet";
+import { SharingConsentPanel } from "./SharingConsentPanel";
 import { SharingNotice } from "./SharingNotice";
 
-const HEADER_HEIGHT = 72;
+const ESTIMATED_HEADER_HEIGHT = 72;
 const ESTIMATED_DRAWER_HEIGHT = 148;
+const MIN_FRAME_HEIGHT = 200;
 const OVERLAY_MARGIN = 12;
+const GROUP_ZOOM_STEP = 2;
 
 export function LiveHuntScreen({ hunt }: { hunt: LiveHunt }): ReactNode {
   // The release rejects if Android has already destroyed the activity.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const session = useSession();
   const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
   const bottomPadding = useBottomPadding();
   const statusBarStyle = useMapStatusBarStyle();
   const ownAssignments = useDatabaseQuery(getCurrentOwnAssignments, hunt.id);
@@ -50,10 +59,22 @@ export function LiveHuntScreen({ hunt }: { hunt: LiveHunt }): ReactNode {
   const [drawerHeight, setDrawerHeight] = useState(
     ESTIMATED_DRAWER_HEIGHT + bottomPadding,
   );
+  const [mapAreaTop, setMapAreaTop] = useState(
+    insets.top + ESTIMATED_HEADER_HEIGHT,
+  );
   const [isChatExpanded, setIsChatExpanded] = useState(false);
   const [visibleSheet, setVisibleSheet] = useState<
     "participants" | "report" | null
   >(null);
+  const isConsentPending = hunt.sharing === "unanswered";
+  // The territory is framed below the notices, so that they cover no participant.
+  const mapPadding = {
+    top: Math.min(
+      mapAreaTop - OVERLAY_MARGIN,
+      windowHeight - drawerHeight - MIN_FRAME_HEIGHT,
+    ),
+    bottom: drawerHeight,
+  };
 
   useEffect(() => openLiveMode(session, hunt.id), [session, hunt.id]);
 
@@ -63,12 +84,21 @@ export function LiveHuntScreen({ hunt }: { hunt: LiveHunt }): ReactNode {
     mapRef.current?.moveTo(coordinate);
   }
 
+  function showGroupMembers(coordinate: Coordinate, zoom: number): void {
+    if (zoom + GROUP_ZOOM_STEP <= MAX_MAP_ZOOM) {
+      mapRef.current?.moveTo(coordinate, zoom + GROUP_ZOOM_STEP);
+    } else {
+      // No zoom separates people who stand together. The list has the age of each fix.
+      setVisibleSheet("participants");
+    }
+  }
+
   return (
     <Screen isEdgeToEdge statusBarStyle={statusBarStyle}>
       <TerritoryMap
         ref={mapRef}
         territoryId={hunt.territoryId}
-        padding={{ top: insets.top + HEADER_HEIGHT, bottom: drawerHeight }}
+        padding={mapPadding}
         hasScale
       >
         {ownAssignments.map((assignment) => (
@@ -76,11 +106,16 @@ export function LiveHuntScreen({ hunt }: { hunt: LiveHunt }): ReactNode {
         ))}
         <ReportMarkers huntDayId={hunt.id} />
         <OwnPositionMarker />
-        <ParticipantMarkers huntDayId={hunt.id} />
+        <ParticipantMarkers
+          huntDayId={hunt.id}
+          onGroupPress={showGroupMembers}
+        />
         <AlertMarkers huntDayId={hunt.id} />
       </TerritoryMap>
       <KeyboardAvoidingView
         behavior="padding"
+        // A prop, because this view inlines its style, where the browser preview ignores "box-none".
+        pointerEvents="box-none"
         keyboardVerticalOffset={spacing.gap - bottomPadding}
         style={[styles.overlay, { paddingTop: insets.top }]}
       >
@@ -99,32 +134,47 @@ export function LiveHuntScreen({ hunt }: { hunt: LiveHunt }): ReactNode {
               contentContainerStyle={styles.notices}
             >
               <NoNetworkNotice />
-              <SharingNotice hunt={hunt} />
-              <DrivePill hunt={hunt} />
-              {ownAssignments.length > 0 && (
-                <LiveStandCard
-                  assignments={ownAssignments}
-                  timeZone={hunt.timeZone}
-                />
+              {!isConsentPending && (
+                <>
+                  <SharingNotice hunt={hunt} />
+                  <DrivePill hunt={hunt} />
+                  {ownAssignments.length > 0 && (
+                    <LiveStandCard
+                      assignments={ownAssignments}
+                      timeZone={hunt.timeZone}
+                    />
+                  )}
+                </>
               )}
             </ScrollView>
-            <View style={styles.mapArea}>
-              <MapControls mapRef={mapRef} territoryId={hunt.territoryId} />
+            <View
+              // A hidden screen has no size.
+              onLayout={({ nativeEvent: { layout } }) =>
+                layout.height > 0 && setMapAreaTop(layout.y)
+              }
+              style={styles.mapArea}
+            >
+              {!isConsentPending && (
+                <MapControls mapRef={mapRef} territoryId={hunt.territoryId} />
+              )}
             </View>
           </>
         )}
-        <ChatDrawer
-          huntDayId={hunt.id}
-          isExpanded={isChatExpanded}
-          onExpandedChange={setIsChatExpanded}
-          collapsedHeight={drawerHeight}
-          onCollapsedHeightChange={setDrawerHeight}
-          onParticipantsPress={() => setVisibleSheet("participants")}
-          onNewReportPress={() => setVisibleSheet("report")}
-          onReportPress={showOnMap}
-        />
+        {isConsentPending ? (
+          <SharingConsentPanel hunt={hunt} onHeightChange={setDrawerHeight} />
+        ) : (
+          <ChatDrawer
+            huntDayId={hunt.id}
+            isExpanded={isChatExpanded}
+            onExpandedChange={setIsChatExpanded}
+            collapsedHeight={drawerHeight}
+            onCollapsedHeightChange={setDrawerHeight}
+            onParticipantsPress={() => setVisibleSheet("participants")}
+            onNewReportPress={() => setVisibleSheet("report")}
+            onReportPress={showOnMap}
+          />
+        )}
       </KeyboardAvoidingView>
-      <SharingExplanationSheet hunt={hunt} />
       <ParticipantsSheet
         hunt={hunt}
         isVisible={visibleSheet === "participants"}
@@ -145,7 +195,6 @@ const styles = StyleSheet.create({
     position: "absolute",
     inset: 0,
     justifyContent: "space-between",
-    pointerEvents: "box-none",
   },
   header: {
     gap: spacing.gap,

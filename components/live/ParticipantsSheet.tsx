@@ -59,7 +59,7 @@ export function ParticipantsSheet({
         title={t("live.participants.title")}
         footer={
           <>
-            {permission !== "blocked" && (
+            {permission !== "blocked" && hunt.sharing !== "unanswered" && (
               <SwitchRow
                 title={t("live.participants.sharing")}
                 leading={<IconTile icon={NavigationArrowIcon} size={40} />}

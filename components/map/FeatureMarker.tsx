@@ -2,12 +2,14 @@ import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { AppText } from "@/components/common/AppText";
+import { useMapTone } from "@/hooks/map/useBaseLayer";
 import { useLocale } from "@/hooks/useLocale";
 import { getFeatureKindLabel, getFeatureTitle } from "@/lib/featureLabels";
 import { formatHectares, joinDetails } from "@/lib/formatting";
 import { getLabelCoordinate } from "@/lib/geometry/bounds";
 import type { MapFeature } from "@/services/database/queries/features";
-import { sizes } from "@/theme";
+import { colors, sizes } from "@/theme";
 
 import { FeatureIcon } from "./FeatureIcon";
 import { MapLabel } from "./MapLabel";
@@ -20,6 +22,32 @@ interface Props {
   onPress: ((featureId: string) => void) | undefined;
 }
 
+/** Where it cannot be pressed, the label is bare text, which does not compete with a participant's. */
+function DriveLabel({ feature, onPress }: Props): ReactNode {
+  const locale = useLocale();
+  const isDarkMap = useMapTone() === "dark";
+  const { areaHectares } = feature;
+
+  return onPress ? (
+    <MapLabel
+      title={getFeatureTitle(feature)}
+      detail={formatHectares(areaHectares, locale, areaHectares < 10 ? 1 : 0)}
+    />
+  ) : (
+    <AppText
+      variant="badge"
+      color={isDarkMap ? "surface" : "text"}
+      numberOfLines={1}
+      style={[
+        styles.driveName,
+        { textShadowColor: isDarkMap ? colors.text : colors.surface },
+      ]}
+    >
+      {getFeatureTitle(feature)}
+    </AppText>
+  );
+}
+
 /** The label of a drive, or the icon of a point of interest. */
 export const FeatureMarker = memo(function FeatureMarker({
   feature,
@@ -27,7 +55,6 @@ export const FeatureMarker = memo(function FeatureMarker({
 }: Props): ReactNode {
   // The label functions read the current language, so a change of it must render this memoised component.
   useTranslation();
-  const locale = useLocale();
   const isDrive = feature.type === "drive";
 
   return (
@@ -38,14 +65,7 @@ export const FeatureMarker = memo(function FeatureMarker({
     >
       <View style={styles.touchTarget}>
         {isDrive ? (
-          <MapLabel
-            title={getFeatureTitle(feature)}
-            detail={formatHectares(
-              feature.areaHectares,
-              locale,
-              feature.areaHectares < 10 ? 1 : 0,
-            )}
-          />
+          <DriveLabel feature={feature} onPress={onPress} />
         ) : (
           <FeatureIcon feature={feature} isFloating size={ICON_SIZE} />
         )}
@@ -55,9 +75,10 @@ export const FeatureMarker = memo(function FeatureMarker({
 });
 
 const styles = StyleSheet.create({
+  driveName: { maxWidth: 140, padding: 4, textShadowRadius: 4 },
   touchTarget: {
-    minWidth: sizes.roundButton,
-    minHeight: sizes.roundButton,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
     alignItems: "center",
     justifyContent: "center",
   },

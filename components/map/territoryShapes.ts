@@ -81,14 +81,15 @@ export function createTerritoryLayers(tone: MapTone): ShapeLayer[] {
       layout,
       paint: { "line-color": boundary, "line-width": 3 },
     },
+    // Hollow, because a filled dot is a participant.
     {
       id: "points",
       type: "circle",
       filter: createTypeFilter("poi"),
       paint: {
-        "circle-color": ["get", "color"],
+        "circle-color": colors.surface,
         "circle-radius": ["interpolate", ["linear"], ["zoom"], 10, 2, 15, 6],
-        "circle-stroke-color": colors.surface,
+        "circle-stroke-color": ["get", "color"],
         "circle-stroke-width": 1.5,
       },
     },

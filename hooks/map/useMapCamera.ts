@@ -28,8 +28,8 @@ const IDLE_DELAY_MS = 100;
 export interface MapHandle {
   /** Shows `bounds` inside the map's padding. */
   fitBounds(bounds: Bounds): void;
-  /** Centres the view on `coordinate`, zooming in to POINT_ZOOM if it is further out. */
-  moveTo(coordinate: Coordinate): void;
+  /** Centres the view on `coordinate`, zooming in to `minZoom` (POINT_ZOOM by default) if it is further out. */
+  moveTo(coordinate: Coordinate, minZoom?: number): void;
   /** The coordinate at the centre of the whole view, padding included. */
   getCenter(): Coordinate;
   getVisibleBounds(): Bounds;
@@ -94,10 +94,10 @@ export function useMapCamera({
   useImperativeHandle(ref, () => ({
     fitBounds: (targetBounds) =>
       animateCamera(getFramingCamera(targetBounds, size, padding)),
-    moveTo: ({ lat, lon }) =>
+    moveTo: ({ lat, lon }, minZoom = POINT_ZOOM) =>
       animateCamera({
         center: { lat, lon },
-        zoom: Math.max(currentCamera.current.zoom, POINT_ZOOM),
+        zoom: Math.max(currentCamera.current.zoom, minZoom),
       }),
     getCenter: () => currentCamera.current.center,
     getVisibleBounds: () => getViewport(currentCamera.current, size).bounds,

@@ -39,6 +39,12 @@ interface MercatorPoint {
   y: number;
 }
 
+/** In screen points from the world's north-west corner. */
+export interface WorldPoint {
+  x: number;
+  y: number;
+}
+
 function projectCoordinate({ lat, lon }: Coordinate): MercatorPoint {
   return {
     x: lon / 360 + 0.5,
@@ -51,6 +57,15 @@ function unprojectPoint({ x, y }: MercatorPoint): Coordinate {
     lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE,
     lon: (x - 0.5) * 360,
   };
+}
+
+export function getWorldPoint(
+  coordinate: Coordinate,
+  zoom: number,
+): WorldPoint {
+  const { x, y } = projectCoordinate(coordinate);
+  const worldSize = WORLD_SIZE * 2 ** zoom;
+  return { x: x * worldSize, y: y * worldSize };
 }
 
 /**

@@ -65,7 +65,7 @@ export const alerts: typeof french = {
   calls: {
     call: "Call {{phoneNumber}}",
     write: "Text {{phoneNumber}}",
-    failed: "The phone did not start it. Dial {{phoneNumber}} yourself.",
+    failed: "Layon could not dial this number. Dial {{phoneNumber}} yourself.",
     otherNumbers: "Other numbers ({{country}})",
     coverage:
       "A call to 112 uses any operator’s network. With none at all, it fails.",
@@ -78,7 +78,7 @@ export const alerts: typeof french = {
     },
   },
   reception: {
-    term: "Emergency alerts arrive as notifications",
+    term: "Emergency alerts by notification",
     notSharing: "With the screen off, you will get no alerts.",
     notPermitted:
       "Notifications are off: with the screen off, you will get no emergency alerts.",

@@ -33,6 +33,7 @@ export const live: typeof french = {
     nearby: "very close",
   },
   explanation: {
+    status: "Position not shared",
     title: "Stay visible, phone in your pocket",
     message:
       "Layon uses your location, even with the screen off, to show it to the other participants.",
@@ -42,7 +43,8 @@ export const live: typeof french = {
     accept: "Continue",
   },
   notices: {
-    offline: "No network. The others no longer see you move, nor you them.",
+    offline:
+      "No network. Positions no longer update, for you or for the others.",
     offlineSince:
       "No network for {{duration}}. The others no longer see you move.",
     waiting:
@@ -59,6 +61,7 @@ export const live: typeof french = {
     ownName: "{{name}} (you)",
     marker: "{{name}}, {{age}} ago",
     staleMarker: "{{name}}, old position, {{age}} ago",
+    group: "{{participantCount}} participants close together, {{detail}} ago",
     stale: "old position",
     noPosition: "No position",
     caution: "Walkers and hunters without coverage are not on the map.",

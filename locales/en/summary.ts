@@ -37,7 +37,7 @@ export const summary: typeof french = {
     correct: "Correct",
     deleteTitle: "Delete this report?",
     deleteMessage:
-      "It will leave the bag, the map and the chat, for every participant.",
+      "It will be removed from the bag, the map and the chat, for every participant.",
   },
   form: {
     correctTitle: "Correct the report",

@@ -52,7 +52,7 @@ export const alerts = {
     others_other: "{{count}} autres alertes en cours",
   },
   bar: {
-    received: "Alerte de {{name}}",
+    received: "Alerte : {{name}}",
     own: "Votre alerte",
   },
   resolution: {
@@ -60,14 +60,14 @@ export const alerts = {
     question: "Mettre fin à l’alerte pour tous les participants ?",
     confirm: "Mettre fin",
     notice:
-      "Alerte de {{name}} levée à {{time}}. Attendez les consignes de l’organisateur.",
-    notSent: "La levée de l’alerte de {{name}} n’est pas encore envoyée.",
+      "Alerte levée à {{time}} ({{name}}). Attendez les consignes de l’organisateur.",
+    notSent: "La levée de l’alerte ({{name}}) n’est pas encore envoyée.",
   },
   calls: {
     call: "Appeler le {{phoneNumber}}",
     write: "Écrire au {{phoneNumber}}",
     failed:
-      "Le téléphone n’a rien lancé. Composez le {{phoneNumber}} vous-même.",
+      "Layon n’a pas pu composer ce numéro. Composez le {{phoneNumber}} vous-même.",
     otherNumbers: "Autres numéros ({{country}})",
     coverage:
       "Le 112 passe par le réseau de n’importe quel opérateur. Sans aucun réseau, l’appel échoue.",
@@ -80,7 +80,7 @@ export const alerts = {
     },
   },
   reception: {
-    term: "Les alertes d’urgence arrivent par notification",
+    term: "Alertes d’urgence par notification",
     notSharing: "Écran éteint, vous ne recevrez pas les alertes.",
     notPermitted:
       "Notifications coupées : écran éteint, vous ne recevrez pas les alertes d’urgence.",

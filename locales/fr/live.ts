@@ -31,6 +31,7 @@ export const live = {
     nearby: "tout près",
   },
   explanation: {
+    status: "Position non partagée",
     title: "Restez visible, téléphone en poche",
     message:
       "Layon utilise votre position, même écran éteint, pour la montrer aux autres participants.",
@@ -41,7 +42,7 @@ export const live = {
   },
   notices: {
     offline:
-      "Sans réseau. Les autres ne voient plus votre position bouger, ni vous la leur.",
+      "Sans réseau. Votre position et celles des autres ne sont plus mises à jour.",
     offlineSince:
       "Sans réseau depuis {{duration}}. Les autres ne voient plus votre position bouger.",
     waiting:
@@ -59,6 +60,7 @@ export const live = {
     ownName: "{{name}} (vous)",
     marker: "{{name}}, il y a {{age}}",
     staleMarker: "{{name}}, position ancienne, il y a {{age}}",
+    group: "{{participantCount}} participants proches, il y a {{detail}}",
     stale: "position ancienne",
     noPosition: "Aucune position",
     caution:

@@ -196,7 +196,7 @@ export const territories = {
     offlineTitle: "Ce lien a besoin du réseau",
     refusedTitle: "Ce lien ne fonctionne pas",
     offlineMessage:
-      "Restez sur cet écran : le territoire s’ouvrira dès son retour.",
+      "Restez sur cet écran : le territoire s’ouvrira au retour du réseau.",
   },
   delete: {
     action: "Supprimer le territoire",
@@ -233,7 +233,7 @@ export const territories = {
     too_many_shares: "Un territoire ne peut pas dépasser 200 partages.",
     share_exists: "Ce groupe a déjà accès au territoire.",
     share_group_open:
-      "Tout le monde peut rejoindre ce groupe. Choisissez un groupe sur approbation.",
+      "Tout le monde peut rejoindre ce groupe. Choisissez un groupe sur demande.",
     share_group_not_joined: "Vous ne faites plus partie de ce groupe.",
     link_not_found:
       "Il est incomplet, ou son territoire n’existe plus. Demandez un nouveau lien.",

@@ -40,10 +40,10 @@ test("driven hunt: an alert raised offline reaches a second phone, which acknowl
   ).toBeVisible();
 
   await pressButton(organiserPage, "Fermer");
-  await pressButton(organiserPage, /Alerte de Henri Dumas/);
+  await pressButton(organiserPage, /Alerte\s: Henri Dumas/);
   await pressButton(organiserPage, "Mettre fin à l’alerte");
   await pressButton(organiserPage, "Mettre fin");
   await expect(
-    getVisibleText(senderPage, /Alerte de Henri Dumas levée/),
+    getVisibleText(senderPage, /Alerte levée.*Henri Dumas/),
   ).toBeVisible();
 });

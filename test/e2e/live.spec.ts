@@ -48,7 +48,6 @@ test("acceptance 8: markers appear, turn grey after 6 minutes offline, then upda
   const { organiser, huntDay, pages, organiserPage, inviteePage } =
     await openTwoPhones(createUser, openPhone);
   for (const page of pages) {
-    // Before clock.install, which also replaces the animation frames that position the explanation sheet.
     await joinLiveHunt(page);
     await page.clock.install();
     await restartApp(page, `/live/${huntDay.id}`);

@@ -37,8 +37,6 @@ test("three taps open the demo hunt, whose markers move", async ({
   await pressButton(page, /Revenir à la chasse/);
 
   await expect(getVisibleText(page, /\d localisés sur 9/)).toBeVisible();
-  // The consent sheet covers the markers.
-  await pressButton(page, "Pas maintenant");
   const beaterMarker = page.getByRole("img", { name: "Luc Perrin" });
   await expect(beaterMarker).toBeInViewport();
   await waitUntilMapIdle(page);

@@ -2,14 +2,20 @@ import * as KeepAwake from "expo-keep-awake";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import * as chatHooks from "@/hooks/live/useEntryByline";
+import { MAX_MAP_ZOOM } from "@/lib/maps/camera";
 import { MINUTE_MS } from "@/lib/time";
 import { createErrorResponse } from "@/test/fakeServer/fakeServer";
-import { createAcceptedHuntDay } from "@/test/support/api/hunts";
+import {
+  answerInvitation,
+  createAcceptedHuntDay,
+  inviteHunter,
+} from "@/test/support/api/hunts";
 import { createMessage, createReport, sendFix } from "@/test/support/api/live";
 import {
   createInviteePhone,
   createSharingPhone,
 } from "@/test/support/liveHunt";
+import { createServerUser } from "@/test/support/phone";
 import {
   advanceAppTime,
   pressButton,
@@ -19,12 +25,31 @@ import {
 
 jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
 
+const GROUP_COORDINATE = { lat: 46.7, lon: 5.6 };
+
 async function openLiveScreen(
   context?: Awaited<ReturnType<typeof createInviteePhone>>,
 ) {
   const liveContext = context ?? (await createSharingPhone());
   await renderApp(liveContext.phone, `/live/${liveContext.huntDayId}`);
   return liveContext;
+}
+
+/** Shows two other participants at `zoom`, `lonOffset` degrees apart. */
+async function openMapWithTwoMarkers(lonOffset: number, zoom: number) {
+  const context = await createSharingPhone();
+  const { phone, organiser, huntDayId } = context;
+  const invitee = await createServerUser(phone.server, "Luc Perrin");
+  await inviteHunter(organiser, huntDayId, invitee);
+  await answerInvitation(invitee, huntDayId);
+  await sendFix(organiser, huntDayId, GROUP_COORDINATE);
+  await sendFix(invitee, huntDayId, {
+    ...GROUP_COORDINATE,
+    lon: GROUP_COORDINATE.lon + lonOffset,
+  });
+  await openLiveScreen(context);
+  act(() => phone.adapters.mapEngine.panTo(GROUP_COORDINATE, zoom));
+  await advanceAppTime();
 }
 
 test("the bar on the tabs opens the live hunt, which keeps the screen awake", async () => {
@@ -45,6 +70,15 @@ test("background location is requested only after its explanation is accepted", 
     isBackgroundPermissionRequested: true,
     isStarted: true,
   });
+});
+
+test("the participant list offers no sharing switch before the consent is answered", async () => {
+  await openLiveScreen(await createInviteePhone());
+
+  await pressButton(/0 localisé sur 2/);
+
+  expect(screen.getByText("Claire Martin")).toBeOnTheScreen();
+  expect(screen.queryByText("Partager ma position")).toBeNull();
 });
 
 test.each([
@@ -78,6 +112,30 @@ test("a participant stops counting as located after 5 minutes", async () => {
   await advanceAppTime(2000);
 
   expect(screen.getByText("0 localisé sur 2")).toBeVisible();
+});
+
+test("participants at the same coordinate each keep a marker", async () => {
+  await openMapWithTwoMarkers(0, 15);
+
+  expect(
+    screen.getAllByLabelText(/^(Claire Martin|Luc Perrin), il y a/),
+  ).toHaveLength(2);
+});
+
+test("a press on the label of overlapping markers zooms in to their names", async () => {
+  await openMapWithTwoMarkers(0.0005, 15);
+
+  await pressButton(/^2 participants proches/);
+
+  expect(screen.getByText("Luc")).toBeVisible();
+});
+
+test("a press on that label at the maximum zoom opens the participant list", async () => {
+  await openMapWithTwoMarkers(0, MAX_MAP_ZOOM);
+
+  await pressButton(/^2 participants proches/);
+
+  expect(screen.getByText("Luc Perrin")).toBeOnTheScreen();
 });
 
 test("a position update renders neither the chat nor the map's layers", async () => {

@@ -1,5 +1,9 @@
-import { formatAge, formatRelativePosition } from "@/lib/liveFormatting";
-import { hasSouthernNeighbor, isPositionStale } from "@/lib/livePositions";
+import {
+  formatAge,
+  formatAgeRange,
+  formatRelativePosition,
+} from "@/lib/liveFormatting";
+import { isPositionStale } from "@/lib/livePositions";
 import {
   formatAnimalCount,
   parseSpeciesChoice,
@@ -69,13 +73,8 @@ test.each([
 });
 
 test.each([
-  [{ lat: 45.9995, lon: 5 }, true],
-  [{ lat: 45.999, lon: 5 }, false],
-  [{ lat: 46.0005, lon: 5 }, false],
-  [ORIGIN, false],
-])(
-  "hasSouthernNeighbor within 100 m for %j returns %s",
-  (position, expectedResult) => {
-    expect(hasSouthernNeighbor(ORIGIN, [position], 100)).toBe(expectedResult);
-  },
-);
+  [[420_000, 12_000, 30_000], "12\u00a0s – 7\u00a0min"],
+  [[60_000, 90_000], "1\u00a0min"],
+])("formatAgeRange for %j returns %s", (agesMs, expectedText) => {
+  expect(formatAgeRange(agesMs)).toBe(expectedText);
+});

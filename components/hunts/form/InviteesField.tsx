@@ -14,7 +14,8 @@ import { joinDetails } from "@/lib/formatting";
 import type { HuntDayFormValues } from "@/lib/validation/hunts";
 import { colors, radii, sizes, spacing } from "@/theme";
 
-const MAX_COLLAPSED_CHIP_COUNT = 5;
+const COLLAPSED_CHIP_COUNT = 5;
+const MIN_COLLAPSIBLE_COUNT = 8;
 
 export function InviteesField({
   control,
@@ -28,11 +29,12 @@ export function InviteesField({
   }).field;
   const runGuardedAction = useDoubleTapGuard();
   const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsible = invitees.length >= MIN_COLLAPSIBLE_COUNT;
   // The last ones, so that the user sees those just added.
-  const visibleInvitees = isExpanded
-    ? invitees
-    : invitees.slice(-MAX_COLLAPSED_CHIP_COUNT);
-  const overflowCount = invitees.length - MAX_COLLAPSED_CHIP_COUNT;
+  const visibleInvitees =
+    isCollapsible && !isExpanded
+      ? invitees.slice(-COLLAPSED_CHIP_COUNT)
+      : invitees;
 
   return (
     <Field
@@ -74,12 +76,14 @@ export function InviteesField({
               </View>
             </Touchable>
           ))}
-          {overflowCount > 0 && (
+          {isCollapsible && (
             <Chip
               label={
                 isExpanded
                   ? t("hunts.invitees.showFewer")
-                  : t("hunts.invitees.showOthers", { count: overflowCount })
+                  : t("hunts.invitees.showOthers", {
+                      inviteeCount: invitees.length - COLLAPSED_CHIP_COUNT,
+                    })
               }
               onPress={() => runGuardedAction(() => setIsExpanded(!isExpanded))}
             />

@@ -1,18 +1,31 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { MARKER_RADIUS } from "@/lib/maps/markerLayout";
 import { type ColorName, colors, floatingShadow, radii } from "@/theme";
-
-export const MARKER_RADIUS = 19;
 
 interface Props {
   color: ColorName;
+  radius?: number;
   children: ReactNode;
 }
 
-export function MarkerCircle({ color, children }: Props): ReactNode {
+export function MarkerCircle({
+  color,
+  radius = MARKER_RADIUS,
+  children,
+}: Props): ReactNode {
   return (
-    <View style={[styles.circle, { backgroundColor: colors[color] }]}>
+    <View
+      style={[
+        styles.circle,
+        {
+          width: 2 * radius,
+          height: 2 * radius,
+          backgroundColor: colors[color],
+        },
+      ]}
+    >
       {children}
     </View>
   );
@@ -20,12 +33,10 @@ export function MarkerCircle({ color, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   circle: {
-    width: 2 * MARKER_RADIUS,
-    height: 2 * MARKER_RADIUS,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.round,
-    borderWidth: 2.5,
+    borderWidth: 2,
     borderColor: colors.surface,
     ...floatingShadow,
   },

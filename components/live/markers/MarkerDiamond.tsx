@@ -3,33 +3,36 @@ import { StyleSheet, View } from "react-native";
 
 import { colors, floatingShadow } from "@/theme";
 
-import { MARKER_RADIUS, type MarkerCircle } from "./MarkerCircle";
+import type { MarkerCircle } from "./MarkerCircle";
 
 /** A beater's marker. Its shape still tells them from a shooter when both are grey. */
 export function MarkerDiamond({
   color,
+  radius,
   children,
-}: ComponentProps<typeof MarkerCircle>): ReactNode {
+}: Required<ComponentProps<typeof MarkerCircle>>): ReactNode {
   return (
-    <View style={styles.frame}>
-      <View style={[styles.diamond, { backgroundColor: colors[color] }]} />
+    <View style={[styles.frame, { width: 2 * radius, height: 2 * radius }]}>
+      <View
+        style={[
+          styles.diamond,
+          {
+            inset: radius / 7,
+            borderRadius: radius / 3,
+            backgroundColor: colors[color],
+          },
+        ]}
+      />
       {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    width: 2 * MARKER_RADIUS,
-    height: 2 * MARKER_RADIUS,
-    alignItems: "center",
-    justifyContent: "center",
-  },
+  frame: { alignItems: "center", justifyContent: "center" },
   diamond: {
     position: "absolute",
-    inset: 3,
-    borderRadius: 7,
-    borderWidth: 2.5,
+    borderWidth: 2,
     borderColor: colors.surface,
     transform: [{ rotate: "45deg" }],
     ...floatingShadow,

@@ -13,34 +13,43 @@ import { useMapViewport } from "@/hooks/map/useMapViewport";
 import { useLocale } from "@/hooks/useLocale";
 import { useSession } from "@/hooks/useSession";
 import { joinDetails } from "@/lib/formatting";
+import type { Coordinate } from "@/lib/geometry/types";
 import { isBeater } from "@/lib/huntRoles";
 import { formatAge, formatPoorAccuracy } from "@/lib/liveFormatting";
-import { hasSouthernNeighbor } from "@/lib/livePositions";
-import { getScaleBar } from "@/lib/maps/camera";
+import {
+  DOT_RADIUS,
+  getMarkerLayout,
+  MARKER_RADIUS,
+  type MarkerVariant,
+} from "@/lib/maps/markerLayout";
 import { getFirstName, getInitials } from "@/lib/text";
 import type { RosterPerson } from "@/services/database/queries/rosters";
+import { colors, radii } from "@/theme";
 
-import { MARKER_RADIUS, MarkerCircle } from "./MarkerCircle";
+import { MarkerCircle } from "./MarkerCircle";
 import { MarkerDiamond } from "./MarkerDiamond";
-
-// Within this distance on screen, a marker's label covers the marker below it.
-const LABEL_OVERLAP_RADIUS = 56;
+import { MarkerGroupLabel } from "./MarkerGroupLabel";
 
 interface MarkerProps {
   user: RosterPerson;
   position: AgedPosition;
-  /** Shows the age in place of the initials, and no name. */
-  isCompact: boolean;
+  variant: MarkerVariant | undefined;
+}
+
+interface Props {
+  huntDayId: string;
+  /** Receives a coordinate within the pressed group of dots, and the current zoom. */
+  onGroupPress: (coordinate: Coordinate, zoom: number) => void;
 }
 
 function ParticipantMarker({
   user,
   position,
-  isCompact,
+  variant,
 }: MarkerProps): ReactNode {
   const { t } = useTranslation();
   // Measured, so that the circle stays centred on the fix at any text size.
-  const [height, setHeight] = useState(2 * MARKER_RADIUS);
+  const [labelHeight, setLabelHeight] = useState(0);
   const accuracy = formatPoorAccuracy(position, useLocale());
   const age = formatAge(position.ageMs);
   const labelKey = position.isStale
@@ -49,6 +58,9 @@ function ParticipantMarker({
   const MarkerShape = isBeater(user) ? MarkerDiamond : MarkerCircle;
   const roleColor = isBeater(user) ? "accent" : "primary";
   const color = position.isStale ? "stalePosition" : roleColor;
+  const isCompact = variant === "compact";
+  const radius = variant === "dot" ? DOT_RADIUS : MARKER_RADIUS;
+  const hasLabel = variant === "labelled" || (isCompact && accuracy !== null);
 
   return (
     <MapMarker
@@ -57,17 +69,16 @@ function ParticipantMarker({
         t(labelKey, { name: user.displayName, age }),
         isBeater(user) && t(`rosters.roles.${user.role}`),
       )}
-      anchor={{ x: 0.5, y: MARKER_RADIUS / height }}
+      anchor={{
+        x: 0.5,
+        y: radius / (2 * radius + (hasLabel ? labelHeight : 0)),
+      }}
       isOnTop
     >
-      <View
-        // A hidden screen has no size.
-        onLayout={({ nativeEvent }) =>
-          setHeight(nativeEvent.layout.height || height)
-        }
-        style={styles.marker}
-      >
-        <MarkerShape color={color}>
+      <MarkerShape color={color} radius={radius}>
+        {variant === "dot" ? (
+          position.isStale && <View style={styles.staleCenter} />
+        ) : (
           <AppText
             variant="badge"
             color={color === "accent" ? "text" : "surface"}
@@ -76,14 +87,22 @@ function ParticipantMarker({
           >
             {isCompact ? age : getInitials(user.displayName)}
           </AppText>
-        </MarkerShape>
-        {(!isCompact || accuracy !== null) && (
+        )}
+      </MarkerShape>
+      {hasLabel && (
+        <View
+          // A hidden screen has no size.
+          onLayout={({ nativeEvent }) =>
+            setLabelHeight(nativeEvent.layout.height || labelHeight)
+          }
+          style={styles.label}
+        >
           <MapLabel
             title={getFirstName(user.displayName)}
             detail={joinDetails(age, accuracy)}
           />
-        )}
-      </View>
+        </View>
+      )}
     </MapMarker>
   );
 }
@@ -91,32 +110,50 @@ function ParticipantMarker({
 /** Every other participant at their last fix, however old. */
 export function ParticipantMarkers({
   huntDayId,
-}: {
-  huntDayId: string;
-}): ReactNode {
+  onGroupPress,
+}: Props): ReactNode {
   const { userId } = useSession();
-  const scale = getScaleBar(useMapViewport(), LABEL_OVERLAP_RADIUS);
-  const overlapRadiusM = (LABEL_OVERLAP_RADIUS * scale.distanceM) / scale.width;
+  const { zoom } = useMapViewport();
   const participants = useLiveParticipants(huntDayId)
     .filter(({ user }) => user.id !== userId)
     // A constant order, because iOS hides a marker view that changes its index.
     .sort((first, second) => (first.user.id < second.user.id ? -1 : 1));
-  const positions = participants.flatMap(({ position }) => position ?? []);
+  const { variants, groups } = getMarkerLayout(
+    participants.flatMap(({ position }) => position ?? []),
+    zoom,
+  );
 
-  return participants.map(
-    ({ user, position }) =>
-      position && (
-        <ParticipantMarker
-          key={user.id}
-          user={user}
-          position={position}
-          isCompact={hasSouthernNeighbor(position, positions, overlapRadiusM)}
+  return (
+    <>
+      {participants.map(
+        ({ user, position }) =>
+          position && (
+            <ParticipantMarker
+              key={user.id}
+              user={user}
+              position={position}
+              variant={variants.get(position)}
+            />
+          ),
+      )}
+      {groups.map((group, groupIndex) => (
+        <MarkerGroupLabel
+          key={groupIndex}
+          group={group}
+          onPress={() => onGroupPress(group.labelPosition, zoom)}
         />
-      ),
+      ))}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  marker: { alignItems: "center", gap: 2 },
+  label: { paddingTop: 2 },
   age: { width: 2 * MARKER_RADIUS, fontSize: 11, textAlign: "center" },
+  staleCenter: {
+    width: 5,
+    height: 5,
+    borderRadius: radii.round,
+    backgroundColor: colors.surface,
+  },
 });

@@ -10,6 +10,7 @@ import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
 import { useLocale } from "@/hooks/useLocale";
 import { formatTime } from "@/lib/formatting";
 import { toPosition } from "@/lib/geometry/positions";
+import { MARKER_RADIUS } from "@/lib/maps/markerLayout";
 import { formatSearchOutcome } from "@/lib/reports/formatting";
 import { formatAnimalCount, formatReportKind } from "@/lib/species";
 import {
@@ -19,7 +20,7 @@ import {
 import type { ShapeLayer } from "@/services/device/interfaces/mapEngine";
 import { colors, sizes } from "@/theme";
 
-import { MARKER_RADIUS, MarkerCircle } from "./MarkerCircle";
+import { MarkerCircle } from "./MarkerCircle";
 
 // A map holds about 100 marker views, and the participants come first. Older reports are dots.
 const MAX_MARKER_COUNT = 20;

@@ -85,8 +85,8 @@ export function DrawingHandles({
 
 const styles = StyleSheet.create({
   touchArea: {
-    width: sizes.roundButton,
-    height: sizes.roundButton,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
     alignItems: "center",
     justifyContent: "center",
   },

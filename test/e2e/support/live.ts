@@ -6,5 +6,5 @@ import { pressButton } from "./phone";
 export async function joinLiveHunt(page: Page) {
   await pressButton(page, /Revenir à la chasse/);
   await pressButton(page, "Continuer");
-  await page.getByRole("dialog").waitFor({ state: "hidden" });
+  await page.getByRole("button", { name: "Annoncer" }).waitFor();
 }
