@@ -1,6 +1,6 @@
 import type { MapboxPacks } from "@/services/device/interfaces/mapboxPacks";
 
-async function rejectCall(): Promise<void> {
+async function rejectCall(): Promise<never> {
   throw new Error("Mapbox offline packs need the native SDK");
 }
 
@@ -10,6 +10,7 @@ export function createMapboxPacks(): MapboxPacks {
     isAvailable: false,
     startDownload: rejectCall,
     stopDownload: rejectCall,
+    findProgress: rejectCall,
     deletePack: rejectCall,
   };
 }

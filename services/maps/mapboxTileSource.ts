@@ -2,7 +2,7 @@ import type { BaseLayer } from "@/lib/maps/baseLayers";
 import { getOfflineZoomRange } from "@/lib/maps/offlineRegions";
 import { getCoveringTiles } from "@/lib/maps/tiles";
 import { MINUTE_MS } from "@/lib/time";
-import type { MapboxPacks } from "@/services/device/interfaces/mapboxPacks";
+import type { MapboxPacks, PackProgress } from "@/services/device/interfaces/mapboxPacks";
 import type { MapboxStyle } from "@/services/device/interfaces/mapEngine";
 
 import {
@@ -36,6 +36,11 @@ const TILE_BYTE_COUNTS: Record<BaseLayer, number> = {
 // A download can stall with no error event.
 const STALL_TIMEOUT_MS = 3 * MINUTE_MS;
 
+/** 0 of 0 resources is a download that has not counted them yet. */
+function getCompletedFraction({ completedResourceCount, requiredResourceCount }: PackProgress): number {
+  return completedResourceCount / Math.max(requiredResourceCount, 1);
+}
+
 async function downloadPack(
   packs: MapboxPacks,
   { id, layer, bounds }: TileRegion,
@@ -54,12 +59,30 @@ async function downloadPack(
           ),
         );
       }
+      /** A download whose tiles were all stored already can complete without any event. */
+      async function handleStall(): Promise<void> {
+        await packs.stopDownload(id);
+        const progress = await packs.findProgress(id);
+        if (progress && getCompletedFraction(progress) >= 1) {
+          resolve(progress.byteCount);
+        } else {
+          failDownload("stalled");
+        }
+      }
       function restartStallTimer(): void {
         clearTimeout(stallTimer);
         stallTimer = setTimeout(
-          () => failDownload("stalled"),
+          () => handleStall().catch(reject),
           STALL_TIMEOUT_MS,
         );
+      }
+      function recordProgress(progress: PackProgress): void {
+        const completedFraction = getCompletedFraction(progress);
+        restartStallTimer();
+        onProgress({ completedFraction, byteCount: progress.byteCount });
+        if (completedFraction >= 1) {
+          resolve(progress.byteCount);
+        }
       }
 
       signal.addEventListener("abort", () => failDownload("was aborted"));
@@ -72,23 +95,7 @@ async function downloadPack(
             bounds,
             ...getOfflineZoomRange(bounds),
           },
-          {
-            onProgress({
-              completedResourceCount,
-              requiredResourceCount,
-              byteCount,
-            }) {
-              // Android reports 0 of 0 resources as complete.
-              const completedFraction =
-                completedResourceCount / Math.max(requiredResourceCount, 1);
-              restartStallTimer();
-              onProgress({ completedFraction, byteCount });
-              if (completedFraction >= 1) {
-                resolve(byteCount);
-              }
-            },
-            onError: () => failDownload("failed"),
-          },
+          { onProgress: recordProgress, onError: () => failDownload("failed") },
         )
         .catch(reject);
     });

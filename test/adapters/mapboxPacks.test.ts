@@ -7,7 +7,10 @@ import { createMapboxTileSource } from "@/services/maps/mapboxTileSource";
 const CONFIGURATION = { mapboxAccessToken: "pk.test" } as AppConfiguration;
 const BOUNDS = { west: 5, south: 46, east: 5.01, north: 46.02 };
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
 
 describe("the Mapbox TileSource over offlineManager", () => {
   const COMPLETE_STATUS = {
@@ -28,6 +31,7 @@ describe("the Mapbox TileSource over offlineManager", () => {
   function mockExistingPack() {
     const pack = {
       resume: jest.fn(),
+      status: async () => COMPLETE_STATUS,
       pause: jest.fn().mockRejectedValue(new Error("already cancelled")),
     };
     jest
@@ -63,6 +67,25 @@ describe("the Mapbox TileSource over offlineManager", () => {
       minZoom: 12,
       maxZoom: 16,
     });
+  });
+
+  test("subscribes again after 0 of 0 resources, on which the library unsubscribes", async () => {
+    jest.mocked(Mapbox.offlineManager.createPack).mockImplementation(async (_options, onProgress) =>
+      onProgress(undefined, { completedResourceCount: 0, requiredResourceCount: 0 }),
+    );
+
+    await expect(downloadLayer("satellite")).resolves.toBe(900);
+  });
+
+  test("a pack that completes without any event succeeds at the stall timeout", async () => {
+    jest.useFakeTimers();
+    mockExistingPack();
+    jest.mocked(Mapbox.offlineManager.subscribe).mockResolvedValue();
+
+    const download = downloadLayer("satellite");
+    await jest.runOnlyPendingTimersAsync();
+
+    await expect(download).resolves.toBe(900);
   });
 
   test("resumes an existing pack", async () => {

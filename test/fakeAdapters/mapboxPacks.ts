@@ -27,6 +27,7 @@ export function createFakeMapboxPacks() {
     async stopDownload() {
       mapboxPacks.listeners = null;
     },
+    findProgress: async () => null,
     deletePack: async (name: string) => void mapboxPacks.packs.delete(name),
   };
   return mapboxPacks;

@@ -31,6 +31,8 @@ export interface MapboxPacks {
   ): Promise<void>;
   /** Removes the listeners, and pauses the download if it is running. */
   stopDownload(name: string): Promise<void>;
+  /** Call it after stopDownload: the native module then no longer knows of a running download. Null if the pack is absent. */
+  findProgress(name: string): Promise<PackProgress | null>;
   /** Does nothing if the pack is absent. */
   deletePack(name: string): Promise<void>;
 }
