@@ -6,6 +6,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import { EmptyState } from "@/components/common/EmptyState";
+import { ListFootnote } from "@/components/common/ListFootnote";
 import { LoadFallback } from "@/components/common/LoadFallback";
 import { renderRefreshControl } from "@/components/common/renderRefreshControl";
 import { RowGroupItem } from "@/components/common/RowGroupItem";
@@ -13,6 +14,7 @@ import { SectionTitle } from "@/components/common/SectionTitle";
 import { useCanDeletePost } from "@/hooks/posts/useCanDeletePost";
 import { useBottomPadding } from "@/hooks/useBottomPadding";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
+import { useIsOffline } from "@/hooks/useIsOffline";
 import type { LoadState } from "@/hooks/usePull";
 import { useSession } from "@/hooks/useSession";
 import { navigateBack } from "@/lib/navigation";
@@ -40,6 +42,9 @@ export function PostThread({ post, loadState }: Props): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
   const comments = useDatabaseQuery(getVisibleComments, post.id);
+  const missingCount = post.commentCount - comments.length;
+  const isOffline = useIsOffline();
+  const isIncomplete = isOffline && missingCount > 0;
   const canDeletePost = useCanDeletePost(post);
   const bottomPadding = useBottomPadding();
   const listRef = useRef<FlashListRef<CommentWithAuthor>>(null);
@@ -104,11 +109,18 @@ export function PostThread({ post, loadState }: Props): ReactNode {
         ListEmptyComponent={
           post.commentCount === 0 ? (
             emptyState
-          ) : (
+          ) : isIncomplete ? null : (
             <LoadFallback loadState={loadState} isCompact>
               {emptyState}
             </LoadFallback>
           )
+        }
+        ListFooterComponent={
+          isIncomplete ? (
+            <ListFootnote
+              message={t("posts.comments.missing", { count: missingCount })}
+            />
+          ) : null
         }
       />
       <CommentBar

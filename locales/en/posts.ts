@@ -56,6 +56,10 @@ export const posts: typeof french = {
     title: "Comments",
     input: "Your comment",
     send: "Send comment",
+    missing_one:
+      "{{count}} comment is not on your phone yet. It will appear when the network returns.",
+    missing_other:
+      "{{count}} comments are not on your phone yet. They will appear when the network returns.",
     empty: { title: "No comments", message: "Start the conversation below." },
   },
   menus: {

@@ -53,6 +53,10 @@ export const posts = {
     title: "Commentaires",
     input: "Votre commentaire",
     send: "Envoyer le commentaire",
+    missing_one:
+      "{{count}} commentaire n’est pas encore sur votre téléphone. Il s’affichera au retour du réseau.",
+    missing_other:
+      "{{count}} commentaires ne sont pas encore sur votre téléphone. Ils s’afficheront au retour du réseau.",
     empty: {
       title: "Aucun commentaire",
       message: "Lancez la conversation ci-dessous.",

@@ -2,6 +2,8 @@ import type { ApiClient, ApiSchemas } from "./types";
 
 type HuntDayDetail = ApiSchemas["HuntDayDetail"];
 
+export const EVENT_PAGE_SIZE = 1000;
+
 /** Lists the user's hunt days, or those of `groupId`. */
 export async function fetchHuntDays(
   api: ApiClient,
@@ -15,8 +17,23 @@ export async function fetchCommunityEvents(
   startsFrom: string,
   startsBefore: string,
 ): Promise<ApiSchemas["HuntDay"][]> {
-  const params = { startsFrom, startsBefore };
-  return (await api.get("/community-events", { params })).data;
+  const events: ApiSchemas["HuntDay"][] = [];
+  for (;;) {
+    const lastEvent = events.at(-1);
+    const params = {
+      startsFrom: lastEvent?.startsAt ?? startsFrom,
+      afterId: lastEvent?.id,
+      startsBefore,
+    };
+    const page: ApiSchemas["HuntDay"][] = (
+      await api.get("/community-events", { params })
+    ).data;
+    events.push(...page);
+    // A page repeats if its events were stored with a time more precise than the response's milliseconds.
+    if (page.length < EVENT_PAGE_SIZE || page.at(-1)?.id === lastEvent?.id) {
+      return events;
+    }
+  }
 }
 
 export async function fetchHuntDay(

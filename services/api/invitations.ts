@@ -1,3 +1,5 @@
+import { splitIntoChunks } from "@/lib/arrays";
+
 import type { ApiClient, ApiSchemas } from "./types";
 
 const HUNT_DAYS_PER_REQUEST = 50;
@@ -7,12 +9,7 @@ export async function fetchInvitations(
   huntDayIds: string[],
 ): Promise<ApiSchemas["InvitationList"]> {
   const lists: ApiSchemas["InvitationList"][] = [];
-  for (
-    let index = 0;
-    index < huntDayIds.length;
-    index += HUNT_DAYS_PER_REQUEST
-  ) {
-    const batchIds = huntDayIds.slice(index, index + HUNT_DAYS_PER_REQUEST);
+  for (const batchIds of splitIntoChunks(huntDayIds, HUNT_DAYS_PER_REQUEST)) {
     const params = { huntDayIds: batchIds.join(",") };
     lists.push((await api.get("/invitations", { params })).data);
   }

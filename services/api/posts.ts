@@ -1,7 +1,12 @@
+import { splitIntoChunks } from "@/lib/arrays";
+
 import type { paths } from "./schema";
 import type { ApiClient, ApiSchemas } from "./types";
 
 type FeedQuery = paths["/posts"]["get"]["parameters"]["query"];
+
+export const FIRST_COMMENT_COUNT = 20;
+const POSTS_PER_REQUEST = 20;
 
 export async function fetchFeedPage(
   api: ApiClient,
@@ -52,6 +57,19 @@ export async function fetchComments(
   postId: string,
 ): Promise<ApiSchemas["Comment"][]> {
   return (await api.get(`/posts/${postId}/comments`)).data;
+}
+
+/** Returns the FIRST_COMMENT_COUNT oldest comments of each post. */
+export async function fetchFirstComments(
+  api: ApiClient,
+  postIds: string[],
+): Promise<ApiSchemas["Comment"][]> {
+  const comments: ApiSchemas["Comment"][] = [];
+  for (const batchIds of splitIntoChunks(postIds, POSTS_PER_REQUEST)) {
+    const params = { postIds: batchIds.join(",") };
+    comments.push(...(await api.get("/comments", { params })).data);
+  }
+  return comments;
 }
 
 export async function postComment(

@@ -2,7 +2,10 @@ import type { BaseLayer } from "@/lib/maps/baseLayers";
 import { getOfflineZoomRange } from "@/lib/maps/offlineRegions";
 import { getCoveringTiles } from "@/lib/maps/tiles";
 import { MINUTE_MS } from "@/lib/time";
-import type { MapboxPacks, PackProgress } from "@/services/device/interfaces/mapboxPacks";
+import type {
+  MapboxPacks,
+  PackProgress,
+} from "@/services/device/interfaces/mapboxPacks";
 import type { MapboxStyle } from "@/services/device/interfaces/mapEngine";
 
 import {
@@ -37,7 +40,10 @@ const TILE_BYTE_COUNTS: Record<BaseLayer, number> = {
 const STALL_TIMEOUT_MS = 3 * MINUTE_MS;
 
 /** 0 of 0 resources is a download that has not counted them yet. */
-function getCompletedFraction({ completedResourceCount, requiredResourceCount }: PackProgress): number {
+function getCompletedFraction({
+  completedResourceCount,
+  requiredResourceCount,
+}: PackProgress): number {
   return completedResourceCount / Math.max(requiredResourceCount, 1);
 }
 

@@ -70,9 +70,14 @@ describe("the Mapbox TileSource over offlineManager", () => {
   });
 
   test("subscribes again after 0 of 0 resources, on which the library unsubscribes", async () => {
-    jest.mocked(Mapbox.offlineManager.createPack).mockImplementation(async (_options, onProgress) =>
-      onProgress(undefined, { completedResourceCount: 0, requiredResourceCount: 0 }),
-    );
+    jest
+      .mocked(Mapbox.offlineManager.createPack)
+      .mockImplementation(async (_options, onProgress) =>
+        onProgress(undefined, {
+          completedResourceCount: 0,
+          requiredResourceCount: 0,
+        }),
+      );
 
     await expect(downloadLayer("satellite")).resolves.toBe(900);
   });

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { createGroup } from "@/test/support/api/groups";
 import {
   answerInvitation,
   createHuntDay,
@@ -10,6 +11,37 @@ import {
 import { BACKENDS } from "./support/backends";
 
 describe.each(BACKENDS)("$name", ({ createUser }) => {
+  test("afterId continues the community events, by start time and then id", async () => {
+    const organiser = await createUser();
+    const { id: groupId } = await createGroup(organiser);
+    const [lowId, middleId, highId] = [
+      randomUUID(),
+      randomUUID(),
+      randomUUID(),
+    ].sort();
+    const [startsFrom, laterTime, startsBefore] = [1, 2, 3].map(
+      (day) => `2040-01-0${day}T08:00:00.000Z`,
+    );
+    for (const [id, startsAt] of [
+      [lowId, laterTime],
+      [middleId, startsFrom],
+      [highId, startsFrom],
+    ]) {
+      await createHuntDay(organiser, {
+        id,
+        startsAt,
+        groupId,
+        isCommunityEvent: true,
+      });
+    }
+
+    const { data } = await organiser.api.get("/community-events", {
+      params: { startsFrom, afterId: middleId, startsBefore },
+    });
+
+    expect(data).toMatchObject([{ id: highId }, { id: lowId }]);
+  });
+
   test("GET /hunt-days lists an invitee's hunt day with its fields", async () => {
     const [organiser, invitee] = [await createUser(), await createUser()];
     const { id, startsAt, endsAt } = await createHuntDay(organiser, {

@@ -133,6 +133,20 @@ describe.each(BACKENDS)("$name", ({ createUser, createSocket }) => {
     );
   });
 
+  test("an account's deletion advances the history and lowers its earlierMessageCount", async () => {
+    const author = await createUser();
+    const { id } = await createLiveHunt(user, [author]);
+    await createMessage(user, id);
+    const { data: message } = await createMessage(author, id);
+
+    await author.api.delete("/me");
+
+    expect(await fetchHistory(user, id, message.revision)).toMatchObject({
+      revision: message.revision + 1,
+      earlierMessageCount: 1,
+    });
+  });
+
   test("the end of a hunt emits hunt:ended", async () => {
     const broadcast = waitForEvent(socket, "hunt:ended");
 

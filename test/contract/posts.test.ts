@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { fetchFirstComments, FIRST_COMMENT_COUNT } from "@/services/api/posts";
 import { createComment, createPost, likePost } from "@/test/support/api/posts";
 
 import { BACKENDS } from "./support/backends";
@@ -65,6 +66,20 @@ describe.each(BACKENDS)("$name", ({ createUser }) => {
     expect([...firstPage.posts, ...secondPage.posts]).toEqual(
       (await fetchPage({ limit: 2 })).posts,
     );
+  });
+
+  test("GET /comments stops at the app's FIRST_COMMENT_COUNT for each post", async () => {
+    const user = await createUser();
+    const postIds = [(await createPost(user)).id, (await createPost(user)).id];
+    for (let index = 0; index <= FIRST_COMMENT_COUNT; index += 1) {
+      await createComment(user, postIds[0]);
+    }
+    const otherComment = await createComment(user, postIds[1]);
+
+    const comments = await fetchFirstComments(user.api, postIds);
+
+    expect(comments).toHaveLength(FIRST_COMMENT_COUNT + 1);
+    expect(comments).toContainEqual(otherComment);
   });
 
   test("a comment on an unknown post gets post_not_found", async () => {

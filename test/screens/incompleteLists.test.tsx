@@ -1,7 +1,8 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen } from "expo-router/testing-library";
 
 import { createGroup } from "@/test/support/api/groups";
 import { createHuntDay } from "@/test/support/api/hunts";
+import { createComment, createPost } from "@/test/support/api/posts";
 import { createServerUser, createSignedInPhone } from "@/test/support/phone";
 import {
   advanceAppTime,
@@ -54,3 +55,36 @@ test.each([
     );
   },
 );
+
+/** Loads the wall, then opens its one post offline. */
+async function openPostOffline(commentCount: number, interceptor = null) {
+  const phone = await createSignedInPhone();
+  const post = await createPost(phone.user);
+  for (let index = 0; index < commentCount; index += 1) {
+    await createComment(phone.user, post.id, "Belle matinée");
+  }
+  phone.transport.interceptor = interceptor;
+  await renderApp(phone);
+  await act(() => phone.setConnected(false));
+  await pressButton(`Commenter (${commentCount})`);
+}
+
+test("a post that was never opened shows its comments offline", async () => {
+  await openPostOffline(1);
+
+  expect(screen.getByText("Belle matinée")).toBeVisible();
+});
+
+test("a long thread says offline how many comments it lacks", async () => {
+  await openPostOffline(23);
+
+  expect(screen.getByText(/^3 commentaires ne sont pas encore/)).toBeVisible();
+});
+
+test("a post says offline that its only comment was not downloaded", async () => {
+  await openPostOffline(1, ({ path }, forwardRequest) =>
+    path === "/comments" ? null : forwardRequest(),
+  );
+
+  expect(screen.getByText(/^1 commentaire n’est pas encore/)).toBeVisible();
+});

@@ -84,6 +84,7 @@ class HuntDayFilterSchema(BaseSchema):
 class CommunityEventFilterSchema(BaseSchema):
     starts_from = Timestamp()
     starts_before = Timestamp()
+    after_id = fields.UUID()
 
 
 class HuntStartSchema(BaseSchema):

@@ -4,10 +4,10 @@ from datetime import datetime
 from typing import NotRequired, TypedDict, TypeVar
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, func, select
 
 from layon.core.clock import cap_at_current_time, get_current_time
-from layon.core.database import db
+from layon.core.database import db, prepare_query
 from layon.core.errors import ConflictError
 from layon.core.replays import create_once
 from layon.hunts.models import START_WINDOW_LEAD_TIME, HuntDay, HuntState
@@ -35,6 +35,7 @@ class MessageFields(TypedDict):
 class HuntHistory:
     revision: int
     has_more: bool
+    earlier_message_count: int
     messages: Sequence[LiveMessage]
     reports: Sequence[AnimalReport]
     positions: Sequence[PositionFix]
@@ -72,6 +73,11 @@ def create_message(user_id: UUID, fields: MessageFields) -> tuple[LiveMessage, b
     return message, is_created
 
 
+@prepare_query
+def query_message_count(hunt_day_id: UUID, last_revision: int) -> Select[int]:
+    return select(func.count()).where(LiveMessage.hunt_day_id == hunt_day_id, LiveMessage.revision <= last_revision)
+
+
 def get_hunt_history(user_id: UUID, hunt_day_id: UUID, after_revision: int) -> HuntHistory:
     """Return one page of the messages and reports written after after_revision, and the last positions."""
     hunt_day = get_participant_hunt_day(user_id, hunt_day_id)
@@ -86,6 +92,7 @@ def get_hunt_history(user_id: UUID, hunt_day_id: UUID, after_revision: int) -> H
     return HuntHistory(
         revision=last_revision,
         has_more=last_revision < hunt_day.revision,
+        earlier_message_count=query_message_count(hunt_day_id, after_revision).scalar_one(),
         messages=get_page_rows(LiveMessage),
         reports=get_page_rows(AnimalReport),
         positions=get_last_positions(hunt_day),

@@ -131,6 +131,10 @@ class HuntHistoryQuerySchema(BaseSchema):
 class HuntHistorySchema(BaseSchema):
     revision = fields.Integer(required=True, metadata={"description": "The afterRevision of the next request"})
     has_more = fields.Boolean(required=True)
+    earlier_message_count = fields.Integer(
+        required=True,
+        metadata={"description": "The messages up to afterRevision. It falls when an account is deleted."},
+    )
     messages = fields.List(fields.Nested(LiveMessageSchema), required=True)
     reports = fields.List(fields.Nested(AnimalReportSchema), required=True)
     positions = fields.List(fields.Nested(ParticipantPositionSchema), required=True)

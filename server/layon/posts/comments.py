@@ -3,13 +3,13 @@ from datetime import datetime
 from textwrap import shorten
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, select, update
+from sqlalchemy import ColumnElement, exists, func, select, true, update
 
 from layon.accounts.models import User
 from layon.accounts.queries import label_user_summary
-from layon.authorization.posts import can_delete_comment, can_view_comment, is_comment_listed
+from layon.authorization.posts import can_delete_comment, can_view_comment, can_view_post, is_comment_listed
 from layon.core.clock import cap_at_current_time
-from layon.core.database import AnyRow, db
+from layon.core.database import AnyRow, AnySelect, db, prepare_query
 from layon.core.errors import ConflictError, ForbiddenError, NotFoundError
 from layon.core.replays import create_once
 from layon.notifications.models import NotificationKind
@@ -19,16 +19,40 @@ from layon.posts.operations import require_posting_allowed
 from layon.posts.queries import lock_visible_post, require_visible_post
 
 NOTIFICATION_EXCERPT_LENGTH = 60
+FIRST_COMMENT_COUNT = 20
+
+
+def select_listed_comments(user_id: UUID) -> AnySelect:
+    """Select CommentSchema's fields, oldest first. The caller adds the condition on the post."""
+    return (
+        select(Comment.__table__, *label_user_summary("author"))
+        .join(User, User.id == Comment.author_id)
+        .where(is_comment_listed(user_id))
+        .order_by(Comment.created_at, Comment.id)
+    )
 
 
 def get_comments(user: User, post_id: UUID) -> Sequence[AnyRow]:
     require_visible_post(select(Post), user, post_id)
-    return db.session.execute(
-        select(Comment.__table__, *label_user_summary("author"))
-        .join(User, User.id == Comment.author_id)
-        .where(Comment.post_id == post_id, is_comment_listed(user.id))
+    return db.session.execute(select_listed_comments(user.id).where(Comment.post_id == post_id)).all()
+
+
+@prepare_query
+def query_first_comments(user_id: UUID, post_ids: list[UUID]) -> AnySelect:
+    first_comments = (
+        select(Comment.id)
+        .where(Comment.post_id == Post.id, is_comment_listed(user_id))
         .order_by(Comment.created_at, Comment.id)
-    ).all()
+        .limit(FIRST_COMMENT_COUNT)
+        .correlate(Post)
+        .lateral()
+    )
+    comment_ids = (
+        select(first_comments.c.id)
+        .join_from(Post, first_comments, true())
+        .where(Post.id.in_(post_ids), can_view_post(user_id))
+    )
+    return select_listed_comments(user_id).where(Comment.id.in_(comment_ids))
 
 
 def get_visible_comment(user: User, comment_id: UUID) -> Comment:

@@ -71,6 +71,14 @@ def get_comments(post_id: UUID) -> Sequence[AnyRow]:
     return comments.get_comments(get_current_user(), post_id)
 
 
+@blueprint.get("/comments")
+@blueprint.arguments(schemas.CommentFilterSchema, location="query", as_kwargs=True)
+@blueprint.response(HTTPStatus.OK, schemas.CommentSchema(many=True))
+def get_first_comments(post_ids: list[UUID]) -> Sequence[AnyRow]:
+    """List the 20 oldest comments of each post. A post that the caller may not see has none."""
+    return comments.query_first_comments(get_current_user().id, post_ids).all()
+
+
 @blueprint.post("/comments")
 @blueprint.arguments(schemas.CommentCreationSchema, as_kwargs=True)
 @blueprint.response(HTTPStatus.CREATED, schemas.CommentSchema)

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from marshmallow import ValidationError, fields, validate
 from marshmallow.types import Validator
+from webargs.fields import DelimitedList
 
 from layon.accounts.schemas import UserSummarySchema
 from layon.core.schemas import BaseSchema, Text, Timestamp
@@ -92,6 +93,10 @@ class CommentSchema(BaseSchema):
     text = fields.String(required=True)
     is_deleted = fields.Boolean(required=True)
     created_at = Timestamp(required=True)
+
+
+class CommentFilterSchema(BaseSchema):
+    post_ids = DelimitedList(fields.UUID(), required=True, validate=validate.Length(max=DEFAULT_PAGE_SIZE))
 
 
 class CommentCreationSchema(BaseSchema):

@@ -17,6 +17,15 @@ def test_history_returns_entries_after_the_revision(client, hunt_day):
     assert (history["messages"], history["reports"], history["revision"]) == ([], [report], report["revision"])
 
 
+def test_history_counts_the_hunts_messages_up_to_the_revision(client):
+    hunt_day = HuntDayFactory(is_live=True, revision=3)
+    for revision in (1, 2, 3):
+        LiveMessageFactory(hunt_day=hunt_day, revision=revision)
+    LiveMessageFactory(hunt_day=HuntDayFactory(is_live=True))
+
+    assert fetch_history(client, hunt_day, 2)["earlierMessageCount"] == 2
+
+
 def test_history_pages_by_500_revisions(client):
     hunt_day = HuntDayFactory(is_live=True, revision=501)
     for revision in (500, 501):

@@ -105,6 +105,7 @@ SAMPLE_REQUESTS = {
     "DELETE /posts/{post_id}": SampleRequest(OWNER_ONLY),
     "PUT /posts/{post_id}/like": SampleRequest(MEMBERS_ONLY, {"isLiked": True}),
     "GET /posts/{post_id}/comments": SampleRequest(MEMBERS_ONLY),
+    "GET /comments": SampleRequest(ANY_USER, query={"postIds": SampleId.POST}),
     "POST /comments": SampleRequest(
         MEMBERS_ONLY, NEW_ROW | {"postId": SampleId.POST, "text": "Bravo"}, caller="member"
     ),

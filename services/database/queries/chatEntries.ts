@@ -1,10 +1,13 @@
 import {
   and,
+  count,
   eq,
   getTableColumns,
   inArray,
   isNull,
+  lte,
   notInArray,
+  type SQL,
 } from "drizzle-orm";
 
 import type { ApiSchemas } from "@/services/api/types";
@@ -104,6 +107,45 @@ export function storeMessages(
     messages.map((message) => message.author),
   );
   upsertRows(database, liveMessages, [liveMessages.id], messages);
+}
+
+function isMessageUpTo(huntDayId: string, revision: number): SQL | undefined {
+  return and(
+    eq(liveMessages.huntDayId, huntDayId),
+    lte(liveMessages.revision, revision),
+  );
+}
+
+export function countMessages(
+  database: Database,
+  huntDayId: string,
+  lastRevision: number,
+): number {
+  return (
+    database
+      .select({ messageCount: count() })
+      .from(liveMessages)
+      .where(isMessageUpTo(huntDayId, lastRevision))
+      .get()?.messageCount ?? 0
+  );
+}
+
+/** Deletes the confirmed messages up to `lastRevision` that `listedIds` lacks. */
+export function deleteUnlistedMessages(
+  database: Database,
+  huntDayId: string,
+  lastRevision: number,
+  listedIds: string[],
+): void {
+  database
+    .delete(liveMessages)
+    .where(
+      and(
+        isMessageUpTo(huntDayId, lastRevision),
+        notInArray(liveMessages.id, listedIds),
+      ),
+    )
+    .run();
 }
 
 /** Keeps a row that has a revision: the server stored it, although its response was lost. */

@@ -1,4 +1,13 @@
-import { and, eq, getTableColumns, notInArray, sql } from "drizzle-orm";
+import {
+  and,
+  count,
+  eq,
+  getTableColumns,
+  notBetween,
+  notInArray,
+  type SQL,
+  sql,
+} from "drizzle-orm";
 
 import type { Database } from "@/services/database/database";
 import { type User, users } from "@/services/database/schema/accounts";
@@ -6,6 +15,7 @@ import { blocks } from "@/services/database/schema/friends";
 import {
   type Comment,
   comments,
+  feedEntries,
   type NewComment,
   posts,
 } from "@/services/database/schema/posts";
@@ -21,25 +31,54 @@ export function getCommentKey(commentId: string): string {
   return `comment:${commentId}`;
 }
 
+function isCommentVisible(database: Database): SQL | undefined {
+  const blockedIds = database.select({ id: blocks.userId }).from(blocks);
+  return and(
+    eq(comments.isDeleted, false),
+    notInArray(comments.authorId, blockedIds),
+  );
+}
+
 /** Oldest first. */
 export function getVisibleComments(
   database: Database,
   postId: string,
 ): CommentWithAuthor[] {
-  const blockedIds = database.select({ id: blocks.userId }).from(blocks);
   return database
     .select({ ...getTableColumns(comments), author: users })
     .from(comments)
     .innerJoin(users, eq(users.id, comments.authorId))
-    .where(
-      and(
-        eq(comments.postId, postId),
-        eq(comments.isDeleted, false),
-        notInArray(comments.authorId, blockedIds),
-      ),
-    )
+    .where(and(eq(comments.postId, postId), isCommentVisible(database)))
     .orderBy(comments.createdAt, comments.id)
     .all();
+}
+
+/** Returns the posts of `feedKey` that lack one of their first `maxCount` comments, or hold a deleted one. */
+export function getPostIdsWithOutdatedComments(
+  database: Database,
+  feedKey: string,
+  maxCount: number,
+): string[] {
+  const storedCount = count(comments.id);
+  return database
+    .select({ id: posts.id })
+    .from(feedEntries)
+    .innerJoin(posts, eq(posts.id, feedEntries.postId))
+    .leftJoin(
+      comments,
+      and(eq(comments.postId, posts.id), isCommentVisible(database)),
+    )
+    .where(eq(feedEntries.feedKey, feedKey))
+    .groupBy(feedEntries.postId)
+    .having(
+      notBetween(
+        storedCount,
+        sql`min(${posts.commentCount}, ${maxCount})`,
+        posts.commentCount,
+      ),
+    )
+    .all()
+    .map(({ id }) => id);
 }
 
 export function storeComments(database: Database, rows: NewComment[]): void {

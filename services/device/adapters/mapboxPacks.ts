@@ -28,7 +28,9 @@ async function createOrResumePack(
     onProgress(convertStatus(status));
     // The library takes 0 of 0 resources for a complete pack, and removes its listeners when this call returns.
     if (status.requiredResourceCount === 0) {
-      void Promise.resolve().then(() => offlineManager.subscribe(name, reportProgress, onError));
+      void Promise.resolve().then(() =>
+        offlineManager.subscribe(name, reportProgress, onError),
+      );
     }
   };
 

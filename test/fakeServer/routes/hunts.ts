@@ -1,3 +1,4 @@
+import { EVENT_PAGE_SIZE } from "@/services/api/huntDays";
 import {
   createErrorResponse,
   type FakeServer,
@@ -35,7 +36,7 @@ export function isHuntParticipant(
 }
 
 /** Increments and returns the revision of `huntDay`, and notifies its room. */
-function recordHuntChange(server: FakeServer, huntDay) {
+export function recordHuntChange(server: FakeServer, huntDay) {
   huntDay.revision += 1;
   server.emitToRoom(
     `hunt:${huntDay.id}`,
@@ -139,6 +140,31 @@ export function registerHuntsRoutes(server: FakeServer) {
       )
       .map(serializeHuntDay),
   }));
+  server.addRoute(
+    "GET",
+    "/community-events",
+    ({ query: { startsFrom, startsBefore, afterId = "" } }) => {
+      const getCursor = ({ startsAt, id }) => `${startsAt}_${id}`;
+      return {
+        status: 200,
+        data: [...huntDays.values()]
+          .filter(
+            (huntDay) =>
+              huntDay.isCommunityEvent && huntDay.startsAt < startsBefore,
+          )
+          .filter(
+            (huntDay) =>
+              getCursor(huntDay) >
+              getCursor({ startsAt: startsFrom, id: afterId }),
+          )
+          .sort((first, second) =>
+            getCursor(first) < getCursor(second) ? -1 : 1,
+          )
+          .slice(0, EVENT_PAGE_SIZE)
+          .map(serializeHuntDay),
+      };
+    },
+  );
   server.addRoute("GET", "/hunt-days/:id", ({ userId, params }) => {
     const huntDay = findVisibleHuntDay(params.id, userId);
     return huntDay ? createDetailResponse(huntDay) : NOT_FOUND;

@@ -150,6 +150,9 @@ export function registerLiveRoutes(server: FakeServer) {
       data: {
         revision: huntDay.revision,
         hasMore: false,
+        earlierMessageCount: [...messages.values()].filter(
+          (message) => message.huntDayId === huntDay.id && !isNewEntry(message),
+        ).length,
         messages: [...messages.values()].filter(isNewEntry),
         reports: [...reports.values()].filter(isNewEntry),
         positions:

@@ -1,3 +1,4 @@
+import { FIRST_COMMENT_COUNT } from "@/services/api/posts";
 import {
   createErrorResponse,
   type FakeServer,
@@ -104,6 +105,13 @@ export function registerPostsRoutes(server: FakeServer) {
   addPostRoute("GET", "/posts/:postId/comments", (post) => ({
     status: 200,
     data: getComments(post.id).map(addAuthor),
+  }));
+  server.addRoute("GET", "/comments", ({ query }) => ({
+    status: 200,
+    data: query.postIds
+      .split(",")
+      .flatMap((postId) => getComments(postId).slice(0, FIRST_COMMENT_COUNT))
+      .map(addAuthor),
   }));
   addPostRoute("POST", "/comments", (_post, { userId, body }) => ({
     status: insertOnce(comments, {

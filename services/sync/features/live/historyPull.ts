@@ -5,6 +5,8 @@ import {
   storeReports,
 } from "@/services/database/queries/animalReports";
 import {
+  countMessages,
+  deleteUnlistedMessages,
   getMessageKey,
   storeMessages,
 } from "@/services/database/queries/chatEntries";
@@ -25,6 +27,13 @@ export function createHistoryPull(huntDayId: string): Pull<HistoryPage[]> {
     async fetchData({ api, database }) {
       const { storedRevision } = getHistoryCursor(database, huntDayId);
       let page = await fetchHuntHistory(api, huntDayId, storedRevision);
+      // An account's deletion leaves no tombstone for its messages: only their count shows it.
+      if (
+        page.earlierMessageCount <
+        countMessages(database, huntDayId, storedRevision)
+      ) {
+        page = await fetchHuntHistory(api, huntDayId, 0);
+      }
       const pages = [page];
       while (page.hasMore) {
         page = await fetchHuntHistory(api, huntDayId, page.revision);
@@ -33,6 +42,18 @@ export function createHistoryPull(huntDayId: string): Pull<HistoryPage[]> {
       return pages;
     },
     storeData({ database }, pages, guard) {
+      const hasEveryMessage = pages[0].earlierMessageCount === 0;
+      if (hasEveryMessage) {
+        const listedIds = pages.flatMap(({ messages }) =>
+          messages.map(({ id }) => id),
+        );
+        deleteUnlistedMessages(
+          database,
+          huntDayId,
+          pages[pages.length - 1].revision,
+          listedIds,
+        );
+      }
       for (const { messages, reports, positions, revision } of pages) {
         storeMessages(
           database,

@@ -21,6 +21,7 @@ import { groupsPull } from "@/services/sync/features/groups";
 import type { PullGuard } from "@/services/sync/pullGuard";
 import type { Pull } from "@/services/sync/types";
 
+import { createFeedCommentsPull } from "./commentsPull";
 import { hideUnavailablePost, storePulledPosts } from "./postPull";
 
 type FeedPage = ApiSchemas["FeedPage"];
@@ -98,6 +99,7 @@ function storePage(
   storePulledPosts(database, posts, guard);
   addFeedEntries(database, feedKey, postIds);
   storeFeed(database, { key: feedKey, nextCursor });
+  void pulls.runPull(createFeedCommentsPull(feedKey));
   // A listed post that this phone hides reveals an access that was gained on another device.
   if (countVisiblePosts(database, postIds) < postIds.length) {
     [friendshipsPull, blocksPull, groupsPull].forEach(pulls.runPull);

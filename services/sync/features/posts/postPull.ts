@@ -52,7 +52,7 @@ export function hideUnavailablePost(database: Database, postId: string): void {
   updatePostRow(database, postId, { state: "deleted" });
 }
 
-function storePulledComments(
+export function storePulledComments(
   database: Database,
   postId: string,
   comments: ApiSchemas["Comment"][],
