@@ -84,6 +84,19 @@ describe("a hunt on two workers", () => {
       findPosition(receiver.session.database, huntDayId, sender.session.userId),
     ).toMatchObject({ lat: 46.71 });
   });
+
+  test("the fixes of both workers share one broadcast", async () => {
+    const { phones } = await createClusterHunt(cluster);
+    const positions = new Promise<object>((resolve) =>
+      phones[0].session.socket.once("position", (broadcast) =>
+        resolve(broadcast.positions),
+      ),
+    );
+
+    await Promise.all(phones.map((phone) => phone.sendFix()));
+
+    expect(Object.keys(await positions)).toHaveLength(phones.length);
+  });
 });
 
 describe("a killed worker", () => {

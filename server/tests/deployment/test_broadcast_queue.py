@@ -2,6 +2,7 @@ import json
 from queue import Queue
 from threading import Event
 
+import pytest
 from socketio import RedisManager, Server
 
 from layon.core.broadcast_queue import BroadcastQueue
@@ -9,14 +10,42 @@ from layon.core.broadcast_queue import BroadcastQueue
 TIMEOUT_S = 60
 
 
-def create_server():
-    return Server(client_manager=BroadcastQueue("redis://redis.invalid"), async_mode="threading")
+def create_server(**functions_by_name):
+    return Server(client_manager=BroadcastQueue("redis://redis.invalid", functions_by_name), async_mode="threading")
 
 
-def test_batched_emits_are_received_singly_and_in_order(monkeypatch):
-    channel = Queue()
-    monkeypatch.setattr(RedisManager, "_publish", lambda _self, data: channel.put(json.dumps(data)))
-    monkeypatch.setattr(RedisManager, "_listen", lambda _self: iter(lambda: channel.get(timeout=TIMEOUT_S), None))
+@pytest.fixture
+def channel(monkeypatch):
+    batches = Queue()
+    monkeypatch.setattr(RedisManager, "_publish", lambda _self, data: batches.put(json.dumps(data)))
+    monkeypatch.setattr(RedisManager, "_listen", lambda _self: iter(lambda: batches.get(timeout=TIMEOUT_S), None))
+
+
+def relay_call(sender, receiver):
+    sender.manager.publish_call("record_call", ["argument"])
+    # The listener returns at the next emit.
+    sender.emit("message", to="hunt")
+    next(receiver.manager._listen())
+
+
+def test_call_runs_in_another_process(channel):
+    calls = []
+
+    relay_call(create_server(), create_server(record_call=calls.append))
+
+    assert calls == ["argument"]
+
+
+def test_call_is_not_repeated_in_its_own_process(channel):
+    calls = []
+    server = create_server(record_call=calls.append)
+
+    relay_call(server, server)
+
+    assert calls == []
+
+
+def test_batched_emits_are_received_singly_and_in_order(channel):
     sender, receiver = create_server(), create_server()
 
     sender.emit("message", to="hunt")
