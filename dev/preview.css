@@ -13,3 +13,11 @@ div:has(> input[role="switch"]) > div:nth-child(2) {
 textarea {
   field-sizing: content;
 }
+
+/*
+ * A script can scroll "overflow: hidden", which a phone's view never does. Playwright would scroll to a button
+ * of a sheet that is not measured yet, and the button would move between its mouse down and its mouse up.
+ */
+[role="dialog"] [data-testid="AnimatedView"] {
+  overflow: clip;
+}
