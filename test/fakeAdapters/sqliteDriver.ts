@@ -2,6 +2,10 @@ import initSqlJs from "sql.js/dist/sql-wasm.js";
 
 import { createSqlJsConnection } from "@/dev/sqlJsConnection";
 
+// By default, each transaction creates and deletes a journal in sql.js's emulated file system.
+const JOURNAL_PRAGMAS =
+  "pragma journal_mode = memory; pragma locking_mode = exclusive";
+
 export function createFakeSqliteDriver() {
   const connections = new Map();
   return {
@@ -9,7 +13,8 @@ export function createFakeSqliteDriver() {
     async openDatabase(fileName: string) {
       const { Database } = await initSqlJs();
       if (!connections.has(fileName)) {
-        connections.set(fileName, createSqlJsConnection(new Database()));
+        const database = new Database().run(JOURNAL_PRAGMAS);
+        connections.set(fileName, createSqlJsConnection(database));
       }
       return connections.get(fileName);
     },
