@@ -1,8 +1,26 @@
+import { availableParallelism } from "node:os";
+
 import { defineConfig } from "@playwright/test";
 import which from "which";
 
 const PREVIEW_PORT = Number(process.env.E2E_PREVIEW_PORT ?? 8092);
 const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
+const DISABLED_CHROMIUM_FEATURES = [
+  // For each browser context, these start renderer processes that no test uses.
+  "SpareRendererForSitePerProcess",
+  "WebUIOmniboxAimPopup",
+  "WebUIOmniboxPopup",
+  // Chromium reads only the last --disable-features, so these repeat Playwright's defaults:
+  // its workarounds, then the features that use the network at startup.
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "PaintHolding",
+  "AimEnabled",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PreconnectToSearch",
+];
 
 function findChromium(): string {
   const path =
@@ -21,9 +39,8 @@ function findChromium(): string {
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
-  // A test that passes only on a retry is reported as flaky.
-  retries: process.env.CI ? 2 : 0,
-  workers: 2,
+  // Each worker has its own API server, with its own PostgreSQL connections.
+  workers: Math.min(availableParallelism(), 4),
   timeout: 180_000,
   expect: { timeout: 30_000 },
   reporter: "list",
@@ -34,7 +51,10 @@ export default defineConfig({
     timezoneId: "Europe/Paris",
     actionTimeout: 30_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [`--disable-features=${DISABLED_CHROMIUM_FEATURES.join(",")}`],
+    },
   },
   projects: [
     { name: "e2e", testDir: "test/e2e" },
