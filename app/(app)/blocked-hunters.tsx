@@ -11,6 +11,7 @@ import { HunterList } from "@/components/friends/HunterList";
 import { HunterRow } from "@/components/friends/HunterRow";
 import { UnblockButton } from "@/components/friends/UnblockButton";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
+import { useGuardedOperationRunner } from "@/hooks/useOperationRunner";
 import { usePull } from "@/hooks/usePull";
 import {
   getBlockedUsers,
@@ -20,6 +21,7 @@ import { blocksPull } from "@/services/sync/features/friends";
 
 export default function BlockedHuntersScreen(): ReactNode {
   const { t } = useTranslation();
+  const runOperation = useGuardedOperationRunner();
   const loadState = usePull(blocksPull);
   const hunters = useDatabaseQuery(getBlockedUsers);
 
@@ -34,7 +36,9 @@ export default function BlockedHuntersScreen(): ReactNode {
               <HunterRow
                 hunter={hunter}
                 entityKey={getBlockKey(hunter.id)}
-                action={<UnblockButton hunter={hunter} />}
+                action={
+                  <UnblockButton hunter={hunter} runOperation={runOperation} />
+                }
               />
             ),
           },

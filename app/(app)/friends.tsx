@@ -12,6 +12,7 @@ import { ScreenHeader } from "@/components/common/ScreenHeader";
 import { FriendRow } from "@/components/friends/FriendRow";
 import { HunterList } from "@/components/friends/HunterList";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
+import { useGuardedOperationRunner } from "@/hooks/useOperationRunner";
 import { usePull } from "@/hooks/usePull";
 import { getFriendshipUsers } from "@/services/database/queries/friendships";
 import type { User } from "@/services/database/schema/accounts";
@@ -25,6 +26,7 @@ function openHunterSearch(): void {
 
 export default function FriendsScreen(): ReactNode {
   const { t } = useTranslation();
+  const runOperation = useGuardedOperationRunner();
   const loadState = usePull(friendshipsPull);
   const huntersByState = {
     incoming: useDatabaseQuery(getFriendshipUsers, "incoming"),
@@ -50,7 +52,11 @@ export default function FriendsScreen(): ReactNode {
           title: t(`friends.sections.${state}`),
           hunters: huntersByState[state],
           renderRow: (hunter: User) => (
-            <FriendRow hunter={hunter} state={state} />
+            <FriendRow
+              hunter={hunter}
+              state={state}
+              runOperation={runOperation}
+            />
           ),
         }))}
         loadState={loadState}

@@ -17,7 +17,7 @@ import { NotificationRow } from "@/components/notifications/NotificationRow";
 import { useBottomPadding } from "@/hooks/useBottomPadding";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
 import { usePull } from "@/hooks/usePull";
-import { useSession } from "@/hooks/useSession";
+import { useOperationRunner } from "@/hooks/useOperationRunner";
 import { getNotifications } from "@/services/database/queries/notifications";
 import { markNotificationsRead } from "@/services/operations/notifications";
 import { notificationsPull } from "@/services/sync/features/notifications";
@@ -25,7 +25,7 @@ import { spacing } from "@/theme";
 
 export default function NotificationsScreen(): ReactNode {
   const { t } = useTranslation();
-  const session = useSession();
+  const runOperation = useOperationRunner();
   const notifications = useDatabaseQuery(getNotifications);
   const loadState = usePull(notificationsPull);
   const paddingBottom = useBottomPadding();
@@ -42,7 +42,11 @@ export default function NotificationsScreen(): ReactNode {
             <RoundButton
               icon={ChecksIcon}
               label={t("notifications.markAllRead")}
-              onPress={() => markNotificationsRead(session, unreadIds)}
+              onPress={() =>
+                runOperation((session) =>
+                  markNotificationsRead(session, unreadIds),
+                )
+              }
             />
           )
         }

@@ -9,7 +9,7 @@ import { SelectableRow } from "@/components/common/SelectableRow";
 import { Sheet } from "@/components/common/Sheet";
 import { useLocale } from "@/hooks/useLocale";
 import { useProfile } from "@/hooks/useProfile";
-import { useSession } from "@/hooks/useSession";
+import { useOperationRunner } from "@/hooks/useOperationRunner";
 import type { Locale } from "@/lib/time";
 import { updateProfile } from "@/services/operations/profile";
 import { useSettingsStore } from "@/stores/settingsStore";
@@ -23,7 +23,7 @@ const LANGUAGE_NAMES: Record<Locale, string> = {
 
 export function LanguageRow(): ReactNode {
   const { t } = useTranslation();
-  const session = useSession();
+  const runOperation = useOperationRunner();
   const profile = useProfile();
   const currentLocale = useLocale();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -32,7 +32,7 @@ export function LanguageRow(): ReactNode {
     useSettingsStore.setState({ locale });
     // The account's locale is the language of its mail.
     if (locale !== profile.locale) {
-      updateProfile(session, { locale });
+      runOperation((session) => updateProfile(session, { locale }));
     }
     setIsSheetVisible(false);
   }

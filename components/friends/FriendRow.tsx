@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { RoundButton } from "@/components/common/RoundButton";
 import { AnswerButtons } from "@/components/common/AnswerButtons";
-import { useSession } from "@/hooks/useSession";
+import type { OperationRunner } from "@/hooks/useOperationRunner";
 import { getFriendshipKey } from "@/services/database/queries/friendships";
 import type { User } from "@/services/database/schema/accounts";
 import type { FriendshipState } from "@/services/database/schema/friends";
@@ -18,11 +18,12 @@ import { HunterRow } from "./HunterRow";
 interface Props {
   hunter: User;
   state: FriendshipState;
+  /** Shared by the rows of a list. */
+  runOperation: OperationRunner;
 }
 
-export function FriendRow({ hunter, state }: Props): ReactNode {
+export function FriendRow({ hunter, state, runOperation }: Props): ReactNode {
   const { t } = useTranslation();
-  const session = useSession();
 
   return (
     <HunterRow
@@ -35,7 +36,9 @@ export function FriendRow({ hunter, state }: Props): ReactNode {
             label={t("friends.request.cancelLabel", {
               name: hunter.displayName,
             })}
-            onPress={() => removeFriendship(session, hunter)}
+            onPress={() =>
+              runOperation((session) => removeFriendship(session, hunter))
+            }
           />
         )
       }
@@ -44,8 +47,12 @@ export function FriendRow({ hunter, state }: Props): ReactNode {
         <AnswerButtons
           size="small"
           name={hunter.displayName}
-          onAccept={() => acceptFriendRequest(session, hunter)}
-          onDecline={() => removeFriendship(session, hunter)}
+          onAccept={() =>
+            runOperation((session) => acceptFriendRequest(session, hunter))
+          }
+          onDecline={() =>
+            runOperation((session) => removeFriendship(session, hunter))
+          }
         />
       )}
     </HunterRow>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/common/Button";
 import { AnswerButtons } from "@/components/common/AnswerButtons";
-import { useOperationRunner } from "@/hooks/useOperationRunner";
+import type { OperationRunner } from "@/hooks/useOperationRunner";
 import type { User } from "@/services/database/schema/accounts";
 import type { FriendshipState } from "@/services/database/schema/friends";
 import {
@@ -13,14 +13,20 @@ import {
   sendFriendRequest,
 } from "@/services/operations/friends";
 
+import { UnblockButton } from "./UnblockButton";
+
 interface Props {
   hunter: User;
-  state: FriendshipState | undefined;
+  state: FriendshipState | "blocked" | undefined;
+  runOperation: OperationRunner;
 }
 
-export function FriendshipActions({ hunter, state }: Props): ReactNode {
+export function FriendshipActions({
+  hunter,
+  state,
+  runOperation,
+}: Props): ReactNode {
   const { t } = useTranslation();
-  const runOperation = useOperationRunner();
   const removeRequest = (): void =>
     runOperation((session) => removeFriendship(session, hunter));
 
@@ -56,6 +62,8 @@ export function FriendshipActions({ hunter, state }: Props): ReactNode {
           onDecline={removeRequest}
         />
       );
+    case "blocked":
+      return <UnblockButton hunter={hunter} runOperation={runOperation} />;
     case "accepted":
       return null;
   }

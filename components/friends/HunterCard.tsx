@@ -11,6 +11,7 @@ import { Card } from "@/components/common/Card";
 import { SyncBadge } from "@/components/sync/SyncBadge";
 import { SyncFailure } from "@/components/sync/SyncFailure";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
+import type { OperationRunner } from "@/hooks/useOperationRunner";
 import { useSession } from "@/hooks/useSession";
 import { useSyncStatus } from "@/hooks/useSyncStatus";
 import { capitalizeText } from "@/lib/formatting";
@@ -23,15 +24,20 @@ import type { User } from "@/services/database/schema/accounts";
 import { spacing } from "@/theme";
 
 import { FriendshipActions } from "./FriendshipActions";
-import { UnblockButton } from "./UnblockButton";
 
 interface Props {
   hunter: User;
   isBlocked: boolean;
+  /** Owned by the screen, since a change of `isBlocked` remounts the card. */
+  runOperation: OperationRunner;
 }
 
 /** The top of a hunter's page: who they are to the user, and the next step. */
-export function HunterCard({ hunter, isBlocked }: Props): ReactNode {
+export function HunterCard({
+  hunter,
+  isBlocked,
+  runOperation,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
   const state = useDatabaseQuery(findFriendshipState, hunter.id);
@@ -53,10 +59,12 @@ export function HunterCard({ hunter, isBlocked }: Props): ReactNode {
     if (syncStatus.state === "failed") {
       return <SyncFailure item={syncStatus.failedItem} />;
     }
-    return isBlocked ? (
-      <UnblockButton hunter={hunter} />
-    ) : (
-      <FriendshipActions hunter={hunter} state={state} />
+    return (
+      <FriendshipActions
+        hunter={hunter}
+        state={isBlocked ? "blocked" : state}
+        runOperation={runOperation}
+      />
     );
   }
 

@@ -10,7 +10,7 @@ import { ConfirmDialog } from "@/components/common/ConfirmDialog";
 import { RoundButton } from "@/components/common/RoundButton";
 import { FlagSheet } from "@/components/moderation/FlagSheet";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
-import { useSession } from "@/hooks/useSession";
+import { useOperationRunner } from "@/hooks/useOperationRunner";
 import { findFriendshipState } from "@/services/database/queries/friendships";
 import type { User } from "@/services/database/schema/accounts";
 import { blockHunter, removeFriendship } from "@/services/operations/friends";
@@ -22,7 +22,7 @@ interface Props {
 
 export function HunterMenu({ hunter, isBlocked }: Props): ReactNode {
   const { t } = useTranslation();
-  const session = useSession();
+  const runOperation = useOperationRunner();
   const isFriend =
     useDatabaseQuery(findFriendshipState, hunter.id) === "accepted";
   const [modal, setModal] = useState<
@@ -63,7 +63,9 @@ export function HunterMenu({ hunter, isBlocked }: Props): ReactNode {
       <ConfirmDialog
         isVisible={modal === "remove"}
         onClose={closeModal}
-        onConfirm={() => removeFriendship(session, hunter)}
+        onConfirm={() =>
+          runOperation((session) => removeFriendship(session, hunter))
+        }
         icon={UserMinusIcon}
         title={t("friends.remove.title", { name: hunter.displayName })}
         message={t("friends.remove.message")}
@@ -73,7 +75,9 @@ export function HunterMenu({ hunter, isBlocked }: Props): ReactNode {
       <ConfirmDialog
         isVisible={modal === "block"}
         onClose={closeModal}
-        onConfirm={() => blockHunter(session, hunter)}
+        onConfirm={() =>
+          runOperation((session) => blockHunter(session, hunter))
+        }
         icon={ProhibitIcon}
         title={t("friends.block.title", { name: hunter.displayName })}
         message={t("friends.block.message")}

@@ -11,14 +11,14 @@ import { findFriendshipState } from "@/services/database/queries/friendships";
 import type { User } from "@/services/database/schema/accounts";
 import { spacing } from "@/theme";
 
-import { HunterCard } from "./HunterCard";
-
 interface Props {
   hunter: User;
+  /** The HunterCard, which scrolls with the posts. */
+  card: ReactNode;
   onRefresh: () => void;
 }
 
-export function HunterPosts({ hunter, onRefresh }: Props): ReactNode {
+export function HunterPosts({ hunter, card, onRefresh }: Props): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
   const relation =
@@ -32,7 +32,7 @@ export function HunterPosts({ hunter, onRefresh }: Props): ReactNode {
       onRefresh={onRefresh}
       header={
         <>
-          <HunterCard hunter={hunter} isBlocked={false} />
+          {card}
           <View style={styles.title}>
             <SectionTitle title={t("friends.page.posts")} />
           </View>

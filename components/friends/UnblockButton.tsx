@@ -2,13 +2,18 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/common/Button";
-import { useSession } from "@/hooks/useSession";
+import type { OperationRunner } from "@/hooks/useOperationRunner";
 import type { User } from "@/services/database/schema/accounts";
 import { unblockHunter } from "@/services/operations/friends";
 
-export function UnblockButton({ hunter }: { hunter: User }): ReactNode {
+interface Props {
+  hunter: User;
+  /** Shared with the buttons that replace this one. */
+  runOperation: OperationRunner;
+}
+
+export function UnblockButton({ hunter, runOperation }: Props): ReactNode {
   const { t } = useTranslation();
-  const session = useSession();
   return (
     <Button
       size="small"
@@ -17,7 +22,7 @@ export function UnblockButton({ hunter }: { hunter: User }): ReactNode {
       accessibilityLabel={t("friends.blocked.unblockLabel", {
         name: hunter.displayName,
       })}
-      onPress={() => unblockHunter(session, hunter)}
+      onPress={() => runOperation((session) => unblockHunter(session, hunter))}
     />
   );
 }

@@ -9,6 +9,7 @@ import { HunterRow } from "@/components/friends/HunterRow";
 import { useJoinRequests } from "@/hooks/groups/useJoinRequests";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
 import type { LoadState } from "@/hooks/usePull";
+import { useGuardedOperationRunner } from "@/hooks/useOperationRunner";
 import { useSession } from "@/hooks/useSession";
 import { joinDetails } from "@/lib/formatting";
 import {
@@ -41,6 +42,7 @@ export function GroupMemberList({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
+  const runOperation = useGuardedOperationRunner();
   const members = useDatabaseQuery(getGroupMembers, group.id, "active");
   const requesters = useJoinRequests(group);
   const isOnlyAdmin = useDatabaseQuery(isLastAdmin, group.id, session.userId);
@@ -52,8 +54,8 @@ export function GroupMemberList({
         <AnswerButtons
           size="small"
           name={requester.displayName}
-          onAccept={() => approveMember(session, reference)}
-          onDecline={() => removeMember(session, reference)}
+          onAccept={() => runOperation(() => approveMember(session, reference))}
+          onDecline={() => runOperation(() => removeMember(session, reference))}
         />
       </HunterRow>
     );

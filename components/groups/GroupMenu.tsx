@@ -104,7 +104,7 @@ export function GroupMenu({
       <ConfirmDialog
         isVisible={modal === "delete"}
         onClose={closeModal}
-        onConfirm={deleteAndClose}
+        onConfirm={() => runOperation(deleteAndClose)}
         icon={TrashIcon}
         title={t("groups.delete.title")}
         message={t("groups.delete.message")}

@@ -9,9 +9,9 @@ import { CardStack } from "@/components/common/CardStack";
 import { EmptyState } from "@/components/common/EmptyState";
 import { useGroupSyncStatus } from "@/hooks/groups/useGroupSyncStatus";
 import type { LoadState } from "@/hooks/usePull";
-import { useSession } from "@/hooks/useSession";
+import { useGuardedOperationRunner } from "@/hooks/useOperationRunner";
 import type { GroupWithMembership } from "@/services/database/queries/groups";
-import { leaveGroup } from "@/services/operations/groupMembers";
+import { joinGroup, leaveGroup } from "@/services/operations/groupMembers";
 
 import { GroupCard } from "./GroupCard";
 import { JoinButton } from "./JoinButton";
@@ -24,7 +24,7 @@ interface Props extends Pick<ScrollViewProps, "onScroll"> {
 /** A group's page for a hunter who is not an active member. */
 export function GroupPreview({ group, loadState, onScroll }: Props): ReactNode {
   const { t } = useTranslation();
-  const session = useSession();
+  const runOperation = useGuardedOperationRunner();
   const hasRequested = group.status === "requested";
   const hasFailed = useGroupSyncStatus(group.id).state === "failed";
   const reason = hasRequested ? "requested" : "nonMember";
@@ -37,10 +37,15 @@ export function GroupPreview({ group, loadState, onScroll }: Props): ReactNode {
             size="small"
             variant="secondary"
             label={t("groups.join.cancel")}
-            onPress={() => leaveGroup(session, group.id)}
+            onPress={() =>
+              runOperation((session) => leaveGroup(session, group.id))
+            }
           />
         ) : (
-          <JoinButton group={group} />
+          <JoinButton
+            group={group}
+            onPress={() => runOperation((session) => joinGroup(session, group))}
+          />
         )}
       </GroupCard>
       {!hasFailed && (

@@ -6,22 +6,33 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { Card } from "@/components/common/Card";
 import { ListRow } from "@/components/common/ListRow";
+import type { OperationRunner } from "@/hooks/useOperationRunner";
 import { joinDetails } from "@/lib/formatting";
 import type { ApiSchemas } from "@/services/api/types";
+import { joinGroup } from "@/services/operations/groupMembers";
 import { showToast } from "@/stores/toastStore";
 
 import { GroupCover } from "./GroupCover";
 import { JoinButton } from "./JoinButton";
 
-export function JoinableGroupCard({
-  group,
-}: {
+interface Props {
   group: ApiSchemas["Group"];
-}): ReactNode {
+  /** Shared by the cards of a list. */
+  runOperation: OperationRunner;
+}
+
+export function JoinableGroupCard({ group, runOperation }: Props): ReactNode {
   const { t } = useTranslation();
   const toastKey = group.requiresApproval
     ? "groups.join.requested"
     : "groups.join.joined";
+
+  function handleJoin(): void {
+    runOperation((session) => {
+      joinGroup(session, group);
+      showToast(t(toastKey, { name: group.name }));
+    });
+  }
 
   return (
     <Card style={styles.card}>
@@ -46,10 +57,7 @@ export function JoinableGroupCard({
           </AppText>
         ) : null}
       </View>
-      <JoinButton
-        group={group}
-        onJoined={() => showToast(t(toastKey, { name: group.name }))}
-      />
+      <JoinButton group={group} onPress={handleJoin} />
     </Card>
   );
 }

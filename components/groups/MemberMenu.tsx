@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import { ActionSheet } from "@/components/common/ActionSheet";
 import { ConfirmDialog } from "@/components/common/ConfirmDialog";
 import { RoundButton } from "@/components/common/RoundButton";
+import { useOperationRunner } from "@/hooks/useOperationRunner";
 import { useSession } from "@/hooks/useSession";
 import type { MemberUser } from "@/services/database/queries/groups";
 import {
@@ -23,7 +24,8 @@ interface Props {
 /** What an admin can do to one member. */
 export function MemberMenu({ groupId, member }: Props): ReactNode {
   const { t } = useTranslation();
-  const session = useSession();
+  const isSelf = useSession().userId === member.id;
+  const runOperation = useOperationRunner();
   const [modal, setModal] = useState<"menu" | "demote" | "remove" | null>(null);
   const closeModal = (): void => setModal(null);
   const reference = { groupId, userId: member.id };
@@ -51,9 +53,12 @@ export function MemberMenu({ groupId, member }: Props): ReactNode {
                 label: t("groups.members.promote"),
                 description: t("groups.members.promoteDescription"),
                 icon: ShieldCheckIcon,
-                onPress: () => setMemberRole(session, reference, "admin"),
+                onPress: () =>
+                  runOperation((session) =>
+                    setMemberRole(session, reference, "admin"),
+                  ),
               },
-          member.id !== session.userId && {
+          !isSelf && {
             label: t("groups.members.remove.action"),
             icon: UserMinusIcon,
             isDestructive: true,
@@ -64,7 +69,9 @@ export function MemberMenu({ groupId, member }: Props): ReactNode {
       <ConfirmDialog
         isVisible={modal === "demote"}
         onClose={closeModal}
-        onConfirm={() => setMemberRole(session, reference, "member")}
+        onConfirm={() =>
+          runOperation((session) => setMemberRole(session, reference, "member"))
+        }
         icon={ShieldSlashIcon}
         title={t("groups.members.demote.title")}
         message={t("groups.members.demote.message", { name })}
@@ -73,7 +80,9 @@ export function MemberMenu({ groupId, member }: Props): ReactNode {
       <ConfirmDialog
         isVisible={modal === "remove"}
         onClose={closeModal}
-        onConfirm={() => removeMember(session, reference)}
+        onConfirm={() =>
+          runOperation((session) => removeMember(session, reference))
+        }
         icon={UserMinusIcon}
         title={t("groups.members.remove.title", { name })}
         message={t("groups.members.remove.message")}

@@ -7,7 +7,7 @@ import { Avatar } from "@/components/common/Avatar";
 import { IconTile } from "@/components/common/IconTile";
 import { Touchable } from "@/components/common/Touchable";
 import { useRelativeTime } from "@/hooks/useRelativeTime";
-import { useSession } from "@/hooks/useSession";
+import { useOperationRunner } from "@/hooks/useOperationRunner";
 import { joinDetails } from "@/lib/formatting";
 import type { ApiSchemas } from "@/services/api/types";
 import { markNotificationsRead } from "@/services/operations/notifications";
@@ -23,7 +23,7 @@ export function NotificationRow({
   notification: ApiSchemas["Notification"];
 }): ReactNode {
   const { t } = useTranslation();
-  const session = useSession();
+  const runOperation = useOperationRunner();
   const age = useRelativeTime(notification.createdAt);
   const { id, kind, actor, subjectId, subjectName, isRead } = notification;
   const { icon, tone, openSubject } = NOTIFICATION_KINDS[kind];
@@ -33,7 +33,7 @@ export function NotificationRow({
 
   function openNotification(): void {
     if (!isRead) {
-      markNotificationsRead(session, [id]);
+      runOperation((session) => markNotificationsRead(session, [id]));
     }
     openSubject(subjectId);
   }

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { ActionSheet } from "@/components/common/ActionSheet";
 import { ConfirmDialog } from "@/components/common/ConfirmDialog";
 import { FlagSheet } from "@/components/moderation/FlagSheet";
+import { useOperationRunner } from "@/hooks/useOperationRunner";
 import { useSession } from "@/hooks/useSession";
 
 interface Props {
@@ -31,6 +32,7 @@ export function ContentMenu({
   onEdit,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const runOperation = useOperationRunner();
   const isAuthor = useSession().userId === content.authorId;
   const [openModal, setOpenModal] = useState<"flag" | "delete" | null>(null);
 
@@ -70,7 +72,7 @@ export function ContentMenu({
       <ConfirmDialog
         isVisible={openModal === "delete"}
         onClose={() => setOpenModal(null)}
-        onConfirm={onDelete}
+        onConfirm={() => runOperation(onDelete)}
         icon={TrashIcon}
         title={t(`posts.menus.${contentType}.deleteTitle`)}
         message={t(`posts.menus.${contentType}.deleteMessage`)}

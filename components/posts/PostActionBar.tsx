@@ -7,7 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { Touchable } from "@/components/common/Touchable";
 import { useLocale } from "@/hooks/useLocale";
-import { useSession } from "@/hooks/useSession";
+import { useOperationRunner } from "@/hooks/useOperationRunner";
 import { formatNumber } from "@/lib/formatting";
 import type { Post } from "@/services/database/schema/posts";
 import { toggleLike } from "@/services/operations/posts";
@@ -38,12 +38,14 @@ export function PostActionBar({
   onOpenMenu,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const session = useSession();
+  const runOperation = useOperationRunner();
   const { isLiked, likeCount, commentCount } = post;
 
   function handleLike(): void {
-    toggleLike(session, post.id);
-    session.adapters.haptics.playLightImpact();
+    runOperation((session) => {
+      toggleLike(session, post.id);
+      session.adapters.haptics.playLightImpact();
+    });
   }
 
   return (

@@ -7,7 +7,7 @@ import { AppText } from "@/components/common/AppText";
 import { Button } from "@/components/common/Button";
 import { ButtonRow } from "@/components/common/ButtonRow";
 import { ConfirmDialog } from "@/components/common/ConfirmDialog";
-import { useSession } from "@/hooks/useSession";
+import { useOperationRunner } from "@/hooks/useOperationRunner";
 import { translateErrorCode } from "@/locales";
 import type { UnsentItem } from "@/services/database/queries/outboxItems";
 import { discardOutboxItem } from "@/services/sync/discardOutboxItem";
@@ -23,7 +23,7 @@ interface Props {
 /** Why an item has not left, with the buttons to retry it and to edit or discard it. */
 export function SyncFailure({ item, onEdit }: Props): ReactNode {
   const { t } = useTranslation();
-  const session = useSession();
+  const runOperation = useOperationRunner();
   // An id, not a flag: FlashList may reuse this component for another item while the dialog is open.
   const [dialogItemId, setDialogItemId] = useState<number | null>(null);
 
@@ -56,14 +56,18 @@ export function SyncFailure({ item, onEdit }: Props): ReactNode {
           <Button
             size="small"
             label={t("common.actions.retry")}
-            onPress={() => retryOutboxItem(session, item.id)}
+            onPress={() =>
+              runOperation((session) => retryOutboxItem(session, item.id))
+            }
           />
         )}
       </ButtonRow>
       <ConfirmDialog
         isVisible={dialogItemId === item.id}
         onClose={() => setDialogItemId(null)}
-        onConfirm={() => discardOutboxItem(session, item.id)}
+        onConfirm={() =>
+          runOperation((session) => discardOutboxItem(session, item.id))
+        }
         icon={TrashIcon}
         title={t("sync.discard.title")}
         message={t(

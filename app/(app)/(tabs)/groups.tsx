@@ -18,6 +18,7 @@ import { TabHeader } from "@/components/common/TabHeader";
 import { JoinableGroupCard } from "@/components/groups/JoinableGroupCard";
 import { OwnGroupRow } from "@/components/groups/OwnGroupRow";
 import { useGroupSearch } from "@/hooks/groups/useGroupSearch";
+import { useGuardedOperationRunner } from "@/hooks/useOperationRunner";
 
 function openGroupForm(): void {
   router.push("/groups/new");
@@ -25,6 +26,7 @@ function openGroupForm(): void {
 
 export default function GroupsScreen(): ReactNode {
   const { t } = useTranslation();
+  const runOperation = useGuardedOperationRunner();
   const [query, setQuery] = useState("");
   const { ownGroups, ownLoadState, otherGroups, otherLoadState, isTruncated } =
     useGroupSearch(query.trim());
@@ -81,7 +83,11 @@ export default function GroupsScreen(): ReactNode {
           title={t(isSearching ? "groups.results" : "groups.discover")}
         />
         {otherGroups.map((group) => (
-          <JoinableGroupCard key={group.id} group={group} />
+          <JoinableGroupCard
+            key={group.id}
+            group={group}
+            runOperation={runOperation}
+          />
         ))}
         {isTruncated && <ListFootnote message={t("groups.truncated")} />}
         {otherGroups.length === 0 && (

@@ -17,12 +17,12 @@ import { Screen } from "@/components/common/Screen";
 import { ScreenHeader } from "@/components/common/ScreenHeader";
 import { SwitchRow } from "@/components/common/SwitchRow";
 import { useProfile } from "@/hooks/useProfile";
-import { useSession } from "@/hooks/useSession";
+import { useOperationRunner } from "@/hooks/useOperationRunner";
 import { updateProfile } from "@/services/operations/profile";
 
 export default function AccountScreen(): ReactNode {
   const { t } = useTranslation();
-  const session = useSession();
+  const runOperation = useOperationRunner();
   const profile = useProfile();
 
   return (
@@ -41,7 +41,9 @@ export default function AccountScreen(): ReactNode {
             leading={<IconTile icon={EnvelopeSimpleIcon} />}
             value={profile.isMailEnabled}
             onChange={(isMailEnabled) =>
-              updateProfile(session, { isMailEnabled })
+              runOperation((session) =>
+                updateProfile(session, { isMailEnabled }),
+              )
             }
           />
           <ListRow

@@ -13,6 +13,7 @@ import { HunterCard } from "@/components/friends/HunterCard";
 import { HunterMenu } from "@/components/friends/HunterMenu";
 import { HunterPosts } from "@/components/friends/HunterPosts";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
+import { useGuardedOperationRunner } from "@/hooks/useOperationRunner";
 import { usePull } from "@/hooks/usePull";
 import { useSession } from "@/hooks/useSession";
 import { isUserBlocked } from "@/services/database/queries/blocks";
@@ -26,6 +27,7 @@ export default function HunterScreen(): ReactNode {
   const loadState = usePull(createHunterPull(userId));
   const hunter = useDatabaseQuery(findUser, userId);
   const isBlocked = useDatabaseQuery(isUserBlocked, userId);
+  const runOperation = useGuardedOperationRunner();
 
   if (!hunter || (loadState.status === "unavailable" && !isBlocked)) {
     return (
@@ -37,6 +39,14 @@ export default function HunterScreen(): ReactNode {
       </Screen>
     );
   }
+
+  const card = (
+    <HunterCard
+      hunter={hunter}
+      isBlocked={isBlocked}
+      runOperation={runOperation}
+    />
+  );
   return (
     <Screen hasHero>
       <ScreenHeader
@@ -46,7 +56,7 @@ export default function HunterScreen(): ReactNode {
       />
       {isBlocked ? (
         <ScrollView>
-          <HunterCard hunter={hunter} isBlocked />
+          {card}
           <EmptyState
             icon={ProhibitIcon}
             title={t("friends.blocked.page.title")}
@@ -54,7 +64,11 @@ export default function HunterScreen(): ReactNode {
           />
         </ScrollView>
       ) : (
-        <HunterPosts hunter={hunter} onRefresh={loadState.refresh} />
+        <HunterPosts
+          hunter={hunter}
+          card={card}
+          onRefresh={loadState.refresh}
+        />
       )}
     </Screen>
   );
