@@ -31,7 +31,7 @@ function getWalkCoordinate(timestampMs: number): Coordinate {
 }
 
 /**
- * Reports a position now and on each tick, while the preview setting `locationPermission` allows it.
+ * Reports a position now and on each tick, while the preview settings `locationPermission` and `hasGpsSignal` allow it.
  * The preview setting `position` ({lat, lon, accuracyM}) overrides the walk. Returns the function that stops it.
  */
 export function watchSimulatedPosition(
@@ -39,7 +39,8 @@ export function watchSimulatedPosition(
 ): () => void {
   function reportPosition(): void {
     const permission = readSimulatedPermission();
-    if (isLocationPermitted(permission)) {
+    const hasSignal = readPreviewSetting<boolean>("hasGpsSignal") ?? true;
+    if (hasSignal && isLocationPermitted(permission)) {
       const timestampMs = Date.now();
       listener({
         ...getWalkCoordinate(timestampMs),

@@ -1,7 +1,6 @@
 import type { Page } from "@playwright/test";
 
 import { test } from "@/test/e2e/support/fixtures";
-import { joinLiveHunt } from "@/test/e2e/support/live";
 import { expectTilesDrawn } from "@/test/e2e/support/map";
 import { getVisibleText, openTab, pressButton } from "@/test/e2e/support/phone";
 
@@ -60,7 +59,9 @@ test("the club and its next hunt day", async ({ openPhone }) => {
 
 test("the live hunt", async ({ openPhone }) => {
   const page = await openPhone(buildDemoUser("mathieu"));
-  await joinLiveHunt(page);
+  await pressButton(page, /Revenir à la chasse/);
+  await captureWithMap(page, "live-first-view");
+  await pressButton(page, "Continuer");
   await getVisibleText(page, /^6 localisés/).waitFor();
   await captureWithMap(page, "live");
   await pressButton(page, "Discussion");

@@ -6,7 +6,11 @@ import {
   pressButton,
 } from "@/test/e2e/support/phone";
 import { selectOption, startPost, swipeLeft } from "@/test/e2e/support/posts";
-import { createComment, createPost } from "@/test/support/api/posts";
+import {
+  createComment,
+  createPost,
+  uploadPhoto,
+} from "@/test/support/api/posts";
 
 import {
   captureBothTextSizes,
@@ -147,6 +151,7 @@ test("an empty wall, and the end of a page", async ({
   await enableAirplaneMode(page);
   await pressButton(page, "Réessayer");
   await getVisibleText(page, "Il faut du réseau").waitFor();
+  await page.mouse.wheel(0, 5000);
   await captureScreen(page, "posts/wall-end-offline");
 });
 
@@ -208,9 +213,37 @@ test("a 2,000-character post, with the camera denied", async ({
   await getVisibleText(page, "Lire la suite").waitFor();
   await captureScreen(page, "posts/wall-long");
   await getVisibleText(page, "Lire la suite").click();
+  await page.getByText("Publication enregistrée").waitFor({ state: "hidden" });
   await captureScreen(page, "posts/post-long");
   await getVisibleText(page, "Lancez la conversation").scrollIntoViewIfNeeded();
   await captureScreen(page, "posts/post-long-end");
+});
+
+test("a photo and comments that do not load", async ({
+  openPhone,
+  createUser,
+}) => {
+  const user = await createUser();
+  const page = await openPhone(user);
+  await getVisibleText(page, "encore calme").waitFor();
+  const { promise: loadingCapture, resolve: failRequests } =
+    Promise.withResolvers<void>();
+  await page.route(/\/media\/|\/comments/, async (route) => {
+    await loadingCapture;
+    await route.fulfill({ status: 500 });
+  });
+  const post = await createPost(user, {
+    audience: "friends",
+    mediaKeys: [await uploadPhoto(user)],
+  });
+  await createComment(user, post.id);
+  await selectOption(page, "Tout");
+  await page.getByRole("button", { name: "Commenter (1)" }).first().click();
+  await page.getByRole("progressbar").waitFor();
+  await captureScreen(page, "posts/photo-and-comments-loading");
+  failRequests();
+  await getVisibleText(page, "Chargement impossible").waitFor();
+  await captureScreen(page, "posts/photo-and-comments-error");
 });
 
 test("an own post with a comment", async ({ openPhone, createUser }) => {
@@ -219,7 +252,7 @@ test("an own post with a comment", async ({ openPhone, createUser }) => {
   await createComment(yann, post.id);
   const page = await openPhone(mathieu);
   await pressButton(page, "Commenter (1)");
-  await pressButton(page, "Options du commentaire de Yann Berthet");
+  await pressButton(page, /^Options du commentaire/);
   await captureScreen(page, "posts/comment-menu");
   await pressButton(page, "Supprimer");
   await captureScreen(page, "posts/comment-delete-dialog");

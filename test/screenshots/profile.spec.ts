@@ -133,8 +133,12 @@ test("observations", async ({ openPhone, createUser, apiUrl }) => {
   await pressButton(page, "Autoriser la localisation");
   await captureScreen(page, "profile/observation-denied-dialog");
   await setPreviewSetting(page, "locationPermission", "granted");
+  await setPreviewSetting(page, "hasGpsSignal", false);
   await restartApp(page, "/observations/new");
   await page.getByRole("radio", { name: "Dégâts de gibier" }).click();
+  await captureScreen(page, "profile/observation-searching");
+  await setPreviewSetting(page, "hasGpsSignal", true);
+  await getVisibleText(page, "GPS imprécis").waitFor();
   await page
     .getByLabel("Description")
     .fill("Prairie retournée sur 30 m le long du bois.");
