@@ -4,6 +4,8 @@ import "intl-pluralrules";
 import i18next, { type ParseKeys } from "i18next";
 import { initReactI18next } from "react-i18next";
 
+import { formatNumber } from "@/lib/formatting";
+
 import * as english from "./en";
 import * as french from "./fr";
 
@@ -29,6 +31,11 @@ void i18next.use(initReactI18next).init({
   // React Native renders text, not HTML.
   interpolation: { escapeValue: false },
 });
+
+// i18next's own format groups French digits with a space that the bundled fonts lack.
+i18next.services.formatter?.add("number", (value: number, language) =>
+  formatNumber(value, language === "en" ? "en" : "fr"),
+);
 
 /** Returns the message of an API error code from whichever feature lists it under `errors`. */
 export function translateErrorCode(errorCode: string): string {

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
 import { Avatar } from "@/components/common/Avatar";
@@ -12,6 +12,7 @@ import { RoundButton } from "@/components/common/RoundButton";
 import { SyncBadge } from "@/components/sync/SyncBadge";
 import { useCurrentTimeMs } from "@/hooks/useCurrentTimeMs";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
+import { useIsWindowNarrow } from "@/hooks/useIsWindowNarrow";
 import { useProfile } from "@/hooks/useProfile";
 import { useSyncStatus } from "@/hooks/useSyncStatus";
 import { joinDetails } from "@/lib/formatting";
@@ -22,8 +23,6 @@ import { getTerritories } from "@/services/database/queries/territories";
 import { PROFILE_ENTITY_KEY } from "@/services/sync/features/accounts";
 import { colors, radii, spacing } from "@/theme";
 
-// In a narrower window, a long name beside the avatar breaks inside its words.
-const MIN_INLINE_NAME_WIDTH = 360;
 const COUNT_NAMES = ["outingCount", "territoryCount", "friendCount"] as const;
 
 export function ProfileHero(): ReactNode {
@@ -36,8 +35,8 @@ export function ProfileHero(): ReactNode {
     friendCount: useDatabaseQuery(countFriendships, "accepted"),
   };
   const syncStatus = useSyncStatus(PROFILE_ENTITY_KEY);
-  const { width, fontScale } = useWindowDimensions();
-  const isNameInline = width / fontScale >= MIN_INLINE_NAME_WIDTH;
+  // In a narrow window, a long name beside the avatar breaks inside its words.
+  const isNameInline = !useIsWindowNarrow();
 
   const nameBlock = (
     <View style={styles.texts}>

@@ -56,42 +56,45 @@ export function ConfirmDialog({
         entering={FadeIn.duration(durationsMs.dialog)}
         style={styles.scrim}
       >
-        <ScrollView
-          style={styles.dialog}
-          contentContainerStyle={styles.content}
-          alwaysBounceVertical={false}
-        >
-          <View style={styles.icon}>
-            <IconTile
-              icon={icon}
-              tone={isDestructive ? "accent" : "primary"}
-              size={48}
-            />
-          </View>
-          <AppText role="heading" variant="cardTitle" isCentered>
-            {title}
-          </AppText>
-          <AppText color="textSecondary" isCentered style={styles.message}>
-            {message}
-          </AppText>
-          <ButtonRow>
-            {isDestructive && (
-              <Button
-                label={confirmLabel}
-                variant="destructive"
-                onPress={confirmAction}
+        <View style={styles.dialog}>
+          <ScrollView
+            contentContainerStyle={styles.content}
+            alwaysBounceVertical={false}
+          >
+            <View style={styles.icon}>
+              <IconTile
+                icon={icon}
+                tone={isDestructive ? "accent" : "primary"}
+                size={48}
               />
-            )}
-            <Button
-              label={cancelLabel ?? t("common.actions.cancel")}
-              variant={isDestructive ? "primary" : "secondary"}
-              onPress={onClose}
-            />
-            {!isDestructive && (
-              <Button label={confirmLabel} onPress={confirmAction} />
-            )}
-          </ButtonRow>
-        </ScrollView>
+            </View>
+            <AppText role="heading" variant="cardTitle" isCentered>
+              {title}
+            </AppText>
+            <AppText color="textSecondary" isCentered>
+              {message}
+            </AppText>
+          </ScrollView>
+          <View style={styles.buttons}>
+            <ButtonRow>
+              {isDestructive && (
+                <Button
+                  label={confirmLabel}
+                  variant="destructive"
+                  onPress={confirmAction}
+                />
+              )}
+              <Button
+                label={cancelLabel ?? t("common.actions.cancel")}
+                variant={isDestructive ? "primary" : "secondary"}
+                onPress={onClose}
+              />
+              {!isDestructive && (
+                <Button label={confirmLabel} onPress={confirmAction} />
+              )}
+            </ButtonRow>
+          </View>
+        </View>
       </Animated.View>
     </Modal>
   );
@@ -107,13 +110,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.scrim,
   },
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
+    overflow: "hidden",
     width: "100%",
     maxWidth: 332,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  content: { gap: 10, padding: 18, paddingTop: 22 },
+  content: { gap: 10, paddingHorizontal: 18, paddingTop: 22 },
   icon: { alignItems: "center" },
-  message: { marginBottom: 8 },
+  buttons: { padding: 18 },
 });

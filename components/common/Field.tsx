@@ -37,6 +37,11 @@ export function Field({ label, errorMessage, children }: Props): ReactNode {
 const styles = StyleSheet.create({
   field: { gap: 6 },
   label: { paddingHorizontal: 4 },
-  error: { flexDirection: "row", gap: 6, paddingHorizontal: 4 },
+  error: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    paddingHorizontal: 4,
+  },
   errorText: { flex: 1 },
 });

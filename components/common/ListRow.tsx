@@ -38,7 +38,7 @@ export function ListRow({
       {leading}
       <View style={styles.body}>
         <View style={styles.texts}>
-          <AppText variant="bodyMedium" color={titleColor} numberOfLines={2}>
+          <AppText variant="bodyMedium" color={titleColor} numberOfLines={3}>
             {title}
           </AppText>
           {subtitle ? (

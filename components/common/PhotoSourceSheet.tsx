@@ -38,7 +38,7 @@ export function PhotoSourceSheet({
       <ActionSheet
         isVisible={isVisible}
         onClose={onClose}
-        title={t("common.photo.add")}
+        title={t(onRemove ? "common.photo.change" : "common.photo.add")}
         actions={[
           {
             label: t("common.photo.camera.action"),

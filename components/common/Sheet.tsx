@@ -9,7 +9,6 @@ import {
 import {
   Keyboard,
   Platform,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -23,6 +22,7 @@ import { useBottomPadding } from "@/hooks/useBottomPadding";
 import { colors, durationsMs, radii, spacing } from "@/theme";
 
 import { AppText } from "./AppText";
+import { SheetScrollView } from "./SheetScrollView";
 import { SheetToast } from "./Toast";
 
 const HANDLE_HEIGHT = 25;
@@ -132,13 +132,7 @@ export function Sheet({
         onAccessibilityEscape: onClose,
       }}
     >
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        onContentSizeChange={(_width, measuredHeight) =>
-          setContentHeight(measuredHeight)
-        }
-        contentContainerStyle={styles.content}
-      >
+      <SheetScrollView onContentHeightChange={setContentHeight}>
         {!isTitleHidden && (
           <AppText
             role="heading"
@@ -150,7 +144,7 @@ export function Sheet({
           </AppText>
         )}
         {children}
-      </ScrollView>
+      </SheetScrollView>
       <View
         onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
         style={[styles.footer, { paddingBottom }]}
@@ -171,11 +165,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   handle: { width: 40, backgroundColor: colors.borderStrong },
-  content: {
-    gap: 12,
-    paddingHorizontal: spacing.sheetMargin,
-    paddingBottom: 4,
-  },
   title: { paddingVertical: 4 },
   footer: {
     gap: spacing.gap,

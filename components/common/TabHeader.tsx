@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { OfflineBanner } from "@/components/sync/OfflineBanner";
+import { useIsWindowNarrow } from "@/hooks/useIsWindowNarrow";
 import { spacing } from "@/theme";
 
 import { AppText } from "./AppText";
@@ -13,12 +14,13 @@ interface Props {
 }
 
 export function TabHeader({ title, children }: Props): ReactNode {
+  const isWindowNarrow = useIsWindowNarrow();
   return (
     <>
       <View style={styles.header}>
         <AppText
           role="heading"
-          variant="screenTitle"
+          variant={isWindowNarrow ? "cardTitle" : "screenTitle"}
           numberOfLines={3}
           style={styles.title}
         >
@@ -40,5 +42,5 @@ const styles = StyleSheet.create({
     paddingTop: 12,
     paddingBottom: 14,
   },
-  title: { flex: 1, paddingTop: 4 },
+  title: { flex: 1, alignSelf: "center" },
 });

@@ -58,14 +58,18 @@ export function FlagSheet({
         <Button label={t("moderation.flag.submit")} onPress={submitForm} />
       }
     >
-      <AppText variant="secondary" color="textSecondary" isCentered>
-        {t("moderation.flag.message")}
-      </AppText>
       <Controller
         control={form.control}
         name="reason"
         render={({ field, fieldState }) => (
-          <Field errorMessage={fieldState.error?.message}>
+          <>
+            {/* The error is above the reasons, whose end may be scrolled out of view. */}
+            <Field errorMessage={fieldState.error?.message}>
+              {" "}
+              <AppText variant="secondary" color="textSecondary" isCentered>
+                {t("moderation.flag.message")}
+              </AppText>
+            </Field>
             <View role="radiogroup">
               {FLAG_REASONS.map((reason) => (
                 <SelectableRow
@@ -77,7 +81,7 @@ export function FlagSheet({
                 />
               ))}
             </View>
-          </Field>
+          </>
         )}
       />
       <FormTextField

@@ -22,7 +22,7 @@ export function AuthorLink({ author, details }: Props): ReactNode {
     >
       <Avatar user={author} />
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={3}>
           {author.displayName}
         </AppText>
         {details !== undefined && (

@@ -43,7 +43,7 @@ export const common: typeof french = {
     },
     error: {
       title: "Could not load",
-      message: "The server is not answering properly. Try again in a moment.",
+      message: "The server is not responding properly. Try again in a moment.",
     },
     unavailable: {
       title: "This is no longer available",
@@ -65,10 +65,11 @@ export const common: typeof french = {
   validation: {
     minLength_one: "This field is required.",
     minLength_other: "Enter at least {{count}} characters.",
-    maxLength: "Use no more than {{maxLength}} characters.",
+    maxLength: "Use no more than {{maxLength, number}} characters.",
   },
   photo: {
     add: "Add a photo",
+    change: "Change the photo",
     remove: "Remove the photo",
     unavailable: "Photo unavailable",
     camera: {

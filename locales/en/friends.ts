@@ -34,7 +34,7 @@ export const friends: typeof french = {
     action: "Block this hunter",
     title: "Block {{name}}?",
     message:
-      "No more friendship, requests or posts between you. This hunter will not be told. For safety, you stay visible to each other during a live hunt.",
+      "You will not be able to be friends or see each other’s posts. This hunter will not be notified. For safety, you stay visible to each other during a live hunt.",
     confirm: "Block",
   },
   blocked: {

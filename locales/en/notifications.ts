@@ -14,14 +14,14 @@ export const notifications: typeof french = {
     action: "Find hunters",
   },
   kinds: {
-    hunt_invitation: "invites you to “{{subjectName}}”.",
+    hunt_invitation: "invited you to “{{subjectName}}”.",
     hunt_invitation_accepted: "will take part in “{{subjectName}}”.",
     hunt_invitation_declined: "will not take part in “{{subjectName}}”.",
     hunt_invitation_removed: "withdrew your invitation to “{{subjectName}}”.",
     hunt_changed: "changed “{{subjectName}}”.",
     hunt_cancelled: "cancelled “{{subjectName}}”.",
     hunt_started: "started live mode for “{{subjectName}}”.",
-    hunt_request: "asks to take part in “{{subjectName}}”.",
+    hunt_request: "asked to take part in “{{subjectName}}”.",
     hunt_request_accepted:
       "accepted your request to take part in “{{subjectName}}”.",
     hunt_request_declined:
@@ -29,7 +29,7 @@ export const notifications: typeof french = {
     hunt_stand_assigned: "gave you a stand for “{{subjectName}}”.",
     friend_request: "sent you a friend request.",
     friend_request_accepted: "accepted your friend request.",
-    group_request: "asks to join “{{subjectName}}”.",
+    group_request: "asked to join “{{subjectName}}”.",
     group_request_accepted: "accepted your request to join “{{subjectName}}”.",
     territory_shared: "shared the territory “{{subjectName}}” with you.",
     territory_transferred:

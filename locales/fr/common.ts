@@ -65,10 +65,11 @@ export const common = {
   validation: {
     minLength_one: "Ce champ est obligatoire.",
     minLength_other: "Saisissez au moins {{count}} caractères.",
-    maxLength: "Ne dépassez pas {{maxLength}} caractères.",
+    maxLength: "Ne dépassez pas {{maxLength, number}} caractères.",
   },
   photo: {
     add: "Ajouter une photo",
+    change: "Changer la photo",
     remove: "Retirer la photo",
     unavailable: "Photo indisponible",
     camera: {

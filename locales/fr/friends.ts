@@ -34,7 +34,7 @@ export const friends = {
     action: "Bloquer ce chasseur",
     title: "Bloquer {{name}} ?",
     message:
-      "Plus d’amitié, de demandes ni de publications entre vous. Ce chasseur n’en sera pas averti. Par sécurité, vous resterez visibles l’un pour l’autre pendant une chasse en direct.",
+      "Vous ne pourrez plus être amis ni voir vos publications respectives. Ce chasseur n’en sera pas averti. Par sécurité, vous resterez visibles l’un pour l’autre pendant une chasse en direct.",
     confirm: "Bloquer",
   },
   blocked: {

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from "expo-router/testing-library";
-import { Keyboard, ScrollView } from "react-native";
+import { Keyboard, Platform, ScrollView, TextInput } from "react-native";
 
 import { createErrorResponse } from "@/test/fakeServer/fakeServer";
 import { createGroup } from "@/test/support/api/groups";
@@ -38,6 +38,15 @@ test("a post with neither text nor photo is refused", async () => {
   expect(
     screen.getByText("Écrivez quelques mots ou ajoutez une photo."),
   ).toBeVisible();
+});
+
+test("a post that is too long is refused, with the limit's digits grouped", async () => {
+  await renderApp(await createSignedInPhone());
+
+  await writePost("a".repeat(2001));
+  await pressButton("Publier");
+
+  expect(screen.getByText("Ne dépassez pas 2 000 caractères.")).toBeVisible();
 });
 
 test("the compose link sets the text and the group", async () => {
@@ -185,6 +194,43 @@ test("a save that fails in a sheet shows its reason inside the sheet", async () 
 
   const sheet = within(screen.getByLabelText("Signaler la publication"));
   expect(sheet.getByText(/erreur inattendue/)).toBeOnTheScreen();
+  expect(phone.adapters.crashReporter.errors.splice(0)).toEqual([saveError]);
+});
+
+test("a sheet that the keyboard shortens scrolls to its focused field, on iOS only", async () => {
+  await renderApp((await createPhoneWithPost()).phone);
+  await fillFlagSheet();
+  const scrollToSpy = jest.spyOn(ScrollView.prototype, "scrollTo").mockClear();
+  const focusSpy = jest
+    .spyOn(TextInput.State, "currentlyFocusedInput")
+    .mockReturnValue({
+      measureLayout: (_parent, onSuccess) => onSuccess(0, 400, 350, 52),
+    });
+
+  fireEvent(screen.getByLabelText("Précisions (facultatif)"), "layout", {
+    nativeEvent: { layout: { height: 300 } },
+    persist: jest.fn(),
+  });
+  focusSpy.mockRestore();
+
+  expect(scrollToSpy.mock.calls).toEqual(
+    Platform.OS === "ios" ? [[{ y: 160, animated: false }]] : [],
+  );
+});
+
+test("a like that cannot be saved shows the reason", async () => {
+  const { phone } = await createPhoneWithPost();
+  await renderApp(phone);
+  const saveError = new Error("database or disk is full");
+  jest
+    .spyOn(phone.session.database, "runTransaction")
+    .mockImplementationOnce(() => {
+      throw saveError;
+    });
+
+  await pressElement(screen.getByRole("checkbox", { name: "J’aime (0)" }));
+
+  expect(screen.getByText(/erreur inattendue/)).toBeVisible();
   expect(phone.adapters.crashReporter.errors.splice(0)).toEqual([saveError]);
 });
 
