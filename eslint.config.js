@@ -17,6 +17,15 @@ const DATA_ACCESS_IMPORTS = {
   regex: "^(axios|drizzle-orm)",
   message: "SQL and HTTP belong in services/.",
 };
+const NON_TEXT_PARENT =
+  ":matches(JSXElement[openingElement.name.name!=/Text$/], JSXFragment)";
+const RAW_TEXT_SYNTAX = [
+  "JSXText[value=/\\S|^ +$/]",
+  "JSXExpressionContainer > :matches(Literal, TemplateLiteral)",
+].map((childSelector) => ({
+  selector: `${NON_TEXT_PARENT} > ${childSelector}`,
+  message: "A string outside a Text component is an error on a phone.",
+}));
 
 function createLayerConfig(layer, layerIndex) {
   const patterns = [DEVELOPMENT_IMPORTS, ICON_INDEX_IMPORT];
@@ -77,6 +86,7 @@ module.exports = defineConfig([
         { allowExpressions: true },
       ],
       "@typescript-eslint/no-non-null-assertion": "error",
+      "no-restricted-syntax": ["error", ...RAW_TEXT_SYNTAX],
     },
   },
   ...LAYERS.map(createLayerConfig),

@@ -65,7 +65,6 @@ export function FlagSheet({
           <>
             {/* The error is above the reasons, whose end may be scrolled out of view. */}
             <Field errorMessage={fieldState.error?.message}>
-              {" "}
               <AppText variant="secondary" color="textSecondary" isCentered>
                 {t("moderation.flag.message")}
               </AppText>

@@ -32,7 +32,7 @@ export function CommentRow({ comment, onOpenMenu }: Props): ReactNode {
         <View style={styles.author}>
           <AuthorLink author={comment.author} details={age} />
           <SyncBadge state={syncStatus.state} />
-        </View>{" "}
+        </View>
         <MenuButton
           label={t("posts.menus.comment.open", {
             name: comment.author.displayName,
