@@ -18,14 +18,13 @@ export function UnsentItemsRow(): ReactNode {
       leading={
         <IconTile icon={unsentCount > 0 ? CloudArrowUpIcon : CloudCheckIcon} />
       }
-      trailing={
-        unsentCount > 0 ? (
+      trailing={unsentCount === 0 && t("sync.empty.title")}
+      badge={
+        unsentCount > 0 && (
           <Badge
             tone={hasFailedItem ? "danger" : "accent"}
             label={t("accounts.profile.unsentCount", { count: unsentCount })}
           />
-        ) : (
-          t("sync.empty.title")
         )
       }
       onPress={() => router.push("/unsent-items")}

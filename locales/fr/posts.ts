@@ -71,7 +71,7 @@ export const posts = {
         "Elle disparaîtra pour tout le monde, avec ses photos et ses commentaires.",
     },
     comment: {
-      open: "Options du commentaire de {{name}}",
+      open: "Options du commentaire écrit par {{name}}",
       title: "Commentaire",
       deleteTitle: "Supprimer ce commentaire ?",
       deleteMessage: "Il disparaîtra pour tout le monde.",

@@ -226,8 +226,10 @@ test("a photo and comments that do not load", async ({
   const user = await createUser();
   const page = await openPhone(user);
   await getVisibleText(page, "encore calme").waitFor();
-  const { promise: loadingCapture, resolve: failRequests } =
-    Promise.withResolvers<void>();
+  let failRequests: () => void;
+  const loadingCapture = new Promise<void>((resolve) => {
+    failRequests = resolve;
+  });
   await page.route(/\/media\/|\/comments/, async (route) => {
     await loadingCapture;
     await route.fulfill({ status: 500 });
