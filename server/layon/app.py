@@ -1,4 +1,5 @@
 from datetime import timedelta
+from http import HTTPStatus
 from pathlib import Path
 
 import orjson
@@ -10,7 +11,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from layon.accounts.authentication import authenticate_request
 from layon.core.clock import format_timestamp, get_current_time
 from layon.core.compression import compress_json_response
-from layon.core.database import db
+from layon.core.database import commit_transaction, db
 from layon.core.error_handlers import register_error_handlers
 from layon.core.gateways import Gateways
 from layon.core.jobs import configure_celery
@@ -89,6 +90,7 @@ def create_app(settings: Settings, gateways: Gateways) -> Flask:
     app.before_request(authenticate_request)
     limiter.init_app(app)
     app.before_request(enforce_write_order)
+    app.after_request(commit_response_reads)
     app.after_request(add_common_headers)
     app.after_request(compress_json_response)
     register_features(app, create_api(app))
@@ -100,6 +102,13 @@ def create_app(settings: Settings, gateways: Gateways) -> Flask:
         app.wsgi_app, x_for=settings.proxy_count, x_proto=settings.proxy_count
     )
     return app
+
+
+def commit_response_reads(response: Response) -> Response:
+    """End the transaction in which a write loaded its response. A rollback would discard the prepared statements."""
+    if response.status_code < HTTPStatus.BAD_REQUEST and db.session().in_transaction():
+        commit_transaction()
+    return response
 
 
 def add_common_headers(response: Response) -> Response:

@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, CompoundSelect, SQLColumnExpression, and_, exists, or_, select, union_all
-from sqlalchemy.orm import aliased
 
 from layon.authorization.groups import select_active_group_ids
 from layon.authorization.users import select_hidden_user_ids
@@ -58,17 +57,10 @@ def can_view_hunt_day(user_id: UUID) -> ColumnElement[bool]:
 
 def can_view_hunt_details(user_id: UUID) -> ColumnElement[bool]:
     """Match the hunt days whose territory name, notes and invitees user_id may see."""
-    own_invitation = aliased(Invitation)
-    return or_(
-        HuntDay.organiser_id == user_id,
-        exists()
-        .where(
-            own_invitation.hunt_day_id == HuntDay.id,
-            own_invitation.user_id == user_id,
-            own_invitation.status != InvitationStatus.REQUESTED,
-        )
-        .correlate(HuntDay),
+    invited_hunt_day_ids = select(Invitation.hunt_day_id).where(
+        Invitation.user_id == user_id, Invitation.status != InvitationStatus.REQUESTED
     )
+    return or_(HuntDay.organiser_id == user_id, HuntDay.id.in_(invited_hunt_day_ids))
 
 
 def can_view_invitation(user_id: UUID) -> ColumnElement[bool]:

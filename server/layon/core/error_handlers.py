@@ -26,8 +26,7 @@ logger = logging.getLogger(__name__)
 
 
 def flatten_messages(messages: Any, path: tuple[str, ...] = ()) -> Iterator[tuple[str, list[str]]]:
-    """Yield (dotted field path, messages) pairs from flask_limiter import RateLimitExceeded
-    from marshmallow's nested messages."""
+    """Yield (dotted field path, messages) pairs from marshmallow's nested messages."""
     if isinstance(messages, dict):
         for key, nested_messages in messages.items():
             yield from flatten_messages(nested_messages, (*path, str(key)))

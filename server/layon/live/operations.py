@@ -1,25 +1,15 @@
-from collections.abc import Sequence
-from dataclasses import dataclass
 from datetime import datetime
-from typing import NotRequired, TypedDict, TypeVar
+from typing import NotRequired, TypedDict
 from uuid import UUID
 
-from sqlalchemy import Select, func, select
-
 from layon.core.clock import cap_at_current_time, get_current_time
-from layon.core.database import db, prepare_query
 from layon.core.errors import ConflictError
 from layon.core.replays import create_once
 from layon.hunts.models import START_WINDOW_LEAD_TIME, HuntDay, HuntState
-from layon.live.models import AnimalReport, LiveMessage, PositionFix
+from layon.live.models import LiveMessage
 from layon.live.participation import get_participant_hunt_day
-from layon.live.positions import get_last_positions
 from layon.live.rooms import broadcast_after_commit
 from layon.live.schemas import LiveMessageSchema
-
-HISTORY_PAGE_REVISION_COUNT = 500
-
-EntryT = TypeVar("EntryT", LiveMessage, AnimalReport)
 
 message_schema = LiveMessageSchema()
 
@@ -29,16 +19,6 @@ class MessageFields(TypedDict):
     hunt_day_id: UUID
     text: str
     created_at: NotRequired[datetime]
-
-
-@dataclass(frozen=True)
-class HuntHistory:
-    revision: int
-    has_more: bool
-    earlier_message_count: int
-    messages: Sequence[LiveMessage]
-    reports: Sequence[AnimalReport]
-    positions: Sequence[PositionFix]
 
 
 def lock_open_hunt_day(user_id: UUID, hunt_day_id: UUID) -> HuntDay:
@@ -71,29 +51,3 @@ def create_message(user_id: UUID, fields: MessageFields) -> tuple[LiveMessage, b
         hunt_day.revision = message.revision
         broadcast_after_commit(hunt_day.id, "message", message_schema.dump(message))
     return message, is_created
-
-
-@prepare_query
-def query_message_count(hunt_day_id: UUID, last_revision: int) -> Select[int]:
-    return select(func.count()).where(LiveMessage.hunt_day_id == hunt_day_id, LiveMessage.revision <= last_revision)
-
-
-def get_hunt_history(user_id: UUID, hunt_day_id: UUID, after_revision: int) -> HuntHistory:
-    """Return one page of the messages and reports written after after_revision, and the last positions."""
-    hunt_day = get_participant_hunt_day(user_id, hunt_day_id)
-    last_revision = min(hunt_day.revision, after_revision + HISTORY_PAGE_REVISION_COUNT)
-
-    def get_page_rows(model: type[EntryT]) -> Sequence[EntryT]:
-        statement = select(model).where(
-            model.hunt_day_id == hunt_day_id, model.revision > after_revision, model.revision <= last_revision
-        )
-        return db.session.scalars(statement.order_by(model.revision)).all()
-
-    return HuntHistory(
-        revision=last_revision,
-        has_more=last_revision < hunt_day.revision,
-        earlier_message_count=query_message_count(hunt_day_id, after_revision).scalar_one(),
-        messages=get_page_rows(LiveMessage),
-        reports=get_page_rows(AnimalReport),
-        positions=get_last_positions(hunt_day),
-    )

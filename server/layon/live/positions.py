@@ -4,19 +4,13 @@ from datetime import timedelta
 from operator import itemgetter
 from uuid import UUID
 
-from sqlalchemy import select, true
-from sqlalchemy.orm import aliased
-
 from layon.alerts.models import EmergencyAlert
 from layon.alerts.queries import list_unacknowledged_alerts
-from layon.authorization.hunts import select_participant_ids
 from layon.core.clock import get_current_time
-from layon.core.database import db
 from layon.core.errors import ConflictError
-from layon.hunts.models import HuntDay, HuntState
+from layon.hunts.models import HuntState
 from layon.hunts.queries import HuntDayNotFoundError
 from layon.live.fix_storage import commit_fix_batch
-from layon.live.models import PositionFix
 from layon.live.position_broadcasts import Fix, broadcast_fix
 
 MAX_CLOCK_SKEW = timedelta(minutes=1)
@@ -49,19 +43,3 @@ def record_positions(user_id: UUID, hunt_day_id: UUID, fixes: list[Fix]) -> Posi
     if newest_fix is not None and newest_fix["recorded_at"] >= hunt.live_started_at:
         broadcast_fix(hunt_day_id, hunt.revision, user_id, newest_fix)
     return PositionReceipt(hunt.revision, list_unacknowledged_alerts(user_id, hunt_day_id) if hunt.has_alert else [])
-
-
-def get_last_positions(hunt_day: HuntDay) -> Sequence[PositionFix]:
-    """Return each participant's newest fix, or nothing unless hunt_day is live."""
-    if hunt_day.state is not HuntState.LIVE:
-        return []
-    participants = select_participant_ids(hunt_day.id).subquery()
-    newest_fix = aliased(
-        PositionFix,
-        select(PositionFix)
-        .where(PositionFix.hunt_day_id == hunt_day.id, PositionFix.user_id == participants.c.user_id)
-        .order_by(PositionFix.recorded_at.desc())
-        .limit(1)
-        .lateral(),
-    )
-    return db.session.scalars(select(newest_fix).join_from(participants, newest_fix, true())).all()

@@ -5,7 +5,7 @@ from layon.accounts.authentication import get_current_user
 from layon.core.blueprint import Blueprint
 from layon.core.database import commit_transaction
 from layon.core.replays import get_creation_status
-from layon.live import operations, positions, reports, schemas
+from layon.live import history, operations, positions, reports, schemas
 from layon.live.models import AnimalReport, LiveMessage, SearchOutcome
 from layon.live.position_broadcasts import Fix
 
@@ -73,6 +73,6 @@ def delete_report(report_id: UUID) -> AnimalReport:
 @blueprint.get("/hunt-days/<uuid:hunt_day_id>/history")
 @blueprint.arguments(schemas.HuntHistoryQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(HTTPStatus.OK, schemas.HuntHistorySchema)
-def get_hunt_history(hunt_day_id: UUID, after_revision: int) -> operations.HuntHistory:
+def get_hunt_history(hunt_day_id: UUID, after_revision: int) -> history.HuntHistory:
     """Return the messages and reports written after a revision, and a live hunt's last positions."""
-    return operations.get_hunt_history(get_current_user().id, hunt_day_id, after_revision)
+    return history.get_hunt_history(get_current_user().id, hunt_day_id, after_revision)
