@@ -1,10 +1,10 @@
 """Refuses a request that the app abandoned on a timeout, if it arrives after a later request for the same entity."""
 
 import re
-from uuid import UUID
+from functools import cache
 
 from flask import g, request
-from sqlalchemy import true
+from sqlalchemy import Insert, true
 from sqlalchemy.dialects.postgresql import insert
 
 from layon.core.clock import get_current_time
@@ -30,21 +30,22 @@ def enforce_write_order() -> None:
 
     # Read before the lock is taken: a body that stalls would otherwise block its own retry.
     request.get_data()
-    if not advance_sequence(g.auth_session.id, match["entity_key"], int(match["sequence_number"])):
+    values = {
+        "auth_session_id": g.auth_session.id,
+        "entity_key": match["entity_key"],
+        "sequence_number": int(match["sequence_number"]),
+        "updated_at": get_current_time(),
+    }
+    if db.session.connection().scalar(build_sequence_upsert(), values) is None:
         raise ConflictError("write_superseded", f"{SEQUENCE_HEADER} {header} is lower than the stored sequence number")
 
 
-def advance_sequence(auth_session_id: UUID, entity_key: str, sequence_number: int) -> bool:
-    """Store sequence_number unless a greater one is stored. Returns whether this call stored it."""
-    values = {"sequence_number": sequence_number, "updated_at": get_current_time()}
-    statement = (
-        insert(WriteSequence)
-        .values(auth_session_id=auth_session_id, entity_key=entity_key, **values)
-        .on_conflict_do_update(
-            index_elements=[WriteSequence.auth_session_id, WriteSequence.entity_key],
-            set_=values,
-            where=WriteSequence.sequence_number <= sequence_number,
-        )
-        .returning(true())
-    )
-    return db.session.scalar(statement) is not None
+@cache
+def build_sequence_upsert() -> Insert:
+    """The statement returns no row if a greater number is stored. Cached, since building costs more than running it."""
+    statement = insert(WriteSequence)
+    return statement.on_conflict_do_update(
+        index_elements=[WriteSequence.auth_session_id, WriteSequence.entity_key],
+        set_={"sequence_number": statement.excluded.sequence_number, "updated_at": statement.excluded.updated_at},
+        where=WriteSequence.sequence_number <= statement.excluded.sequence_number,
+    ).returning(true())
