@@ -47,13 +47,13 @@ export function removeInvalidCharacters(text: string): string {
 
 /** Returns the first non-empty value among `keys`, ignoring their case, or "". */
 function readText(properties: GeoJsonProperties, keys: string[]): string {
-  const entries = Object.entries(properties ?? {});
-  const texts = keys.flatMap((expectedKey) =>
-    entries
-      .filter(([key]) => key.toLowerCase() === expectedKey)
-      .filter(([, value]) => ["string", "number"].includes(typeof value))
-      .map(([, value]) => removeInvalidCharacters(String(value)).trim()),
-  );
+  const getKeyIndex = (key: string): number => keys.indexOf(key.toLowerCase());
+  const texts = Object.keys(properties ?? {})
+    .filter((key) => getKeyIndex(key) >= 0)
+    .sort((first, second) => getKeyIndex(first) - getKeyIndex(second))
+    .map((key) => properties?.[key])
+    .filter((value) => ["string", "number"].includes(typeof value))
+    .map((value) => removeInvalidCharacters(String(value)).trim());
   return texts.find(Boolean) ?? "";
 }
 

@@ -16,6 +16,8 @@ import { createTableTracker, type TableTracker } from "./tableTracker";
 export interface Database extends Omit<ExpoSQLiteDatabase, "transaction"> {
   /** Runs the synchronous `operation` atomically. Calls may nest. */
   runTransaction<Result>(operation: () => Result): Result;
+  /** Runs a write without the query builder. `sql` must quote its table name, for tableTracker. */
+  runStatement(sql: string, parameters: SqlValue[]): void;
   tableTracker: TableTracker;
 }
 
@@ -73,9 +75,17 @@ export async function openDatabase(
     }),
   };
 
+  function runStatement(sql: string, parameters: SqlValue[]): void {
+    client.prepareSync(sql).executeSync(parameters);
+  }
+
   const queryBuilder = drizzle(client as unknown as SQLiteDatabase, {
     casing: "snake_case",
   });
   await migrate(queryBuilder, migrations);
-  return Object.assign(queryBuilder, { runTransaction, tableTracker });
+  return Object.assign(queryBuilder, {
+    runTransaction,
+    runStatement,
+    tableTracker,
+  });
 }

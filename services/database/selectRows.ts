@@ -18,6 +18,8 @@ export function selectRows<Columns extends ColumnsByKey>(
 ): SelectedRow<Columns>[] {
   const keys = Object.keys(columns);
   const decoders = Object.values(columns);
+  // Copying an object is faster than adding its properties one by one.
+  const nullRow = Object.fromEntries(keys.map((key) => [key, null]));
   return database
     .select<ColumnsByKey>(columns)
     .from(table)
@@ -25,10 +27,11 @@ export function selectRows<Columns extends ColumnsByKey>(
     .orderBy(...order)
     .values()
     .map((values) => {
-      const row: Record<string, unknown> = {};
+      const row: Record<string, unknown> = { ...nullRow };
       values.forEach((value, index) => {
-        row[keys[index]] =
-          value === null ? null : decoders[index].mapFromDriverValue(value);
+        if (value !== null) {
+          row[keys[index]] = decoders[index].mapFromDriverValue(value);
+        }
       });
       return row as SelectedRow<Columns>;
     });

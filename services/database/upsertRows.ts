@@ -1,13 +1,29 @@
-import { getTableColumns, sql } from "drizzle-orm";
+import { getTableColumns, getTableName } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
+
+import type { SqlValue } from "@/services/device/interfaces/sqliteDriver";
 
 import type { Database } from "./database";
 
 // Keeps a statement below SQLite's limit of 32,766 parameters.
 const ROWS_PER_STATEMENT = 200;
 
-/** Inserts `rows`. On a conflict of `keyColumns`, updates the columns that the rows have and keeps the others. */
+function quoteColumnName(column: SQLiteColumn): string {
+  return `"${toSnakeCase(column.name)}"`;
+}
+
+function encodeValue(
+  column: SQLiteColumn,
+  value: unknown = column.default ?? null,
+): SqlValue {
+  return value === null ? null : (column.mapToDriverValue(value) as SqlValue);
+}
+
+/**
+ * Inserts `rows`. On a conflict of `keyColumns`, updates the columns that the rows have and keeps the others.
+ * drizzle's builder inspects every value, which costs as much as running the statement.
+ */
 export function upsertRows<Table extends SQLiteTable>(
   database: Database,
   table: Table,
@@ -17,25 +33,35 @@ export function upsertRows<Table extends SQLiteTable>(
   if (rows.length === 0) {
     return;
   }
-  const columnKeys = Object.keys(getTableColumns(table)).filter(
-    (key) => key in rows[0],
-  );
-  const set = Object.fromEntries(
-    columnKeys.map((key) => [
-      key,
-      sql`excluded.${sql.identifier(toSnakeCase(key))}`,
-    ]),
-  );
+  const columns = Object.entries<SQLiteColumn>(getTableColumns(table));
+  const columnNames = columns.map(([, column]) => quoteColumnName(column));
+  const rowPlaceholders = `(${columns.map(() => "?").join()})`;
+  const assignments = columns
+    .filter(([key]) => key in rows[0])
+    .map(([, column]) => quoteColumnName(column))
+    .map((name) => `${name} = excluded.${name}`);
 
   for (
     let startIndex = 0;
     startIndex < rows.length;
     startIndex += ROWS_PER_STATEMENT
   ) {
-    database
-      .insert<SQLiteTable>(table)
-      .values(rows.slice(startIndex, startIndex + ROWS_PER_STATEMENT))
-      .onConflictDoUpdate({ target: keyColumns, set })
-      .run();
+    const batch: Record<string, unknown>[] = rows.slice(
+      startIndex,
+      startIndex + ROWS_PER_STATEMENT,
+    );
+    const parameters: SqlValue[] = [];
+    for (const row of batch) {
+      columns.forEach(([key, column]) =>
+        parameters.push(encodeValue(column, row[key])),
+      );
+    }
+    database.runStatement(
+      `insert into "${getTableName(table)}" (${columnNames.join()})
+      values ${batch.map(() => rowPlaceholders).join()}
+      on conflict (${keyColumns.map(quoteColumnName).join()})
+      do update set ${assignments.join()}`,
+      parameters,
+    );
   }
 }

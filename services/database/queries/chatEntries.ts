@@ -2,7 +2,6 @@ import {
   and,
   count,
   eq,
-  getTableColumns,
   inArray,
   isNull,
   lte,
@@ -31,6 +30,13 @@ export type ReportEntry = ReportView & { type: "report" };
 export type ChatEntry = MessageEntry | ReportEntry;
 
 const HISTORY_TABLES = [liveMessages, animalReports, historyCursors];
+const MESSAGE_COLUMNS = {
+  id: liveMessages.id,
+  authorId: liveMessages.authorId,
+  text: liveMessages.text,
+  revision: liveMessages.revision,
+  createdAt: liveMessages.createdAt,
+};
 
 export function getMessageKey(messageId: string): string {
   return `message:${messageId}`;
@@ -56,12 +62,23 @@ function getMessages(database: Database, huntDayId: string): MessageEntry[] {
   const messages = selectRows(
     database,
     liveMessages,
-    getTableColumns(liveMessages),
+    MESSAGE_COLUMNS,
     isInHunt,
   );
-  return messages.flatMap((message) => {
-    const author = authorsById.get(message.authorId);
-    return author ? { type: "message" as const, author, ...message } : [];
+  return messages.flatMap(({ id, authorId, text, revision, createdAt }) => {
+    const author = authorsById.get(authorId);
+    return author
+      ? {
+          type: "message" as const,
+          id,
+          huntDayId,
+          authorId,
+          author,
+          text,
+          revision,
+          createdAt,
+        }
+      : [];
   });
 }
 

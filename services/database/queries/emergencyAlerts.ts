@@ -2,6 +2,7 @@ import { desc, eq } from "drizzle-orm";
 
 import type { ApiSchemas } from "@/services/api/types";
 import type { Database } from "@/services/database/database";
+import { prepareQuery } from "@/services/database/prepareQuery";
 import {
   type EmergencyAlert,
   emergencyAlerts,
@@ -23,13 +24,13 @@ export function getAlertChangeKey(
   return `${getAlertKey(alertId)}:${change}`;
 }
 
+const getAlertsQuery = prepareQuery((database) =>
+  database.select().from(emergencyAlerts).orderBy(emergencyAlerts.createdAt),
+);
+
 /** Oldest first. */
 export function getAlerts(database: Database): EmergencyAlert[] {
-  return database
-    .select()
-    .from(emergencyAlerts)
-    .orderBy(emergencyAlerts.createdAt)
-    .all();
+  return getAlertsQuery(database).all();
 }
 
 export function getOpenAlerts(database: Database): EmergencyAlert[] {

@@ -1,4 +1,14 @@
-import { and, count, desc, eq, inArray, max, type SQL, sum } from "drizzle-orm";
+import {
+  and,
+  count,
+  desc,
+  eq,
+  inArray,
+  max,
+  ne,
+  type SQL,
+  sum,
+} from "drizzle-orm";
 
 import { getAreaHectares } from "@/lib/geometry/area";
 import { getGeometryBounds } from "@/lib/geometry/bounds";
@@ -31,6 +41,14 @@ const MAP_COLUMNS = {
   east: features.east,
   north: features.north,
   geometry: features.geometry,
+};
+const POINT_COLUMNS = {
+  id: features.id,
+  name: features.name,
+  category: features.category,
+  standNumber: features.standNumber,
+  lon: features.west,
+  lat: features.south,
 };
 
 export type FeatureSummary = SelectedRow<typeof SUMMARY_COLUMNS>;
@@ -82,17 +100,41 @@ export function getFeatureSummaries(
   );
 }
 
+/** A point's bounds are its coordinates, which cost less to read than its geometry does to parse. */
+function getMapPoints(database: Database, territoryId: string): MapFeature[] {
+  return selectRows(
+    database,
+    features,
+    POINT_COLUMNS,
+    and(isInTerritory(territoryId), eq(features.type, "poi")),
+  ).map(({ id, name, category, standNumber, lon, lat }) => ({
+    id,
+    type: "poi",
+    name,
+    category,
+    standNumber,
+    areaHectares: 0,
+    west: lon,
+    south: lat,
+    east: lon,
+    north: lat,
+    geometry: { type: "Point", coordinates: [lon, lat] },
+  }));
+}
+
+/** The areas by id, so that every phone draws them alike, then the points. */
 export function getMapFeatures(
   database: Database,
   territoryId: string,
 ): MapFeature[] {
-  return selectRows(
+  const areas = selectRows(
     database,
     features,
     MAP_COLUMNS,
-    isInTerritory(territoryId),
+    and(isInTerritory(territoryId), ne(features.type, "poi")),
     [features.id],
   );
+  return [...areas, ...getMapPoints(database, territoryId)];
 }
 
 /** Omits the ids of `featureIds` that are not in `territoryId`. */

@@ -14,7 +14,12 @@ import {
 
 import { getHuntPhase, isParticipant } from "@/lib/huntTiming";
 import type { Database } from "@/services/database/database";
-import { type User, users } from "@/services/database/schema/accounts";
+import { prepareQuery } from "@/services/database/prepareQuery";
+import {
+  accounts,
+  type User,
+  users,
+} from "@/services/database/schema/accounts";
 import {
   type HuntDay,
   huntDays,
@@ -22,13 +27,12 @@ import {
   type InvitationStatus,
   type NewHuntDay,
 } from "@/services/database/schema/hunts";
-import { animalReports } from "@/services/database/schema/live";
+import { animalReports, openedHunts } from "@/services/database/schema/live";
 import { rosterEntries } from "@/services/database/schema/rosters";
 import { upsertRows } from "@/services/database/upsertRows";
 
 import { deleteInvitations, getInvitees } from "./invitations";
 import { deleteRoster } from "./rosterTables";
-import { getProfile } from "./users";
 
 export interface HuntDayView extends HuntDay {
   organiser: User;
@@ -48,62 +52,93 @@ function countInvitations(status: InvitationStatus): SQL<number> {
   return sql`count(*) filter (where ${invitations.status} = ${status})`;
 }
 
-/** Earliest first. */
-function selectHuntDays(
-  database: Database,
+const OWN_ID = sql`(select ${accounts.id} from ${accounts})`;
+const IS_OWN_HUNT_DAY = or(
+  eq(huntDays.organiserId, OWN_ID),
+  inArray(
+    huntDays.id,
+    sql`(select ${invitations.huntDayId} from ${invitations} where ${invitations.userId} = ${OWN_ID})`,
+  ),
+);
+
+/** Returns a query of the hunt days that match `condition`, earliest first. `values` fills its placeholders. */
+function prepareHuntDaysQuery(
   condition: SQL | undefined,
-): HuntDayView[] {
-  const ownId = getProfile(database).id;
-  return database
-    .select({
-      ...getTableColumns(huntDays),
-      organiser: users,
-      ownStatus: sql<HuntDayView["ownStatus"]>`case
-        when ${huntDays.organiserId} = ${ownId} then 'organiser'
-        else max(${invitations.status}) filter (where ${invitations.userId} = ${ownId})
-      end`,
-      invitedCount: countInvitations("invited"),
-      acceptedCount: countInvitations("accepted"),
-      declinedCount: countInvitations("declined"),
-      requestedCount: countInvitations("requested"),
-    })
-    .from(huntDays)
-    .innerJoin(users, eq(users.id, huntDays.organiserId))
-    .leftJoin(invitations, eq(invitations.huntDayId, huntDays.id))
-    .where(condition)
-    .groupBy(huntDays.id)
-    .orderBy(huntDays.startsAt, huntDays.id)
-    .all();
+): (database: Database, values?: Record<string, string>) => HuntDayView[] {
+  const getQuery = prepareQuery((database) =>
+    database
+      .select({
+        ...getTableColumns(huntDays),
+        organiser: users,
+        ownStatus: sql<HuntDayView["ownStatus"]>`case
+          when ${huntDays.organiserId} = ${OWN_ID} then 'organiser'
+          else max(${invitations.status}) filter (where ${invitations.userId} = ${OWN_ID})
+        end`,
+        invitedCount: countInvitations("invited"),
+        acceptedCount: countInvitations("accepted"),
+        declinedCount: countInvitations("declined"),
+        requestedCount: countInvitations("requested"),
+      })
+      .from(huntDays)
+      .innerJoin(users, eq(users.id, huntDays.organiserId))
+      .leftJoin(invitations, eq(invitations.huntDayId, huntDays.id))
+      .where(condition)
+      .groupBy(huntDays.id)
+      .orderBy(huntDays.startsAt, huntDays.id),
+  );
+  return (database, values) => getQuery(database).all(values);
 }
+
+const selectHuntDaysById = prepareHuntDaysQuery(
+  eq(huntDays.id, sql.placeholder("huntDayId")),
+);
+const selectOwnHuntDays = prepareHuntDaysQuery(IS_OWN_HUNT_DAY);
+const selectLiveOrOpenedHuntDays = prepareHuntDaysQuery(
+  and(
+    IS_OWN_HUNT_DAY,
+    or(
+      eq(huntDays.state, "live"),
+      inArray(
+        huntDays.id,
+        sql`(select ${openedHunts.huntDayId} from ${openedHunts})`,
+      ),
+    ),
+  ),
+);
+const selectGroupHuntDays = prepareHuntDaysQuery(
+  eq(huntDays.groupId, sql.placeholder("groupId")),
+);
+const selectCommunityEvents = prepareHuntDaysQuery(
+  and(
+    eq(huntDays.isCommunityEvent, true),
+    ne(huntDays.state, "cancelled"),
+    gte(huntDays.startsAt, sql.placeholder("startsFrom")),
+    lt(huntDays.startsAt, sql.placeholder("startsBefore")),
+  ),
+);
 
 export function findHuntDay(
   database: Database,
   huntDayId: string,
 ): HuntDayView | undefined {
-  return selectHuntDays(database, eq(huntDays.id, huntDayId))[0];
+  return selectHuntDaysById(database, { huntDayId })[0];
 }
 
 /** Returns the hunt days that the user organises, is invited to or has asked to take part in. */
 export function getOwnHuntDays(database: Database): HuntDayView[] {
-  const ownId = getProfile(database).id;
-  const invitedHuntDayIds = database
-    .select({ id: invitations.huntDayId })
-    .from(invitations)
-    .where(eq(invitations.userId, ownId));
-  return selectHuntDays(
-    database,
-    or(
-      eq(huntDays.organiserId, ownId),
-      inArray(huntDays.id, invitedHuntDayIds),
-    ),
-  );
+  return selectOwnHuntDays(database);
+}
+
+/** Returns those of getOwnHuntDays that are live, or whose live mode this phone has opened. */
+export function getLiveOrOpenedHuntDays(database: Database): HuntDayView[] {
+  return selectLiveOrOpenedHuntDays(database);
 }
 
 export function getGroupHuntDays(
   database: Database,
   groupId: string,
 ): HuntDayView[] {
-  return selectHuntDays(database, eq(huntDays.groupId, groupId));
+  return selectGroupHuntDays(database, { groupId });
 }
 
 export function getCommunityEvents(
@@ -111,15 +146,7 @@ export function getCommunityEvents(
   startsFrom: string,
   startsBefore: string,
 ): HuntDayView[] {
-  return selectHuntDays(
-    database,
-    and(
-      eq(huntDays.isCommunityEvent, true),
-      ne(huntDays.state, "cancelled"),
-      gte(huntDays.startsAt, startsFrom),
-      lt(huntDays.startsAt, startsBefore),
-    ),
-  );
+  return selectCommunityEvents(database, { startsFrom, startsBefore });
 }
 
 /** Returns the organiser, then the invitees who have accepted, by name. */
@@ -143,37 +170,38 @@ export function getPastHuntDays(
 }
 
 /** A report whose hunter is the user overrides their absence: they arrived after the roll call. */
-function getMissedHuntDayIds(database: Database): Set<string> {
-  const ownId = getProfile(database).id;
+const getAbsencesQuery = prepareQuery((database) => {
   const reportedHuntDayIds = database
     .select({ id: animalReports.huntDayId })
     .from(animalReports)
     .where(
       and(
-        eq(animalReports.hunterId, ownId),
+        eq(animalReports.hunterId, OWN_ID),
         eq(animalReports.isDeleted, false),
       ),
     );
-  const absences = database
+  return database
     .select({ huntDayId: rosterEntries.huntDayId })
     .from(rosterEntries)
     .where(
       and(
-        eq(rosterEntries.personId, ownId),
+        eq(rosterEntries.personId, OWN_ID),
         eq(rosterEntries.attendance, "absent"),
         notInArray(rosterEntries.huntDayId, reportedHuntDayIds),
       ),
-    )
-    .all();
-  return new Set(absences.map(({ huntDayId }) => huntDayId));
-}
+    );
+});
 
 /** Returns the past hunt days from which the user was not absent. */
 export function getPastOutings(
   database: Database,
   timeMs: number,
 ): HuntDayView[] {
-  const missedIds = getMissedHuntDayIds(database);
+  const missedIds = new Set(
+    getAbsencesQuery(database)
+      .all()
+      .map(({ huntDayId }) => huntDayId),
+  );
   return getPastHuntDays(database, timeMs).filter(
     ({ id }) => !missedIds.has(id),
   );

@@ -1,7 +1,8 @@
-import { and, eq, getTableColumns } from "drizzle-orm";
+import { and, eq, getTableColumns, sql } from "drizzle-orm";
 
 import { sortByDisplayName } from "@/lib/sorting";
 import type { Database } from "@/services/database/database";
+import { prepareQuery } from "@/services/database/prepareQuery";
 import { type User, users } from "@/services/database/schema/accounts";
 import {
   type Invitation,
@@ -20,16 +21,17 @@ export function getInvitationKey({ huntDayId, userId }: InvitationId): string {
   return `invitation:${huntDayId}:${userId}`;
 }
 
+const getInviteesQuery = prepareQuery((database) =>
+  database
+    .select({ ...getTableColumns(users), status: invitations.status })
+    .from(invitations)
+    .innerJoin(users, eq(users.id, invitations.userId))
+    .where(eq(invitations.huntDayId, sql.placeholder("huntDayId"))),
+);
+
 /** Returns the invitees and the hunters who ask to take part, by name. */
 export function getInvitees(database: Database, huntDayId: string): Invitee[] {
-  return sortByDisplayName(
-    database
-      .select({ ...getTableColumns(users), status: invitations.status })
-      .from(invitations)
-      .innerJoin(users, eq(users.id, invitations.userId))
-      .where(eq(invitations.huntDayId, huntDayId))
-      .all(),
-  );
+  return sortByDisplayName(getInviteesQuery(database).all({ huntDayId }));
 }
 
 export function getInvitations(

@@ -8,7 +8,11 @@ import {
 import type { Database } from "@/services/database/database";
 import { type OpenedHunt, openedHunts } from "@/services/database/schema/live";
 
-import { findHuntDay, getOwnHuntDays, type HuntDayView } from "./huntDays";
+import {
+  findHuntDay,
+  getLiveOrOpenedHuntDays,
+  type HuntDayView,
+} from "./huntDays";
 
 export interface LiveHunt extends HuntDayView {
   /** Null until this phone opens live mode. */
@@ -41,9 +45,7 @@ export function findLiveHunt(
 
 /** Returns the user's hunts that are live or were opened. isLiveModeActive tells which of them still count. */
 export function getLiveHunts(database: Database): LiveHunt[] {
-  return addOpenedStates(database, getOwnHuntDays(database)).filter(
-    (hunt) => hunt.state === "live" || hunt.openedAt !== null,
-  );
+  return addOpenedStates(database, getLiveOrOpenedHuntDays(database));
 }
 
 /** A scheduled hunt counts once an invitee has opened it, since without a network they cannot learn of its start. */

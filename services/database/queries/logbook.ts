@@ -22,7 +22,8 @@ export function getOutings(database: Database, timeMs: number): Outing[] {
   for (const huntDay of getPastOutings(database, timeMs).reverse()) {
     outings.set(huntDay.id, {
       huntDay,
-      seasonYear: getSeasonYear(huntDay.startsAt, huntDay.timeZone),
+      // moment parses a string much more slowly than Date does.
+      seasonYear: getSeasonYear(Date.parse(huntDay.startsAt), huntDay.timeZone),
       reports: [],
     });
   }

@@ -15,6 +15,7 @@ import {
 import { alias, type SQLiteColumn } from "drizzle-orm/sqlite-core";
 
 import type { Database } from "@/services/database/database";
+import { prepareQuery } from "@/services/database/prepareQuery";
 import {
   type NewOutboxItem,
   type OutboxItem,
@@ -71,28 +72,32 @@ const IS_PREREQUISITE = and(
   ),
 );
 
-/** Returns the oldest pending item of `queue` that has no unsent prerequisite. */
-export function findNextOutboxItem(
-  database: Database,
-  queue: OutboxQueue,
-): OutboxItem | undefined {
-  const prerequisites = database
-    .select({ id: earlierItems.id })
-    .from(earlierItems)
-    .where(IS_PREREQUISITE);
-  return database
+const getNextItemQuery = prepareQuery((database) =>
+  database
     .select()
     .from(outboxItems)
     .where(
       and(
         eq(outboxItems.status, "pending"),
-        eq(outboxItems.queue, queue),
-        notExists(prerequisites),
+        eq(outboxItems.queue, sql.placeholder("queue")),
+        notExists(
+          database
+            .select({ id: earlierItems.id })
+            .from(earlierItems)
+            .where(IS_PREREQUISITE),
+        ),
       ),
     )
     .orderBy(outboxItems.id)
-    .limit(1)
-    .get();
+    .limit(1),
+);
+
+/** Returns the oldest pending item of `queue` that has no unsent prerequisite. */
+export function findNextOutboxItem(
+  database: Database,
+  queue: OutboxQueue,
+): OutboxItem | undefined {
+  return getNextItemQuery(database).get({ queue });
 }
 
 export function getPrerequisiteItems(
@@ -145,16 +150,19 @@ export function getUnsentItems(database: Database): UnsentItem[] {
     .all();
 }
 
+const getEntityItemsQuery = prepareQuery((database) =>
+  database
+    .select(UNSENT_ITEM_COLUMNS)
+    .from(outboxItems)
+    .where(eq(outboxItems.entityKey, sql.placeholder("entityKey")))
+    .orderBy(outboxItems.id),
+);
+
 export function getEntityItems(
   database: Database,
   entityKey: string,
 ): UnsentItem[] {
-  return database
-    .select(UNSENT_ITEM_COLUMNS)
-    .from(outboxItems)
-    .where(eq(outboxItems.entityKey, entityKey))
-    .orderBy(outboxItems.id)
-    .all();
+  return getEntityItemsQuery(database).all({ entityKey });
 }
 
 export function getSyncStatus(
@@ -169,14 +177,20 @@ export function getSyncStatus(
   return { state: items.length > 0 ? "pending" : "synced" };
 }
 
+const getOutboxKeysQuery = prepareQuery((database) =>
+  database
+    .select({
+      entityKey: outboxItems.entityKey,
+      parentKeys: outboxItems.parentKeys,
+      mediaKeys: outboxItems.mediaKeys,
+    })
+    .from(outboxItems),
+);
+
 export function getOutboxKeys(
   database: Database,
 ): Pick<OutboxItem, "entityKey" | "parentKeys" | "mediaKeys">[] {
-  const { entityKey, parentKeys, mediaKeys } = outboxItems;
-  return database
-    .select({ entityKey, parentKeys, mediaKeys })
-    .from(outboxItems)
-    .all();
+  return getOutboxKeysQuery(database).all();
 }
 
 export function countOutboxItems(
@@ -232,9 +246,8 @@ export function clearBackoffs(database: Database): void {
     .run();
 }
 
-/** Queues again the items that failed without any response. Returns their count. */
-export function requeueUnansweredItems(database: Database): number {
-  return database
+const getRequeueQuery = prepareQuery((database) =>
+  database
     .update(outboxItems)
     .set(INITIAL_DELIVERY_STATE)
     .where(
@@ -243,6 +256,10 @@ export function requeueUnansweredItems(database: Database): number {
         eq(outboxItems.hasReceivedResponse, false),
         eq(outboxItems.errorCode, "network_error"),
       ),
-    )
-    .run().changes;
+    ),
+);
+
+/** Queues again the items that failed without any response. Returns their count. */
+export function requeueUnansweredItems(database: Database): number {
+  return getRequeueQuery(database).run().changes;
 }

@@ -1,6 +1,7 @@
-import { and, desc, eq, inArray, notInArray } from "drizzle-orm";
+import { and, desc, eq, inArray, notInArray, sql } from "drizzle-orm";
 
 import type { Database } from "@/services/database/database";
+import { prepareQuery } from "@/services/database/prepareQuery";
 import {
   type BufferedFix,
   bufferedFixes,
@@ -16,34 +17,54 @@ const POSITION_KEY_COLUMNS = [
   participantPositions.userId,
 ];
 
+const getPositionsQuery = prepareQuery((database) =>
+  database
+    .select()
+    .from(participantPositions)
+    .where(eq(participantPositions.huntDayId, sql.placeholder("huntDayId"))),
+);
+
 export function getPositionsByUserId(
   database: Database,
   huntDayId: string,
 ): Map<string, ParticipantPosition> {
-  const positions = database
-    .select()
-    .from(participantPositions)
-    .where(eq(participantPositions.huntDayId, huntDayId))
-    .all();
+  const positions = getPositionsQuery(database).all({ huntDayId });
   return new Map(positions.map((position) => [position.userId, position]));
 }
+
+const getPositionQuery = prepareQuery((database) =>
+  database
+    .select()
+    .from(participantPositions)
+    .where(
+      and(
+        eq(participantPositions.huntDayId, sql.placeholder("huntDayId")),
+        eq(participantPositions.userId, sql.placeholder("userId")),
+      ),
+    ),
+);
 
 export function findPosition(
   database: Database,
   huntDayId: string,
   userId: string,
 ): ParticipantPosition | undefined {
+  return getPositionQuery(database).get({ huntDayId, userId });
+}
+
+const getRecordingTimesQuery = prepareQuery((database) => {
+  const { huntDayId, userId, recordedAt } = participantPositions;
+  const userIds = sql`(select value from json_each(${sql.placeholder("userIds")}))`;
   return database
-    .select()
+    .select({ userId, recordedAt })
     .from(participantPositions)
     .where(
       and(
-        eq(participantPositions.huntDayId, huntDayId),
-        eq(participantPositions.userId, userId),
+        eq(huntDayId, sql.placeholder("huntDayId")),
+        inArray(userId, userIds),
       ),
-    )
-    .get();
-}
+    );
+});
 
 /** Keeps each other participant's greatest `recordedAt`. The user's own position comes only from this phone. */
 export function storeReceivedPositions(
@@ -51,7 +72,12 @@ export function storeReceivedPositions(
   huntDayId: string,
   positions: Omit<ParticipantPosition, "huntDayId">[],
 ): void {
-  const storedPositions = getPositionsByUserId(database, huntDayId);
+  const userIds = JSON.stringify(positions.map(({ userId }) => userId));
+  const storedPositions = new Map(
+    getRecordingTimesQuery(database)
+      .all({ huntDayId, userIds })
+      .map((position) => [position.userId, position]),
+  );
   const ownId = getProfile(database).id;
   const newerPositions = positions
     .filter(({ userId }) => userId !== ownId)
@@ -80,18 +106,21 @@ export function storeOwnFix(
   });
 }
 
+const getBufferedFixesQuery = prepareQuery((database) =>
+  database
+    .select()
+    .from(bufferedFixes)
+    .where(eq(bufferedFixes.huntDayId, sql.placeholder("huntDayId")))
+    .orderBy(desc(bufferedFixes.id))
+    .limit(sql.placeholder("fixCount")),
+);
+
 export function getNewestBufferedFixes(
   database: Database,
   huntDayId: string,
   fixCount: number,
 ): BufferedFix[] {
-  return database
-    .select()
-    .from(bufferedFixes)
-    .where(eq(bufferedFixes.huntDayId, huntDayId))
-    .orderBy(desc(bufferedFixes.id))
-    .limit(fixCount)
-    .all();
+  return getBufferedFixesQuery(database).all({ huntDayId, fixCount });
 }
 
 export function deleteBufferedFixes(

@@ -2,6 +2,7 @@ import { eq, getTableColumns, notInArray } from "drizzle-orm";
 
 import { sortByDisplayName } from "@/lib/sorting";
 import type { Database } from "@/services/database/database";
+import { prepareQuery } from "@/services/database/prepareQuery";
 import {
   accounts,
   type Profile,
@@ -11,12 +12,15 @@ import {
 import { blocks } from "@/services/database/schema/friends";
 import { upsertRows } from "@/services/database/upsertRows";
 
-export function findProfile(database: Database): Profile | undefined {
-  return database
+const getProfileQuery = prepareQuery((database) =>
+  database
     .select({ ...getTableColumns(accounts), ...getTableColumns(users) })
     .from(accounts)
-    .innerJoin(users, eq(users.id, accounts.id))
-    .get();
+    .innerJoin(users, eq(users.id, accounts.id)),
+);
+
+export function findProfile(database: Database): Profile | undefined {
+  return getProfileQuery(database).get();
 }
 
 export function getProfile(database: Database): Profile {
