@@ -1,3 +1,4 @@
+import { SECOND_MS } from "@/lib/time";
 import { reportFailure } from "@/services/api/errors";
 import { postPositions } from "@/services/api/live";
 import type { ApiSchemas } from "@/services/api/types";
@@ -17,6 +18,8 @@ import { huntDaysPull } from "@/services/sync/features/hunts/pulls";
 import { ACKNOWLEDGEMENT_TIMEOUT_MS } from "./huntConnection";
 
 const MAX_BATCH_FIX_COUNT = 500;
+// A stationary phone uploads every 60 to 75 s.
+const MAX_UPLOAD_INTERVAL_MS = 80 * SECOND_MS;
 
 type Receipt = ApiSchemas["PositionReceipt"];
 
@@ -40,9 +43,10 @@ export function endSharing(
 async function sendBatch(
   { socket, api }: Session,
   batch: ApiSchemas["PositionEvent"],
+  canUseSocket: boolean,
 ): Promise<Receipt> {
   // The socket is connected in the foreground only.
-  if (socket.connected) {
+  if (canUseSocket && socket.connected) {
     const response = await socket
       .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
       .emitWithAck("position", batch)
@@ -71,12 +75,17 @@ export function createFixUploader(
   onReceipt: (huntDayId: string, receipt: Receipt) => void,
 ): FixUploader {
   const runningUploads = new Map<string, Promise<void>>();
+  let lastUploadAtMs: number | undefined;
 
   async function sendBuffer(
     session: Session,
     huntDayId: string,
   ): Promise<void> {
     const { database, sender } = session;
+    const elapsedMs = Date.now() - (lastUploadAtMs ?? Date.now());
+    lastUploadAtMs = Date.now();
+    // Otherwise the device clock may have jumped. The server ignores its fixes until an HTTP response corrects it.
+    const canUseSocket = elapsedMs >= 0 && elapsedMs <= MAX_UPLOAD_INTERVAL_MS;
     // The newest fix goes alone, since a weak signal may not carry a whole batch.
     let rows = getNewestBufferedFixes(database, huntDayId, 1);
     do {
@@ -87,7 +96,11 @@ export function createFixUploader(
         accuracyM,
         recordedAt,
       }));
-      const receipt = await sendBatch(session, { huntDayId, fixes });
+      const receipt = await sendBatch(
+        session,
+        { huntDayId, fixes },
+        canUseSocket,
+      );
       deleteBufferedFixes(database, rows);
       onReceipt(huntDayId, receipt);
       rows = getNewestBufferedFixes(database, huntDayId, MAX_BATCH_FIX_COUNT);

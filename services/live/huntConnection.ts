@@ -2,6 +2,7 @@ import { SECOND_MS } from "@/lib/time";
 import type { ApiSchemas } from "@/services/api/types";
 import type { Session } from "@/services/session";
 import { alertsPull } from "@/services/sync/features/alerts";
+import { createHistoryPull } from "@/services/sync/features/live/historyPull";
 import type { Pull } from "@/services/sync/types";
 
 import { createHuntPulls } from "./huntPulls";
@@ -45,6 +46,18 @@ export function createHuntConnection(
     room.pulls.forEach((pull) => void getSession().pulls.runPull(pull));
   }
 
+  /** Runs the history pull, since positions do not increment the revision, and any pull that has yet to succeed. */
+  function pullUnchangedHunt(huntDayId: string, room: Room): void {
+    const { outcomes, runPull } = getSession().pulls;
+    const historyKey = createHistoryPull(huntDayId).key;
+    room.pulls
+      .filter(
+        ({ key }) =>
+          key === historyKey || outcomes.getState()[key] !== "complete",
+      )
+      .forEach((pull) => void runPull(pull));
+  }
+
   function openRoom(huntDayId: string): Room {
     const pulls = createHuntPulls(huntDayId);
     const unwatchFunctions = pulls.map(getSession().pulls.watchPull);
@@ -71,9 +84,12 @@ export function createHuntConnection(
       room.isJoined = false;
       return;
     }
-    // Even at the same revision, since positions do not increment it.
-    room.revision = Math.max(room.revision, response.revision);
-    runPulls(room);
+    if (response.revision > room.revision) {
+      room.revision = response.revision;
+      runPulls(room);
+    } else {
+      pullUnchangedHunt(huntDayId, room);
+    }
   }
 
   function pullIfBehind({ huntDayId, revision }: HuntRevision): void {

@@ -4,7 +4,7 @@ import { createHistoryPull } from "@/services/sync/features/live/historyPull";
 import { createRosterPull } from "@/services/sync/features/rosters/rosterPull";
 import type { Pull } from "@/services/sync/types";
 
-/** Everything that a hunt's revision covers. These pulls run on joining its room, and whenever the phone is behind. */
+/** Everything that a hunt's revision covers. These pulls run whenever the phone is behind. */
 export function createHuntPulls(huntDayId: string): Pull[] {
   return [
     alertsPull,

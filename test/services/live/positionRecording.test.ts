@@ -1,4 +1,4 @@
-import { SECOND_MS } from "@/lib/time";
+import { HOUR_MS, SECOND_MS } from "@/lib/time";
 import {
   openLiveMode,
   sendMessage,
@@ -26,6 +26,23 @@ function getUploadedBatches(phone: Phone, huntDayId: string) {
 }
 
 describe("recording", () => {
+  test.each([-HOUR_MS, HOUR_MS])(
+    "the second fix after a clock jump of %i ms has the server's time",
+    async (jumpMs) => {
+      const { phone, deliverPositions, getServerFixes } =
+        await createSharingPhone();
+      await deliverPositions(1);
+      jest.setSystemTime(Date.now() + jumpMs);
+      phone.server.clockOffsetMs = -jumpMs;
+
+      await deliverPositions(2);
+
+      expect(getServerFixes().at(-1).recordedAt).toBe(
+        phone.server.getTimestamp(),
+      );
+    },
+  );
+
   test.each([
     { isMoving: true, expectedOffsetsS: [0, 15, 30, 45, 60] },
     { isMoving: false, expectedOffsetsS: [0, 60] },

@@ -1,5 +1,9 @@
 import { MINUTE_MS, SECOND_MS } from "@/lib/time";
+import { findPosition } from "@/services/database/queries/positions";
 import { getProfile } from "@/services/database/queries/users";
+import { sendFix } from "@/test/support/api/live";
+import { saveBriefing } from "@/test/support/api/roster";
+import type { ApiUser } from "@/test/support/apiUsers";
 import { createInviteePhone } from "@/test/support/liveHunt";
 import {
   advanceTime,
@@ -59,15 +63,54 @@ test("a reconnection runs each pull once", async () => {
   expect(phone.getRequests("GET", "/me")).toHaveLength(1);
 });
 
-test("a reconnection pulls a live hunt's roster once", async () => {
-  const { phone, huntDayId } = await createInviteePhone();
+describe("a reconnection during a live hunt", () => {
+  let phone: Phone;
+  let organiser: ApiUser;
+  let huntDayId: string;
+  const getRosterRequests = () =>
+    phone.getRequests("GET", `/hunt-days/${huntDayId}/roster`);
 
-  await reconnectPhone(phone);
-  await advanceTime(MINUTE_MS);
+  beforeEach(async () => {
+    ({ phone, organiser, huntDayId } = await createInviteePhone());
+  });
 
-  expect(
-    phone.getRequests("GET", `/hunt-days/${huntDayId}/roster`),
-  ).toHaveLength(1);
+  test("pulls a changed roster once", async () => {
+    await phone.setConnected(false);
+    await saveBriefing(organiser, huntDayId);
+
+    await reconnectPhone(phone);
+    await advanceTime(MINUTE_MS);
+
+    expect(getRosterRequests()).toHaveLength(1);
+  });
+
+  test("does not pull an unchanged roster", async () => {
+    await reconnectPhone(phone);
+
+    expect(getRosterRequests()).toEqual([]);
+  });
+
+  test("pulls a roster whose last pull failed", async () => {
+    phone.transport.interceptor = () => null;
+    await saveBriefing(organiser, huntDayId);
+    await advanceTime();
+    phone.transport.interceptor = null;
+
+    await reconnectPhone(phone);
+
+    expect(getRosterRequests()).toHaveLength(1);
+  });
+
+  test("pulls the missed positions", async () => {
+    await phone.setConnected(false);
+    await sendFix(organiser, huntDayId, { lat: 46.5 });
+
+    await reconnectPhone(phone);
+
+    expect(
+      findPosition(phone.session.database, huntDayId, organiser.id).lat,
+    ).toBe(46.5);
+  });
 });
 
 test("a live hunt whose join times out is pulled within 15 s", async () => {
