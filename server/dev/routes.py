@@ -9,10 +9,10 @@ from dev.demo.accounts import LOGIN_DESCRIPTIONS, build_identity
 from dev.gateways import AdjustableClock, FakeIdentityProvider, RecordingPushGateway
 from layon.accounts.authentication import allow_anonymous
 from layon.accounts.models import UserRole
-from layon.accounts.socket_sessions import disconnect_invalid_sockets, request_token_renewals
+from layon.accounts.socket_sessions import request_token_renewals
 from layon.core.database import commit_transaction
+from layon.live import position_broadcasts
 from layon.live.fix_storage import group_committer
-from layon.live.position_broadcasts import send_position_broadcast
 from layon.live.positions import record_positions
 from layon.live.schemas import ParticipantPositionSchema
 from layon.moderation.operations import set_user_role
@@ -50,16 +50,17 @@ def create_dev_blueprint(
     @blueprint.post("/hunt-days/<uuid:hunt_day_id>/steps")
     @allow_anonymous
     def run_hunt_step(hunt_day_id: UUID) -> dict[str, str]:
-        """Set the clock to timestamp, store positions, then run the worker loops, which otherwise follow real time."""
+        """Set the clock to timestamp, store positions, then emit the events that otherwise follow real time."""
         body = request.get_json()
         clock.offset = datetime.fromisoformat(body["timestamp"]) - datetime.now(UTC)
         # The window is in real time, and the positions are stored one after the other.
         group_committer.window_s = 0
+        # So is the broadcast delay, whose timers would split the frames of later steps.
+        position_broadcasts.BROADCAST_DELAY_S = timedelta(days=1).total_seconds()
         for position in ParticipantPositionSchema(many=True).load(body["positions"]):
             record_positions(position.pop("user_id"), hunt_day_id, [position])
-        send_position_broadcast(hunt_day_id)
+        position_broadcasts.send_position_broadcast(hunt_day_id)
         request_token_renewals()
-        disconnect_invalid_sockets()
         return {}
 
     @blueprint.get("/push-calls")
