@@ -4,7 +4,7 @@ import {
   sendAcknowledgement,
   sendResolution,
 } from "@/test/support/api/alerts";
-import { createLiveHunt } from "@/test/support/api/hunts";
+import { createHuntDay, createLiveHunt } from "@/test/support/api/hunts";
 import { sendFix } from "@/test/support/api/live";
 
 import { BACKENDS } from "./support/backends";
@@ -38,5 +38,20 @@ describe.each(BACKENDS)("$name", ({ createUser }) => {
     expect(await fetchAlerts(organiser)).toMatchObject([
       { resolvedAt: expect.any(String), revision: alert.revision + 1 },
     ]);
+  });
+
+  test("an invitee who has not accepted sees only their own alert", async () => {
+    const invitee = await createUser();
+    const { id } = await createHuntDay(organiser, { inviteeIds: [invitee.id] });
+    await createAlert(organiser, id);
+    const ownAlert = await createAlert(invitee, id);
+
+    expect(await fetchAlerts(invitee)).toEqual([ownAlert]);
+  });
+
+  test("an acknowledgement from outside the hunt gets alert_not_found", async () => {
+    const response = await sendAcknowledgement(await createUser(), alert.id);
+
+    expect(response.data.code).toBe("alert_not_found");
   });
 });

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { blockUser, requestFriendship } from "@/test/support/api/friends";
 import {
   addGroupMember,
@@ -69,5 +71,79 @@ describe.each(BACKENDS)("$name", ({ createUser }) => {
       { groupId, userId: admin.id, user: { id: admin.id }, role: "admin" },
       { groupId, userId: user.id, status: "active", role: "member" },
     ]);
+  });
+
+  test("a replay does not restore a declined friend request", async () => {
+    const [requester, addressee] = [await createUser(), await createUser()];
+    const { id } = (await requestFriendship(requester, addressee)).data;
+    await addressee.api.delete(`/users/${requester.id}/friendship`);
+
+    await requester.api.post("/friendships", { id, addresseeId: addressee.id });
+
+    expect((await addressee.api.get("/friendships")).data).toEqual([]);
+  });
+
+  test("a requester cannot accept their own request", async () => {
+    const [requester, addressee] = [await createUser(), await createUser()];
+    await requestFriendship(requester, addressee);
+
+    const response = await requester.api.post(
+      `/users/${addressee.id}/friendship/accept`,
+    );
+
+    expect(response.data.code).toBe("friend_request_not_found");
+  });
+
+  test("a replay does not restore a deleted group", async () => {
+    const admin = await createUser();
+    const { id } = await createGroup(admin);
+    await admin.api.delete(`/groups/${id}`);
+
+    expect(await createGroup(admin, { id })).toMatchObject({
+      code: "group_not_found",
+    });
+  });
+
+  test("a replay does not restore a declined request to join", async () => {
+    const [admin, user] = [await createUser(), await createUser()];
+    const { id } = await createGroup(admin);
+    const request = { id: randomUUID() };
+    await user.api.post(`/groups/${id}/join`, request);
+    await admin.api.delete(`/groups/${id}/members/${user.id}`);
+
+    expect(await user.api.post(`/groups/${id}/join`, request)).toMatchObject({
+      status: 200,
+      data: { status: null },
+    });
+  });
+
+  test("a member who joins again stays active", async () => {
+    const [admin, user] = [await createUser(), await createUser()];
+    const { id } = await createGroup(admin);
+    await addGroupMember(admin, id, user);
+
+    expect((await requestMembership(user, id)).data.status).toBe("active");
+  });
+
+  test("approving a user without a request gets group_member_not_found", async () => {
+    const admin = await createUser();
+    const { id } = await createGroup(admin);
+
+    const response = await admin.api.post(
+      `/groups/${id}/members/${randomUUID()}/approve`,
+    );
+
+    expect(response.data.code).toBe("group_member_not_found");
+  });
+
+  test.each([
+    ["a missing group", ""],
+    ["a missing group's member", `/members/${randomUUID()}`],
+  ])("deleting %s succeeds", async (_name, subpath) => {
+    const { api } = await createUser();
+
+    expect((await api.delete(`/groups/${randomUUID()}${subpath}`)).status).toBe(
+      204,
+    );
   });
 });

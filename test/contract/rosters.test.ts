@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { HOUR_MS } from "@/lib/time";
 import { createAcceptedHuntDay } from "@/test/support/api/hunts";
 import * as rosterApi from "@/test/support/api/roster";
 
@@ -52,5 +53,37 @@ describe.each(BACKENDS)("$name", ({ createUser }) => {
     const response = await rosterApi.saveStandPlan(hunter, id, DRIVE, []);
 
     expect(response.status).toBe(403);
+  });
+
+  test.each([
+    [
+      "an earlier check-in does not replace the stored one",
+      0,
+      -HOUR_MS,
+      STAND.id,
+    ],
+    [
+      "a check-in from the future does not outrank the next one",
+      2 * HOUR_MS,
+      HOUR_MS,
+      null,
+    ],
+  ])("%s", async (_name, firstOffsetMs, secondOffsetMs, expectedStandId) => {
+    const organiser = await createUser();
+    const { id } = await createAcceptedHuntDay(organiser, []);
+    const sendCheckIn = (standId: string | null, offsetMs: number) =>
+      rosterApi.saveCheckIn(
+        organiser,
+        id,
+        { driveId: DRIVE.id, personId: organiser.id, standId },
+        new Date(Date.now() + offsetMs).toISOString(),
+      );
+    await sendCheckIn(STAND.id, firstOffsetMs);
+
+    await sendCheckIn(null, secondOffsetMs);
+
+    expect((await rosterApi.fetchRoster(organiser, id)).checkIns).toMatchObject(
+      [{ standId: expectedStandId }],
+    );
   });
 });

@@ -58,6 +58,14 @@ export class FakeServer {
     return this.tables.get(name);
   }
 
+  /** Returns false if `writeId` was already recorded, which identifies a replay. */
+  recordWrite(writeId: string) {
+    const writeIds = this.getTable("writeIds");
+    const isNew = !writeIds.has(writeId);
+    writeIds.set(writeId, true);
+    return isNew;
+  }
+
   addRoute(
     method: string,
     path: string,

@@ -31,9 +31,25 @@ export function registerAlertsRoutes(server: FakeServer) {
     return alert;
   }
 
+  function canRaiseAlert(huntDayId: string, userId: string) {
+    return (
+      isHuntParticipant(server, huntDayId, userId) ||
+      server.getTable(`invitations:${huntDayId}`).has(userId)
+    );
+  }
+
+  function canViewAlert({ huntDayId, sender }, userId: string) {
+    return sender.id === userId
+      ? canRaiseAlert(huntDayId, userId)
+      : isHuntParticipant(server, huntDayId, userId);
+  }
+
   function addChangeRoute(resourceName: string, getChanges) {
     server.addRoute("PUT", `/alerts/:alertId/${resourceName}`, (request) => {
       const alert = alerts.get(request.params.alertId);
+      if (!alert || !canViewAlert(alert, request.userId)) {
+        return createErrorResponse(404, "alert_not_found");
+      }
       return {
         status: 200,
         data: saveAlert({ ...alert, ...getChanges(request, alert) }),
@@ -43,12 +59,10 @@ export function registerAlertsRoutes(server: FakeServer) {
 
   server.addRoute("GET", "/alerts", ({ userId }) => ({
     status: 200,
-    data: [...alerts.values()].filter(({ huntDayId }) =>
-      isHuntParticipant(server, huntDayId, userId),
-    ),
+    data: [...alerts.values()].filter((alert) => canViewAlert(alert, userId)),
   }));
   server.addRoute("POST", "/alerts", ({ userId, body }) => {
-    if (!isHuntParticipant(server, body.huntDayId, userId)) {
+    if (!canRaiseAlert(body.huntDayId, userId)) {
       return createErrorResponse(404, "hunt_day_not_found");
     }
     if (alerts.has(body.id)) {

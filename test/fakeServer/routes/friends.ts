@@ -51,11 +51,17 @@ export function registerFriendsRoutes(server: FakeServer) {
   }));
   server.addRoute("POST", "/friendships", ({ userId, body }) => {
     const pairKey = getPairKey(userId, body.addresseeId);
-    if (friendships.has(pairKey)) {
-      return acceptIfIncoming(userId, friendships.get(pairKey));
-    }
+    const friendship = friendships.get(pairKey);
     if (!canViewUser(userId, body.addresseeId)) {
       return createErrorResponse(404, "user_not_found");
+    }
+    if (!server.recordWrite(body.id)) {
+      return friendship
+        ? { status: 200, data: serializeFriendship(friendship) }
+        : { status: 204 };
+    }
+    if (friendship) {
+      return acceptIfIncoming(userId, friendship);
     }
     friendships.set(pairKey, {
       ...body,
@@ -70,7 +76,8 @@ export function registerFriendsRoutes(server: FakeServer) {
     "/users/:id/friendship/accept",
     ({ userId, params }) => {
       const friendship = friendships.get(getPairKey(userId, params.id));
-      return friendship
+      return friendship?.addresseeId === userId ||
+        friendship?.status === "accepted"
         ? acceptIfIncoming(userId, friendship)
         : createErrorResponse(404, "friend_request_not_found");
     },

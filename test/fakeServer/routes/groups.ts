@@ -7,6 +7,8 @@ import {
 
 import { getUserSummary } from "./accounts";
 
+const GROUP_NOT_FOUND = createErrorResponse(404, "group_not_found");
+
 /** Checks no role: pytest covers those rules. */
 export function registerGroupsRoutes(server: FakeServer) {
   const groups = server.getTable("groups");
@@ -49,18 +51,20 @@ export function registerGroupsRoutes(server: FakeServer) {
   function addGroupRoute(method: string, subpath: string, handler) {
     server.addRoute(method, `/groups/:groupId${subpath}`, (request) => {
       const group = groups.get(request.params.groupId);
-      return group
-        ? handler(group, request)
-        : createErrorResponse(404, "group_not_found");
+      return group ? handler(group, request) : GROUP_NOT_FOUND;
     });
   }
 
-  function addMemberRoute(method: string, subpath: string, changeMembers) {
+  function addMemberRoute(method: string, subpath: string, getChanges) {
     addGroupRoute(
       method,
       `/members/:memberId${subpath}`,
       (group, { params, body }) => {
-        changeMembers(group.members, params.memberId, body);
+        const member = group.members.get(params.memberId);
+        if (!member) {
+          return createErrorResponse(404, "group_member_not_found");
+        }
+        Object.assign(member, getChanges(body));
         group.memberRevision += 1;
         return { status: 204 };
       },
@@ -80,6 +84,11 @@ export function registerGroupsRoutes(server: FakeServer) {
       .slice(0, MAX_GROUP_SEARCH_COUNT),
   }));
   server.addRoute("POST", "/groups", ({ userId, body }) => {
+    if (!server.recordWrite(body.id)) {
+      return groups.has(body.id)
+        ? { status: 200, data: serializeGroup(groups.get(body.id), userId) }
+        : GROUP_NOT_FOUND;
+    }
     const group = {
       description: null,
       requiresApproval: true,
@@ -103,11 +112,14 @@ export function registerGroupsRoutes(server: FakeServer) {
     status: 200,
     data: serializeGroup(Object.assign(group, body), userId),
   }));
-  addGroupRoute("DELETE", "", (group) => {
-    groups.delete(group.id);
+  server.addRoute("DELETE", "/groups/:groupId", ({ params }) => {
+    groups.delete(params.groupId);
     return { status: 204 };
   });
-  addGroupRoute("POST", "/join", (group, { userId }) => {
+  addGroupRoute("POST", "/join", (group, { userId, body }) => {
+    if (!server.recordWrite(body.id) || group.members.has(userId)) {
+      return { status: 200, data: serializeGroup(group, userId) };
+    }
     group.members.set(userId, {
       userId,
       role: "member",
@@ -116,11 +128,17 @@ export function registerGroupsRoutes(server: FakeServer) {
     group.memberRevision += 1;
     return { status: 201, data: serializeGroup(group, userId) };
   });
-  addMemberRoute("POST", "/approve", (members, memberId) =>
-    Object.assign(members.get(memberId), { status: "active" }),
+  addMemberRoute("POST", "/approve", () => ({ status: "active" }));
+  addMemberRoute("PATCH", "", (body) => body);
+  server.addRoute(
+    "DELETE",
+    "/groups/:groupId/members/:memberId",
+    ({ params }) => {
+      const group = groups.get(params.groupId);
+      if (group?.members.delete(params.memberId)) {
+        group.memberRevision += 1;
+      }
+      return { status: 204 };
+    },
   );
-  addMemberRoute("PATCH", "", (members, memberId, body) =>
-    Object.assign(members.get(memberId), body),
-  );
-  addMemberRoute("DELETE", "", (members, memberId) => members.delete(memberId));
 }

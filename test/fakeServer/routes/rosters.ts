@@ -37,17 +37,22 @@ export function registerRostersRoutes(server: FakeServer) {
           return createErrorResponse(403, "not_hunt_organiser");
         }
         const key = name === "acknowledgements" ? { userId } : rowIds;
-        getRosterTable(name, huntDayId).set(JSON.stringify(key), {
-          ...key,
-          ...body,
-        });
+        const rows = getRosterTable(name, huntDayId);
+        const row = { ...key, ...body };
+        if (name === "checkIns") {
+          if (rows.get(JSON.stringify(key))?.recordedAt >= row.recordedAt) {
+            return { status: 204 };
+          }
+          [row.recordedAt] = [row.recordedAt, server.getTimestamp()].sort();
+        }
+        rows.set(JSON.stringify(key), row);
         huntDay.revision += 1;
         const room = `hunt:${huntDayId}`;
         const change = { huntDayId, revision: huntDay.revision };
         if (name === "checkIns") {
           server.emitToRoom(room, "check-in", {
             ...change,
-            checkIn: { ...key, ...body },
+            checkIn: row,
           });
         } else {
           server.emitToRoom(room, "hunt:changed", change);

@@ -1,6 +1,7 @@
 import { SECOND_MS } from "@/lib/time";
 import {
   createErrorResponse,
+  type FakeRequest,
   type FakeServer,
 } from "@/test/fakeServer/fakeServer";
 import { createFakeTransport } from "@/test/fakeServer/fakeTransport";
@@ -10,7 +11,12 @@ import { type AppProcess, runIfAlive } from "./appProcess";
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 
 export interface Exchange {
-  outcome: "delivered" | "requestLost" | "responseLost" | "serverError";
+  outcome:
+    | "delivered"
+    | "requestLost"
+    | "requestLate"
+    | "responseLost"
+    | "serverError";
   requestDelayMs: number;
   responseDelayMs: number;
 }
@@ -26,17 +32,21 @@ function waitForDelay(delayMs: number) {
   return new Promise((resolve) => setTimeout(resolve, delayMs));
 }
 
-/** The network of `appProcess`. `getNextExchange` decides what happens to each request. */
+/** The network of `appProcess`. `getNextExchange` decides what happens to each request. A late one is added to `lateRequests`. */
 export function createFaultyTransport(
   server: FakeServer,
   appProcess: AppProcess,
   getNextExchange: () => Exchange,
+  lateRequests: FakeRequest[],
 ) {
   const transport = createFakeTransport(server);
 
-  transport.interceptor = async (_request, forwardRequest) => {
+  transport.interceptor = async (request, forwardRequest) => {
     const { outcome, requestDelayMs, responseDelayMs } = getNextExchange();
-    if (outcome === "requestLost") {
+    if (outcome === "requestLate") {
+      lateRequests.push(request);
+    }
+    if (outcome === "requestLost" || outcome === "requestLate") {
       await waitForDelay(REQUEST_TIMEOUT_MS);
       return null;
     }

@@ -1,3 +1,4 @@
+import { getInvitationKey } from "@/services/database/queries/invitations";
 import {
   getOutboxKeys,
   getPrerequisiteItems,
@@ -7,20 +8,26 @@ import type { Session } from "@/services/session";
 import type { FakeServer } from "@/test/fakeServer/fakeServer";
 
 import {
-  getPhoneFacts,
-  getServerFacts,
+  getHuntStateFact,
+  getSubject,
   getSubjectFacts,
   INITIAL_VALUE,
+  SHARED_HUNT_ID,
   type Write,
 } from "./facts";
 import type { SimulatedPhone } from "./simulatedPhone";
+import { getPhoneFacts, getServerFacts } from "./views";
 
 /** Whether `facts` has the write's fact exactly once, or lacks it because it or its parent is deleted. */
-function isApplied({ subject, fact, parentSubject }: Write, facts: string[]) {
+function isApplied(
+  { subject, fact, crossedFact, parentSubject }: Write,
+  facts: string[],
+) {
   const isParentDeleted =
     parentSubject && getSubjectFacts(facts, parentSubject).length === 0;
   return (
-    isParentDeleted || getSubjectFacts(facts, subject).join() === (fact ?? "")
+    isParentDeleted ||
+    [fact ?? "", crossedFact].includes(getSubjectFacts(facts, subject).join())
   );
 }
 
@@ -92,6 +99,26 @@ export function expectNoLostWrite(phones: SimulatedPhone[]) {
       serverFacts: getSubjectFacts(facts, write.subject),
     }));
   expect({ lostWrites }).toEqual({ lostWrites: [] });
+}
+
+/** A phone drops its buffered fixes when the hunt ends, or when its user stops taking part. */
+function canDropFixes(userId: string, phones: SimulatedPhone[]) {
+  return [
+    getSubject(getHuntStateFact({ id: SHARED_HUNT_ID, state: "ended" })),
+    getInvitationKey({ huntDayId: SHARED_HUNT_ID, userId }),
+  ].some((subject) => phones.some(({ writes }) => writes.has(subject)));
+}
+
+export function expectNoLostFix(server: FakeServer, phones: SimulatedPhone[]) {
+  const lostFixKeys = phones
+    .filter(({ user }) => !canDropFixes(user.id, phones))
+    .flatMap(({ user, fixTimestamps }) =>
+      [...fixTimestamps].map(
+        (recordedAt) => `${SHARED_HUNT_ID}:${user.id}:${recordedAt}`,
+      ),
+    )
+    .filter((fixKey) => !server.getTable("positionFixes").has(fixKey));
+  expect({ lostFixKeys }).toEqual({ lostFixKeys: [] });
 }
 
 export function expectPhotosUploaded(server: FakeServer) {

@@ -1,18 +1,21 @@
 import initSqlJs from "sql.js/dist/sql-wasm.js";
 
 import { MINUTE_MS, SECOND_MS } from "@/lib/time";
+import { getNewestBufferedFixes } from "@/services/database/queries/positions";
 import { discardOutboxItem } from "@/services/sync/discardOutboxItem";
 import { createFakeServer } from "@/test/fakeServer/createFakeServer";
 import type { FakeServer } from "@/test/fakeServer/fakeServer";
 import { getUserSummary } from "@/test/fakeServer/routes/accounts";
+import { addGroupMember, createGroup } from "@/test/support/api/groups";
 import { createLiveHunt } from "@/test/support/api/hunts";
+import { saveStandPlan } from "@/test/support/api/roster";
 import { createFeature, shareTerritory } from "@/test/support/api/territories";
 import type { ApiUser } from "@/test/support/apiUsers";
 import { advanceTime, createServerUser } from "@/test/support/phone";
 
 import { getFailedItems, runScreenPulls } from "./actions/sync";
 import { installProcessTimers } from "./appProcess";
-import { getSubject, INITIAL_VALUE } from "./facts";
+import { getSubject, INITIAL_VALUE, SHARED_HUNT_ID } from "./facts";
 import { RELIABLE_EXCHANGE } from "./faultyTransport";
 import * as invariants from "./invariants";
 import { ACTIONS, type Scenario, type Step, USER_NAMES } from "./scenario";
@@ -24,7 +27,7 @@ const RECOVERY_TIMEOUT_MS = 11 * MINUTE_MS;
 // Longer than any request.
 const POLL_INTERVAL_MS = 20 * SECOND_MS;
 
-/** Creates a post, a territory and a live hunt to which every user can write. */
+/** Creates a post, a territory, a group and a live hunt to which every user can write. */
 async function createSharedRows([owner, ...otherUsers]: ApiUser[]) {
   await owner.api.post("/posts", {
     id: "post",
@@ -39,7 +42,21 @@ async function createSharedRows([owner, ...otherUsers]: ApiUser[]) {
   for (const { id: userId } of otherUsers) {
     await shareTerritory(owner, "territory", { userId }, "editor");
   }
-  await createLiveHunt(owner, otherUsers, { id: "hunt", title: "hunt=0" });
+  await createLiveHunt(owner, otherUsers, {
+    id: SHARED_HUNT_ID,
+    title: "hunt=0",
+  });
+  await saveStandPlan(
+    owner,
+    SHARED_HUNT_ID,
+    { id: "drive", name: "La Combe" },
+    [owner, ...otherUsers].map(({ id }, index) => ({
+      personId: id,
+      stand: { id: `stand${index}`, name: "", standNumber: index + 1 },
+    })),
+  );
+  await createGroup(owner, { id: "group", name: "group=0" });
+  await addGroupMember(owner, "group", otherUsers[0]);
 }
 
 async function refreshScreens(phone: SimulatedPhone) {
@@ -107,7 +124,11 @@ async function runStep(
 async function waitForOutboxes(phones: SimulatedPhone[]) {
   const deadlineMs = jest.now() + RECOVERY_TIMEOUT_MS;
   const hasSendableItems = ({ session }: SimulatedPhone) =>
-    session && invariants.getSendableItems(session).length > 0;
+    session &&
+    [
+      ...invariants.getSendableItems(session),
+      ...getNewestBufferedFixes(session.database, SHARED_HUNT_ID, 1),
+    ].length > 0;
   do {
     await advanceTime(POLL_INTERVAL_MS);
   } while (phones.some(hasSendableItems) && jest.now() < deadlineMs);
@@ -128,6 +149,8 @@ async function restoreNetwork(phones: SimulatedPhone[]) {
     await advanceTime(SECOND_MS);
     await signInIfExpired(phone);
   }
+  await advanceTime(SECOND_MS);
+  phones.forEach((phone) => phone.deliverLateRequests());
   await advanceTime(SECOND_MS);
 }
 
@@ -157,6 +180,7 @@ export async function runScenario({ exchanges, steps }: Scenario) {
     phones.forEach(invariants.expectOutboxSettled);
     phones.forEach(invariants.expectUnsentWritesVisible);
     invariants.expectNoLostWrite(phones);
+    invariants.expectNoLostFix(server, phones);
     invariants.expectPhotosUploaded(server);
 
     for (const phone of phones) {

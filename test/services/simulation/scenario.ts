@@ -4,7 +4,9 @@ import { MINUTE_MS, SECOND_MS } from "@/lib/time";
 
 import type { Action } from "./actions/action";
 import * as faultActions from "./actions/faults";
+import * as friendAndGroupActions from "./actions/friendsAndGroups";
 import * as huntActions from "./actions/hunts";
+import * as liveActions from "./actions/live";
 import * as postActions from "./actions/posts";
 import { SYNC_ACTIONS } from "./actions/sync";
 import * as territoryActions from "./actions/territories";
@@ -12,7 +14,15 @@ import type { Exchange } from "./faultyTransport";
 
 export const USER_NAMES = ["Anne", "Bruno", "Claire"];
 const MAX_STEP_COUNT = 40;
-const WRITE_ACTIONS = { ...postActions, ...territoryActions, ...huntActions };
+const FEATURE_ACTIONS = [
+  postActions,
+  territoryActions,
+  friendAndGroupActions,
+  huntActions,
+  liveActions,
+  { ...huntActions, ...liveActions },
+];
+const WRITE_ACTIONS = Object.assign({}, ...FEATURE_ACTIONS);
 
 export const ACTIONS: Record<string, Action> = {
   ...WRITE_ACTIONS,
@@ -43,6 +53,7 @@ const exchangeArbitrary: fc.Arbitrary<Exchange> = fc.record(
         weight: 1,
         arbitrary: fc.constantFrom(
           "requestLost",
+          "requestLate",
           "responseLost",
           "serverError",
         ),
@@ -83,9 +94,7 @@ export const scenarioArbitrary: fc.Arbitrary<Scenario> = fc.record(
     exchanges: fc.array(exchangeArbitrary, { minLength: 1, maxLength: 11 }),
     // A scenario that keeps to one feature makes conflicts likely.
     steps: fc.oneof(
-      ...[WRITE_ACTIONS, postActions, territoryActions, huntActions].map(
-        createStepsArbitrary,
-      ),
+      ...[WRITE_ACTIONS, ...FEATURE_ACTIONS].map(createStepsArbitrary),
     ),
   },
   { noNullPrototype: true },

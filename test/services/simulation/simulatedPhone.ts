@@ -3,7 +3,7 @@ import type { Database } from "sql.js";
 import { createSqlJsConnection } from "@/dev/sqlJsConnection";
 import { createServices, type Services } from "@/services/services";
 import { createFakeAdapters } from "@/test/fakeAdapters";
-import type { FakeServer } from "@/test/fakeServer/fakeServer";
+import type { FakeRequest, FakeServer } from "@/test/fakeServer/fakeServer";
 import type { ApiUser } from "@/test/support/apiUsers";
 import { advanceTime, TEST_CONFIGURATION } from "@/test/support/phone";
 
@@ -20,9 +20,12 @@ export class SimulatedPhone {
   exchanges = [RELIABLE_EXCHANGE];
   /** The user's last write to each subject. */
   readonly writes = new Map<string, Write>();
+  /** The recordedAt of each fix that the server must store. */
+  readonly fixTimestamps = new Set<string>();
   readonly adapters = createFakeAdapters();
   private appProcess: AppProcess = { isAlive: false, device: this };
   private services: Services;
+  private readonly lateRequests: FakeRequest[] = [];
   private requestCount = 0;
   private idCount = 0;
 
@@ -57,6 +60,7 @@ export class SimulatedPhone {
           this.server,
           this.appProcess,
           () => this.exchanges[this.requestCount++ % this.exchanges.length],
+          this.lateRequests,
         ),
       });
       return this.services.authentication.restoreSession();
@@ -73,6 +77,13 @@ export class SimulatedPhone {
       advanceTime(SIGN_IN_DURATION_MS),
     ]);
     this.exchanges = exchanges;
+  }
+
+  /** Passes to the server, newest first, the requests that were still on the network when the app abandoned them. */
+  deliverLateRequests() {
+    for (const request of this.lateRequests.splice(0).reverse()) {
+      this.server.handleRequest(request);
+    }
   }
 
   releaseResources() {

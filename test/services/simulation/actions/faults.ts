@@ -24,6 +24,9 @@ function deleteUserTokens(tokens: Map<string, string>, userId: string) {
 
 export const restartApp: Action = ({ phone }) => phone.restartApp();
 
+export const deliverLateRequests: Action = ({ phone }) =>
+  phone.deliverLateRequests();
+
 export const toggleConnection: Action = ({ phone, session }) =>
   phone.adapters.deviceMonitor.setConnected(
     !session.connectivity.getState().isConnected,

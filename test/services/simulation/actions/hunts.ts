@@ -1,4 +1,3 @@
-import { isParticipant } from "@/lib/huntTiming";
 import { HOUR_MS } from "@/lib/time";
 import { EMPTY_DETAILED_REPORT } from "@/lib/validation/reports";
 import {
@@ -28,6 +27,7 @@ import {
   getHuntStateFact,
   getInvitationFact,
 } from "@/test/services/simulation/facts";
+import { getJoinedHunts } from "@/test/services/simulation/views";
 
 import {
   type Action,
@@ -58,10 +58,6 @@ function getOrganisedHunts({ database, userId }: Session) {
 
 function getInvitedHunts({ database, userId }: Session) {
   return getOwnHuntDays(database).filter((row) => row.organiserId !== userId);
-}
-
-function getJoinedHunts({ database }: Session) {
-  return getOwnHuntDays(database).filter(isParticipant);
 }
 
 function getEditableReports(session: Session) {

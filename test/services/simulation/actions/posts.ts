@@ -12,7 +12,8 @@ import * as posts from "@/services/operations/posts";
 import { importPhoto } from "@/services/photos/photoFiles";
 import type { Session } from "@/services/session";
 import { PICKED_PHOTO } from "@/test/fakeAdapters/photoPicker";
-import { getLikeFact, getWallPosts } from "@/test/services/simulation/facts";
+import { getLikeFact } from "@/test/services/simulation/facts";
+import { getWallPosts } from "@/test/services/simulation/views";
 
 import {
   type Action,

@@ -1,5 +1,3 @@
-import { isParticipant } from "@/lib/huntTiming";
-import { getOwnHuntDays } from "@/services/database/queries/huntDays";
 import {
   getEntityItems,
   getUnsentItems,
@@ -9,8 +7,13 @@ import { discardOutboxItem } from "@/services/sync/discardOutboxItem";
 import { createHistoryPull } from "@/services/sync/features/live/historyPull";
 import { createFeedPull } from "@/services/sync/features/posts/feedPulls";
 import { createPostPull } from "@/services/sync/features/posts/postPull";
+import { createRosterPull } from "@/services/sync/features/rosters/rosterPull";
 import { retryOutboxItem } from "@/services/sync/outbox";
-import { getWallPosts, WALL } from "@/test/services/simulation/facts";
+import {
+  getJoinedHunts,
+  getWallPosts,
+  WALL,
+} from "@/test/services/simulation/views";
 
 import { createRowAction } from "./action";
 
@@ -18,16 +21,17 @@ export function getFailedItems({ database }: Session) {
   return getUnsentItems(database).filter(({ status }) => status === "failed");
 }
 
-/** Runs the pulls of the wall, of each post and of each chat. */
-export async function runScreenPulls({ database, pulls }: Session) {
+/** Runs the pulls of the wall, and of each post, chat and roster. */
+export async function runScreenPulls(session: Session) {
+  const { database, pulls } = session;
   await pulls.runPull(createFeedPull(WALL));
   await Promise.all([
     ...getWallPosts(database).map(({ id }) =>
       pulls.runPull(createPostPull(id)),
     ),
-    ...getOwnHuntDays(database)
-      .filter(isParticipant)
-      .map(({ id }) => pulls.runPull(createHistoryPull(id))),
+    ...getJoinedHunts(session).flatMap(({ id }) =>
+      [createHistoryPull(id), createRosterPull(id)].map(pulls.runPull),
+    ),
   ]);
 }
 
