@@ -14,7 +14,7 @@ import {
 } from "@/test/support/api/live";
 import { saveCheckIn } from "@/test/support/api/roster";
 
-import { BACKENDS } from "./support/backends";
+import { BACKENDS, FLASK_BACKEND } from "./support/backends";
 
 function waitForEvent(socket, eventName: string) {
   return new Promise((resolve) => socket.on(eventName, resolve));
@@ -174,9 +174,7 @@ describe.each(BACKENDS)("$name", ({ createUser, createSocket }) => {
 });
 
 test("Flask declines the compression that a socket offers", async () => {
-  const { createUser, createSocket } = BACKENDS.find(
-    ({ name }) => name === "Flask",
-  );
+  const { createUser, createSocket } = FLASK_BACKEND;
   const socket = createSocket((await createUser()).accessToken);
 
   await waitForEvent(socket.connect(), "connect");

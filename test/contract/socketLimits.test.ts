@@ -1,13 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 
-import { BACKENDS } from "./support/backends";
+import { FLASK_BACKEND } from "./support/backends";
 
 const MAX_MESSAGE_BYTE_COUNT = 256 * 1024;
 // More than the packet's header, event name and other fields.
 const ENVELOPE_BYTE_COUNT = 100;
 
-const flask = BACKENDS.find(({ name }) => name === "Flask");
+const { createUser, createSocket } = FLASK_BACKEND;
 let socket;
 
 function emitPaddedEvent(paddingByteCount: number) {
@@ -18,7 +18,7 @@ function emitPaddedEvent(paddingByteCount: number) {
 }
 
 beforeEach(async () => {
-  socket = flask.createSocket((await flask.createUser()).accessToken);
+  socket = createSocket((await createUser()).accessToken);
   await once(socket.connect(), "connect");
 });
 
