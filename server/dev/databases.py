@@ -1,6 +1,9 @@
 """Creation and removal of PostgreSQL databases for development and tests."""
 
 import os
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import uuid4
 
 import psycopg
 from psycopg import sql
@@ -10,10 +13,8 @@ DEFAULT_DATABASE_URL = "postgresql:///layon"
 CONNECT_TIMEOUT_S = 5
 
 
-def get_database_url(name_suffix: str = "") -> str:
-    """Return DATABASE_URL, with name_suffix appended to its database name."""
-    url = make_url(os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL))
-    return url.set(database=f"{url.database}{name_suffix}").render_as_string(hide_password=False)
+def get_database_url() -> str:
+    return os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)
 
 
 def connect_to_maintenance_database(database_url: str) -> psycopg.Connection:
@@ -35,3 +36,15 @@ def drop_database(database_url: str) -> None:
     database_name = str(make_url(database_url).database)
     with connect_to_maintenance_database(database_url) as connection:
         connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(sql.Identifier(database_name)))
+
+
+@contextmanager
+def create_temporary_database() -> Iterator[str]:
+    """Yield the URL of a new database on the server of DATABASE_URL, and drop it on exit."""
+    url = make_url(get_database_url())
+    database_url = url.set(database=f"{url.database}_test_{uuid4().hex[:8]}").render_as_string(hide_password=False)
+    create_database_if_missing(database_url)
+    try:
+        yield database_url
+    finally:
+        drop_database(database_url)

@@ -9,7 +9,6 @@ from contextlib import contextmanager, nullcontext
 from dataclasses import replace
 from pathlib import Path
 from tempfile import TemporaryDirectory
-from uuid import uuid4
 
 import gevent
 import psycopg
@@ -18,7 +17,7 @@ from flask_cors import CORS
 from flask_migrate import upgrade
 from gevent.pywsgi import WSGIServer
 
-from dev.databases import create_database_if_missing, drop_database, get_database_url
+from dev.databases import create_database_if_missing, create_temporary_database
 from dev.demo.lifecycle import run_demo
 from dev.gateways import AdjustableClock, FakeIdentityProvider, RecordingPushGateway
 from dev.periodic_tasks import start_periodic_tasks
@@ -42,8 +41,7 @@ def parse_arguments() -> argparse.Namespace:
 
 @contextmanager
 def create_temporary_settings() -> Iterator[Settings]:
-    database_url = get_database_url(f"_test_{uuid4().hex[:8]}")
-    with TemporaryDirectory() as media_directory:
+    with create_temporary_database() as database_url, TemporaryDirectory() as media_directory:
         try:
             yield replace(
                 create_dev_settings(),
@@ -54,7 +52,6 @@ def create_temporary_settings() -> Iterator[Settings]:
         finally:
             # The worker loops run until the process exits, and would log the loss of their connections.
             logging.disable()
-            drop_database(database_url)
 
 
 def create_dev_app(settings: Settings, preview_port: int) -> Flask:

@@ -2,16 +2,10 @@
 
 import sys
 from contextlib import suppress
-from uuid import uuid4
 
-from dev.databases import create_database_if_missing, drop_database, get_database_url
+from dev.databases import create_temporary_database
 
 if __name__ == "__main__":
-    database_url = get_database_url(f"_test_{uuid4().hex[:8]}")
-    create_database_if_missing(database_url)
-    try:
+    with create_temporary_database() as database_url, suppress(KeyboardInterrupt):
         print(database_url, flush=True)
-        with suppress(KeyboardInterrupt):
-            sys.stdin.read()
-    finally:
-        drop_database(database_url)
+        sys.stdin.read()

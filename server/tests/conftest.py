@@ -1,12 +1,11 @@
 from dataclasses import replace
 from datetime import timedelta
-from uuid import uuid4
 
 import pytest
 from flask_migrate import upgrade
 from sqlalchemy import text
 
-from dev.databases import create_database_if_missing, drop_database, get_database_url
+from dev.databases import create_temporary_database
 from dev.gateways import AdjustableClock, FakeIdentityProvider, RecordingPushGateway
 from dev.settings import create_dev_settings
 from layon.app import create_app
@@ -25,19 +24,15 @@ def gateways():
 
 @pytest.fixture(scope="session")
 def app(gateways, tmp_path_factory):
-    database_url = get_database_url(f"_test_{uuid4().hex[:8]}")
-    settings = replace(
-        create_dev_settings(), database_url=database_url, media_directory=tmp_path_factory.mktemp("media")
-    )
-    app = create_app(settings, gateways)
-    create_database_if_missing(database_url)
-    try:
+    with create_temporary_database() as database_url:
+        settings = replace(
+            create_dev_settings(), database_url=database_url, media_directory=tmp_path_factory.mktemp("media")
+        )
+        app = create_app(settings, gateways)
         with app.app_context():
             upgrade()
             session.configure(bind=db.engine)
         yield app
-    finally:
-        drop_database(database_url)
 
 
 @pytest.fixture(autouse=True)

@@ -1,11 +1,9 @@
-from uuid import uuid4
-
 import pytest
 from flask import Flask
 from flask_migrate import Migrate, downgrade, upgrade
 from sqlalchemy import inspect, select, text
 
-from dev.databases import create_database_if_missing, drop_database, get_database_url
+from dev.databases import create_temporary_database
 from layon.accounts.models import AuthSession
 from layon.app import MIGRATIONS_DIRECTORY
 from layon.core.database import Base, db
@@ -35,16 +33,14 @@ FIRST_RELEASE_ROWS = """
 @pytest.fixture
 def empty_database():
     """Enter the context of an app on a new database. A second create_app would rebind the sockets and Celery."""
-    database_url = get_database_url(f"_test_{uuid4().hex[:8]}")
-    app = Flask(__name__)
-    app.config["SQLALCHEMY_DATABASE_URI"] = database_url
-    db.init_app(app)
-    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
-    create_database_if_missing(database_url)
-    with app.app_context():
-        yield
-        db.engine.dispose()
-    drop_database(database_url)
+    with create_temporary_database() as database_url:
+        app = Flask(__name__)
+        app.config["SQLALCHEMY_DATABASE_URI"] = database_url
+        db.init_app(app)
+        Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+        with app.app_context():
+            yield
+            db.engine.dispose()
 
 
 def get_schema_definitions():
