@@ -53,12 +53,17 @@ function getProps(componentType) {
   return screen.UNSAFE_getByType(componentType).props;
 }
 
-test("sets the access token and turns telemetry off", async () => {
+test("sets the access token", async () => {
   await renderMap();
 
   expect(NativeModules.RNMBXModule.setAccessToken).toHaveBeenCalledWith(
     "pk.test",
   );
+});
+
+test("disables telemetry", async () => {
+  await renderMap();
+
   expect(NativeModules.RNMBXModule.setTelemetryEnabled).toHaveBeenCalledWith(
     false,
   );

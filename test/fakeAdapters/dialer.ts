@@ -1,13 +1,9 @@
 export function createFakeDialer() {
-  const dialer = {
-    calledNumbers: [] as string[],
-    textMessages: [] as { phoneNumber: string; body: string }[],
-    async startCall(phoneNumber: string) {
-      dialer.calledNumbers.push(phoneNumber);
-    },
-    async composeTextMessage(phoneNumber: string, body: string) {
-      dialer.textMessages.push({ phoneNumber, body });
-    },
+  const calledNumbers: string[] = [];
+  return {
+    calledNumbers,
+    startCall: async (phoneNumber: string) =>
+      void calledNumbers.push(phoneNumber),
+    composeTextMessage: async () => undefined,
   };
-  return dialer;
 }

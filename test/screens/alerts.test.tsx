@@ -15,8 +15,6 @@ import {
   renderApp,
 } from "@/test/support/renderApp";
 
-jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
-
 test.each([
   { holdDurationMs: 1000, expectedAlertCount: 0 },
   { holdDurationMs: 1500, expectedAlertCount: 1 },
@@ -49,16 +47,31 @@ test("without location access, a short press and its confirmation raise an alert
   expect(await fetchAlerts(organiser)).toMatchObject([{ position: null }]);
 });
 
-test("offline, the SOS screen shows the coordinates and calls 112", async () => {
-  const { phone, huntDayId } = await createInviteePhone();
-  phone.adapters.positionProvider.setPosition({ lat: 48.11204, lon: -1.64871 });
-  await phone.setConnected(false);
-  await renderApp(phone, `/emergency/${huntDayId}`);
+describe("offline, the SOS screen", () => {
+  async function openSosScreen() {
+    const { phone, huntDayId } = await createInviteePhone();
+    phone.adapters.positionProvider.setPosition({
+      lat: 48.11204,
+      lon: -1.64871,
+    });
+    await phone.setConnected(false);
+    await renderApp(phone, `/emergency/${huntDayId}`);
+    return phone;
+  }
 
-  await pressButton("Appeler le 112");
+  test("shows the coordinates", async () => {
+    await openSosScreen();
 
-  expect(screen.getByText("1,64871° O")).toBeVisible();
-  expect(phone.adapters.dialer.calledNumbers).toEqual(["112"]);
+    expect(screen.getByText("1,64871° O")).toBeVisible();
+  });
+
+  test("calls 112", async () => {
+    const phone = await openSosScreen();
+
+    await pressButton("Appeler le 112");
+
+    expect(phone.adapters.dialer.calledNumbers).toEqual(["112"]);
+  });
 });
 
 test("a received alert covers an open sheet, with its distance and direction", async () => {
@@ -100,15 +113,26 @@ test("each of two alerts needs its own acknowledgement, oldest first", async () 
   ).toBeVisible();
 });
 
-test("calling 112 from a received alert stops the vibration and keeps the coordinates", async () => {
-  const { phone, organiser, huntDayId } = await createInviteePhone();
-  await createAlert(organiser, huntDayId);
-  await renderApp(phone);
+describe("calling 112 from a received alert", () => {
+  async function callFromAlert() {
+    const { phone, organiser, huntDayId } = await createInviteePhone();
+    await createAlert(organiser, huntDayId);
+    await renderApp(phone);
+    await pressButton("Appeler le 112");
+    return phone;
+  }
 
-  await pressButton("Appeler le 112");
+  test("stops the vibration", async () => {
+    const phone = await callFromAlert();
 
-  expect(phone.adapters.vibrator.isVibrating).toBe(false);
-  expect(screen.getByText(/46,71190°/)).toBeVisible();
+    expect(phone.adapters.vibrator.isVibrating).toBe(false);
+  });
+
+  test("keeps the coordinates visible", async () => {
+    await callFromAlert();
+
+    expect(screen.getByText(/46,71190°/)).toBeVisible();
+  });
 });
 
 test("joining a hunt asks for the notification permission", async () => {

@@ -23,8 +23,6 @@ import {
   renderApp,
 } from "@/test/support/renderApp";
 
-jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
-
 const GROUP_COORDINATE = { lat: 46.7, lon: 5.6 };
 
 async function openLiveScreen(

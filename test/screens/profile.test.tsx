@@ -151,15 +151,26 @@ test.each([
   expect(screen).toHavePathnameWithParams(expectedUrl);
 });
 
-test("choosing English changes the screens and the account's locale", async () => {
-  const phone = await createSignedInPhone();
-  await renderApp(phone, "/profile");
+describe("choosing English", () => {
+  async function selectEnglish() {
+    const phone = await createSignedInPhone();
+    await renderApp(phone, "/profile");
+    await pressButton(/^Langue/);
+    await pressElement(screen.getByRole("radio", { name: "English" }));
+    return phone;
+  }
 
-  await pressButton(/^Langue/);
-  await pressElement(screen.getByRole("radio", { name: "English" }));
+  test("translates the screens", async () => {
+    await selectEnglish();
 
-  expect(screen.getByText("My observations")).toBeVisible();
-  expect((await phone.user.api.get("/me")).data.locale).toBe("en");
+    expect(screen.getByText("My observations")).toBeVisible();
+  });
+
+  test("sets the account's locale", async () => {
+    const phone = await selectEnglish();
+
+    expect((await phone.user.api.get("/me")).data.locale).toBe("en");
+  });
 });
 
 test("a refused deletion shows its reason", async () => {

@@ -7,8 +7,6 @@ import * as rosterApi from "@/test/support/api/roster";
 import { createSharingPhone } from "@/test/support/liveHunt";
 import { pressButton, renderApp } from "@/test/support/renderApp";
 
-jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
-
 const DRIVE = { id: randomUUID(), name: "La Combe" };
 const STAND = { id: randomUUID(), name: "Carrefour", standNumber: 3 };
 
@@ -65,7 +63,7 @@ test("live mode shows a participant when the drive was sounded", async () => {
   expect(screen.getByText(/La Combe · sonnée à 9\sh\s17/)).toBeVisible();
 });
 
-test("a check-in made offline says that it has not left", async () => {
+test("a check-in made offline is shown as unsent", async () => {
   const { phone, huntDayId } = await createAssignedPhone();
   await renderApp(phone, `/hunt-days/${huntDayId}`);
   await act(() => phone.setConnected(false));

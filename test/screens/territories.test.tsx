@@ -62,17 +62,23 @@ test("creating a first territory shows the drawing tools", async () => {
   expect(screen.getByRole("button", { name: "Limite" })).toBeVisible();
 });
 
-test("territoryId selects a territory, and a viewer gets no drawing tool", async () => {
-  const phone = await createSignedInPhone();
-  const owner = await createServerUser(phone.server);
-  await createTerritory(phone.user);
-  const { id } = await createTerritory(owner, "Crêt de la Dôle");
-  await shareTerritory(owner, id, { userId: phone.user.id });
+describe("the map opened with the territoryId of a viewer's share", () => {
+  beforeEach(async () => {
+    const phone = await createSignedInPhone();
+    const owner = await createServerUser(phone.server);
+    await createTerritory(phone.user);
+    const { id } = await createTerritory(owner, "Crêt de la Dôle");
+    await shareTerritory(owner, id, { userId: phone.user.id });
+    await renderApp(phone, `/map?territoryId=${id}`);
+  });
 
-  await renderApp(phone, `/map?territoryId=${id}`);
+  test("selects that territory", () => {
+    expect(screen.getByText("Crêt de la Dôle")).toBeVisible();
+  });
 
-  expect(screen.getByText("Crêt de la Dôle")).toBeVisible();
-  expect(screen.queryByRole("button", { name: "Limite" })).toBeNull();
+  test("has no drawing tool", () => {
+    expect(screen.queryByRole("button", { name: "Limite" })).toBeNull();
+  });
 });
 
 test("a crossing is marked and nothing is saved", async () => {

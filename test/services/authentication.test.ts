@@ -1,5 +1,5 @@
 import { getUnsentItems } from "@/services/database/queries/outboxItems";
-import { updateProfile } from "@/services/operations/profile";
+import { createPhoneWithUnsentEdit } from "@/test/support/outbox";
 import {
   advanceTime,
   createPhone,
@@ -14,13 +14,6 @@ function getStatus(phone) {
 
 function getServerDisplayName(phone) {
   return phone.server.getTable("users").get(phone.user.id).displayName;
-}
-
-async function createPhoneWithUnsentEdit() {
-  const phone = await createSignedInPhone();
-  await phone.setConnected(false);
-  updateProfile(phone.session, { displayName: "Unsent name" });
-  return phone;
 }
 
 test("signIn rejects with server_not_configured in a build without API_URL", async () => {
@@ -42,7 +35,7 @@ test("an offline start keeps the user signed in", async () => {
 });
 
 test("an unsent item is sent after a restart", async () => {
-  const phone = await createPhoneWithUnsentEdit();
+  const phone = await createPhoneWithUnsentEdit("Unsent name");
 
   await phone.restartApp();
   await phone.setConnected(true);
@@ -84,7 +77,7 @@ test("a refused refresh ends the sign-in", async () => {
 });
 
 test("an unsent item survives an expired sign-in", async () => {
-  const phone = await createPhoneWithUnsentEdit();
+  const phone = await createPhoneWithUnsentEdit("Unsent name");
   phone.server.accessTokens.clear();
   phone.server.refreshTokens.clear();
   await phone.setConnected(true);
@@ -95,7 +88,7 @@ test("an unsent item survives an expired sign-in", async () => {
 });
 
 test("another user on the same phone does not get the unsent items", async () => {
-  const phone = await createPhoneWithUnsentEdit();
+  const phone = await createPhoneWithUnsentEdit("Unsent name");
   await phone.services.authentication.signOut();
 
   await phone.signIn(await createServerUser(phone.server));

@@ -12,13 +12,9 @@ import migrations from "@/services/database/migrations/migrations";
 import { getUnsentItems } from "@/services/database/queries/outboxItems";
 import { getProfile } from "@/services/database/queries/users";
 import type { SqliteConnection } from "@/services/device/interfaces/sqliteDriver";
-import { updateProfile } from "@/services/operations/profile";
 import { createFakeSqliteDriver } from "@/test/fakeAdapters/sqliteDriver";
-import {
-  createPhone,
-  createServerUser,
-  createSignedInPhone,
-} from "@/test/support/phone";
+import { createPhoneWithUnsentEdit } from "@/test/support/outbox";
+import { createPhone, createServerUser } from "@/test/support/phone";
 
 // Sorted by name, because a migration appends a column wherever the schema declares it.
 const SCHEMA_QUERIES = [
@@ -74,13 +70,6 @@ function addMigration(statements: string[]) {
   jest.replaceProperty(migrations, "migrations", sqlByName);
 }
 
-async function createPhoneWithUnsentEdit() {
-  const phone = await createSignedInPhone();
-  await phone.setConnected(false);
-  updateProfile(phone.session, { displayName: "Claire Martin" });
-  return phone;
-}
-
 test("the migrations create the tables and indexes of the drizzle schema", async () => {
   const expectedConnection = await openEmptyConnection();
   for (const statement of await generateSchemaStatements()) {
@@ -102,7 +91,7 @@ test("the journal's timestamps increase, since drizzle skips a migration older t
 });
 
 test("a later migration keeps the stored rows", async () => {
-  const phone = await createPhoneWithUnsentEdit();
+  const phone = await createPhoneWithUnsentEdit("Claire Martin");
 
   addMigration(LATER_STATEMENTS);
   await phone.restartApp();
@@ -113,7 +102,7 @@ test("a later migration keeps the stored rows", async () => {
 });
 
 test("an item queued before a later migration is sent after it", async () => {
-  const phone = await createPhoneWithUnsentEdit();
+  const phone = await createPhoneWithUnsentEdit("Claire Martin");
 
   addMigration(LATER_STATEMENTS);
   await phone.restartApp();
@@ -145,7 +134,7 @@ test("an item queued under the first release's schema is sent after the upgrade"
 });
 
 test("a migration that fails halfway is rolled back", async () => {
-  const phone = await createPhoneWithUnsentEdit();
+  const phone = await createPhoneWithUnsentEdit("Claire Martin");
   const [connection] = phone.adapters.sqliteDriver.connections.values();
 
   addMigration([

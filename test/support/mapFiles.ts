@@ -4,6 +4,11 @@ import { SQUARE } from "./api/territories";
 
 export { SQUARE };
 export const [SQUARE_RING] = SQUARE.coordinates;
+export const HOLE_RING = SQUARE_RING.map(([lon, lat]) => [
+  (lon + 5.005) / 2,
+  (lat + 46.005) / 2,
+]);
+export const EAST_RING = SQUARE_RING.map(([lon, lat]) => [lon + 0.02, lat]);
 export const POINT = { type: "Point" as const, coordinates: [5, 46] };
 export const OPEN_LINE = {
   type: "LineString" as const,

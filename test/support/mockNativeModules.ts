@@ -15,6 +15,7 @@ jest.mock("react-native-keyboard-controller", () =>
 jest.mock("react-native-worklets", () =>
   jest.requireActual("react-native-worklets/lib/module/mock"),
 );
+jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
 jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageCode: "fr" }],
   getCalendars: () => [{ timeZone: "Europe/Paris" }],

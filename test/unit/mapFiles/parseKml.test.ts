@@ -2,7 +2,9 @@ import { zipSync } from "fflate";
 
 import { parseMapFile } from "@/lib/mapFiles/parseMapFile";
 import {
+  EAST_RING,
   encodeText,
+  HOLE_RING,
   POINT,
   SQUARE,
   SQUARE_RING,
@@ -28,33 +30,26 @@ function createPolygon(tuples: unknown[]) {
 }
 
 test("a Placemark with two polygons becomes one feature with two parts", () => {
-  const eastRing = SQUARE_RING.map(([lon, lat]) => [lon + 0.02, lat]);
-
   const { features } = parsePlacemark(
-    `<MultiGeometry>${createPolygon(SQUARE_RING)}${createPolygon(eastRing)}</MultiGeometry>`,
+    `<MultiGeometry>${createPolygon(SQUARE_RING)}${createPolygon(EAST_RING)}</MultiGeometry>`,
   );
 
   expect(features).toMatchObject([
     {
       geometry: {
         type: "MultiPolygon",
-        coordinates: [[SQUARE_RING], [eastRing]],
+        coordinates: [[SQUARE_RING], [EAST_RING]],
       },
     },
   ]);
 });
 
 test("a hole listed before its outer ring stays a hole", () => {
-  const hole = SQUARE_RING.map(([lon, lat]) => [
-    (lon + 5.005) / 2,
-    (lat + 46.005) / 2,
-  ]);
-
   const { features } = parsePlacemark(
-    `<Polygon>${createBoundary("innerBoundaryIs", hole)}${createBoundary("outerBoundaryIs", SQUARE_RING)}</Polygon>`,
+    `<Polygon>${createBoundary("innerBoundaryIs", HOLE_RING)}${createBoundary("outerBoundaryIs", SQUARE_RING)}</Polygon>`,
   );
 
-  expect(features[0].geometry.coordinates).toEqual([SQUARE_RING, hole]);
+  expect(features[0].geometry.coordinates).toEqual([SQUARE_RING, HOLE_RING]);
 });
 
 test("a space after a tuple's comma is accepted", () => {

@@ -5,17 +5,14 @@ import {
 } from "@/lib/mapFiles/serializeMapFile";
 import type { MapFileFeature } from "@/lib/mapFiles/types";
 import {
+  EAST_RING,
   encodeText,
+  HOLE_RING,
   POINT,
   SQUARE,
   SQUARE_RING,
 } from "@/test/support/mapFiles";
 
-const HOLE = SQUARE_RING.map(([lon, lat]) => [
-  (lon + 5.005) / 2,
-  (lat + 46.005) / 2,
-]);
-const EAST_RING = SQUARE_RING.map(([lon, lat]) => [lon + 0.02, lat]);
 const BOUNDARY: MapFileFeature = {
   name: "Le Grand Bois",
   type: "boundary",
@@ -45,7 +42,7 @@ describe.each([
         ...BOUNDARY,
         geometry: {
           type: "MultiPolygon",
-          coordinates: [[SQUARE_RING, HOLE], [EAST_RING]],
+          coordinates: [[SQUARE_RING, HOLE_RING], [EAST_RING]],
         },
       },
     ],

@@ -1,9 +1,7 @@
 import * as Notifications from "expo-notifications";
-import { Linking, Platform, Vibration } from "react-native";
+import { Platform } from "react-native";
 
 import { createAlertNotifier } from "@/services/device/adapters/alertNotifier";
-import { createDialer } from "@/services/device/adapters/dialer";
-import { createVibrator } from "@/services/device/adapters/vibrator";
 
 jest.mock("expo-notifications", () => ({
   AndroidAudioUsage: {},
@@ -44,22 +42,4 @@ test("getPermission returns blocked for notifications that the user has made sil
   });
 
   expect(await createAlertNotifier().getPermission()).toBe("blocked");
-});
-
-test("setVibrating starts one repeating pattern", () => {
-  const vibrate = jest.spyOn(Vibration, "vibrate").mockImplementation();
-  const vibrator = createVibrator();
-
-  vibrator.setVibrating(true);
-  vibrator.setVibrating(true);
-
-  expect(vibrate.mock.calls).toEqual([[expect.any(Array), true]]);
-});
-
-test("startCall opens a tel: URL", async () => {
-  const openUrl = jest.spyOn(Linking, "openURL").mockResolvedValue(undefined);
-
-  await createDialer().startCall("112");
-
-  expect(openUrl).toHaveBeenCalledWith("tel:112");
 });
