@@ -77,9 +77,15 @@ def prepare_query(
     names = list(signature(build_statement).parameters)
     build_with_parameters: Callable[..., Select[*ColumnTs]] = build_statement
     get_statement = cache(lambda: build_with_parameters(*map(bindparam, names)))
+    selects_models = cache(lambda: any(isinstance(item["expr"], type) for item in get_statement().column_descriptions))
 
     def execute_statement(*args: ParamsT.args, **kwargs: ParamsT.kwargs) -> Result[*ColumnTs]:
-        return db.session.execute(get_statement(), dict(zip(names, args, strict=False), **kwargs))
+        parameters = dict(zip(names, args, strict=False), **kwargs)
+        if selects_models():
+            return db.session.execute(get_statement(), parameters)
+        # The session would copy each row in Python.
+        db.session.flush()
+        return db.session.connection().execute(get_statement(), parameters)
 
     return execute_statement
 

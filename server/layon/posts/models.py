@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
@@ -29,10 +30,9 @@ class PostState(StrEnum):
     DELETED = "deleted"
 
 
-def create_feed_index(name: str, audience_condition: str, *key_columns: str) -> Index:
-    return Index(
-        name, *key_columns, "received_at", "id", postgresql_where=f"state = 'published' AND {audience_condition}"
-    )
+def create_feed_index(name: str, audience_condition: str, *key_columns: str, include: Sequence[str] = ()) -> Index:
+    condition = f"state = 'published' AND {audience_condition}"
+    return Index(name, *key_columns, "received_at", "id", postgresql_include=include, postgresql_where=condition)
 
 
 class Post(Base):
@@ -44,7 +44,8 @@ class Post(Base):
         Index(None, "media_keys", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
         create_feed_index("ix_posts_public_feed", "audience = 'public'"),
         create_feed_index("ix_posts_friends_feed", "audience <> 'group'", "author_id"),
-        create_feed_index("ix_posts_group_feed", "audience = 'group'", "group_id"),
+        create_feed_index("ix_posts_group_feed", "audience = 'group'", "group_id", include=["author_id"]),
+        create_feed_index("ix_posts_recent_feed", "audience <> 'group'", include=["author_id"]),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)

@@ -2,6 +2,7 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
+from layon.posts import feed
 from layon.posts.models import Audience
 from tests.factories.accounts import UserFactory
 from tests.factories.friends import FriendshipFactory
@@ -79,6 +80,29 @@ def test_page_has_newest_posts_when_friends_outnumber_limit(client, friend_index
     page = get_page(client, user, limit=2)
 
     assert [post["id"] for post in page["posts"]] == [str(posts[-1].id), str(posts[-2].id)]
+
+
+@pytest.fixture
+def lower_recent_scan_limits(monkeypatch):
+    monkeypatch.setattr(feed, "MANY_KEYS_THRESHOLD", 0)
+    monkeypatch.setattr(feed, "RECENT_POST_COUNT", 6)
+    feed.build_feed_statement.cache_clear()
+    yield
+    feed.build_feed_statement.cache_clear()
+
+
+@pytest.mark.usefixtures("lower_recent_scan_limits")
+@pytest.mark.parametrize("stranger_post_count", [1, 3, 6])
+def test_pages_of_user_with_many_friends_list_exactly_their_posts(client, stranger_post_count):
+    friendship = FriendshipFactory()
+    for text in "abcd":
+        PostFactory(text=text, author=friendship.addressee, audience=Audience.FRIENDS)
+        PostFactory.create_batch(stranger_post_count, audience=Audience.FRIENDS)
+
+    first_page = get_page(client, friendship.requester, limit=2)
+    second_page = get_page(client, friendship.requester, limit=2, cursor=first_page["nextCursor"])
+
+    assert get_texts(first_page) + get_texts(second_page) == ["d", "c", "b", "a"]
 
 
 def test_post_written_offline_is_ordered_by_receipt_time(client):
