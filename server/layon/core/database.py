@@ -1,17 +1,19 @@
 import enum
 import logging
-from collections.abc import Callable, Iterable
+from collections.abc import Callable, Iterable, Sequence
 from datetime import datetime
 from functools import cache
 from inspect import signature
 from typing import Any, ParamSpec, TypeVarTuple
 from uuid import UUID
 
+import orjson
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import (
     JSON,
     ColumnElement,
     DateTime,
+    Dialect,
     Enum,
     MetaData,
     Result,
@@ -19,15 +21,16 @@ from sqlalchemy import (
     Select,
     SQLColumnExpression,
     Text,
+    TypeDecorator,
     Uuid,
     any_,
     bindparam,
     cast,
     column,
     func,
-    literal,
     select,
     true,
+    type_coerce,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, Insert, insert
 from sqlalchemy.orm import DeclarativeBase, registry
@@ -54,6 +57,16 @@ ParamsT = ParamSpec("ParamsT")
 ColumnTs = TypeVarTuple("ColumnTs")
 
 logger = logging.getLogger(__name__)
+
+
+class UuidArrayText(TypeDecorator[list[UUID]]):
+    """Sends ids as the text of an array, which psycopg would build element by element in Python."""
+
+    impl = Text
+    cache_ok = True
+
+    def process_bind_param(self, value: list[UUID] | None, dialect: Dialect) -> str:
+        return "{" + orjson.dumps(value).decode().strip("[]") + "}"
 
 
 class Base(DeclarativeBase):
@@ -98,9 +111,13 @@ def enable_autocommit() -> None:
     db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
 
 
+def bind_id_array(ids: list[UUID]) -> ColumnElement[Sequence[UUID]]:
+    return cast(type_coerce(ids, UuidArrayText), ARRAY(Uuid))
+
+
 def is_any_of(id_column: SQLColumnExpression[UUID], ids: list[UUID]) -> ColumnElement[bool]:
     """Like in_, with one array in place of a parameter per id, so that one prepared statement serves any length."""
-    return id_column == any_(cast(ids, ARRAY(Uuid)))
+    return id_column == any_(bind_id_array(ids))
 
 
 def insert_if_absent(model: type[Base], **values: object) -> bool:
@@ -111,7 +128,7 @@ def insert_if_absent(model: type[Base], **values: object) -> bool:
 
 def insert_for_users(model: type[Base], user_ids: Iterable[UUID], **values: object) -> None:
     """Insert one row of model per user_id, each with values. One array is far cheaper than parameters per row."""
-    user_id = func.unnest(literal(list(user_ids), ARRAY(Uuid)))
+    user_id = func.unnest(bind_id_array(list(user_ids)))
     db.session.execute(insert(model).values(user_id=user_id, **values).inline())
 
 

@@ -3,10 +3,11 @@
 import re
 
 from anyascii import anyascii
-from sqlalchemy import ColumnElement, Index, and_, func, true
+from sqlalchemy import ColumnElement, Index, and_, true
 from sqlalchemy.orm import InstrumentedAttribute
 
 TRIGRAM = re.compile("[a-z0-9]{3}")
+LIKE_SPECIAL_CHARACTER = re.compile(r"[\\%_]")
 
 
 def normalize_search_text(text: str) -> str:
@@ -14,10 +15,10 @@ def normalize_search_text(text: str) -> str:
 
 
 def contains_word(column: InstrumentedAttribute[str], word: str) -> ColumnElement[bool]:
-    if TRIGRAM.search(word):
-        return column.contains(word, autoescape=True)
-    # With LIKE, PostgreSQL may read the whole trigram index for a word that has no trigram.
-    return func.strpos(column, word) > 0
+    escaped_word = LIKE_SPECIAL_CHARACTER.sub(r"\\\g<0>", word)
+    condition = column.like(f"%{escaped_word}%")
+    # IS TRUE keeps PostgreSQL from reading the whole trigram index for a word that has no trigram.
+    return condition if TRIGRAM.search(word) else condition.is_(True)
 
 
 def matches_search(column: InstrumentedAttribute[str], query: str) -> ColumnElement[bool]:

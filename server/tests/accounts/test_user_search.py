@@ -22,7 +22,7 @@ def test_search_matches_word_shorter_than_trigram(client):
     assert [result["id"] for result in search_users(client, query="zo")] == [str(user.id)]
 
 
-@pytest.mark.parametrize("query", ["%", "_"])
+@pytest.mark.parametrize("query", ["%", "_", "\\"])
 def test_search_treats_sql_wildcard_as_text(client, query):
     UserFactory(display_name="Claire")
 
