@@ -3,12 +3,14 @@
 import journal from './meta/_journal.json';
 import m0000 from './0000_create_tables.sql';
 import m0001 from './0001_add_sequence_numbers.sql';
+import m0002 from './0002_index_features_by_type.sql';
 
   export default {
     journal,
     migrations: {
       m0000,
-m0001
+m0001,
+m0002
     }
   }
   

@@ -1,14 +1,4 @@
-import {
-  and,
-  count,
-  desc,
-  eq,
-  inArray,
-  max,
-  ne,
-  type SQL,
-  sum,
-} from "drizzle-orm";
+import { and, count, desc, eq, inArray, max, type SQL, sum } from "drizzle-orm";
 
 import { getAreaHectares } from "@/lib/geometry/area";
 import { getGeometryBounds } from "@/lib/geometry/bounds";
@@ -122,7 +112,7 @@ function getMapPoints(database: Database, territoryId: string): MapFeature[] {
   }));
 }
 
-/** The areas by id, so that every phone draws them alike, then the points. */
+/** The areas by type and id, so that every phone draws them alike, then the points. */
 export function getMapFeatures(
   database: Database,
   territoryId: string,
@@ -131,8 +121,11 @@ export function getMapFeatures(
     database,
     features,
     MAP_COLUMNS,
-    and(isInTerritory(territoryId), ne(features.type, "poi")),
-    [features.id],
+    and(
+      isInTerritory(territoryId),
+      inArray(features.type, ["boundary", "drive"]),
+    ),
+    [features.type, features.id],
   );
   return [...areas, ...getMapPoints(database, territoryId)];
 }

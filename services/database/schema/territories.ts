@@ -73,7 +73,12 @@ export const features = sqliteTable(
     geometry: text({ mode: "json" }).$type<FeatureGeometry>().notNull(),
   },
   (table) => [
-    index("features_territory_index").on(table.territoryId, table.deleted),
+    index("features_territory_index").on(
+      table.territoryId,
+      table.deleted,
+      table.type,
+      table.id,
+    ),
   ],
 );
 
