@@ -35,6 +35,18 @@ export function isHuntParticipant(
   );
 }
 
+/** Whether `userId` is the organiser or has an invitation, whatever its status. */
+export function isOwnHuntDay(
+  server: FakeServer,
+  huntDayId: string,
+  userId: string,
+) {
+  return (
+    isHuntParticipant(server, huntDayId, userId) ||
+    getStatuses(server, huntDayId).has(userId)
+  );
+}
+
 /** Increments and returns the revision of `huntDay`, and notifies its room. */
 export function recordHuntChange(server: FakeServer, huntDay) {
   huntDay.revision += 1;
@@ -51,15 +63,12 @@ export function recordHuntChange(server: FakeServer, huntDay) {
 
 export function registerHuntsRoutes(server: FakeServer) {
   const huntDays = server.getTable("huntDays");
-  const writeIds = new Set();
-
-  const isOwnHuntDay = (huntDay, userId: string) =>
-    huntDay.organiserId === userId ||
-    getStatuses(server, huntDay.id).has(userId);
 
   function findVisibleHuntDay(huntDayId: string, userId: string) {
     const huntDay = huntDays.get(huntDayId);
-    return huntDay && isOwnHuntDay(huntDay, userId) ? huntDay : undefined;
+    return huntDay && isOwnHuntDay(server, huntDayId, userId)
+      ? huntDay
+      : undefined;
   }
 
   function serializeHuntDay(huntDay) {
@@ -136,7 +145,7 @@ export function registerHuntsRoutes(server: FakeServer) {
       .filter((huntDay) =>
         query?.groupId
           ? huntDay.groupId === query.groupId
-          : isOwnHuntDay(huntDay, userId),
+          : isOwnHuntDay(server, huntDay.id, userId),
       )
       .map(serializeHuntDay),
   }));
@@ -225,8 +234,7 @@ export function registerHuntsRoutes(server: FakeServer) {
     }
     const statuses = getStatuses(server, huntDayId);
     const isCreated = !statuses.has(userId);
-    if (!writeIds.has(id) && (isCreated || status !== "invited")) {
-      writeIds.add(id);
+    if ((isCreated || status !== "invited") && server.recordWrite(id)) {
       statuses.set(userId, status);
       recordHuntChange(server, huntDay);
       pushToHunters(huntDay);

@@ -16,7 +16,8 @@ export interface Exchange {
     | "requestLost"
     | "requestLate"
     | "responseLost"
-    | "serverError";
+    | "serverError"
+    | "writeRefused";
   requestDelayMs: number;
   responseDelayMs: number;
 }
@@ -30,6 +31,20 @@ export const RELIABLE_EXCHANGE: Exchange = {
 /** Never resolves if the calling process is killed first. */
 function waitForDelay(delayMs: number) {
   return new Promise((resolve) => setTimeout(resolve, delayMs));
+}
+
+function getInjectedError(
+  outcome: Exchange["outcome"],
+  { writeSequence, path }: FakeRequest,
+) {
+  if (outcome === "serverError") {
+    return createErrorResponse(503, "server_error");
+  }
+  // The server refuses an alert's writes only to a user who cannot see it.
+  const isRefusable = writeSequence && !path.startsWith("/alerts");
+  return outcome === "writeRefused" && isRefusable
+    ? createErrorResponse(422, "invalid_input")
+    : null;
 }
 
 /** The network of `appProcess`. `getNextExchange` decides what happens to each request. A late one is added to `lateRequests`. */
@@ -51,10 +66,7 @@ export function createFaultyTransport(
       return null;
     }
     await waitForDelay(requestDelayMs);
-    const response =
-      outcome === "serverError"
-        ? createErrorResponse(503, "server_error")
-        : forwardRequest();
+    const response = getInjectedError(outcome, request) ?? forwardRequest();
     const headers = { "x-server-time": server.getTimestamp() };
     await waitForDelay(responseDelayMs);
     return outcome === "responseLost" ? null : { ...response, headers };

@@ -6,7 +6,11 @@ import { discardOutboxItem } from "@/services/sync/discardOutboxItem";
 import { createFakeServer } from "@/test/fakeServer/createFakeServer";
 import type { FakeServer } from "@/test/fakeServer/fakeServer";
 import { getUserSummary } from "@/test/fakeServer/routes/accounts";
-import { addGroupMember, createGroup } from "@/test/support/api/groups";
+import {
+  addGroupMember,
+  createGroup,
+  requestMembership,
+} from "@/test/support/api/groups";
 import { createLiveHunt } from "@/test/support/api/hunts";
 import { saveStandPlan } from "@/test/support/api/roster";
 import { createFeature, shareTerritory } from "@/test/support/api/territories";
@@ -57,6 +61,7 @@ async function createSharedRows([owner, ...otherUsers]: ApiUser[]) {
   );
   await createGroup(owner, { id: "group", name: "group=0" });
   await addGroupMember(owner, "group", otherUsers[0]);
+  await requestMembership(otherUsers[1], "group");
 }
 
 async function refreshScreens(phone: SimulatedPhone) {

@@ -56,6 +56,7 @@ const exchangeArbitrary: fc.Arbitrary<Exchange> = fc.record(
           "requestLate",
           "responseLost",
           "serverError",
+          "writeRefused",
         ),
       },
     ),
