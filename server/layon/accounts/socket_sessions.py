@@ -6,13 +6,12 @@ from http import HTTPStatus
 from uuid import UUID
 
 import jwt
-import orjson
-from sqlalchemy import JSON, Text, Uuid, exists, func, literal, select
+from sqlalchemy import Select, exists, func, select
 
 from layon.accounts.authentication import verify_token
 from layon.accounts.models import AuthSession
 from layon.core.clock import get_current_time
-from layon.core.database import db, enable_autocommit
+from layon.core.database import bind_id_array, enable_autocommit, prepare_query
 from layon.core.errors import ApiError, UnauthorizedError
 from layon.core.sockets import get_socket_id, socketio, start_worker_loop
 
@@ -91,11 +90,11 @@ def request_token_renewals() -> None:
             socketio.emit("token:expiring", to=socket_id, ignore_queue=True)
 
 
-def find_revoked_session_ids(auth_session_ids: list[UUID]) -> set[UUID]:
-    # One JSON parameter, because psycopg would block the worker's sockets while it encodes thousands of ids.
-    ids_json = literal(orjson.dumps(auth_session_ids).decode(), Text).cast(JSON)
-    ids = select(func.json_array_elements_text(ids_json).cast(Uuid).label("id")).subquery()
-    return set(db.session.scalars(select(ids.c.id).where(~exists().where(AuthSession.id == ids.c.id))))
+@prepare_query
+def query_revoked_session_ids(auth_session_ids: list[UUID]) -> Select[UUID]:
+    # Decoding the thousands of active ids instead would block the worker's sockets.
+    ids = select(func.unnest(bind_id_array(auth_session_ids)).label("id")).subquery()
+    return select(ids.c.id).where(~exists().where(AuthSession.id == ids.c.id))
 
 
 def disconnect_invalid_sockets() -> None:
@@ -103,7 +102,8 @@ def disconnect_invalid_sockets() -> None:
     enable_autocommit()
     # A copy, because sockets connect during the queries.
     socket_sessions = dict(sessions_by_socket_id)
-    revoked_ids = find_revoked_session_ids([session.auth_session_id for session in socket_sessions.values()])
+    auth_session_ids = [socket_session.auth_session_id for socket_session in socket_sessions.values()]
+    revoked_ids = set(query_revoked_session_ids(auth_session_ids).scalars())
     current_time = get_current_time()
 
     for socket_id, socket_session in socket_sessions.items():

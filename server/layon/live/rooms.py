@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from layon.authorization.hunts import select_participant_ids
-from layon.core.database import db, enable_autocommit, run_after_commit
+from layon.core.database import db, enable_autocommit, is_any_of, run_after_commit
 from layon.core.sockets import run_on_every_worker, socketio, start_worker_loop
 from layon.hunts.models import HuntDay
 from layon.live.participation import get_participant_hunt_day
@@ -135,7 +135,7 @@ def check_hunt_rooms() -> None:
     if not hunt_day_ids:
         return
     enable_autocommit()
-    rows = db.session.execute(select(HuntDay.id, HuntDay.revision).where(HuntDay.id.in_(hunt_day_ids)))
+    rows = db.session.execute(select(HuntDay.id, HuntDay.revision).where(is_any_of(HuntDay.id, hunt_day_ids)))
     revisions = {row.id: row.revision for row in rows}
 
     for hunt_day_id in hunt_day_ids:
