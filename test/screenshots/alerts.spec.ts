@@ -24,6 +24,7 @@ import {
   enlargeText,
   SMALL_VIEWPORT,
 } from "./support/captureScreen";
+import { openLink } from "./support/openLink";
 
 const DISPLAY_NAMES = [
   "Mathieu Roche",
@@ -45,7 +46,7 @@ async function createHunt(createUser) {
 test("sending an alert", async ({ createUser, openPhone, apiUrl }) => {
   const { organiser, invitees, huntDayId } = await createHunt(createUser);
   const page = await openPhone(invitees[0]);
-  await restartApp(page, `/emergency/${huntDayId}`);
+  await openLink(page, `/emergency/${huntDayId}`);
   await getVisibleText(page, "Maintenir pour alerter").waitFor();
   await captureScreen(page, "alerts/sos");
   await enableAirplaneMode(page);
@@ -70,7 +71,7 @@ test("sending an alert", async ({ createUser, openPhone, apiUrl }) => {
   await page.route(`${apiUrl}/alerts`, (route) =>
     route.fulfill({ status: 404, json: { code: "hunt_day_not_found" } }),
   );
-  await restartApp(page, `/emergency/${huntDayId}`);
+  await openLink(page, `/emergency/${huntDayId}`);
   await pressButton(page, "Maintenir pour alerter");
   await pressButton(page, "Alerter");
   await getVisibleText(page, "Réessayer").waitFor();
@@ -118,7 +119,7 @@ test("a small phone in English without location access", async ({
   await pressButton(page, /Back to the hunt/);
   await pressButton(page, "Continue");
   await captureScreen(page, "alerts/small-view-only");
-  await restartApp(page, `/emergency/${huntDayId}`);
+  await openLink(page, `/emergency/${huntDayId}`);
   await getVisibleText(page, "Hold to alert").waitFor();
   await captureScreen(page, "alerts/small-sos");
   const createdAt = new Date(Date.now() - 600_000).toISOString();

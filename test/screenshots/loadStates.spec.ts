@@ -27,6 +27,15 @@ const PATHS_BY_NAME = {
   "moderation/flags": "/moderation",
   "profile/notifications": "/notifications",
   "profile/observations": "/observations",
+  "maps/storage": "/offline-maps",
+  "territories/list": "/territories",
+  "territories/territory": `/territories/${randomUUID()}`,
+  "territories/features": `/territories/${randomUUID()}/features`,
+  "hunts/agenda": "/agenda",
+  "hunts/hunt-day": `/hunt-days/${randomUUID()}`,
+  "live/hunt": `/live/${randomUUID()}`,
+  "live/history": `/chat/${randomUUID()}`,
+  "summary/logbook": "/logbook",
 };
 
 /** Signs a moderator in on a phone that stores nothing, because `handleRequest` receives every request for data. */

@@ -1,10 +1,7 @@
 import { test } from "@/test/e2e/support/fixtures";
+import { waitUntilMapIdle } from "@/test/e2e/support/map";
 import { pickMapFile } from "@/test/e2e/support/mapFiles";
-import {
-  enableAirplaneMode,
-  pressButton,
-  restartApp,
-} from "@/test/e2e/support/phone";
+import { enableAirplaneMode, pressButton } from "@/test/e2e/support/phone";
 import { createDemoTerritory } from "@/test/support/api/territories";
 import {
   createGeoJson,
@@ -19,6 +16,7 @@ import {
   enlargeText,
   SMALL_VIEWPORT,
 } from "./support/captureScreen";
+import { openLink } from "./support/openLink";
 
 const SKIPPED_ITEMS = [
   { name: "Chemin de la Croix", geometry: OPEN_LINE },
@@ -29,7 +27,7 @@ test("import preview", async ({ createUser, openPhone }) => {
   const user = await createUser();
   const { features } = await createDemoTerritory(user);
   const page = await openPhone(user);
-  await restartApp(page, "/territories/import");
+  await openLink(page, "/territories/import");
   await page.getByText("Formats acceptés").waitFor();
   await captureScreen(page, "mapFiles/guide");
   await pickMapFile(
@@ -54,6 +52,7 @@ test("import preview", async ({ createUser, openPhone }) => {
   await enableAirplaneMode(page);
   await captureScreen(page, "mapFiles/preview-offline");
   await pressButton(page, /Importer \d+/);
+  await waitUntilMapIdle(page);
   await captureScreen(page, "mapFiles/imported-offline");
 });
 
@@ -61,7 +60,7 @@ test("import failures", async ({ createUser, openPhone }) => {
   const user = await createUser();
   const territory = await createDemoTerritory(user);
   const page = await openPhone(user);
-  await restartApp(page, `/territories/import?territoryId=${territory.id}`);
+  await openLink(page, `/territories/import?territoryId=${territory.id}`);
   await pickMapFile(page, "Bois.gpx", encodeText("<gpx><trk>"));
   await captureScreen(page, "mapFiles/malformed-file");
   await pickMapFile(
@@ -87,7 +86,7 @@ test("import failures", async ({ createUser, openPhone }) => {
 
 test("reading a file", async ({ createUser, openPhone }) => {
   const page = await openPhone(await createUser());
-  await restartApp(page, "/territories/import");
+  await openLink(page, "/territories/import");
   await page.evaluate(() => {
     File.prototype.arrayBuffer = () => new Promise(() => undefined);
   });
@@ -103,7 +102,7 @@ test("import in English on a small phone", async ({
     locale: "en-GB",
     viewport: SMALL_VIEWPORT,
   });
-  await restartApp(page, "/territories/import");
+  await openLink(page, "/territories/import");
   await page.getByText("Accepted formats").waitFor();
   await captureScreen(page, "mapFiles/guide-en-320");
   const name =
@@ -132,7 +131,7 @@ test("export sheet", async ({ createUser, openPhone }) => {
   const user = await createUser();
   const territory = await createDemoTerritory(user);
   const page = await openPhone(user);
-  await restartApp(page, `/territories/${territory.id}`);
+  await openLink(page, `/territories/${territory.id}`);
   await pressButton(page, "Exporter");
   await captureScreen(page, "mapFiles/export-sheet");
 });

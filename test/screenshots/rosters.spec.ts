@@ -26,6 +26,7 @@ import {
   createPreparedHunt,
   createUnpreparedHunt,
 } from "./support/drivenHunts";
+import { openLink } from "./support/openLink";
 
 test("an organiser prepares a hunt offline", async ({
   createUser,
@@ -33,7 +34,7 @@ test("an organiser prepares a hunt offline", async ({
 }) => {
   const { id, organiser } = await createUnpreparedHunt(createUser);
   const page = await openPhone(organiser);
-  await restartApp(page, `/hunt-days/${id}`);
+  await openLink(page, `/hunt-days/${id}`);
   await getVisibleText(page, "Plan des postes").waitFor();
   await captureScreen(page, "rosters/hunt-day-empty");
   await pressButton(page, /^Consignes/);
@@ -106,7 +107,7 @@ test("a hunter reads the briefing and the plan", async ({
   const page = await openPhone(hunter);
   await getVisibleText(page, /poste\s3/).waitFor();
   await captureScreen(page, "rosters/next-hunt");
-  await restartApp(page, `/hunt-days/${id}`);
+  await openLink(page, `/hunt-days/${id}`);
   await getVisibleText(page, "Votre poste").waitFor();
   await captureScreen(page, "rosters/hunt-day");
   await pressButton(page, /^Consignes/);
@@ -151,7 +152,7 @@ test("a hunter's roster screens without stored data", async ({
   await inviteHunter(organiser, id, hunter);
   await answerInvitation(hunter, id);
   const huntDayResponse = page.waitForResponse(`${apiUrl}/hunt-days/${id}`);
-  await restartApp(page, `/hunt-days/${id}/stands`);
+  await openLink(page, `/hunt-days/${id}/stands`);
   await huntDayResponse;
   await captureScreen(page, "rosters/loading");
   await failRequests();
@@ -163,7 +164,7 @@ test("a hunter's roster screens without stored data", async ({
   await disableAirplaneMode(page);
   await getVisibleText(page, "Pas encore de plan").waitFor();
   await captureScreen(page, "rosters/plan-read-only-empty");
-  await restartApp(page, `/hunt-days/${id}/briefing`);
+  await openLink(page, `/hunt-days/${id}/briefing`);
   await getVisibleText(page, "Pas encore de consignes").waitFor();
   await captureScreen(page, "rosters/briefing-empty");
 
@@ -175,7 +176,7 @@ test("a hunter's roster screens without stored data", async ({
   });
   await getVisibleText(page, "Les consignes ont changé").waitFor();
   await captureScreen(page, "rosters/briefing-outdated");
-  await restartApp(page, `/hunt-days/${id}/briefing/edit`);
+  await openLink(page, `/hunt-days/${id}/briefing/edit`);
   await getVisibleText(page, "plus disponible").waitFor();
   await captureScreen(page, "rosters/forbidden");
 });
@@ -187,7 +188,7 @@ test("an organiser's pending and refused writes", async ({
 }) => {
   const { id, organiser } = await createUnpreparedHunt(createUser);
   const page = await openPhone(organiser);
-  await restartApp(page, `/hunt-days/${id}`);
+  await openLink(page, `/hunt-days/${id}`);
   await getVisibleText(page, "Plan des postes").waitFor();
   await enableAirplaneMode(page);
   await pressButton(page, /^Consignes/);
@@ -218,7 +219,7 @@ test("an organiser's pending and refused writes", async ({
   await getVisibleText(page, "Seul l’organisateur").waitFor();
   await captureScreen(page, "rosters/plan-failed");
 
-  await restartApp(
+  await openLink(
     page,
     `/hunt-days/${(await createHuntDay(organiser)).id}/stands`,
   );
@@ -229,8 +230,9 @@ test("an organiser's pending and refused writes", async ({
 test("a hunt day with 60 invitees", async ({ createUser, openPhone }) => {
   const { id, organiser } = await createLargeHunt(createUser);
   const page = await openPhone(organiser);
-  await restartApp(page, `/hunt-days/${id}`);
+  await openLink(page, `/hunt-days/${id}`);
   await pressButton(page, /^Appel/);
+  await getVisibleText(page, "Anne Aubert").waitFor();
   await captureScreen(page, "rosters/roll-call-60");
   await page.getByRole("searchbox").fill("helene");
   await captureScreen(page, "rosters/roll-call-search");
@@ -271,7 +273,7 @@ test("a small phone in English", async ({ createUser, openPhone }) => {
     viewport: SMALL_VIEWPORT,
     locale: "en-GB",
   });
-  await restartApp(page, `/hunt-days/${id}`);
+  await openLink(page, `/hunt-days/${id}`);
   await getVisibleText(page, "Your stand").waitFor();
   await captureScreen(page, "rosters/small-hunt-day");
   await pressButton(page, /^Roll call/);
@@ -285,7 +287,7 @@ test("a small phone in English", async ({ createUser, openPhone }) => {
   await captureScreen(page, "rosters/small-plan");
   await enlargeText(page);
   await captureScreen(page, "rosters/small-plan-large-text");
-  await restartApp(page, `/live/${id}`);
+  await openLink(page, `/live/${id}`);
   await pressButton(page, "Continue");
   await expectTilesDrawn(page);
   await captureScreen(page, "rosters/small-live");
