@@ -134,6 +134,11 @@ export function formatAnimalCount({
   return `${count} ${name} ${participle}`;
 }
 
+/** The grammatical gender of the French name. An unlisted `species` is masculine. */
+export function getSpeciesGender(species: string): "masculine" | "feminine" {
+  return isSpeciesKey(species) ? SPECIES[species].gender : "masculine";
+}
+
 /** Returns the species whose name or aliases match `query`, in the order of SPECIES. */
 export function searchSpecies(query: string): SpeciesKey[] {
   return SPECIES_KEYS.filter((key) => {

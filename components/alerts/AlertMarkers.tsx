@@ -34,7 +34,9 @@ export function AlertMarkers({ huntDayId }: { huntDayId: string }): ReactNode {
         >
           <MapLabel
             title={t("alerts.sos.button")}
-            detail={formatTimestamp(alert.position.recordedAt)}
+            detail={t("alerts.position.time", {
+              time: formatTimestamp(alert.position.recordedAt),
+            })}
           />
           <Pin color="danger" />
         </MapMarker>

@@ -30,7 +30,12 @@ function DeliveryDetail({ alert }: { alert: EmergencyAlert }): ReactNode {
     return <AppText>{t("alerts.delivery.unseen")}</AppText>;
   }
   if (syncStatus.state === "failed") {
-    return <SyncFailure item={syncStatus.failedItem} />;
+    return (
+      <>
+        <AppText>{t("alerts.delivery.refused")}</AppText>
+        <SyncFailure item={syncStatus.failedItem} />
+      </>
+    );
   }
   // Only location updates run the app in the background.
   const canRetryInBackground = isPermitted && alert.position !== null;

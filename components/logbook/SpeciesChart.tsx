@@ -57,7 +57,7 @@ export function SpeciesChart({
                     ]}
                   />
                   <AppText variant="secondary" color="textSecondary">
-                    {formatOutcomeCount(outcome, counts)}
+                    {formatOutcomeCount(outcome, counts, species)}
                   </AppText>
                 </View>
               ),

@@ -2,18 +2,17 @@ import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/common/AppText";
-import { useMapTone } from "@/hooks/map/useBaseLayer";
 import { useLocale } from "@/hooks/useLocale";
 import { getFeatureKindLabel, getFeatureTitle } from "@/lib/featureLabels";
 import { formatHectares, joinDetails } from "@/lib/formatting";
 import { getLabelCoordinate } from "@/lib/geometry/bounds";
 import type { MapFeature } from "@/services/database/queries/features";
-import { colors, sizes } from "@/theme";
+import { sizes } from "@/theme";
 
 import { FeatureIcon } from "./FeatureIcon";
 import { MapLabel } from "./MapLabel";
 import { MapMarker } from "./MapMarker";
+import { MapText } from "./MapText";
 
 const ICON_SIZE = 26;
 
@@ -25,7 +24,6 @@ interface Props {
 /** Where it cannot be pressed, the label is bare text, which does not compete with a participant's. */
 function DriveLabel({ feature, onPress }: Props): ReactNode {
   const locale = useLocale();
-  const isDarkMap = useMapTone() === "dark";
   const { areaHectares } = feature;
 
   return onPress ? (
@@ -34,17 +32,9 @@ function DriveLabel({ feature, onPress }: Props): ReactNode {
       detail={formatHectares(areaHectares, locale, areaHectares < 10 ? 1 : 0)}
     />
   ) : (
-    <AppText
-      variant="badge"
-      color={isDarkMap ? "surface" : "text"}
-      numberOfLines={1}
-      style={[
-        styles.driveName,
-        { textShadowColor: isDarkMap ? colors.text : colors.surface },
-      ]}
-    >
+    <MapText variant="badge" numberOfLines={1} style={styles.driveName}>
       {getFeatureTitle(feature)}
-    </AppText>
+    </MapText>
   );
 }
 
@@ -75,7 +65,7 @@ export const FeatureMarker = memo(function FeatureMarker({
 });
 
 const styles = StyleSheet.create({
-  driveName: { maxWidth: 140, padding: 4, textShadowRadius: 4 },
+  driveName: { maxWidth: 140, padding: 4 },
   touchTarget: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

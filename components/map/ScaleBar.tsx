@@ -2,12 +2,13 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/common/AppText";
 import { useMapTone } from "@/hooks/map/useBaseLayer";
 import { useLocale } from "@/hooks/useLocale";
 import { formatDistance } from "@/lib/formatting";
 import { getScaleBar, type MapCamera } from "@/lib/maps/camera";
 import { colors } from "@/theme";
+
+import { MapText } from "./MapText";
 
 export const MAX_SCALE_WIDTH = 96;
 
@@ -19,9 +20,7 @@ export function ScaleBar({ camera }: { camera: MapCamera }): ReactNode {
 
   return (
     <View accessible role="img" aria-label={t("maps.scale", { distance })}>
-      <AppText variant="caption" color={color}>
-        {distance}
-      </AppText>
+      <MapText variant="caption">{distance}</MapText>
       <View style={[styles.bar, { width, borderColor: colors[color] }]} />
     </View>
   );

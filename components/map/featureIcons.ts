@@ -1,5 +1,5 @@
 import type { Icon } from "phosphor-react-native";
-import { CrosshairSimpleIcon } from "phosphor-react-native/src/icons/CrosshairSimple";
+import { FlagPennantIcon } from "phosphor-react-native/src/icons/FlagPennant";
 import { GrainsIcon } from "phosphor-react-native/src/icons/Grains";
 import { LighthouseIcon } from "phosphor-react-native/src/icons/Lighthouse";
 import { MapPinIcon } from "phosphor-react-native/src/icons/MapPin";
@@ -21,7 +21,7 @@ export const FEATURE_TYPE_ICONS: Record<FeatureType, Icon> = {
 };
 
 export const FEATURE_CATEGORY_ICONS: Record<FeatureCategory, Icon> = {
-  stand: CrosshairSimpleIcon,
+  stand: FlagPennantIcon,
   feeder: GrainsIcon,
   hide: LighthouseIcon,
   animal: PawPrintIcon,

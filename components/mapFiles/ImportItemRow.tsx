@@ -47,12 +47,8 @@ export function ImportItemRow({ item, onPress }: Props): ReactNode {
         item.isTextTruncated && t("mapFiles.preview.truncatedItem"),
       )}
       leading={renderIcon()}
-      trailing={
-        <>
-          <Badge label={t(labelKey)} tone={tone} />
-          <CaretDownIcon size={16} weight="bold" color={colors.text} />
-        </>
-      }
+      badge={<Badge label={t(labelKey)} tone={tone} />}
+      trailing={<CaretDownIcon size={16} weight="bold" color={colors.text} />}
       onPress={onPress}
     />
   );

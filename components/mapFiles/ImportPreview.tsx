@@ -5,6 +5,8 @@ import { Button } from "@/components/common/Button";
 import { Notice } from "@/components/common/Notice";
 import { PinnedFooter } from "@/components/common/PinnedFooter";
 import { useImportPreview } from "@/hooks/mapFiles/useImportPreview";
+import { useLocale } from "@/hooks/useLocale";
+import { formatNumber } from "@/lib/formatting";
 import {
   getDefaultTerritoryName,
   type ImportItem,
@@ -31,6 +33,7 @@ export function ImportPreview({
   onPickFile,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const locale = useLocale();
   const preview = useImportPreview(
     features,
     getDefaultTerritoryName(fileName),
@@ -83,7 +86,10 @@ export function ImportPreview({
         {errorMessage && <Notice tone="danger" message={errorMessage} />}
         {hasFeatures ? (
           <Button
-            label={t("mapFiles.preview.save", { count: includedItems.length })}
+            label={t("mapFiles.preview.save", {
+              count: includedItems.length,
+              number: formatNumber(includedItems.length, locale),
+            })}
             isDisabled={includedItems.length === 0}
             isLoading={isSaved}
             onPress={preview.saveItems}

@@ -7,7 +7,8 @@ import { AppText } from "@/components/common/AppText";
 import { Badge } from "@/components/common/Badge";
 import { Card } from "@/components/common/Card";
 import { FeatureOutlines } from "@/components/territories/FeatureOutlines";
-import { joinDetails } from "@/lib/formatting";
+import { useLocale } from "@/hooks/useLocale";
+import { formatNumber, joinDetails } from "@/lib/formatting";
 import type { ImportItem } from "@/lib/mapFiles/importItems";
 import { FEATURE_TYPES } from "@/lib/territories";
 
@@ -31,12 +32,16 @@ export function ImportSummaryCard({
   skippedCount,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const locale = useLocale();
   const largestItems = [...includedItems]
     .sort((first, second) => second.areaHectares - first.areaHectares)
     .slice(0, MAX_OUTLINE_COUNT);
   const countLabels = FEATURE_TYPES.map((type) => {
     const count = includedItems.filter((item) => item.type === type).length;
-    return count > 0 && t(COUNT_KEYS[type], { count });
+    return (
+      count > 0 &&
+      t(COUNT_KEYS[type], { count, number: formatNumber(count, locale) })
+    );
   });
 
   return (

@@ -25,7 +25,7 @@ export function SpeciesTotals({
             key={label}
             title={label}
             subtitle={joinDetails(
-              formatOtherOutcomes(counts),
+              formatOtherOutcomes(counts, species),
               formatTagNumbers(tagNumbers),
             )}
             leading={<SpeciesTile species={species} />}
@@ -33,7 +33,7 @@ export function SpeciesTotals({
               <AppText
                 variant="cardTitle"
                 color={counts.shot > 0 ? "text" : "textSecondary"}
-                aria-label={formatOutcomeCount("shot", counts)}
+                aria-label={formatOutcomeCount("shot", counts, species)}
               >
                 {counts.shot}
               </AppText>

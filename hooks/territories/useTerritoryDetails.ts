@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
 import { useLocale } from "@/hooks/useLocale";
-import { formatHectares, joinDetails } from "@/lib/formatting";
+import { formatHectares, formatNumber, joinDetails } from "@/lib/formatting";
 import { getFeatureTotals } from "@/services/database/queries/features";
 import { findUser } from "@/services/database/queries/users";
 import type { Territory } from "@/services/database/schema/territories";
@@ -24,7 +24,11 @@ export function useTerritoryDetails(territory: Territory): string {
   const details = joinDetails(
     area,
     driveCount > 0 && t("territories.driveCount", { count: driveCount }),
-    pointCount > 0 && t("territories.pointCount", { count: pointCount }),
+    pointCount > 0 &&
+      t("territories.pointCount", {
+        count: pointCount,
+        number: formatNumber(pointCount, locale),
+      }),
   );
   return details || t("territories.noFeature");
 }

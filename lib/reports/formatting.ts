@@ -5,7 +5,11 @@ import {
   formatTime,
   joinDetails,
 } from "@/lib/formatting";
-import { formatAnimalCount, type ReportKind } from "@/lib/species";
+import {
+  formatAnimalCount,
+  getSpeciesGender,
+  type ReportKind,
+} from "@/lib/species";
 import type { Locale } from "@/lib/time";
 import { i18next } from "@/locales";
 
@@ -78,25 +82,36 @@ export function formatTagNumbers(tagNumbers: string[]): string {
     : "";
 }
 
-/** "prélevés", agreed with `count`. */
-export function formatOutcomeLabel(outcome: ReportKind, count: number): string {
-  return i18next.t(`species.participles.masculine.${outcome}`, { count });
+/** "prélevés", agreed with `count` and with `species`, if it is listed. */
+export function formatOutcomeLabel(
+  outcome: ReportKind,
+  count: number,
+  species = "",
+): string {
+  return i18next.t(
+    `species.participles.${getSpeciesGender(species)}.${outcome}`,
+    { count },
+  );
 }
 
 /** "3 prélevés". */
 export function formatOutcomeCount(
   outcome: ReportKind,
   counts: OutcomeCounts,
+  species: string,
 ): string {
-  return `${counts[outcome]} ${formatOutcomeLabel(outcome, counts[outcome])}`;
+  return `${counts[outcome]} ${formatOutcomeLabel(outcome, counts[outcome], species)}`;
 }
 
 /** "11 vus · 1 manqué": every outcome other than shot. */
-export function formatOtherOutcomes(counts: OutcomeCounts): string {
+export function formatOtherOutcomes(
+  counts: OutcomeCounts,
+  species: string,
+): string {
   return joinDetails(
     ...OUTCOMES.filter(
       (outcome) => outcome !== "shot" && counts[outcome] > 0,
-    ).map((outcome) => formatOutcomeCount(outcome, counts)),
+    ).map((outcome) => formatOutcomeCount(outcome, counts, species)),
   );
 }
 

@@ -23,6 +23,7 @@ export const alerts: typeof french = {
     title: "Your position, to read aloud",
     latitude: "Latitude",
     longitude: "Longitude",
+    time: "at {{time}}",
     detail: "Position at {{time}}, within {{accuracy}}",
     unreliable: "This position is old or imprecise: tell the operator.",
     searching: "Finding your position. You can alert and call without waiting.",
@@ -38,6 +39,7 @@ export const alerts: typeof french = {
       "Layon keeps trying, even during a call. Also warn by voice or horn.",
     retryingInForeground:
       "Layon only keeps trying while on screen: return to it during the call. Also warn by voice or horn.",
+    refused: "Warn the others by voice or horn.",
     sent: "Alert sent",
     raisedAt: "Raised at {{time}}",
     unseen: "Nobody has seen it yet. Also warn by voice or horn.",

@@ -62,8 +62,8 @@ export const mapFiles: typeof french = {
     nothingImportable:
       "Nothing in this file can be imported. Layon accepts points and closed shapes.",
     save_zero: "Nothing to import",
-    save_one: "Import {{count}} item",
-    save_other: "Import {{count}} items",
+    save_one: "Import {{number}} item",
+    save_other: "Import {{number}} items",
     saved_one: "{{count}} item imported",
     saved_other: "{{count}} items imported",
   },

@@ -29,7 +29,7 @@ export const maps: typeof french = {
       "This layer is not downloaded. The {{layerName}} layer replaces it until you are back online.",
     zoomLabel: "zoom in to see the ground",
     onlineOnly:
-      "The data from {{attribution}} cannot be downloaded, so it will be missing offline.",
+      "The data from “{{attribution}}” cannot be downloaded, so it will be missing offline.",
     territoryTitle: "{{name}} offline",
     download: "Download for offline",
     estimate: "{{layerName}} · about {{size}}",

@@ -1,7 +1,7 @@
 import type { register as french } from "@/locales/fr/register";
 
 export const register: typeof french = {
-  action: "Register",
+  action: "Export",
   title: "Hunt register",
   organiser: "Organised by {{name}}",
   shots: "Shots in detail",

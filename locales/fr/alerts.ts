@@ -22,6 +22,7 @@ export const alerts = {
     title: "Votre position, à lire aux secours",
     latitude: "Latitude",
     longitude: "Longitude",
+    time: "à {{time}}",
     detail: "Position de {{time}}, à {{accuracy}} près",
     unreliable: "Position ancienne ou imprécise : dites-le aux secours.",
     searching:
@@ -38,6 +39,7 @@ export const alerts = {
       "Layon réessaie, même pendant un appel. Prévenez aussi à la voix ou à la trompe.",
     retryingInForeground:
       "Layon ne réessaie que s’il est à l’écran : revenez-y pendant l’appel. Prévenez aussi à la voix ou à la trompe.",
+    refused: "Prévenez à la voix ou à la trompe.",
     sent: "Alerte envoyée",
     raisedAt: "Lancée à {{time}}",
     unseen:

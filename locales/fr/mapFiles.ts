@@ -66,8 +66,8 @@ export const mapFiles = {
     nothingImportable:
       "Aucun élément de ce fichier ne peut être importé. Layon accepte les points et les tracés fermés.",
     save_zero: "Rien à importer",
-    save_one: "Importer {{count}} élément",
-    save_other: "Importer {{count}} éléments",
+    save_one: "Importer {{number}} élément",
+    save_other: "Importer {{number}} éléments",
     saved_one: "{{count}} élément importé",
     saved_other: "{{count}} éléments importés",
   },

@@ -27,7 +27,7 @@ export const maps = {
       "Ce fond n’est pas téléchargé. Le fond {{layerName}} le remplace jusqu’au retour du réseau.",
     zoomLabel: "zoomez pour voir le terrain",
     onlineOnly:
-      "Les données {{attribution}} ne sont pas téléchargeables : elles manqueront sans réseau.",
+      "Les données « {{attribution}} » ne sont pas téléchargeables : elles manqueront sans réseau.",
     territoryTitle: "{{name}} hors ligne",
     download: "Télécharger la carte",
     estimate: "{{layerName}} · environ {{size}}",

@@ -1,3 +1,4 @@
+import { formatOutcomeLabel } from "@/lib/reports/formatting";
 import { getSeasonYear } from "@/lib/reports/seasons";
 import {
   type CountedReport,
@@ -63,4 +64,12 @@ test("getSpeciesTotals groups other species by name, ignoring case", () => {
     { label: "Vanneau", counts: { shot: 2 } },
     { label: "Pluvier", counts: { shot: 1 } },
   ]);
+});
+
+test.each([
+  ["woodcock", "prélevées"],
+  ["wild_boar", "prélevés"],
+  ["other", "prélevés"],
+])("formatOutcomeLabel for two of %s returns %s", (species, expectedLabel) => {
+  expect(formatOutcomeLabel("shot", 2, species)).toBe(expectedLabel);
 });

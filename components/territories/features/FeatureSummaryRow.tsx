@@ -28,7 +28,7 @@ export function FeatureSummaryRow({ feature, ...rowProps }: Props): ReactNode {
         feature.type !== "poi" && formatHectares(feature.areaHectares, locale),
       )}
       leading={<FeatureIcon feature={feature} />}
-      trailing={<SyncBadge state={isInUnsentBatch ? "pending" : state} />}
+      badge={<SyncBadge state={isInUnsentBatch ? "pending" : state} />}
       {...rowProps}
     />
   );

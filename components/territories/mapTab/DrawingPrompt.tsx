@@ -25,6 +25,7 @@ export function DrawingPrompt({
     return (
       <Button
         size="small"
+        variant="secondary"
         icon={PencilSimpleIcon}
         label={t("territories.map.resumeDrawing")}
         onPress={() => openDrawing(target)}

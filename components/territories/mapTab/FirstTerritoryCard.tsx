@@ -7,6 +7,7 @@ import { Button } from "@/components/common/Button";
 import { ButtonRow } from "@/components/common/ButtonRow";
 import { Card } from "@/components/common/Card";
 import { LoadFallback } from "@/components/common/LoadFallback";
+import { SkeletonCard } from "@/components/common/SkeletonCard";
 import type { LoadState } from "@/hooks/usePull";
 import { floatingShadow } from "@/theme";
 
@@ -20,7 +21,11 @@ export function FirstTerritoryCard({ loadState, onCreate }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <Card style={floatingShadow}>
-      <LoadFallback loadState={loadState} isCompact>
+      <LoadFallback
+        loadState={loadState}
+        skeleton={<SkeletonCard rowCount={1} />}
+        isCompact
+      >
         <AppText role="heading" variant="cardTitle">
           {t("territories.list.empty.title")}
         </AppText>

@@ -50,7 +50,7 @@ export function ShareRow({ share }: { share: ShareWithUser }): ReactNode {
             <IconTile icon={UsersThreeIcon} tone="neutral" />
           )
         }
-        trailing={
+        badge={
           syncStatus.state === "synced" ? undefined : (
             <SyncBadge state={syncStatus.state} />
           )
