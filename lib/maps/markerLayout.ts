@@ -7,10 +7,15 @@ export const DOT_RADIUS = 8;
 
 // Below this distance in points, a marker covers the text of its neighbour.
 const MIN_MARKER_DISTANCE = 32;
-// Estimates: a label is not measured before it is placed.
+// Estimates at a font scale of 1: a label is not measured before it is placed.
 const LABEL_HALF_HEIGHT = 11;
-const NAME_LABEL_HALF_WIDTH = 36;
-const GROUP_LABEL_HALF_WIDTH = 56;
+const AGE_WIDTH = 46;
+const CHARACTER_WIDTH = 6;
+const GROUP_LABEL_WIDTH = 118;
+
+interface NamedPosition extends Coordinate {
+  name: string;
+}
 
 /** "labelled" has a name and an age below it, "compact" has its age inside, and a "dot" has it in its group's label. */
 export type MarkerVariant = "labelled" | "compact" | "dot";
@@ -19,6 +24,8 @@ export type LabelSide = "below" | "above";
 /** Markers that would overlap at full size. */
 export interface MarkerGroup<Position> {
   positions: Position[];
+  /** The position nearest to the mean of `positions`. */
+  centralPosition: Position;
   labelPosition: Position;
   labelSide: LabelSide;
   /** False if a marker or a label is in the way on both sides. */
@@ -71,13 +78,13 @@ function getLabelBox(
   { x, y }: WorldPoint,
   side: LabelSide,
   markerRadius: number,
-  halfWidth: number,
+  width: number,
 ): Box {
   const offset = markerRadius + LABEL_HALF_HEIGHT;
   return {
     x,
     y: side === "below" ? y + offset : y - offset,
-    halfWidth,
+    halfWidth: width / 2,
     halfHeight: LABEL_HALF_HEIGHT,
   };
 }
@@ -95,10 +102,21 @@ function reserveBox(occupiedBoxes: Box[], box: Box): boolean {
   return isClear;
 }
 
+function getCentralPosition<Position>(markers: Marker<Position>[]): Position {
+  const meanX = markers.reduce((sum, { x }) => sum + x, 0) / markers.length;
+  const meanY = markers.reduce((sum, { y }) => sum + y, 0) / markers.length;
+  const getDistance = ({ x, y }: WorldPoint): number =>
+    Math.hypot(x - meanX, y - meanY);
+  return markers.reduce((nearest, marker) =>
+    getDistance(marker) < getDistance(nearest) ? marker : nearest,
+  ).position;
+}
+
 /** Puts the label below the southernmost of `markers`, or else above the northernmost. */
-function placeGroupLabel<Position>(
+function createGroup<Position>(
   markers: Marker<Position>[],
   occupiedBoxes: Box[],
+  labelWidth: number,
 ): MarkerGroup<Position> {
   const sortedMarkers = [...markers].sort(
     (first, second) => first.y - second.y,
@@ -110,12 +128,13 @@ function placeGroupLabel<Position>(
   const clearSide = (["below", "above"] as const).find((side) =>
     reserveBox(
       occupiedBoxes,
-      getLabelBox(anchors[side], side, DOT_RADIUS, GROUP_LABEL_HALF_WIDTH),
+      getLabelBox(anchors[side], side, DOT_RADIUS, labelWidth),
     ),
   );
   const labelSide = clearSide ?? "below";
   return {
     positions: markers.map(({ position }) => position),
+    centralPosition: getCentralPosition(markers),
     labelPosition: anchors[labelSide].position,
     labelSide,
     isLabelClear: clearSide !== undefined,
@@ -123,9 +142,10 @@ function placeGroupLabel<Position>(
 }
 
 /** Selects how each of `positions` is drawn at `zoom`. Each keeps its own marker, on its own coordinate. */
-export function getMarkerLayout<Position extends Coordinate>(
+export function getMarkerLayout<Position extends NamedPosition>(
   positions: Position[],
   zoom: number,
+  fontScale = 1,
 ): MarkerLayout<Position> {
   const components = groupOverlappingMarkers(
     positions.map((position) => ({
@@ -144,15 +164,17 @@ export function getMarkerLayout<Position extends Coordinate>(
 
   // Group labels are placed first, since a dot has no other way to show its age.
   const groups = dotGroups.map((markers) =>
-    placeGroupLabel(markers, occupiedBoxes),
+    createGroup(markers, occupiedBoxes, GROUP_LABEL_WIDTH * fontScale),
   );
   const variants = new Map<Position, MarkerVariant>(
     positions.map((position) => [position, "dot"]),
   );
   for (const marker of fullMarkers) {
+    const labelWidth =
+      AGE_WIDTH + CHARACTER_WIDTH * marker.position.name.length;
     const hasLabel = reserveBox(
       occupiedBoxes,
-      getLabelBox(marker, "below", MARKER_RADIUS, NAME_LABEL_HALF_WIDTH),
+      getLabelBox(marker, "below", MARKER_RADIUS, labelWidth * fontScale),
     );
     variants.set(marker.position, hasLabel ? "labelled" : "compact");
   }

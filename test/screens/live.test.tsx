@@ -33,8 +33,8 @@ async function openLiveScreen(
   return liveContext;
 }
 
-/** Shows two other participants at `zoom`, `lonOffset` degrees apart. */
-async function openMapWithTwoMarkers(lonOffset: number, zoom: number) {
+/** Shows two other participants at `zoom`, `latOffset` degrees apart. */
+async function openMapWithTwoMarkers(latOffset: number, zoom: number) {
   const context = await createSharingPhone();
   const { phone, organiser, huntDayId } = context;
   const invitee = await createServerUser(phone.server, "Luc Perrin");
@@ -43,7 +43,7 @@ async function openMapWithTwoMarkers(lonOffset: number, zoom: number) {
   await sendFix(organiser, huntDayId, GROUP_COORDINATE);
   await sendFix(invitee, huntDayId, {
     ...GROUP_COORDINATE,
-    lon: GROUP_COORDINATE.lon + lonOffset,
+    lat: GROUP_COORDINATE.lat + latOffset,
   });
   await openLiveScreen(context);
   act(() => phone.adapters.mapEngine.panTo(GROUP_COORDINATE, zoom));
@@ -121,7 +121,7 @@ test("participants at the same coordinate each keep a marker", async () => {
 });
 
 test("a press on the label of overlapping markers zooms in to their names", async () => {
-  await openMapWithTwoMarkers(0.0005, 15);
+  await openMapWithTwoMarkers(0.0003, 15);
 
   await pressButton(/^2 participants proches/);
 

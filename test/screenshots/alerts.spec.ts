@@ -117,9 +117,10 @@ test("a small phone in English without location access", async ({
     previewSettings: { locationPermission: "blocked" },
   });
   await pressButton(page, /Back to the hunt/);
-  await pressButton(page, "Continue");
-  await captureScreen(page, "alerts/small-view-only");
-  await openLink(page, `/emergency/${huntDayId}`);
+  await getVisibleText(page, "Position not shared").waitFor();
+  await enlargeText(page);
+  await captureScreen(page, "live/small-explanation-large-text");
+  await restartApp(page, `/emergency/${huntDayId}`);
   await getVisibleText(page, "Hold to alert").waitFor();
   await captureScreen(page, "alerts/small-sos");
   const createdAt = new Date(Date.now() - 600_000).toISOString();

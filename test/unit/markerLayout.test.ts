@@ -7,6 +7,7 @@ const DEGREES_PER_POINT = 360 / (512 * 2 ** ZOOM);
 /** `points` are [x, y] on screen at ZOOM. */
 function createPositions(...points: number[][]) {
   return points.map(([x, y]) => ({
+    name: "Anne",
     lat: -y * DEGREES_PER_POINT,
     lon: x * DEGREES_PER_POINT,
   }));
@@ -37,6 +38,23 @@ test("dots become labelled markers at a higher zoom", () => {
     "labelled",
     "labelled",
   ]);
+});
+
+test("a long name leaves no space for the next label", () => {
+  const [first, second] = createPositions([0, 0], [80, 0]);
+
+  expect(getVariants([{ ...first, name: "Jean-Baptiste" }, second])).toEqual([
+    "labelled",
+    "compact",
+  ]);
+});
+
+test("a group's central position is its middle dot", () => {
+  const positions = createPositions([0, 0], [50, 0], [25, 0]);
+
+  expect(getMarkerLayout(positions, ZOOM).groups[0].centralPosition).toBe(
+    positions[2],
+  );
 });
 
 test("a chain of overlapping markers is one group", () => {

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
 import { MapLabel } from "@/components/map/MapLabel";
@@ -24,7 +24,7 @@ import {
 } from "@/lib/maps/markerLayout";
 import { getFirstName, getInitials } from "@/lib/text";
 import type { RosterPerson } from "@/services/database/queries/rosters";
-import { colors, radii } from "@/theme";
+import { colors, MAX_FONT_SCALE, radii } from "@/theme";
 
 import { MarkerCircle } from "./MarkerCircle";
 import { MarkerDiamond } from "./MarkerDiamond";
@@ -38,7 +38,7 @@ interface MarkerProps {
 
 interface Props {
   huntDayId: string;
-  /** Receives a coordinate within the pressed group of dots, and the current zoom. */
+  /** Receives the centre of the pressed group of dots, and the current zoom. */
   onGroupPress: (coordinate: Coordinate, zoom: number) => void;
 }
 
@@ -114,33 +114,32 @@ export function ParticipantMarkers({
 }: Props): ReactNode {
   const { userId } = useSession();
   const { zoom } = useMapViewport();
-  const participants = useLiveParticipants(huntDayId)
-    .filter(({ user }) => user.id !== userId)
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const positions = useLiveParticipants(huntDayId)
+    .flatMap(({ user, position }) =>
+      position && user.id !== userId
+        ? { ...position, user, name: getFirstName(user.displayName) }
+        : [],
+    )
     // A constant order, because iOS hides a marker view that changes its index.
     .sort((first, second) => (first.user.id < second.user.id ? -1 : 1));
-  const { variants, groups } = getMarkerLayout(
-    participants.flatMap(({ position }) => position ?? []),
-    zoom,
-  );
+  const { variants, groups } = getMarkerLayout(positions, zoom, fontScale);
 
   return (
     <>
-      {participants.map(
-        ({ user, position }) =>
-          position && (
-            <ParticipantMarker
-              key={user.id}
-              user={user}
-              position={position}
-              variant={variants.get(position)}
-            />
-          ),
-      )}
+      {positions.map((position) => (
+        <ParticipantMarker
+          key={position.user.id}
+          user={position.user}
+          position={position}
+          variant={variants.get(position)}
+        />
+      ))}
       {groups.map((group, groupIndex) => (
         <MarkerGroupLabel
           key={groupIndex}
           group={group}
-          onPress={() => onGroupPress(group.labelPosition, zoom)}
+          onPress={() => onGroupPress(group.centralPosition, zoom)}
         />
       ))}
     </>

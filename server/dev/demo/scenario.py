@@ -54,7 +54,7 @@ TRACKS = {
     "henri": Track(Coordinate(46.706823, 5.675383), fix_interval_s=900, first_fix_age_s=360),
     "luc": Track(Coordinate(46.7026, 5.6623), Coordinate(46.7082, 5.6616)),
     "ines": Track(Coordinate(46.7026, 5.6675), Coordinate(46.7081, 5.6671)),
-    "bastien": Track(Coordinate(46.7028, 5.6722), Coordinate(46.7078, 5.6713)),
+    "bastien": Track(Coordinate(46.7028, 5.6732), Coordinate(46.7078, 5.6727)),
 }
 
 # Played in a loop.
