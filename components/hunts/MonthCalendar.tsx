@@ -3,7 +3,7 @@ import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import { CalendarDotIcon } from "phosphor-react-native/src/icons/CalendarDot";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/common/AppText";
 import { Card } from "@/components/common/Card";
@@ -12,8 +12,14 @@ import { useLocale } from "@/hooks/useLocale";
 import { addMonths, getMonth, getMonthWeeks } from "@/lib/calendar";
 import { capitalizeText } from "@/lib/formatting";
 import { createMoment } from "@/lib/time";
+import { sizes, spacing } from "@/theme";
 
 import { CalendarDay, type CalendarMark } from "./CalendarDay";
+
+const CARD_PADDING = 4;
+// In a narrower window, the margins would make a day smaller than a touch target.
+const MIN_WIDTH_WITH_MARGINS =
+  7 * sizes.touchTarget + 2 * (spacing.cardMargin + CARD_PADDING);
 
 interface Props {
   month: string;
@@ -35,9 +41,10 @@ export function MonthCalendar({
   const { t } = useTranslation();
   const locale = useLocale();
   const weeks = getMonthWeeks(month);
+  const isFullWidth = useWindowDimensions().width < MIN_WIDTH_WITH_MARGINS;
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isFullWidth && styles.fullWidthCard]}>
       <View style={styles.header}>
         <AppText
           role="heading"
@@ -106,8 +113,17 @@ export function MonthCalendar({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: 8, paddingTop: 4 },
-  header: { flexDirection: "row", alignItems: "center", paddingLeft: 12 },
+  card: { gap: 0, padding: CARD_PADDING, paddingBottom: 8 },
+  fullWidthCard: {
+    marginHorizontal: -spacing.cardMargin,
+    paddingHorizontal: 0,
+  },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: 16,
+    paddingRight: 4,
+  },
   button: { borderWidth: 0 },
   week: { flexDirection: "row" },
   cell: { flex: 1 },
