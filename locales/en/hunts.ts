@@ -80,7 +80,10 @@ export const hunts: typeof french = {
     noGroup: "None: only invitees see it",
     noAccess: "You no longer have access",
     searchTimeZone: "Search for a city",
-    noTimeZone: "No time zone found. Try the name of the capital.",
+    noTimeZone: {
+      title: "No time zone found",
+      message: "Try the name of the capital.",
+    },
     clearGroup: "Remove the group",
     communityEvent: "Open to the community",
     communityEventDetail:

@@ -114,7 +114,10 @@ export const rosters: typeof french = {
     release: "Release the stand",
     swap: "Swap with their stand {{number}}",
     move: "Move from stand {{number}}",
-    noCandidate: "Nobody matches. Absent people are not listed.",
+    noCandidate: {
+      title: "Nobody matches",
+      message: "Absent people are not listed.",
+    },
     manualHint: "The draw keeps the stands assigned by hand.",
     showAll: "Show the territory’s other stands",
     locations: {

@@ -78,7 +78,10 @@ export const hunts = {
     noGroup: "Aucun : seuls les invités la voient",
     noAccess: "Vous n’y avez plus accès",
     searchTimeZone: "Chercher une ville",
-    noTimeZone: "Aucun fuseau trouvé. Essayez le nom anglais de la capitale.",
+    noTimeZone: {
+      title: "Aucun fuseau trouvé",
+      message: "Essayez le nom anglais de la capitale.",
+    },
     clearGroup: "Retirer le groupe",
     communityEvent: "Ouvrir à la communauté",
     communityEventDetail:

@@ -113,7 +113,10 @@ export const rosters = {
     release: "Libérer le poste",
     swap: "Échanger avec son poste {{number}}",
     move: "Déplacer depuis le poste {{number}}",
-    noCandidate: "Personne ne correspond. Les absents ne sont pas proposés.",
+    noCandidate: {
+      title: "Personne ne correspond",
+      message: "Les absents ne sont pas proposés.",
+    },
     manualHint: "Le tirage au sort conserve les postes attribués à la main.",
     showAll: "Voir les autres postes du territoire",
     locations: {

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/common/AppText";
+import { EmptyState } from "@/components/common/EmptyState";
 import { IconTile } from "@/components/common/IconTile";
 import { ListRow } from "@/components/common/ListRow";
 import { SearchField } from "@/components/common/SearchField";
@@ -83,9 +83,11 @@ export function TimeZoneRow({ value, onChange }: Props): ReactNode {
             />
           ))}
           {options.length === 0 && (
-            <AppText color="textSecondary" isCentered>
-              {t("hunts.form.noTimeZone")}
-            </AppText>
+            <EmptyState
+              isCompact
+              title={t("hunts.form.noTimeZone.title")}
+              message={t("hunts.form.noTimeZone.message")}
+            />
           )}
         </View>
       </Sheet>

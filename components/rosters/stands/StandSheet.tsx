@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { Avatar } from "@/components/common/Avatar";
 import { Button } from "@/components/common/Button";
+import { EmptyState } from "@/components/common/EmptyState";
 import { SelectableRow } from "@/components/common/SelectableRow";
 import { Sheet } from "@/components/common/Sheet";
 import { SwitchRow } from "@/components/common/SwitchRow";
@@ -120,13 +121,17 @@ export function StandSheet({
           />
         ))}
       </View>
-      <AppText variant="secondary" color="textSecondary">
-        {t(
-          candidates.length > 0
-            ? "rosters.plan.manualHint"
-            : "rosters.plan.noCandidate",
-        )}
-      </AppText>
+      {candidates.length > 0 ? (
+        <AppText variant="secondary" color="textSecondary">
+          {t("rosters.plan.manualHint")}
+        </AppText>
+      ) : (
+        <EmptyState
+          isCompact
+          title={t("rosters.plan.noCandidate.title")}
+          message={t("rosters.plan.noCandidate.message")}
+        />
+      )}
     </Sheet>
   );
 }

@@ -133,7 +133,7 @@ export function FeatureEditorSheet({
             />
           </Notice>
         )}
-        {!isNew && (
+        {!isNew && !feature.deleted && (
           <ButtonRow>
             <Button
               size="small"
