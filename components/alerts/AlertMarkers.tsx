@@ -29,7 +29,7 @@ export function AlertMarkers({ huntDayId }: { huntDayId: string }): ReactNode {
           coordinate={alert.position}
           label={`${t("alerts.sos.button")}, ${alert.senderName}`}
           anchor={TIP_ANCHOR}
-          isOnTop
+          layer="top"
           onPress={() => showAlertDetails(alert, userId)}
         >
           <MapLabel

@@ -1,5 +1,5 @@
 import { useKeepAwake } from "expo-keep-awake";
-import { Fragment, type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import {
   ScrollView,
   StyleSheet,
@@ -105,15 +105,12 @@ export function LiveHuntScreen({ hunt }: { hunt: LiveHunt }): ReactNode {
           <OwnStandMarker key={assignment.driveId} stand={assignment} />
         ))}
         <ReportMarkers huntDayId={hunt.id} />
-        {/* The marker that mounts last is on top, and a newly assigned stand must not cover a person. */}
-        <Fragment key={ownAssignments.map(({ driveId }) => driveId).join()}>
-          <OwnPositionMarker />
-          <ParticipantMarkers
-            huntDayId={hunt.id}
-            onGroupPress={showGroupMembers}
-          />
-          <AlertMarkers huntDayId={hunt.id} />
-        </Fragment>
+        <OwnPositionMarker />
+        <ParticipantMarkers
+          huntDayId={hunt.id}
+          onGroupPress={showGroupMembers}
+        />
+        <AlertMarkers huntDayId={hunt.id} />
       </TerritoryMap>
       <KeyboardAvoidingView
         behavior="padding"

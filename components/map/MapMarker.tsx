@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Touchable } from "@/components/common/Touchable";
+import { type MarkerLayer, useMarkerKey } from "@/hooks/map/useMarkerKey";
 import { useServices } from "@/hooks/useServices";
 import type { Coordinate } from "@/lib/geometry/types";
 
@@ -15,8 +16,8 @@ interface Props {
   onPress?: () => void;
   /** The point of `children` that lies on `coordinate`, as fractions of their width and height. */
   anchor?: { x: number; y: number };
-  /** Draws the marker above the territory's. */
-  isOnTop?: boolean;
+  /** On the live map, "top" is reserved for participants and alerts. */
+  layer?: MarkerLayer;
   children: ReactNode;
 }
 
@@ -26,15 +27,17 @@ export function MapMarker({
   label,
   onPress,
   anchor = CENTER_ANCHOR,
-  isOnTop = false,
+  layer = "territory",
   children,
 }: Props): ReactNode {
   const { Marker } = useServices().adapters.mapEngine;
+  const markerKey = useMarkerKey(layer);
   return (
     <Marker
+      key={markerKey}
       coordinate={coordinate}
       anchor={anchor}
-      isOnTop={isOnTop}
+      isOnTop={layer === "top"}
       isPressable={onPress !== undefined}
     >
       {onPress ? (

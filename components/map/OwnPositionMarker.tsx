@@ -39,7 +39,7 @@ function PositionDot({ position }: { position: DevicePosition }): ReactNode {
     <MapMarker
       coordinate={position}
       label={t(isStale ? "maps.lastOwnPosition" : "maps.ownPosition")}
-      isOnTop
+      layer="ownPosition"
     >
       <View style={[styles.halo, isStale && styles.staleHalo]}>
         <View style={[styles.dot, isStale && styles.staleDot]} />

@@ -21,7 +21,7 @@ export function PinMarker({ coordinate, label, color }: Props): ReactNode {
       coordinate={coordinate}
       label={label}
       anchor={TIP_ANCHOR}
-      isOnTop
+      layer="top"
     >
       <Pin color={color} />
     </MapMarker>

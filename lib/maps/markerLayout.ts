@@ -28,8 +28,6 @@ export interface MarkerGroup<Position> {
   centralPosition: Position;
   labelPosition: Position;
   labelSide: LabelSide;
-  /** False if a marker or a label is in the way on both sides. */
-  isLabelClear: boolean;
 }
 
 export interface MarkerLayout<Position> {
@@ -137,7 +135,6 @@ function createGroup<Position>(
     centralPosition: getCentralPosition(markers),
     labelPosition: anchors[labelSide].position,
     labelSide,
-    isLabelClear: clearSide !== undefined,
   };
 }
 

@@ -48,6 +48,7 @@ async function openMapWithTwoMarkers(latOffset: number, zoom: number) {
   await openLiveScreen(context);
   act(() => phone.adapters.mapEngine.panTo(GROUP_COORDINATE, zoom));
   await advanceAppTime();
+  return phone.adapters;
 }
 
 test("the bar on the tabs opens the live hunt, which keeps the screen awake", async () => {
@@ -118,6 +119,19 @@ test("participants at the same coordinate each keep a marker", async () => {
   expect(
     screen.getAllByLabelText(/^(Claire Martin|Luc Perrin), il y a/),
   ).toHaveLength(2);
+});
+
+test("only the other participants are on the map's upper level", async () => {
+  const { mapEngine } = await openMapWithTwoMarkers(0, 15);
+
+  const upperMarkers = screen
+    .UNSAFE_getAllByType(mapEngine.Marker)
+    .filter(({ props }) => props.isOnTop);
+
+  expect(screen.getByLabelText(/^2 participants proches/)).toBeVisible();
+  expect(upperMarkers.map(({ props }) => props.coordinate.name).sort()).toEqual(
+    ["Claire", "Luc"],
+  );
 });
 
 test("a press on the label of overlapping markers zooms in to their names", async () => {

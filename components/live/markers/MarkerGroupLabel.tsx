@@ -22,7 +22,7 @@ interface Props {
 /** The number of dots in `group`, the ages of their newest and oldest fixes, and their worst accuracy if it is poor. */
 export function MarkerGroupLabel({ group, onPress }: Props): ReactNode {
   const { t } = useTranslation();
-  const { positions, labelPosition, labelSide, isLabelClear } = group;
+  const { positions, labelPosition, labelSide } = group;
   const detail = joinDetails(
     formatAgeRange(positions.map(({ ageMs }) => ageMs)),
     formatPoorAccuracy(
@@ -39,8 +39,7 @@ export function MarkerGroupLabel({ group, onPress }: Props): ReactNode {
         detail,
       })}
       anchor={ANCHORS[labelSide]}
-      // A label must never hide a participant.
-      isOnTop={isLabelClear}
+      layer="groupLabel"
       onPress={onPress}
     >
       <View style={[styles.touchTarget, labelSide === "above" && styles.above]}>

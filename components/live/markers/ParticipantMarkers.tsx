@@ -73,7 +73,7 @@ function ParticipantMarker({
         x: 0.5,
         y: radius / (2 * radius + (hasLabel ? labelHeight : 0)),
       }}
-      isOnTop
+      layer="top"
     >
       <MarkerShape color={color} radius={radius}>
         {variant === "dot" ? (

@@ -55,6 +55,7 @@ export function ReportMarker({ report }: { report: ReportView }): ReactNode {
       coordinate={report}
       label={`${formatAnimalCount(report)}, ${time}`}
       anchor={STEM_TIP_ANCHOR}
+      layer="report"
       onPress={() => setIsDetailed(!isDetailed)}
     >
       <View style={styles.caption}>{caption}</View>

@@ -22,7 +22,7 @@ export function OwnStandMarker({ stand }: { stand: Stand }): ReactNode {
     <MapMarker
       coordinate={getLabelCoordinate(feature.geometry)}
       label={t("rosters.ownStand.marker", { number: stand.standNumber })}
-      isOnTop
+      layer="ownStand"
     >
       <View style={styles.outline}>
         <StandIcon standNumber={stand.standNumber} variant="own" />

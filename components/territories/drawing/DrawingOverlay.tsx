@@ -81,7 +81,7 @@ export function DrawingOverlay({ geometry, errorPositions }: Props): ReactNode {
           key={index}
           coordinate={toCoordinate(position)}
           label={t("territories.drawing.errorPosition")}
-          isOnTop
+          layer="top"
         >
           <View style={styles.errorMark}>
             <XIcon size={16} weight="bold" color={colors.surface} />
