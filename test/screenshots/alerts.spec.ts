@@ -45,9 +45,15 @@ async function createHunt(createUser) {
 
 test("sending an alert", async ({ createUser, openPhone, apiUrl }) => {
   const { organiser, invitees, huntDayId } = await createHunt(createUser);
-  const page = await openPhone(invitees[0]);
+  const page = await openPhone(invitees[0], {
+    previewSettings: { hasGpsSignal: false },
+  });
   await openLink(page, `/emergency/${huntDayId}`);
   await getVisibleText(page, "Maintenir pour alerter").waitFor();
+  await getVisibleText(page, "Recherche de votre position").waitFor();
+  await captureScreen(page, "alerts/sos-searching");
+  await setPreviewSetting(page, "hasGpsSignal", true);
+  await getVisibleText(page, "Latitude").waitFor();
   await captureScreen(page, "alerts/sos");
   await enableAirplaneMode(page);
   await pressButton(page, "Maintenir pour alerter");

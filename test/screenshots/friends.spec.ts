@@ -18,6 +18,7 @@ import {
   SMALL_VIEWPORT,
 } from "./support/captureScreen";
 import { LONG_NAME } from "./support/community";
+import { delayFailure } from "./support/delayFailure";
 import { openLink } from "./support/openLink";
 
 async function createHunters(createUser) {
@@ -52,6 +53,29 @@ test("empty states", async ({ createUser, openPhone }) => {
   await page.getByRole("searchbox").fill("Zéphyrin");
   await getVisibleText(page, "Aucun chasseur trouvé").waitFor();
   await captureScreen(page, "friends/search-empty");
+});
+
+test("failed requests on a hunter's page", async ({
+  createUser,
+  openPhone,
+}) => {
+  const user = await createUser("Henri Dubois");
+  const hunter = await createUser("Odile Vernier");
+  const page = await openPhone(user);
+  await page.route(/\/friendships/, (route) =>
+    route.request().method() === "GET"
+      ? route.fallback()
+      : route.fulfill({ status: 404, json: { code: "user_not_found" } }),
+  );
+  await openLink(page, `/hunters/${hunter.id}`);
+  await pressButton(page, "Ajouter en ami");
+  await getVisibleText(page, "Réessayer").waitFor();
+  await captureScreen(page, "friends/page-failed");
+
+  const failPosts = await delayFailure(page, /\/posts\?/);
+  await openLink(page, `/hunters/${user.id}`);
+  await failPosts();
+  await captureScreen(page, "friends/page-own-error");
 });
 
 test("friends, hunters and blocks", async ({ createUser, openPhone }) => {

@@ -131,6 +131,10 @@ test("form, pending and failed", async ({ createUser, openPhone, apiUrl }) => {
   await pressButton(page, "Valider");
   await pressButton(page, /^Fuseau/);
   await captureScreen(page, "hunts/time-zone-sheet");
+  await page.getByRole("searchbox").fill("Champagnole");
+  await getVisibleText(page, "Aucun fuseau trouvé").waitFor();
+  await captureScreen(page, "hunts/time-zone-no-match");
+  await pressButton(page, "Effacer la recherche");
   await page.getByRole("radio", { name: "Paris" }).click();
   await pressButton(page, /^Territoire/);
   await captureScreen(page, "hunts/territory-sheet-empty");

@@ -94,20 +94,32 @@ async function createBusyHunt(createUser) {
       recordedAt: getPastTimestamp(ageS),
     });
   }
-  return { organiser, invitee: claire, huntDayId: id };
+  return {
+    organiser,
+    invitee: claire,
+    huntDayId: id,
+    features: territory.features,
+  };
 }
 
 test("a live hunt from its opening to its end", async ({
   createUser,
   openPhone,
 }) => {
-  const page = await openPhone((await createBusyHunt(createUser)).organiser);
+  const page = await openPhone((await createBusyHunt(createUser)).organiser, {
+    previewSettings: { hasGpsSignal: false },
+  });
   await getVisibleText(page, /touchez pour rejoindre/).waitFor();
   await captureScreen(page, "live/bar");
   await pressButton(page, /Revenir à la chasse/);
   await expectTilesDrawn(page);
   await captureScreen(page, "live/explanation");
   await pressButton(page, "Continuer");
+  const searchingNotice = getVisibleText(page, "Recherche de votre position");
+  await searchingNotice.waitFor();
+  await captureScreen(page, "live/searching");
+  await setPreviewSetting(page, "hasGpsSignal", true);
+  await searchingNotice.waitFor({ state: "hidden" });
   await captureScreen(page, "live/map");
 
   await pressButton(page, "Annoncer");
@@ -197,6 +209,35 @@ test("a view-only hunt in English on a small phone", async ({
   await expectTilesDrawn(page);
   await enableAirplaneMode(page);
   await captureScreen(page, "live/small-all-notices");
+});
+
+test("markers that overlap", async ({ createUser, openPhone }) => {
+  const { organiser, invitee, huntDayId, features } =
+    await createBusyHunt(createUser);
+  const stand = features.find(({ standNumber }) => standNumber === 3);
+  const [lon, lat] = stand.geometry.coordinates;
+  await createReport(invitee, huntDayId, { lat: lat - 0.0014, lon });
+  const page = await openPhone(organiser, {
+    previewSettings: {
+      hasGpsSignal: false,
+      position: { lat: HUNTERS[0].lat, lon: HUNTERS[0].lon + 0.0018 },
+    },
+  });
+  await pressButton(page, /Revenir à la chasse/);
+  await pressButton(page, "Continuer");
+  await expectTilesDrawn(page);
+  // The user's stand and position mount after the markers that must stay above them.
+  await saveStandPlan(
+    organiser,
+    huntDayId,
+    { id: randomUUID(), name: "Les Ronciers" },
+    [{ personId: organiser.id, stand }],
+  );
+  await setPreviewSetting(page, "hasGpsSignal", true);
+  await page.getByRole("button", { name: "Je suis posté" }).waitFor();
+  await page.getByRole("img", { name: "Votre position" }).waitFor();
+  await getVisibleText(page, "4 localisés").waitFor();
+  await captureScreen(page, "live/overlapping-markers");
 });
 
 test("30 markers close together", async ({ createUser, openPhone }) => {

@@ -79,9 +79,8 @@ test("an organiser prepares a hunt offline", async ({
 });
 
 test("an organiser logs a drive", async ({ createUser, openPhone }) => {
-  const page = await openPhone(
-    (await createPreparedHunt(createUser)).organiser,
-  );
+  const { id, organiser } = await createPreparedHunt(createUser);
+  const page = await openPhone(organiser);
   await joinLiveHunt(page);
   await expectTilesDrawn(page);
   await captureScreen(page, "rosters/live-before-drive");
@@ -97,6 +96,10 @@ test("an organiser logs a drive", async ({ createUser, openPhone }) => {
   await pressButton(page, "Garder");
   await pressButton(page, "Participants");
   await captureScreen(page, "rosters/live-participants");
+  await page.keyboard.press("Escape");
+  await openLink(page, `/hunt-days/${id}/briefing/edit`);
+  await getVisibleText(page, "Après une modification").waitFor();
+  await captureScreen(page, "rosters/briefing-edit-warning");
 });
 
 test("a hunter reads the briefing and the plan", async ({
@@ -251,6 +254,9 @@ test("a hunt day with 60 invitees", async ({ createUser, openPhone }) => {
   await captureScreen(page, "rosters/plan-60");
   await pressButton(page, /Le gros chêne/);
   await captureScreen(page, "rosters/stand-sheet-60");
+  await page.getByRole("dialog").getByRole("searchbox").fill("Zacharie");
+  await getVisibleText(page, "Personne ne correspond").waitFor();
+  await captureScreen(page, "rosters/stand-sheet-no-match");
   await pressButton(page, "Libérer le poste");
   await pressButton(page, "Voir leurs noms");
   await captureScreen(page, "rosters/unassigned-sheet");

@@ -4,9 +4,13 @@ import { getVisibleText } from "@/test/e2e/support/phone";
 
 /**
  * Leaves the requests to `url` pending, for a loading state. The returned function answers them
- * and all later ones with a 500, and waits for the error state.
+ * and all later ones with a 500, and waits for `errorText`.
  */
-export async function delayFailure(page: Page, url: string) {
+export async function delayFailure(
+  page: Page,
+  url: string | RegExp,
+  errorText = "Chargement impossible",
+) {
   let releaseRequests: () => void;
   const release = new Promise<void>((resolve) => (releaseRequests = resolve));
   await page.route(url, async (route) => {
@@ -15,6 +19,6 @@ export async function delayFailure(page: Page, url: string) {
   });
   return async () => {
     releaseRequests();
-    await getVisibleText(page, "Chargement impossible").waitFor();
+    await getVisibleText(page, errorText).waitFor();
   };
 }
