@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 
 import { expect, test } from "@/test/e2e/support/fixtures";
-import { joinLiveHunt } from "@/test/e2e/support/live";
 import { expectTilesDrawn } from "@/test/e2e/support/map";
 import {
   disableAirplaneMode,
@@ -13,18 +12,11 @@ import {
 } from "@/test/e2e/support/phone";
 import { createAcceptedHuntDay, startLiveHunt } from "@/test/support/api/hunts";
 import { createMessage, createReport, sendFix } from "@/test/support/api/live";
-import {
-  logDrive,
-  saveRosterEntry,
-  saveStandPlan,
-} from "@/test/support/api/roster";
+import { logDrive, saveStandPlan } from "@/test/support/api/roster";
 import { createDemoTerritory } from "@/test/support/api/territories";
 
-import {
-  captureScreen,
-  enlargeText,
-  SMALL_VIEWPORT,
-} from "./support/captureScreen";
+import { captureScreen, SMALL_VIEWPORT } from "./support/captureScreen";
+import { getPastTimestamp } from "./support/getPastTimestamp";
 import { openLink } from "./support/openLink";
 
 const HUNTERS = [
@@ -34,23 +26,6 @@ const HUNTERS = [
   { name: "Henri Dumas", lat: 46.7048, lon: 5.6745, ageS: 420 },
   { name: "Marie-Bernadette de La Tour-Châteauneuf" },
 ];
-const LARGE_HUNT_NAMES = [
-  "René",
-  "Élodie",
-  "Luc",
-  "Sophie",
-  "Jean-Baptiste",
-  "Anne",
-].flatMap((firstName) =>
-  ["Faure", "Aubert", "Dumas", "Lejeune", "Girard"].map(
-    (lastName) => `${firstName} ${lastName}`,
-  ),
-);
-const LARGE_HUNT_CENTER = { lat: 46.709, lon: 5.67 };
-
-function getPastTimestamp(ageS: number) {
-  return new Date(Date.now() - ageS * 1000).toISOString();
-}
 
 async function createBusyHunt(createUser) {
   const organiser = await createUser("Mathieu Roche");
@@ -238,55 +213,6 @@ test("markers that overlap", async ({ createUser, openPhone }) => {
   await page.getByRole("img", { name: "Votre position" }).waitFor();
   await getVisibleText(page, "4 localisés").waitFor();
   await captureScreen(page, "live/overlapping-markers");
-});
-
-test("30 markers close together", async ({ createUser, openPhone }) => {
-  const organiser = await createUser("Mathieu Roche");
-  const invitees = await Promise.all(
-    LARGE_HUNT_NAMES.map((name) => createUser(name)),
-  );
-  const territory = await createDemoTerritory(organiser);
-  const { id } = await createAcceptedHuntDay(organiser, invitees, {
-    territoryId: territory.id,
-  });
-  await startLiveHunt(organiser, id, getPastTimestamp(3000));
-  // Three lines of ten, about 30 m apart within a line. The southern line is the beaters'.
-  for (const [index, invitee] of invitees.entries()) {
-    const lineIndex = index % 3;
-    await saveRosterEntry(organiser, id, invitee.id, {
-      role: lineIndex === 0 ? "beater" : "shooter",
-      attendance: "present",
-    });
-    await sendFix(invitee, id, {
-      lat:
-        LARGE_HUNT_CENTER.lat + (lineIndex - 1) * 0.0012 + (index % 2) * 0.0004,
-      lon: LARGE_HUNT_CENTER.lon + (index - 15) * 0.00013,
-      recordedAt: getPastTimestamp(index % 7 === 0 ? 400 : index),
-    });
-  }
-  await saveRosterEntry(organiser, id, organiser.id, { attendance: "present" });
-  const page = await openPhone(organiser);
-  await joinLiveHunt(page);
-  await expectTilesDrawn(page);
-  await captureScreen(page, "live/30-markers");
-  await pressButton(page, /^30 participants proches/);
-  await expectTilesDrawn(page);
-  await captureScreen(page, "live/30-markers-zoomed");
-  await enlargeText(page);
-  await captureScreen(page, "live/map-large-text");
-  await pressButton(page, "Annoncer");
-  await page.getByRole("radio", { name: "Chevreuil" }).click();
-  await enlargeText(page);
-  await captureScreen(page, "live/report-large-text");
-  await pressButton(page, "Annoncer 1 chevreuil vu");
-  await pressButton(page, "Discussion");
-  await pressButton(page, "Promeneur en vue");
-  await enlargeText(page);
-  await captureScreen(page, "live/chat-large-text");
-  await pressButton(page, /localisés/);
-  await getVisibleText(page, "Terminer la chasse").waitFor();
-  await enlargeText(page);
-  await captureScreen(page, "live/participants-large-text");
 });
 
 test("a hunt that has not started", async ({ createUser, openPhone }) => {

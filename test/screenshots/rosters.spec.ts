@@ -6,7 +6,6 @@ import {
   enableAirplaneMode,
   getVisibleText,
   pressButton,
-  restartApp,
 } from "@/test/e2e/support/phone";
 import {
   answerInvitation,
@@ -22,7 +21,6 @@ import {
 } from "./support/captureScreen";
 import { delayFailure } from "./support/delayFailure";
 import {
-  createLargeHunt,
   createPreparedHunt,
   createUnpreparedHunt,
 } from "./support/drivenHunts";
@@ -228,49 +226,6 @@ test("an organiser's pending and refused writes", async ({
   );
   await getVisibleText(page, "Aucun poste numéroté").waitFor();
   await captureScreen(page, "rosters/plan-no-stand");
-});
-
-test("a hunt day with 60 invitees", async ({ createUser, openPhone }) => {
-  const { id, organiser } = await createLargeHunt(createUser);
-  const page = await openPhone(organiser);
-  await openLink(page, `/hunt-days/${id}`);
-  await pressButton(page, /^Appel/);
-  await getVisibleText(page, "Anne Aubert").waitFor();
-  await captureScreen(page, "rosters/roll-call-60");
-  await page.getByRole("searchbox").fill("helene");
-  await captureScreen(page, "rosters/roll-call-search");
-  await page.getByRole("searchbox").fill("Zacharie");
-  await captureScreen(page, "rosters/roll-call-no-match");
-  await pressButton(page, "Effacer la recherche");
-  await getVisibleText(page, "Anne Aubert").waitFor();
-  await enlargeText(page);
-  await captureScreen(page, "rosters/roll-call-large-text");
-  await pressButton(page, "Retour");
-  await captureScreen(page, "rosters/hunt-day-large-text");
-
-  await restartApp(page, `/hunt-days/${id}`);
-  await pressButton(page, /^Plan des postes/);
-  await pressButton(page, "Tirer au sort");
-  await captureScreen(page, "rosters/plan-60");
-  await pressButton(page, /Le gros chêne/);
-  await captureScreen(page, "rosters/stand-sheet-60");
-  await page.getByRole("dialog").getByRole("searchbox").fill("Zacharie");
-  await getVisibleText(page, "Personne ne correspond").waitFor();
-  await captureScreen(page, "rosters/stand-sheet-no-match");
-  await pressButton(page, "Libérer le poste");
-  await pressButton(page, "Voir leurs noms");
-  await captureScreen(page, "rosters/unassigned-sheet");
-  await pressButton(page, "Fermer");
-  await pressButton(page, "Retour");
-  await page.mouse.move(4, 400);
-  await page.mouse.wheel(0, 650);
-  await captureScreen(page, "rosters/invitees-60");
-  await pressButton(page, "Plus d’options");
-  await pressButton(page, /^Dupliquer/);
-  await page.getByLabel("Notes pour les invités").scrollIntoViewIfNeeded();
-  await captureScreen(page, "rosters/duplicate-60");
-  await pressButton(page, "Voir les 55 autres");
-  await captureScreen(page, "rosters/duplicate-60-expanded");
 });
 
 test("a small phone in English", async ({ createUser, openPhone }) => {

@@ -1,0 +1,3 @@
+export function getPastTimestamp(ageS: number) {
+  return new Date(Date.now() - ageS * 1000).toISOString();
+}
