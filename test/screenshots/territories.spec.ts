@@ -12,8 +12,6 @@ import {
   restartApp,
 } from "@/test/e2e/support/phone";
 import {
-  createDemoTerritory,
-  createFeature,
   createTerritory,
   createTerritoryLink,
 } from "@/test/support/api/territories";
@@ -147,32 +145,6 @@ test("map, features and roles", async ({ openPhone, createUser, apiUrl }) => {
   await pressButton(page, /Crêt de la Dôle/);
   await pressButton(page, "Quitter le territoire");
   await capturePage(page, "leave-dialog");
-});
-
-test("the feature editor's notices", async ({ openPhone, createUser }) => {
-  const user = await createUser();
-  const { id, features } = await createDemoTerritory(user);
-  const stand = features.find(({ name }) => name.includes("Carrefour"));
-  const page = await openPhone(user);
-  await openLink(page, `/territories/${id}/features`);
-  await pressButton(page, /Carrefour Poste/);
-  await page.getByLabel("Notes").fill("Échelle à réparer.");
-  await page.keyboard.press("Escape");
-  await page.getByRole("dialog").waitFor({ state: "hidden" });
-  await pressButton(page, /Carrefour Poste/);
-  await getVisibleText(page, "pas encore enregistrées").waitFor();
-  await capturePage(page, "editor-unsaved");
-  await pressButton(page, "Les abandonner");
-
-  await enableAirplaneMode(page);
-  await createFeature(user, id, {
-    ...stand,
-    deleted: true,
-    updatedAt: new Date().toISOString(),
-  });
-  await disableAirplaneMode(page);
-  await getVisibleText(page, "vient d’être supprimé").waitFor();
-  await capturePage(page, "editor-deleted");
 });
 
 test("sharing", async ({ openPhone, createUser, apiUrl }) => {
