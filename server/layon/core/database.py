@@ -34,6 +34,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.dialects.postgresql import ARRAY, Insert, insert
 from sqlalchemy.orm import DeclarativeBase, registry
+from sqlalchemy.types import NullType
 
 AFTER_COMMIT_KEY = "after_commit_callbacks"
 CONSTRAINT_NAMING_CONVENTION = {
@@ -62,7 +63,8 @@ logger = logging.getLogger(__name__)
 class UuidArrayText(TypeDecorator[list[UUID]]):
     """Sends ids as the text of an array, which psycopg would build element by element in Python."""
 
-    impl = Text
+    # Untyped, so that PostgreSQL parses it once. It would repeat a cast from text for each row.
+    impl = NullType
     cache_ok = True
 
     def process_bind_param(self, value: list[UUID] | None, dialect: Dialect) -> str:
