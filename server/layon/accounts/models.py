@@ -37,6 +37,8 @@ class User(Base):
         create_search_index("search_name"),
         # Serves the searches that have no trigram: by country, or by one or two letters.
         Index(None, "search_name", "id", "country"),
+        # Serves the lists that join a summary of each user.
+        Index("ix_users_summary", "id", postgresql_include=["display_name", "country", "photo_key"]),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)

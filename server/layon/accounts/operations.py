@@ -69,8 +69,9 @@ def get_visible_user(user: User, other_user_id: UUID) -> User:
 
 def search_users(user: User, query: str, country: Country | None) -> Sequence[User]:
     # Selecting only ids lets PostgreSQL filter in an index, without reading each candidate's row.
+    # It tests the conditions in this order, and the search rejects the most rows.
     user_ids = select(User.id).where(
-        User.id != user.id, can_view_user(user.id), matches_search(User.search_name, query)
+        matches_search(User.search_name, query), User.id != user.id, can_view_user(user.id)
     )
     if country is not None:
         user_ids = user_ids.where(User.country == country)

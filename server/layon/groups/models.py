@@ -57,8 +57,8 @@ class Group(Base):
 
 class GroupMember(Base):
     __tablename__ = "group_members"
-    # Counts a group's members, and finds its admins, without reading every member's row.
-    __table_args__ = (Index(None, "group_id", "status", "role"),)
+    # Lists and counts a group's members without reading their rows, which are spread over the table.
+    __table_args__ = (Index(None, "group_id", "status", "role", postgresql_include=["user_id", "created_at"]),)
 
     group_id: Mapped[UUID] = mapped_column(ForeignKey("groups.id", ondelete="CASCADE"), primary_key=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True)
