@@ -2,7 +2,7 @@ import type { ApiClient, ApiSchemas } from "./types";
 
 type HuntDayDetail = ApiSchemas["HuntDayDetail"];
 
-export const EVENT_PAGE_SIZE = 1000;
+export const EVENT_PAGE_SIZE = 250;
 
 /** Lists the user's hunt days, or those of `groupId`. */
 export async function fetchHuntDays(
@@ -24,6 +24,7 @@ export async function fetchCommunityEvents(
       startsFrom: lastEvent?.startsAt ?? startsFrom,
       afterId: lastEvent?.id,
       startsBefore,
+      limit: EVENT_PAGE_SIZE,
     };
     const page: ApiSchemas["HuntDay"][] = (
       await api.get("/community-events", { params })

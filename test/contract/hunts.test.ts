@@ -42,6 +42,23 @@ describe.each(BACKENDS)("$name", ({ createUser }) => {
     expect(data).toMatchObject([{ id: highId }, { id: lowId }]);
   });
 
+  test("limit caps a page of community events", async () => {
+    const organiser = await createUser();
+    const { id: groupId } = await createGroup(organiser);
+    await createHuntDay(organiser, { groupId, isCommunityEvent: true });
+    await createHuntDay(organiser, { groupId, isCommunityEvent: true });
+
+    const { data } = await organiser.api.get("/community-events", {
+      params: {
+        startsFrom: "2020-01-01T00:00:00.000Z",
+        startsBefore: "2100-01-01T00:00:00.000Z",
+        limit: 1,
+      },
+    });
+
+    expect(data).toHaveLength(1);
+  });
+
   test("GET /hunt-days lists an invitee's hunt day with its fields", async () => {
     const [organiser, invitee] = [await createUser(), await createUser()];
     const { id, startsAt, endsAt } = await createHuntDay(organiser, {

@@ -111,22 +111,25 @@ def list_hunt_days(user: User, group_id: UUID | None) -> Sequence[AnyRow]:
 
 
 def list_community_events(
-    user: User, starts_from: datetime | None, starts_before: datetime | None, after_id: UUID | None
+    user: User, starts_from: datetime | None, starts_before: datetime | None, after_id: UUID | None, limit: int
 ) -> Sequence[AnyRow]:
     """List the events that are not cancelled, earliest first. starts_from defaults to the current time."""
     return query_community_events(
-        user.id, starts_from or get_current_time(), starts_before or MAX_TIMESTAMP, after_id or UUID(int=0)
+        user.id, starts_from or get_current_time(), starts_before or MAX_TIMESTAMP, after_id or UUID(int=0), limit
     ).all()
 
 
 @prepare_query
-def query_community_events(user_id: UUID, starts_from: datetime, starts_before: datetime, after_id: UUID) -> AnySelect:
+def query_community_events(
+    user_id: UUID, starts_from: datetime, starts_before: datetime, after_id: UUID, limit: int
+) -> AnySelect:
     return (
         select_visible_hunt_days(user_id)
         .where(is_published_event(), HuntDay.state != HuntState.CANCELLED)
         .where(HuntDay.starts_at >= starts_from, HuntDay.starts_at < starts_before)
         .where(or_(HuntDay.starts_at > starts_from, HuntDay.id > after_id))
         .order_by(HuntDay.starts_at, HuntDay.id)
+        .limit(limit)
     )
 
 

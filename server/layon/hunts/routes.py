@@ -29,10 +29,10 @@ def list_hunt_days(group_id: UUID | None = None) -> Sequence[AnyRow]:
 @blueprint.arguments(schemas.CommunityEventFilterSchema, location="query", as_kwargs=True)
 @blueprint.response(HTTPStatus.OK, schemas.HuntDaySchema(many=True))
 def list_community_events(
-    starts_from: datetime | None = None, starts_before: datetime | None = None, after_id: UUID | None = None
+    limit: int, starts_from: datetime | None = None, starts_before: datetime | None = None, after_id: UUID | None = None
 ) -> Sequence[AnyRow]:
-    """List at most 1,000 events. For the next page, pass the last one's startsAt and id as startsFrom and afterId."""
-    return queries.list_community_events(get_current_user(), starts_from, starts_before, after_id)
+    """List one page of events. For the next page, pass the last one's startsAt and id as startsFrom and afterId."""
+    return queries.list_community_events(get_current_user(), starts_from, starts_before, after_id, limit)
 
 
 @blueprint.post("/hunt-days")

@@ -7,6 +7,7 @@ from webargs.fields import DelimitedList
 from layon.accounts.schemas import UserSummarySchema
 from layon.core.schemas import BaseSchema, Text, Timestamp
 from layon.hunts.models import MAX_NOTES_LENGTH, MAX_TITLE_LENGTH, HuntState, InvitationStatus
+from layon.hunts.queries import MAX_LIST_LENGTH
 
 TIME_ZONES = available_timezones()
 DEFAULT_TIME_ZONE = "Europe/Paris"
@@ -85,6 +86,7 @@ class CommunityEventFilterSchema(BaseSchema):
     starts_from = Timestamp()
     starts_before = Timestamp()
     after_id = fields.UUID()
+    limit = fields.Integer(validate=validate.Range(1, MAX_LIST_LENGTH), load_default=MAX_LIST_LENGTH)
 
 
 class HuntStartSchema(BaseSchema):

@@ -14,7 +14,7 @@ from layon.hunts.models import HuntState
 from layon.live.models import AnimalReport, LiveMessage, PositionFix
 from layon.live.participation import get_participant_hunt_day
 
-HISTORY_PAGE_REVISION_COUNT = 500
+HISTORY_PAGE_REVISION_COUNT = 250
 
 
 @dataclass(frozen=True)

@@ -26,9 +26,9 @@ def test_history_counts_the_hunts_messages_up_to_the_revision(client):
     assert fetch_history(client, hunt_day, 2)["earlierMessageCount"] == 2
 
 
-def test_history_pages_by_500_revisions(client):
-    hunt_day = HuntDayFactory(is_live=True, revision=501)
-    for revision in (500, 501):
+def test_history_pages_by_250_revisions(client):
+    hunt_day = HuntDayFactory(is_live=True, revision=251)
+    for revision in (250, 251):
         LiveMessageFactory(hunt_day=hunt_day, revision=revision)
 
     first_page = fetch_history(client, hunt_day)

@@ -1,4 +1,3 @@
-import { EVENT_PAGE_SIZE } from "@/services/api/huntDays";
 import {
   createErrorResponse,
   type FakeServer,
@@ -152,7 +151,7 @@ export function registerHuntsRoutes(server: FakeServer) {
   server.addRoute(
     "GET",
     "/community-events",
-    ({ query: { startsFrom, startsBefore, afterId = "" } }) => {
+    ({ query: { startsFrom, startsBefore, afterId = "", limit = 1000 } }) => {
       const getCursor = ({ startsAt, id }) => `${startsAt}_${id}`;
       return {
         status: 200,
@@ -169,7 +168,7 @@ export function registerHuntsRoutes(server: FakeServer) {
           .sort((first, second) =>
             getCursor(first) < getCursor(second) ? -1 : 1,
           )
-          .slice(0, EVENT_PAGE_SIZE)
+          .slice(0, Number(limit))
           .map(serializeHuntDay),
       };
     },
