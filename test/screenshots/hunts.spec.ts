@@ -193,13 +193,15 @@ test("a draft opened from a selected day", async ({
   await pressButton(page, "Nouvelle journée");
   await page.getByRole("button", { name: /^Date.*\s20\s/ }).waitFor();
   await captureScreen(page, "hunts/form-draft");
-  await enlargeText(page);
-  await captureScreen(page, "hunts/form-large-text");
   await pressButton(page, "Fermer");
   await openTab(page, "Communauté");
   await pressButton(page, "Mois suivant");
   await getVisibleText(page, "Aucun événement").waitFor();
   await captureScreen(page, "hunts/community-empty");
+  await pressButton(page, "Nouvelle journée");
+  await page.getByRole("button", { name: /^Date/ }).waitFor();
+  await enlargeText(page);
+  await captureScreen(page, "hunts/form-large-text");
 });
 
 test("starting and joining live mode", async ({ createUser, openPhone }) => {

@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radii.field,
     borderWidth: 1.5,
-    borderColor: colors.border,
+    borderColor: colors.borderStrong,
   },
   value: { flex: 1 },
 });
