@@ -47,7 +47,7 @@ const configuration: AppConfiguration = {
 const config: ExpoConfig = {
   name: "Layon",
   slug: "layon",
-  version: "1.0.0",
+  version: "1.1.0",
   platforms: ["ios", "android"],
   // Google redirects to the application id, which Expo does not register as a scheme on Android.
   scheme: ["layon", APPLICATION_ID],
