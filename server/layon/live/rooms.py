@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from layon.authorization.hunts import select_participant_ids
-from layon.core.database import db, enable_autocommit, is_any_of, run_after_commit
+from layon.core.database import AnySelect, enable_autocommit, is_any_of, prepare_query, run_after_commit
 from layon.core.sockets import run_on_every_worker, socketio, start_worker_loop
 from layon.hunts.models import HuntDay
 from layon.live.participation import get_participant_hunt_day
@@ -98,6 +98,11 @@ def evict_member(hunt_day_id: UUID, socket_id: str) -> None:
     socketio.emit("hunt:evicted", {"huntDayId": str(hunt_day_id)}, to=socket_id, ignore_queue=True)
 
 
+@prepare_query
+def query_participant_ids(hunt_day_id: UUID) -> AnySelect:
+    return select(select_participant_ids(hunt_day_id).subquery())
+
+
 def evict_former_participants(hunt_day_id: UUID, revision: int) -> None:
     """Verify the members of hunt_day_id's room who were last verified before revision."""
     unverified_members = {
@@ -107,7 +112,7 @@ def evict_former_participants(hunt_day_id: UUID, revision: int) -> None:
     }
     if not unverified_members:
         return
-    participant_ids = set(db.session.scalars(select_participant_ids(hunt_day_id)))
+    participant_ids = set(query_participant_ids(hunt_day_id).scalars())
     for socket_id, member in unverified_members.items():
         if member.user_id in participant_ids:
             member.verified_revision = revision
@@ -129,14 +134,18 @@ def remove_disconnected_members() -> None:
                 leave_hunt_room(hunt_day_id, socket_id)
 
 
+@prepare_query
+def query_revisions(hunt_day_ids: list[UUID]) -> AnySelect:
+    return select(HuntDay.id, HuntDay.revision).where(is_any_of(HuntDay.id, hunt_day_ids))
+
+
 def check_hunt_rooms() -> None:
     """Apply the changes that other processes committed: evict former participants and announce missed revisions."""
     hunt_day_ids = list(rooms_by_hunt_day_id)
     if not hunt_day_ids:
         return
     enable_autocommit()
-    rows = db.session.execute(select(HuntDay.id, HuntDay.revision).where(is_any_of(HuntDay.id, hunt_day_ids)))
-    revisions = {row.id: row.revision for row in rows}
+    revisions = {row.id: row.revision for row in query_revisions(hunt_day_ids)}
 
     for hunt_day_id in hunt_day_ids:
         revision = revisions.get(hunt_day_id)
