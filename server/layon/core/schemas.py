@@ -11,6 +11,8 @@ from layon.core.serialization import dump_objects
 
 # PostgreSQL stores neither NUL nor unpaired surrogates.
 UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
+MAX_LATITUDE = 90
+MAX_LONGITUDE = 180
 MIN_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_TIMESTAMP = datetime(2200, 1, 1, tzinfo=UTC)
 
@@ -62,12 +64,12 @@ class Timestamp(fields.AwareDateTime):
 
 class Latitude(fields.Float):
     def __init__(self, **options: Any) -> None:
-        super().__init__(validate=validate.Range(-90, 90), **options)
+        super().__init__(validate=validate.Range(-MAX_LATITUDE, MAX_LATITUDE), **options)
 
 
 class Longitude(fields.Float):
     def __init__(self, **options: Any) -> None:
-        super().__init__(validate=validate.Range(-180, 180), **options)
+        super().__init__(validate=validate.Range(-MAX_LONGITUDE, MAX_LONGITUDE), **options)
 
 
 class ErrorSchema(BaseSchema):

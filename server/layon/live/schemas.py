@@ -3,7 +3,7 @@ from marshmallow import fields, validate
 from layon.accounts.schemas import UserSummarySchema
 from layon.alerts.schemas import EmergencyAlertSchema
 from layon.core.schemas import BaseSchema, Latitude, Longitude, Text, Timestamp
-from layon.live.fix_schema import PositionFixSchema
+from layon.live.fix_schema import FixList, PositionFixSchema
 from layon.live.models import (
     MAX_ANIMAL_COUNT,
     MAX_GUEST_NAME_LENGTH,
@@ -35,10 +35,7 @@ class ParticipantPositionSchema(PositionFixSchema):
 
 
 class PositionBatchSchema(BaseSchema):
-    # Loads a backlog about 20% faster than List(Nested(...)).
-    fixes = fields.Nested(
-        PositionFixSchema, many=True, required=True, validate=validate.Length(max=MAX_BATCH_FIX_COUNT)
-    )
+    fixes = FixList(required=True, validate=validate.Length(max=MAX_BATCH_FIX_COUNT))
 
 
 class PositionEventSchema(HuntRoomSchema, PositionBatchSchema):

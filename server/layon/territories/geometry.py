@@ -8,6 +8,7 @@ import shapely
 from marshmallow import ValidationError
 
 from layon.core.errors import InvalidFieldError
+from layon.core.schemas import MAX_LATITUDE, MAX_LONGITUDE
 
 Position = list[float]
 Ring = list[Position]
@@ -31,7 +32,7 @@ def require_list(value: object) -> list[Any]:
 def parse_position(value: object) -> Position:
     match value:
         case [int() | float() as longitude, int() | float() as latitude, *_]:
-            if abs(longitude) <= 180 and abs(latitude) <= 90:
+            if abs(longitude) <= MAX_LONGITUDE and abs(latitude) <= MAX_LATITUDE:
                 return [float(longitude), float(latitude)]
             raise InvalidFieldError("invalid_coordinates", "geometry", "A position is outside the WGS84 range")
     raise ValidationError("A position must be [longitude, latitude].")
