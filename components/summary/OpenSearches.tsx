@@ -6,8 +6,7 @@ import { Button } from "@/components/common/Button";
 import { ButtonRow } from "@/components/common/ButtonRow";
 import { Card } from "@/components/common/Card";
 import { Notice } from "@/components/common/Notice";
-import { useDoubleTapGuard } from "@/hooks/useDoubleTapGuard";
-import { useOperationRunner } from "@/hooks/useOperationRunner";
+import { useGuardedOperationRunner } from "@/hooks/useOperationRunner";
 import { formatSearchOutcome } from "@/lib/reports/formatting";
 import { countOutcomes, isSearchOpen } from "@/lib/reports/totals";
 import { formatAnimalCount } from "@/lib/species";
@@ -27,8 +26,7 @@ interface Props {
 /** The wounded animals among `reports` that are marked neither found nor not found. */
 export function OpenSearches({ huntDay, reports }: Props): ReactNode {
   const { t } = useTranslation();
-  const runOperation = useOperationRunner();
-  const runGuardedAction = useDoubleTapGuard();
+  const runOperation = useGuardedOperationRunner();
   const openReports = reports.filter(isSearchOpen);
   if (openReports.length === 0) {
     return null;
@@ -53,10 +51,8 @@ export function OpenSearches({ huntDay, reports }: Props): ReactNode {
                 size="small"
                 variant={outcome === "found" ? "primary" : "secondary"}
                 onPress={() =>
-                  runGuardedAction(() =>
-                    runOperation((session) =>
-                      setSearchOutcome(session, report, outcome),
-                    ),
+                  runOperation((session) =>
+                    setSearchOutcome(session, report, outcome),
                   )
                 }
               />

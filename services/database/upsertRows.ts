@@ -2,6 +2,7 @@ import { getTableColumns, getTableName } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 
+import { splitIntoChunks } from "@/lib/arrays";
 import type { SqlValue } from "@/services/device/interfaces/sqliteDriver";
 
 import type { Database } from "./database";
@@ -41,15 +42,11 @@ export function upsertRows<Table extends SQLiteTable>(
     .map(([, column]) => quoteColumnName(column))
     .map((name) => `${name} = excluded.${name}`);
 
-  for (
-    let startIndex = 0;
-    startIndex < rows.length;
-    startIndex += ROWS_PER_STATEMENT
-  ) {
-    const batch: Record<string, unknown>[] = rows.slice(
-      startIndex,
-      startIndex + ROWS_PER_STATEMENT,
-    );
+  const batches = splitIntoChunks<Record<string, unknown>>(
+    rows,
+    ROWS_PER_STATEMENT,
+  );
+  for (const batch of batches) {
     const parameters: SqlValue[] = [];
     for (const row of batch) {
       columns.forEach(([key, column]) =>

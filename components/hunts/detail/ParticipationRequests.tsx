@@ -9,8 +9,7 @@ import { Card } from "@/components/common/Card";
 import { ListRow } from "@/components/common/ListRow";
 import { AnswerButtons } from "@/components/common/AnswerButtons";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
-import { useDoubleTapGuard } from "@/hooks/useDoubleTapGuard";
-import { useOperationRunner } from "@/hooks/useOperationRunner";
+import { useGuardedOperationRunner } from "@/hooks/useOperationRunner";
 import type { HuntDay } from "@/services/database/schema/hunts";
 import { getInvitees } from "@/services/database/queries/invitations";
 import {
@@ -27,10 +26,7 @@ export function ParticipationRequests({
   huntDay: HuntDay;
 }): ReactNode {
   const { t } = useTranslation();
-  const runOperation = useOperationRunner();
-  const runGuardedAction = useDoubleTapGuard();
-  const answerRequest: typeof runOperation = (operation) =>
-    runGuardedAction(() => runOperation(operation));
+  const runOperation = useGuardedOperationRunner();
   const requesters = useDatabaseQuery(getInvitees, huntDay.id).filter(
     ({ status }) => status === "requested",
   );
@@ -54,12 +50,12 @@ export function ParticipationRequests({
             name={requester.displayName}
             size="small"
             onAccept={() =>
-              answerRequest((session) =>
+              runOperation((session) =>
                 inviteHunters(session, huntDay.id, [requester]),
               )
             }
             onDecline={() =>
-              answerRequest((session) =>
+              runOperation((session) =>
                 removeInvitation(session, huntDay.id, requester.id),
               )
             }
