@@ -7,13 +7,13 @@ from sqlalchemy import select
 from layon.alerts.models import AlertAcknowledgement, EmergencyAlert
 from layon.alerts.schemas import EmergencyAlertSchema
 from layon.authorization.alerts import can_raise_alert, can_view_alert
-from layon.authorization.hunts import select_participant_ids
 from layon.core.clock import cap_at_current_time, get_current_time
 from layon.core.database import db
 from layon.core.errors import ForbiddenError, NotFoundError
 from layon.core.replays import create_once
 from layon.hunts.models import HuntDay
 from layon.hunts.queries import HuntDayNotFoundError
+from layon.live.participation import query_participant_ids
 from layon.live.position_broadcasts import Fix
 from layon.live.rooms import broadcast_after_commit
 from layon.notifications.operations import request_pull
@@ -54,7 +54,7 @@ def broadcast_alert(alert: EmergencyAlert, hunt_day: HuntDay) -> None:
 def notify_participants(alert: EmergencyAlert, hunt_day: HuntDay) -> None:
     """Also reach the open apps that are not in the hunt's room, as before its start and after its end."""
     broadcast_alert(alert, hunt_day)
-    request_pull([alert.sender_id, *db.session.scalars(select_participant_ids(hunt_day.id))], PushTopic.ALERTS)
+    request_pull([alert.sender_id, *query_participant_ids(hunt_day.id).scalars()], PushTopic.ALERTS)
 
 
 def set_position(alert: EmergencyAlert, fix: Fix) -> None:

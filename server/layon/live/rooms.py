@@ -7,11 +7,10 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from layon.authorization.hunts import select_participant_ids
 from layon.core.database import AnySelect, enable_autocommit, is_any_of, prepare_query, run_after_commit
 from layon.core.sockets import run_on_every_worker, socketio, start_worker_loop
 from layon.hunts.models import HuntDay
-from layon.live.participation import get_participant_hunt_day
+from layon.live.participation import get_participant_hunt_day, query_participant_ids
 
 ROOM_CHECK_INTERVAL_S = 1
 # Longer, because the cleanup visits every socket without yielding.
@@ -96,11 +95,6 @@ def is_socket_connected(socket_id: str) -> bool:
 def evict_member(hunt_day_id: UUID, socket_id: str) -> None:
     leave_hunt_room(hunt_day_id, socket_id)
     socketio.emit("hunt:evicted", {"huntDayId": str(hunt_day_id)}, to=socket_id, ignore_queue=True)
-
-
-@prepare_query
-def query_participant_ids(hunt_day_id: UUID) -> AnySelect:
-    return select(select_participant_ids(hunt_day_id).subquery())
 
 
 def evict_former_participants(hunt_day_id: UUID, revision: int) -> None:
