@@ -3,18 +3,17 @@ from datetime import timedelta
 
 import pytest
 from flask_migrate import upgrade
-from sqlalchemy import text
 
 from dev.databases import create_temporary_database
 from dev.gateways import AdjustableClock, FakeIdentityProvider, RecordingPushGateway
 from dev.settings import create_dev_settings
 from layon.app import create_app
-from layon.core.database import Base, db
+from layon.core.database import db
 from layon.core.gateways import Gateways
 from layon.core.rate_limits import limiter
 from layon.core.sockets import socketio
 from layon.live.position_broadcasts import pending_broadcasts
-from tests.support.database import session
+from tests.support.database import delete_all_rows, session
 
 
 @pytest.fixture(scope="session")
@@ -38,10 +37,7 @@ def app(gateways, tmp_path_factory):
 @pytest.fixture(autouse=True)
 def reset_state(app, gateways):
     yield
-    session.rollback()
-    session.execute(text(";".join(f'DELETE FROM "{table.name}"' for table in reversed(Base.metadata.sorted_tables))))
-    session.commit()
-    session.remove()
+    delete_all_rows()
     limiter.reset()
     gateways.clock.offset = timedelta()
     gateways.push.calls.clear()

@@ -82,10 +82,15 @@ def get_editable_territory(user: User, territory_id: UUID) -> Territory:
     return access.territory
 
 
+def require_owner(access: TerritoryAccess) -> None:
+    if access.role is not TerritoryRole.OWNER:
+        message = f"role={access.role} cannot manage territory_id={access.territory.id}"
+        raise ForbiddenError("territory_not_owned", message)
+
+
 def get_owned_territory(user: User, territory_id: UUID) -> Territory:
     access = get_territory_access(user, territory_id)
-    if access.role is not TerritoryRole.OWNER:
-        raise ForbiddenError("territory_not_owned", f"role={access.role} cannot manage territory_id={territory_id}")
+    require_owner(access)
     return access.territory
 
 

@@ -20,6 +20,7 @@ from layon.territories.access import (
     find_territory_access,
     get_owned_territory,
     get_territory_accesses,
+    require_owner,
 )
 from layon.territories.models import Feature, Territory, TerritoryLink, TerritoryRole, TerritoryShare
 
@@ -110,12 +111,13 @@ def rename_territory(user: User, territory_id: UUID, name: str) -> Territory:
 
 def delete_territory(user: User, territory_id: UUID) -> None:
     """End all access to territory_id. Does nothing if user cannot see it."""
-    if find_territory_access(user, territory_id) is None:
+    access = find_territory_access(user, territory_id)
+    if access is None:
         return
-    territory = get_owned_territory(user, territory_id)
+    require_owner(access)
     announce_territory_change(user, territory_id)
 
-    territory.deleted_at = get_current_time()
+    access.territory.deleted_at = get_current_time()
     for model in (TerritoryShare, TerritoryLink):
         db.session.execute(delete(model).where(model.territory_id == territory_id))
     defer_job(JobKind.PURGE_TERRITORY, territory_id)

@@ -16,7 +16,7 @@ from layon.deferred_jobs.tasks import defer_job, register_job
 from layon.groups.models import Group
 from layon.notifications.models import NotificationKind
 from layon.notifications.operations import create_notifications, request_pull
-from layon.territories.access import find_territory_access, get_owned_territory, lock_territory
+from layon.territories.access import find_territory_access, get_owned_territory, lock_territory, require_owner
 from layon.territories.models import ShareRole, Territory, TerritoryLink, TerritoryShare
 
 MAX_SHARE_COUNT = 200
@@ -112,7 +112,7 @@ def delete_share(user: User, territory_id: UUID, recipient_id: UUID) -> None:
     if access is None:
         return
     if recipient_id != user.id:
-        get_owned_territory(user, territory_id)
+        require_owner(access)
 
     lock_territory(access.territory)
     if share := find_share(territory_id, recipient_id):
