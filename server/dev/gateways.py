@@ -15,6 +15,7 @@ from cryptography.hazmat.primitives.asymmetric import rsa
 from cryptography.hazmat.primitives.serialization import Encoding, PublicFormat
 from google.auth.transport import Request
 
+from layon.core.gateways import RecipientId
 from layon.notifications.push import SocketPushGateway
 
 DEV_CLIENT_ID = "layon-dev-client"
@@ -45,8 +46,8 @@ class RecordingPushGateway(SocketPushGateway):
     def __init__(self) -> None:
         self.calls: list[PushCall] = []
 
-    def notify(self, user_ids: Collection[UUID], payload: Mapping[str, object]) -> None:
-        self.calls.append(PushCall(set(user_ids), payload))
+    def notify(self, user_ids: Collection[RecipientId], payload: Mapping[str, object]) -> None:
+        self.calls.append(PushCall({UUID(str(user_id)) for user_id in user_ids}, payload))
         super().notify(user_ids, payload)
 
 

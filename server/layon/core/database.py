@@ -52,6 +52,7 @@ CHECKED_TEXT_ENUM = Enum(
     values_callable=lambda members: [member.value for member in members],
 )
 
+AnyResult = Result[*tuple[Any, ...]]
 AnyRow = Row[*tuple[Any, ...]]
 AnySelect = Select[*tuple[Any, ...]]
 ParamsT = ParamSpec("ParamsT")

@@ -9,6 +9,9 @@ from uuid import UUID
 from flask import current_app
 from google.auth.transport import Request
 
+# A push to thousands of users takes their ids from a text query.
+RecipientId = UUID | str
+
 
 class Clock(Protocol):
     def get_current_time(self) -> datetime: ...
@@ -18,7 +21,7 @@ class PushGateway(Protocol):
     def register(self, token: str) -> None:
         """Associate the device address `token` with the authenticated user."""
 
-    def notify(self, user_ids: Collection[UUID], payload: Mapping[str, object]) -> None:
+    def notify(self, user_ids: Collection[RecipientId], payload: Mapping[str, object]) -> None:
         """Deliver payload to the registered devices of user_ids."""
 
 

@@ -62,6 +62,9 @@ def dump_column(field: fields.Field[Any], values: Sequence[Any]) -> Sequence[Any
     if isinstance(field, JSON_NATIVE_FIELD_TYPES):
         return values
     present_values = [value for value in values if value is not None]
+    # A text query has already converted its columns.
+    if not present_values or isinstance(present_values[0], str):
+        return values
     dumped_values = dump_present_values(field, present_values)
     if len(present_values) == len(values):
         return dumped_values

@@ -2,13 +2,13 @@ import logging
 from collections.abc import Callable, Iterable
 from functools import cache, partial, wraps
 from typing import TypeVarTuple
-from uuid import UUID
 from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask import Flask, current_app, g
 from flask_socketio import SocketIO
 
 from layon.core.broadcast_queue import BroadcastQueue
+from layon.core.gateways import RecipientId
 from layon.core.room_manager import RoomManager
 from layon.core.settings import Settings
 
@@ -100,6 +100,5 @@ def run_on_every_worker(function: Callable[[*ArgumentTs], None]) -> Callable[[*A
     return relay_call
 
 
-def get_user_room(user_id: UUID) -> str:
-    # A push can name 2,000 rooms, and str(user_id) is five times slower.
-    return f"user:{user_id.int:x}"
+def get_user_room(user_id: RecipientId) -> str:
+    return f"user:{user_id}"

@@ -11,6 +11,7 @@ from layon.authorization.users import can_view_friendship
 from layon.core.clock import get_current_time
 from layon.core.database import AnySelect, db, insert_if_absent, prepare_query
 from layon.core.errors import ConflictError, InvalidFieldError, NotFoundError
+from layon.core.text_queries import prepare_text_query
 from layon.friends.models import Block, Friendship, FriendshipStatus
 from layon.notifications.models import NotificationKind
 from layon.notifications.operations import create_notifications, request_pull
@@ -36,7 +37,7 @@ def find_friendship(user: User, other_user_id: UUID) -> Friendship | None:
     return db.session.scalar(select(Friendship).where(is_between_users(user.id, other_user_id)))
 
 
-@prepare_query
+@prepare_text_query
 def query_friendships(user_id: UUID) -> AnySelect:
     requester, addressee = aliased(User), aliased(User)
     return (

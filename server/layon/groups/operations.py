@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from typing import TypedDict
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select, update
+from sqlalchemy import ColumnElement, Select, delete, func, select, update
 
 from layon.accounts.models import User
 from layon.authorization.groups import select_admin_ids
@@ -13,6 +13,7 @@ from layon.core.database import db
 from layon.core.errors import ConflictError, ForbiddenError
 from layon.core.replays import create_once
 from layon.core.search import normalize_search_text
+from layon.core.text_queries import prepare_text_query
 from layon.groups.models import MAX_GROUPS_PER_USER, Group, GroupMember, GroupRole, MembershipStatus
 from layon.groups.queries import GroupNotFoundError
 from layon.hunts.models import HuntDay
@@ -53,8 +54,13 @@ def require_membership_capacity(user: User) -> None:
         raise ConflictError("too_many_groups", f"user_id={user.id} has {MAX_GROUPS_PER_USER} memberships")
 
 
+@prepare_text_query
+def query_member_ids(group_id: UUID) -> Select[UUID]:
+    return select(GroupMember.user_id).where(GroupMember.group_id == group_id)
+
+
 def request_member_pulls(group: Group) -> None:
-    request_pull(db.session.scalars(select(GroupMember.user_id).where(GroupMember.group_id == group.id)).all())
+    request_pull(query_member_ids(group.id).scalars().all())
 
 
 def record_member_change(group: Group, changed_user_ids: Iterable[UUID] = ()) -> None:

@@ -13,6 +13,7 @@ from layon.authorization.groups import can_view_group_member, select_active_grou
 from layon.core.database import AnyRow, AnySelect, db, prepare_query
 from layon.core.errors import NotFoundError
 from layon.core.search import matches_search
+from layon.core.text_queries import prepare_text_query
 from layon.groups.models import MAX_GROUPS_PER_USER, Group, GroupMember, MembershipStatus
 from layon.territories.models import Territory, TerritoryShare
 
@@ -78,7 +79,7 @@ def get_group(user: User, group_id: UUID) -> RowMapping:
     return group
 
 
-@prepare_query
+@prepare_text_query
 def query_members(user_id: UUID, group_id: UUID) -> AnySelect:
     return (
         select(

@@ -16,9 +16,10 @@ from layon.authorization.hunts import (
     select_own_hunt_day_ids,
 )
 from layon.core.clock import get_current_time
-from layon.core.database import AnyRow, AnySelect, prepare_query
+from layon.core.database import AnyRow, AnySelect, is_any_of, prepare_query
 from layon.core.errors import ForbiddenError, NotFoundError
 from layon.core.schemas import MAX_TIMESTAMP
+from layon.core.text_queries import prepare_text_query
 from layon.groups.models import Group
 from layon.hunts.models import HuntDay, HuntState, Invitation
 from layon.territories.models import Territory
@@ -94,13 +95,13 @@ def select_visible_hunt_days(user_id: UUID) -> AnySelect:
     )
 
 
-@prepare_query
+@prepare_text_query
 def query_own_hunt_days(user_id: UUID) -> AnySelect:
     is_own = HuntDay.id.in_(select_own_hunt_day_ids(user_id))
     return select_visible_hunt_days(user_id).where(is_own).order_by(*LATEST_FIRST)
 
 
-@prepare_query
+@prepare_text_query
 def query_group_hunt_days(user_id: UUID, group_id: UUID) -> AnySelect:
     return select_visible_hunt_days(user_id).where(HuntDay.group_id == group_id).order_by(*LATEST_FIRST)
 
@@ -119,7 +120,7 @@ def list_community_events(
     ).all()
 
 
-@prepare_query
+@prepare_text_query
 def query_community_events(
     user_id: UUID, starts_from: datetime, starts_before: datetime, after_id: UUID, limit: int
 ) -> AnySelect:
@@ -133,13 +134,13 @@ def query_community_events(
     )
 
 
-@prepare_query
+@prepare_text_query
 def query_invitations(user_id: UUID, hunt_day_ids: list[UUID]) -> AnySelect:
     return (
         select(Invitation.hunt_day_id, Invitation.user_id, Invitation.status, *USER_SUMMARY_COLUMNS)
         .join(Invitation.hunt_day)
         .join(Invitation.user)
-        .where(HuntDay.id.in_(hunt_day_ids), can_view_invitation(user_id))
+        .where(is_any_of(HuntDay.id, hunt_day_ids), can_view_invitation(user_id))
     )
 
 

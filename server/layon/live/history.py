@@ -10,6 +10,7 @@ from layon.accounts.models import User
 from layon.accounts.queries import label_user_summary
 from layon.authorization.hunts import select_participant_ids
 from layon.core.database import AnyRow, AnySelect, prepare_query
+from layon.core.text_queries import prepare_text_query
 from layon.hunts.models import HuntState
 from layon.live.models import AnimalReport, LiveMessage, PositionFix
 from layon.live.participation import get_participant_hunt_day
@@ -33,7 +34,7 @@ def is_in_page(
     return and_(model.hunt_day_id == hunt_day_id, model.revision > after_revision, model.revision <= last_revision)
 
 
-@prepare_query
+@prepare_text_query
 def query_messages(hunt_day_id: UUID, after_revision: int, last_revision: int) -> AnySelect:
     return (
         select(LiveMessage.__table__, *label_user_summary("author"))
@@ -57,7 +58,7 @@ def query_message_count(hunt_day_id: UUID, last_revision: int) -> Select[int]:
     return select(func.count()).where(LiveMessage.hunt_day_id == hunt_day_id, LiveMessage.revision <= last_revision)
 
 
-@prepare_query
+@prepare_text_query
 def query_last_positions(hunt_day_id: UUID) -> AnySelect:
     """Select each participant's newest fix."""
     participants = select_participant_ids(hunt_day_id).subquery()

@@ -6,7 +6,7 @@ from sqlalchemy import func
 from layon.accounts.models import User
 from layon.core.clock import get_current_time
 from layon.core.database import insert_for_users, run_after_commit
-from layon.core.gateways import get_gateways
+from layon.core.gateways import RecipientId, get_gateways
 from layon.core.jobs import enqueue_task
 from layon.core.settings import get_settings
 from layon.notifications.mail_content import MAIL_TEXTS
@@ -43,13 +43,16 @@ def create_notifications(
         enqueue_task(send_pending_mail)
 
 
-def request_pull(user_ids: Iterable[UUID], *topics: PushTopic) -> None:
+def request_pull(user_ids: Iterable[RecipientId], *topics: PushTopic) -> None:
     """Make the open apps of user_ids pull topics (by default, everything) after the commit, with no inbox entry."""
     push_after_commit(set(user_ids), kind=None, subject_id=None, topics=topics)
 
 
 def push_after_commit(
-    user_ids: Collection[UUID], kind: NotificationKind | None, subject_id: UUID | None, topics: Collection[PushTopic]
+    user_ids: Collection[RecipientId],
+    kind: NotificationKind | None,
+    subject_id: UUID | None,
+    topics: Collection[PushTopic],
 ) -> None:
     if user_ids:
         payload = push_payload_schema.dump({"kind": kind, "subject_id": subject_id, "topics": topics})

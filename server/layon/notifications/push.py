@@ -1,9 +1,9 @@
 from collections.abc import Collection, Mapping
-from uuid import UUID
 
 from flask_socketio import join_room
 
 from layon.accounts.authentication import get_current_user
+from layon.core.gateways import RecipientId
 from layon.core.sockets import get_user_room, socketio
 
 
@@ -13,7 +13,7 @@ class SocketPushGateway:
     def register(self, token: str) -> None:
         join_room(get_user_room(get_current_user().id), sid=token, namespace="/")
 
-    def notify(self, user_ids: Collection[UUID], payload: Mapping[str, object]) -> None:
+    def notify(self, user_ids: Collection[RecipientId], payload: Mapping[str, object]) -> None:
         # An empty room list would broadcast to every socket.
         if user_ids:
             socketio.emit("push", payload, to=[get_user_room(user_id) for user_id in user_ids])

@@ -9,9 +9,10 @@ from layon.accounts.models import User
 from layon.accounts.queries import label_user_summary
 from layon.authorization.posts import can_delete_comment, can_view_comment, can_view_post, is_comment_listed
 from layon.core.clock import cap_at_current_time
-from layon.core.database import AnyRow, AnySelect, db, prepare_query
+from layon.core.database import AnyRow, AnySelect, db
 from layon.core.errors import ConflictError, ForbiddenError, NotFoundError
 from layon.core.replays import create_once
+from layon.core.text_queries import prepare_text_query
 from layon.notifications.models import NotificationKind
 from layon.notifications.operations import create_notifications
 from layon.posts.models import MAX_COMMENT_COUNT, Comment, Post
@@ -32,12 +33,17 @@ def select_listed_comments(user_id: UUID) -> AnySelect:
     )
 
 
+@prepare_text_query
+def query_comments(user_id: UUID, post_id: UUID) -> AnySelect:
+    return select_listed_comments(user_id).where(Comment.post_id == post_id)
+
+
 def get_comments(user: User, post_id: UUID) -> Sequence[AnyRow]:
-    require_visible_post(select(Post), user, post_id)
-    return db.session.execute(select_listed_comments(user.id).where(Comment.post_id == post_id)).all()
+    require_visible_post(user, post_id)
+    return query_comments(user.id, post_id).all()
 
 
-@prepare_query
+@prepare_text_query
 def query_first_comments(user_id: UUID, post_ids: list[UUID]) -> AnySelect:
     first_comments = (
         select(Comment.id)

@@ -1,14 +1,15 @@
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from functools import cache
 from operator import attrgetter
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import func, select
 
 from layon.accounts.models import User
 from layon.accounts.queries import USER_SUMMARY_COLUMNS
-from layon.core.database import AnyRow, AnySelect, Base, db, prepare_query
+from layon.core.database import AnyResult, AnyRow, AnySelect, Base, db
+from layon.core.text_queries import prepare_text_query
 from layon.hunts.queries import View
 from layon.live.participation import get_participant_hunt_day
 from layon.rosters.models import (
@@ -28,16 +29,16 @@ def count_guests(hunt_day_id: UUID) -> int:
 
 
 @cache
-def select_hunt_rows(model: type[Base]) -> AnySelect:
-    return select(model.__table__).filter_by(hunt_day_id=bindparam("hunt_day_id"))
+def prepare_hunt_rows_query(model: type[Base]) -> Callable[[UUID], AnyResult]:
+    return prepare_text_query(lambda hunt_day_id: select(model.__table__).filter_by(hunt_day_id=hunt_day_id))
 
 
 def get_hunt_rows(model: type[Base], hunt_day_id: UUID) -> Sequence[AnyRow]:
-    """Return rows, which load several times faster than instances of model."""
-    return db.session.execute(select_hunt_rows(model), {"hunt_day_id": hunt_day_id}).all()
+    query_rows = prepare_hunt_rows_query(model)
+    return query_rows(hunt_day_id).all()
 
 
-@prepare_query
+@prepare_text_query
 def query_roster_users(hunt_day_id: UUID) -> AnySelect:
     return (
         select(*USER_SUMMARY_COLUMNS)

@@ -11,6 +11,7 @@ from layon.accounts.models import User
 from layon.authorization.territories import EDITING_ROLES, select_grants, select_territory_user_ids
 from layon.core.database import AnySelect, db, prepare_query
 from layon.core.errors import ForbiddenError, NotFoundError
+from layon.core.text_queries import prepare_text_query
 from layon.notifications.operations import request_pull
 from layon.notifications.topics import PushTopic
 from layon.territories.models import Territory, TerritoryRole
@@ -106,7 +107,7 @@ def lock_territory(territory: Territory) -> None:
         raise NotFoundError("territory_not_found", f"territory_id={territory.id} was deleted")
 
 
-@prepare_query
+@prepare_text_query
 def query_other_user_ids(user_id: UUID, territory_id: UUID) -> Select[UUID]:
     user_ids = select_territory_user_ids(territory_id)
     return user_ids.where(user_ids.selected_columns.user_id != user_id)

@@ -12,6 +12,7 @@ from layon.accounts.models import User
 from layon.core.clock import get_current_time
 from layon.core.database import AnyRow, AnySelect, build_bulk_insert, db, is_any_of, prepare_query
 from layon.core.errors import ConflictError
+from layon.core.text_queries import prepare_text_query
 from layon.territories.access import (
     announce_territory_change,
     get_editable_territory,
@@ -124,25 +125,22 @@ def save_feature(user: User, territory_id: UUID, version: FeatureVersion) -> tup
     return db.session.get_one(Feature, version.id), version.id in created_ids
 
 
-def select_feature_page(territory_id: UUID, after_revision: int) -> AnySelect:
+@prepare_text_query
+def query_feature_page(territory_id: UUID, after_revision: int, feature_count: int, vertex_count: int) -> AnySelect:
     preceding_vertex_count = func.sum(Feature.vertex_count).over(order_by=Feature.revision) - Feature.vertex_count
     candidates = (
         select(Feature.__table__, preceding_vertex_count.label("preceding_vertex_count"))
         .where(Feature.territory_id == territory_id, Feature.revision > after_revision)
         .order_by(Feature.revision)
-        .limit(MAX_PAGE_FEATURE_COUNT)
+        .limit(feature_count)
         .subquery()
     )
-    return (
-        select(candidates)
-        .where(candidates.c.preceding_vertex_count < MAX_PAGE_VERTEX_COUNT)
-        .order_by(candidates.c.revision)
-    )
+    return select(candidates).where(candidates.c.preceding_vertex_count < vertex_count).order_by(candidates.c.revision)
 
 
 def get_feature_page(user: User, territory_id: UUID, after_revision: int) -> FeaturePage:
     """Return the next features changed after after_revision, tombstones included."""
     territory = get_territory_access(user, territory_id).territory
-    features = db.session.execute(select_feature_page(territory_id, after_revision)).all()
+    features = query_feature_page(territory_id, after_revision, MAX_PAGE_FEATURE_COUNT, MAX_PAGE_VERTEX_COUNT).all()
     revision = features[-1].revision if features else territory.revision
     return FeaturePage(features, revision, has_more=revision < territory.revision)
