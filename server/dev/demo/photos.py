@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 
 from layon.accounts.models import User
 from layon.core.clock import get_current_time
-from layon.core.database import insert_if_absent
+from layon.core.inserts import insert_if_absent
 from layon.media.images import convert_to_jpeg
 from layon.media.models import Media
 from layon.media.storage import write_media_file

@@ -2,14 +2,15 @@ from collections.abc import Sequence
 from typing import TypedDict
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import Select, delete, select
 
 from layon.accounts.google import verify_google_id_token
 from layon.accounts.models import MAX_DISPLAY_NAME_LENGTH, MIN_DISPLAY_NAME_LENGTH, AuthSession, Country, Locale, User
 from layon.authorization.users import can_view_user
 from layon.core.clock import get_current_time
-from layon.core.database import db, insert_if_absent
+from layon.core.database import db, prepare_query
 from layon.core.errors import InvalidFieldError, NotFoundError
+from layon.core.inserts import insert_if_absent
 from layon.core.search import matches_search, normalize_search_text
 from layon.media.operations import require_own_media
 
@@ -60,8 +61,13 @@ def update_profile(user: User, changes: ProfileChanges) -> User:
     return user
 
 
+@prepare_query
+def query_visible_user(user_id: UUID, other_user_id: UUID) -> Select[User]:
+    return select(User).where(User.id == other_user_id, can_view_user(user_id))
+
+
 def get_visible_user(user: User, other_user_id: UUID) -> User:
-    other_user = db.session.scalar(select(User).where(User.id == other_user_id, can_view_user(user.id)))
+    other_user = query_visible_user(user.id, other_user_id).scalar()
     if other_user is None:
         raise NotFoundError("user_not_found", f"user_id={other_user_id} does not exist or is not visible")
     return other_user

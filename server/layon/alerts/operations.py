@@ -2,13 +2,13 @@ from datetime import datetime
 from typing import NotRequired, TypedDict
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 
 from layon.alerts.models import AlertAcknowledgement, EmergencyAlert
 from layon.alerts.schemas import EmergencyAlertSchema
 from layon.authorization.alerts import can_raise_alert, can_view_alert
 from layon.core.clock import cap_at_current_time, get_current_time
-from layon.core.database import db
+from layon.core.database import db, prepare_query
 from layon.core.errors import ForbiddenError, NotFoundError
 from layon.core.replays import create_once
 from layon.hunts.models import HuntDay
@@ -64,14 +64,17 @@ def set_position(alert: EmergencyAlert, fix: Fix) -> None:
     alert.recorded_at = cap_at_current_time(fix["recorded_at"])
 
 
+@prepare_query
+def query_locked_hunt_day(sender_id: UUID, hunt_day_id: UUID) -> Select[HuntDay]:
+    return select(HuntDay).where(HuntDay.id == hunt_day_id, can_raise_alert(sender_id)).with_for_update(of=HuntDay)
+
+
 def raise_alert(user_id: UUID, fields: AlertFields) -> tuple[EmergencyAlert, bool]:
     """Store and broadcast an alert. Returns (alert, is_created).
 
     The hunt's state and dates are not checked: the sender's phone may hold other ones than the server.
     """
-    hunt_day = db.session.scalar(
-        select(HuntDay).where(HuntDay.id == fields["hunt_day_id"], can_raise_alert(user_id)).with_for_update(of=HuntDay)
-    )
+    hunt_day = query_locked_hunt_day(user_id, fields["hunt_day_id"]).scalar()
     if hunt_day is None:
         raise HuntDayNotFoundError(fields["hunt_day_id"])
 

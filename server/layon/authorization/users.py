@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, and_, or_, select, union_all
+from sqlalchemy import ColumnElement, CompoundSelect, and_, select, union_all
 
 from layon.accounts.models import User
 from layon.deferred_jobs.models import DeferredJob, JobKind
@@ -28,5 +28,8 @@ def can_view_user(user_id: UUID) -> ColumnElement[bool]:
     return and_(User.country.is_not(None), User.id.not_in(select_hidden_user_ids(user_id)))
 
 
-def can_view_friendship(user_id: UUID) -> ColumnElement[bool]:
-    return or_(Friendship.requester_id == user_id, Friendship.addressee_id == user_id)
+def select_own_friendships(user_id: UUID) -> CompoundSelect[Friendship]:
+    """Select the friendships and requests that user_id may see. Unlike an OR, each branch reads only an index."""
+    return union_all(
+        select(Friendship).filter_by(requester_id=user_id), select(Friendship).filter_by(addressee_id=user_id)
+    )

@@ -1,6 +1,6 @@
 import enum
 import logging
-from collections.abc import Callable, Iterable, Sequence
+from collections.abc import Callable, Sequence
 from datetime import datetime
 from functools import cache
 from inspect import signature
@@ -10,8 +10,9 @@ from uuid import UUID
 import orjson
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import (
-    JSON,
+    BindParameter,
     ColumnElement,
+    Connection,
     DateTime,
     Dialect,
     Enum,
@@ -26,13 +27,9 @@ from sqlalchemy import (
     any_,
     bindparam,
     cast,
-    column,
-    func,
-    select,
-    true,
     type_coerce,
 )
-from sqlalchemy.dialects.postgresql import ARRAY, Insert, insert
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase, registry
 from sqlalchemy.types import NullType
 
@@ -82,6 +79,12 @@ class Base(DeclarativeBase):
 db = SQLAlchemy(model_class=Base, session_options={"expire_on_commit": False})
 
 
+def get_connection() -> Connection:
+    """Flush the session and return its connection, which runs a statement without models faster than the session."""
+    db.session.flush()
+    return db.session.connection()
+
+
 def prepare_query(
     build_statement: Callable[ParamsT, Select[*ColumnTs]],
 ) -> Callable[ParamsT, Result[*ColumnTs]]:
@@ -99,9 +102,7 @@ def prepare_query(
         parameters = dict(zip(names, args, strict=False), **kwargs)
         if selects_models():
             return db.session.execute(get_statement(), parameters)
-        # The session would copy each row in Python.
-        db.session.flush()
-        return db.session.connection().execute(get_statement(), parameters)
+        return get_connection().execute(get_statement(), parameters)
 
     return execute_statement
 
@@ -114,39 +115,13 @@ def enable_autocommit() -> None:
     db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
 
 
-def bind_id_array(ids: list[UUID]) -> ColumnElement[Sequence[UUID]]:
+def bind_id_array(ids: list[UUID] | BindParameter[list[UUID]]) -> ColumnElement[Sequence[UUID]]:
     return cast(type_coerce(ids, UuidArrayText), ARRAY(Uuid))
 
 
 def is_any_of(id_column: SQLColumnExpression[UUID], ids: list[UUID]) -> ColumnElement[bool]:
     """Like in_, with one array in place of a parameter per id, so that one prepared statement serves any length."""
     return id_column == any_(bind_id_array(ids))
-
-
-def insert_if_absent(model: type[Base], **values: object) -> bool:
-    """Insert a row unless it violates a unique constraint. Returns whether this call inserted it."""
-    statement = insert(model).values(values).on_conflict_do_nothing().returning(true())
-    return db.session.scalar(statement) is not None
-
-
-def insert_for_users(model: type[Base], user_ids: Iterable[UUID], **values: object) -> None:
-    """Insert one row of model per user_id, each with values. One array is far cheaper than parameters per row."""
-    user_id = func.unnest(bind_id_array(list(user_ids)))
-    db.session.execute(insert(model).values(user_id=user_id, **values).inline())
-
-
-def build_bulk_insert(model: type[Base]) -> Insert:
-    """Build an INSERT whose parameter "rows" lists dicts with every column of model.
-
-    They travel as one JSON value, which is far cheaper than a parameter per column and row.
-    """
-    table = model.metadata.tables[model.__tablename__]
-    rows = (
-        func.json_to_recordset(bindparam("rows", type_=JSON))
-        .table_valued(*(column(table_column.name, table_column.type) for table_column in table.columns))
-        .render_derived(with_types=True)
-    )
-    return insert(table).from_select(table.columns.keys(), select(rows))
 
 
 def run_after_commit(callback: Callable[[], object]) -> None:

@@ -4,7 +4,8 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from layon.core.database import commit_transaction, db, insert_if_absent
+from layon.core.database import commit_transaction, db
+from layon.core.inserts import insert_if_absent
 from layon.core.jobs import celery_app, enqueue_task, schedule_task
 from layon.deferred_jobs.models import DeferredJob, JobKind
 

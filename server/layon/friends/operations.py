@@ -1,16 +1,17 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, delete, func, select
+from sqlalchemy import Select, delete, func, select
 from sqlalchemy.orm import aliased
 
 from layon.accounts.models import User
 from layon.accounts.operations import get_visible_user
 from layon.accounts.queries import label_user_summary
-from layon.authorization.users import can_view_friendship
+from layon.authorization.users import select_own_friendships
 from layon.core.clock import get_current_time
-from layon.core.database import AnySelect, db, insert_if_absent, prepare_query
+from layon.core.database import AnySelect, db, is_any_of, prepare_query
 from layon.core.errors import ConflictError, InvalidFieldError, NotFoundError
+from layon.core.inserts import insert_if_absent
 from layon.core.text_queries import prepare_text_query
 from layon.friends.models import Block, Friendship, FriendshipStatus
 from layon.notifications.models import NotificationKind
@@ -22,39 +23,45 @@ MAX_FRIENDSHIP_COUNT = 1000
 MAX_LISTED_BLOCK_COUNT = 1000
 
 
-def is_between_users(*user_ids: UUID) -> ColumnElement[bool]:
-    return and_(Friendship.requester_id.in_(user_ids), Friendship.addressee_id.in_(user_ids))
+@prepare_query
+def query_locked_user_ids(user_ids: list[UUID]) -> Select[UUID]:
+    return select(User.id).where(is_any_of(User.id, user_ids)).order_by(User.id).with_for_update(key_share=True)
 
 
 def lock_users(*user_ids: UUID) -> Sequence[UUID]:
     """Serialise the changes between user_ids. Locks in id order, to avoid a deadlock. Returns the ids that exist."""
-    return db.session.scalars(
-        select(User.id).where(User.id.in_(user_ids)).order_by(User.id).with_for_update(key_share=True)
-    ).all()
+    return query_locked_user_ids(list(user_ids)).scalars().all()
+
+
+@prepare_query
+def query_friendship(user_id: UUID, other_user_id: UUID) -> Select[Friendship]:
+    user_ids = [user_id, other_user_id]
+    return select(Friendship).where(Friendship.requester_id.in_(user_ids), Friendship.addressee_id.in_(user_ids))
 
 
 def find_friendship(user: User, other_user_id: UUID) -> Friendship | None:
-    return db.session.scalar(select(Friendship).where(is_between_users(user.id, other_user_id)))
+    return query_friendship(user.id, other_user_id).scalar()
 
 
 @prepare_text_query
 def query_friendships(user_id: UUID) -> AnySelect:
+    friendships = select_own_friendships(user_id).subquery()
     requester, addressee = aliased(User), aliased(User)
     return (
-        select(
-            Friendship.__table__,
-            *label_user_summary("requester", requester),
-            *label_user_summary("addressee", addressee),
-        )
-        .join(requester, requester.id == Friendship.requester_id)
-        .join(addressee, addressee.id == Friendship.addressee_id)
-        .where(can_view_friendship(user_id))
-        .order_by(Friendship.created_at, Friendship.id)
+        select(friendships, *label_user_summary("requester", requester), *label_user_summary("addressee", addressee))
+        .join_from(friendships, requester, requester.id == friendships.c.requester_id)
+        .join(addressee, addressee.id == friendships.c.addressee_id)
+        .order_by(friendships.c.created_at, friendships.c.id)
     )
 
 
+@prepare_query
+def query_friendship_count(user_id: UUID) -> Select[int]:
+    return select(func.count()).select_from(select_own_friendships(user_id).subquery())
+
+
 def require_friendship_capacity(user_id: UUID) -> None:
-    friendship_count = db.session.scalars(select(func.count(Friendship.id)).where(can_view_friendship(user_id))).one()
+    friendship_count = query_friendship_count(user_id).scalar_one()
     if friendship_count >= MAX_FRIENDSHIP_COUNT:
         raise ConflictError("too_many_friends", f"user_id={user_id} has {friendship_count} friendships and requests")
 

@@ -2,20 +2,20 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, func, select
 
 from layon.accounts.models import User
-from layon.authorization.groups import select_admin_ids, select_own_group_ids
+from layon.authorization.groups import select_own_group_ids
 from layon.core.clock import get_current_time
-from layon.core.database import db
+from layon.core.database import db, prepare_query
 from layon.core.errors import ConflictError, NotFoundError
 from layon.groups.models import MAX_MEMBERS_PER_GROUP, Group, GroupMember, GroupRole, MembershipStatus
 from layon.groups.operations import (
     approve_requests,
-    count_memberships,
     delete_locked_group,
     find_locked_group,
     get_locked_group,
+    query_admin_ids,
     record_member_change,
     require_group_admin,
     require_membership_capacity,
@@ -57,6 +57,11 @@ def release_admin_role(group: Group, admin_id: UUID) -> None:
         group.owner_id = successor.user_id
 
 
+@prepare_query
+def query_member_count(group_id: UUID) -> Select[int]:
+    return select(func.count()).where(GroupMember.group_id == group_id)
+
+
 def join_group(user: User, group_id: UUID, request_id: UUID | None = None) -> bool:
     """Add user to an open group, or ask to join an approval group. Returns whether this call created the membership."""
     group = get_locked_group(group_id)
@@ -64,13 +69,13 @@ def join_group(user: User, group_id: UUID, request_id: UUID | None = None) -> bo
     if is_replay or find_member(group_id, user.id) is not None:
         return False
     require_membership_capacity(user)
-    if count_memberships(GroupMember.group_id == group_id) >= MAX_MEMBERS_PER_GROUP:
+    if query_member_count(group_id).scalar_one() >= MAX_MEMBERS_PER_GROUP:
         raise ConflictError("group_full", f"group_id={group_id} has {MAX_MEMBERS_PER_GROUP} members and requests")
 
     member = GroupMember(group=group, user=user, role=GroupRole.MEMBER, created_at=get_current_time())
     if group.requires_approval:
         member.status = MembershipStatus.REQUESTED
-        admin_ids = db.session.scalars(select_admin_ids(group_id))
+        admin_ids = query_admin_ids(group_id).scalars()
         create_notifications(user, admin_ids, NotificationKind.GROUP_REQUEST, group_id, group.name)
     else:
         member.status = MembershipStatus.ACTIVE

@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, Select, delete, func, select, update
 from layon.accounts.models import User
 from layon.authorization.groups import select_admin_ids
 from layon.core.clock import get_current_time
-from layon.core.database import db
+from layon.core.database import db, prepare_query
 from layon.core.errors import ConflictError, ForbiddenError
 from layon.core.replays import create_once
 from layon.core.search import normalize_search_text
@@ -22,6 +22,8 @@ from layon.notifications.operations import create_notifications, request_pull
 from layon.receipts.operations import record_write
 from layon.territories.models import TerritoryShare
 
+query_admin_ids = prepare_query(select_admin_ids)
+
 
 class GroupChanges(TypedDict, total=False):
     name: str
@@ -29,8 +31,18 @@ class GroupChanges(TypedDict, total=False):
     requires_approval: bool
 
 
+@prepare_query
+def query_locked_group(group_id: UUID) -> Select[Group]:
+    return (
+        select(Group)
+        .where(Group.id == group_id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+
+
 def find_locked_group(group_id: UUID) -> Group | None:
-    return db.session.get(Group, group_id, with_for_update={"key_share": True}, populate_existing=True)
+    return query_locked_group(group_id).scalar()
 
 
 def get_locked_group(group_id: UUID) -> Group:
@@ -41,16 +53,17 @@ def get_locked_group(group_id: UUID) -> Group:
 
 
 def require_group_admin(user: User, group: Group) -> None:
-    if user.id not in db.session.scalars(select_admin_ids(group.id)).all():
+    if user.id not in query_admin_ids(group.id).scalars().all():
         raise ForbiddenError("not_group_admin", f"user_id={user.id} is not an admin of group_id={group.id}")
 
 
-def count_memberships(condition: ColumnElement[bool]) -> int:
-    return db.session.scalars(select(func.count()).select_from(GroupMember).where(condition)).one()
+@prepare_query
+def query_group_count(user_id: UUID) -> Select[int]:
+    return select(func.count()).where(GroupMember.user_id == user_id)
 
 
 def require_membership_capacity(user: User) -> None:
-    if count_memberships(GroupMember.user_id == user.id) >= MAX_GROUPS_PER_USER:
+    if query_group_count(user.id).scalar_one() >= MAX_GROUPS_PER_USER:
         raise ConflictError("too_many_groups", f"user_id={user.id} has {MAX_GROUPS_PER_USER} memberships")
 
 
@@ -66,7 +79,7 @@ def request_member_pulls(group: Group) -> None:
 def record_member_change(group: Group, changed_user_ids: Iterable[UUID] = ()) -> None:
     """Increment member_revision. The admins and changed_user_ids pull at once, the other members on their next pull."""
     group.member_revision += 1
-    request_pull([*db.session.scalars(select_admin_ids(group.id)), *changed_user_ids])
+    request_pull([*query_admin_ids(group.id).scalars(), *changed_user_ids])
 
 
 def approve_requests(admin: User, group: Group, *conditions: ColumnElement[bool]) -> None:

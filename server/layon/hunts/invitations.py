@@ -3,40 +3,49 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 
 from layon.accounts.models import User
 from layon.accounts.operations import get_visible_user
 from layon.authorization.users import can_view_user
-from layon.core.database import db, insert_for_users, is_any_of
+from layon.core.database import db, get_connection, is_any_of, prepare_query
 from layon.core.errors import ConflictError, ForbiddenError, InvalidFieldError
+from layon.core.inserts import build_insert_for_users
 from layon.core.replays import create_once
-from layon.hunts.models import MAX_PARTICIPANT_COUNT, HuntDay, HuntState, Invitation, InvitationStatus, InvitationWrite
+from layon.hunts.models import (
+    INVITEE_STATUSES,
+    MAX_PARTICIPANT_COUNT,
+    HuntDay,
+    HuntState,
+    Invitation,
+    InvitationStatus,
+    InvitationWrite,
+)
 from layon.hunts.notifications import create_hunt_notifications
 from layon.hunts.queries import HuntDayNotFoundError, lock_visible_hunt_day, require_organiser
 from layon.hunts.transitions import require_open_hunt
 from layon.live.changes import record_hunt_change
 from layon.notifications.models import NotificationKind
 from layon.notifications.operations import request_pull
-from layon.rosters.queries import count_guests
+from layon.rosters.queries import query_guest_count
 
 MAX_REQUEST_COUNT = 200
+INVITATION_INSERT = build_insert_for_users(Invitation)
 ANSWER_NOTIFICATION_KINDS = {
     InvitationStatus.ACCEPTED: NotificationKind.HUNT_INVITATION_ACCEPTED,
     InvitationStatus.DECLINED: NotificationKind.HUNT_INVITATION_DECLINED,
 }
 
 
-def find_invitation(hunt_day: HuntDay, user_id: UUID) -> Invitation | None:
-    return next((invitation for invitation in hunt_day.invitations if invitation.user_id == user_id), None)
-
-
-def validate_participant_count(hunt_day: HuntDay, new_person_ids: set[UUID], field_name: str) -> None:
-    """Guests count, and so do invitees who have declined, since they may change their answer."""
-    participant_count = len({hunt_day.organiser_id} | hunt_day.invitee_ids | new_person_ids) + count_guests(hunt_day.id)
+def require_hunt_capacity(participant_count: int, field_name: str) -> None:
     if participant_count > MAX_PARTICIPANT_COUNT:
         message = f"participant_count={participant_count} exceeds the limit of {MAX_PARTICIPANT_COUNT}"
         raise InvalidFieldError("too_many_participants", field_name, message)
+
+
+def count_participants(hunt_day: HuntDay) -> int:
+    """Count the organiser, the guests and the invitees. Those who have declined may change their answer."""
+    return 1 + query_guest_count(hunt_day.id).scalar_one() + len(hunt_day.get_invitee_ids())
 
 
 def require_open_hunt_at(hunt_day: HuntDay, queued_at: datetime | None) -> None:
@@ -55,29 +64,32 @@ def notify_new_invitees(user: User, invitee_ids: set[UUID], kind: NotificationKi
 
 
 def add_invitees(user: User, hunt_day: HuntDay, invitee_ids: set[UUID]) -> None:
-    insert_for_users(Invitation, invitee_ids, hunt_day_id=hunt_day.id, status=InvitationStatus.INVITED)
-    db.session.expire(hunt_day, ["invitations"])
+    values = {"user_ids": list(invitee_ids), "hunt_day_id": hunt_day.id, "status": InvitationStatus.INVITED}
+    get_connection().execute(INVITATION_INSERT, values)
     notify_new_invitees(user, invitee_ids, NotificationKind.HUNT_INVITATION, hunt_day)
+
+
+@prepare_query
+def query_visible_user_ids(user_id: UUID, other_user_ids: list[UUID]) -> Select[UUID]:
+    return select(User.id).where(is_any_of(User.id, other_user_ids), can_view_user(user_id))
 
 
 def invite_visible_users(user: User, hunt_day: HuntDay, invitee_ids: set[UUID]) -> None:
     """Invite invitee_ids to the new hunt_day. Deleted and blocked users are skipped, so that the creation succeeds."""
-    validate_participant_count(hunt_day, invitee_ids, "inviteeIds")
-    visible_ids = db.session.scalars(
-        select(User.id).where(is_any_of(User.id, list(invitee_ids)), can_view_user(user.id))
-    )
-    add_invitees(user, hunt_day, set(visible_ids))
+    require_hunt_capacity(len({user.id, *invitee_ids}), "inviteeIds")
+    add_invitees(user, hunt_day, set(query_visible_user_ids(user.id, list(invitee_ids)).scalars()))
 
 
 def invite_user(user: User, hunt_day: HuntDay, invitee_id: UUID, queued_at: datetime | None) -> None:
     """Invite invitee_id, or accept their request to take part. An existing invitee keeps their answer."""
-    if invitee_id in hunt_day.invitee_ids:
+    invitation = hunt_day.find_invitation(invitee_id)
+    if invitation and invitation.status in INVITEE_STATUSES:
         return
     require_open_hunt_at(hunt_day, queued_at)
-    validate_participant_count(hunt_day, {invitee_id}, "userId")
+    require_hunt_capacity(count_participants(hunt_day) + 1, "userId")
 
-    if participation_request := find_invitation(hunt_day, invitee_id):
-        participation_request.status = InvitationStatus.ACCEPTED
+    if invitation:
+        invitation.status = InvitationStatus.ACCEPTED
         notify_new_invitees(user, {invitee_id}, NotificationKind.HUNT_REQUEST_ACCEPTED, hunt_day)
     else:
         add_invitees(user, hunt_day, {get_visible_user(user, invitee_id).id})
@@ -85,19 +97,19 @@ def invite_user(user: User, hunt_day: HuntDay, invitee_id: UUID, queued_at: date
 
 
 def request_participation(user: User, hunt_day: HuntDay) -> None:
-    if find_invitation(hunt_day, user.id):
+    if hunt_day.find_invitation(user.id):
         return
     require_open_hunt(hunt_day)
     if len(hunt_day.get_user_ids(InvitationStatus.REQUESTED)) >= MAX_REQUEST_COUNT:
         raise ConflictError("too_many_hunt_requests", f"hunt_day_id={hunt_day.id} has {MAX_REQUEST_COUNT} requests")
 
-    hunt_day.invitations.append(Invitation(user_id=user.id, status=InvitationStatus.REQUESTED))
+    db.session.add(Invitation(hunt_day_id=hunt_day.id, user_id=user.id, status=InvitationStatus.REQUESTED))
     record_hunt_change(hunt_day)
     create_hunt_notifications(user, [hunt_day.organiser_id], NotificationKind.HUNT_REQUEST, hunt_day)
 
 
 def answer_invitation(user: User, hunt_day: HuntDay, status: InvitationStatus, queued_at: datetime | None) -> None:
-    invitation = find_invitation(hunt_day, user.id)
+    invitation = hunt_day.find_invitation(user.id)
     if invitation is None or invitation.status is InvitationStatus.REQUESTED:
         raise ForbiddenError("not_invited", f"user_id={user.id} is not invited to hunt_day_id={hunt_day.id}")
     if invitation.status is status:
@@ -127,7 +139,7 @@ def write_invitation(
     if invitee_id == hunt_day.organiser_id:
         raise InvalidFieldError("invalid_input", "userId", f"userId={invitee_id} is the organiser")
 
-    previous_invitation = find_invitation(hunt_day, invitee_id)
+    previous_invitation = hunt_day.find_invitation(invitee_id)
     _, is_new_write = create_once(InvitationWrite, write_id, "author_id", author_id=user.id, hunt_day_id=hunt_day.id)
     if not is_new_write:
         return previous_invitation, False
@@ -138,7 +150,7 @@ def write_invitation(
         request_participation(user, hunt_day)
     else:
         answer_invitation(user, hunt_day, status, queued_at)
-    return find_invitation(hunt_day, invitee_id), previous_invitation is None
+    return hunt_day.find_invitation(invitee_id), previous_invitation is None
 
 
 def delete_invitation(user: User, hunt_day_id: UUID, invitee_id: UUID) -> None:
@@ -150,15 +162,15 @@ def delete_invitation(user: User, hunt_day_id: UUID, invitee_id: UUID) -> None:
         if invitee_id == user.id:
             return
         raise
-    is_invitee = invitee_id in hunt_day.invitee_ids
+    invitation = hunt_day.find_invitation(invitee_id)
+    is_invitee = hunt_day.has_invitee(invitee_id)
     is_withdrawal = invitee_id == user.id and not is_invitee
     if not is_withdrawal:
         require_organiser(user, hunt_day)
-    invitation = find_invitation(hunt_day, invitee_id)
     if invitation is None:
         return
 
-    hunt_day.invitations.remove(invitation)
+    db.session.delete(invitation)
     record_hunt_change(hunt_day)
     if is_withdrawal:
         request_pull([hunt_day.organiser_id])

@@ -1,12 +1,13 @@
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, String, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Select, String, select, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from layon.accounts.models import User
-from layon.core.database import Base
+from layon.core.database import Base, db, prepare_query
 from layon.groups.models import Group
 from layon.territories.models import Territory
 
@@ -31,6 +32,9 @@ class InvitationStatus(StrEnum):
     DECLINED = "declined"
     # The user has asked to take part, and is not an invitee until the organiser agrees.
     REQUESTED = "requested"
+
+
+INVITEE_STATUSES = (InvitationStatus.INVITED, InvitationStatus.ACCEPTED, InvitationStatus.DECLINED)
 
 
 class HuntDay(Base):
@@ -65,13 +69,19 @@ class HuntDay(Base):
         back_populates="hunt_day", cascade="all, delete-orphan", passive_deletes=True
     )
 
-    @property
-    def invitee_ids(self) -> set[UUID]:
-        return self.get_user_ids(InvitationStatus.INVITED, InvitationStatus.ACCEPTED, InvitationStatus.DECLINED)
-
     def get_user_ids(self, *statuses: InvitationStatus) -> set[UUID]:
-        """Return the users whose invitation has one of statuses."""
-        return {invitation.user_id for invitation in self.invitations if invitation.status in statuses}
+        """Query the users whose invitation has one of statuses, which is far cheaper than loading invitations."""
+        return set(query_invitation_user_ids(self.id, statuses).scalars())
+
+    def get_invitee_ids(self) -> set[UUID]:
+        return self.get_user_ids(*INVITEE_STATUSES)
+
+    def find_invitation(self, user_id: UUID) -> "Invitation | None":
+        return db.session.get(Invitation, (self.id, user_id))
+
+    def has_invitee(self, user_id: UUID) -> bool:
+        invitation = self.find_invitation(user_id)
+        return invitation is not None and invitation.status in INVITEE_STATUSES
 
 
 class Invitation(Base):
@@ -83,6 +93,11 @@ class Invitation(Base):
 
     hunt_day: Mapped[HuntDay] = relationship(back_populates="invitations")
     user: Mapped[User] = relationship()
+
+
+@prepare_query
+def query_invitation_user_ids(hunt_day_id: UUID, statuses: Sequence[InvitationStatus]) -> Select[UUID]:
+    return select(Invitation.user_id).where(Invitation.hunt_day_id == hunt_day_id, Invitation.status.in_(statuses))
 
 
 class InvitationWrite(Base):

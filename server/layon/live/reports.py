@@ -68,7 +68,7 @@ def validate_details(details: ReportDetails, hunt_day: HuntDay, stored_report: A
     hunter_id = details.get("hunter_id")
     # The stored hunter stays valid after leaving the hunt.
     is_unchanged = stored_report is not None and stored_report.hunter_id == hunter_id
-    if hunter_id and not is_unchanged and hunter_id not in {hunt_day.organiser_id, *hunt_day.invitee_ids}:
+    if hunter_id and not is_unchanged and hunter_id != hunt_day.organiser_id and not hunt_day.has_invitee(hunter_id):
         raise InvalidFieldError(
             "hunter_not_in_hunt", "hunterId", f"hunter_id={hunter_id} is not invited to hunt_day_id={hunt_day.id}"
         )

@@ -4,8 +4,9 @@ from sqlalchemy import func, select
 
 from layon.accounts.models import User
 from layon.core.clock import get_current_time
-from layon.core.database import db, insert_if_absent
+from layon.core.database import db
 from layon.core.errors import ConflictError, ForbiddenError, NotFoundError
+from layon.core.inserts import insert_if_absent
 from layon.moderation.models import SUBJECT_COLUMNS, ContentFlag, FlagReason, FlagSubjectType
 from layon.notifications.operations import request_pull
 from layon.posts.comments import get_visible_comment

@@ -5,8 +5,9 @@ from sqlalchemy import func
 
 from layon.accounts.models import User
 from layon.core.clock import get_current_time
-from layon.core.database import insert_for_users, run_after_commit
+from layon.core.database import get_connection, run_after_commit
 from layon.core.gateways import RecipientId, get_gateways
+from layon.core.inserts import build_insert_for_users
 from layon.core.jobs import enqueue_task
 from layon.core.settings import get_settings
 from layon.notifications.mail_content import MAIL_TEXTS
@@ -14,6 +15,8 @@ from layon.notifications.models import Notification, NotificationKind
 from layon.notifications.schemas import PushPayloadSchema
 from layon.notifications.tasks import send_pending_mail
 from layon.notifications.topics import PushTopic, get_notification_topics
+
+NOTIFICATION_INSERT = build_insert_for_users(Notification, id=func.gen_random_uuid())
 
 push_payload_schema = PushPayloadSchema()
 
@@ -27,17 +30,16 @@ def create_notifications(
         return
 
     is_mailed = kind in MAIL_TEXTS and get_settings().mail is not None
-    insert_for_users(
-        Notification,
-        recipient_ids,
-        id=func.gen_random_uuid(),
-        actor_id=actor.id,
-        kind=kind,
-        subject_id=subject_id,
-        subject_name=subject_name,
-        created_at=get_current_time(),
-        is_mail_pending=is_mailed,
-    )
+    values = {
+        "user_ids": list(recipient_ids),
+        "actor_id": actor.id,
+        "kind": kind,
+        "subject_id": subject_id,
+        "subject_name": subject_name,
+        "created_at": get_current_time(),
+        "is_mail_pending": is_mailed,
+    }
+    get_connection().execute(NOTIFICATION_INSERT, values)
     push_after_commit(recipient_ids, kind, subject_id, get_notification_topics(kind))
     if is_mailed:
         enqueue_task(send_pending_mail)

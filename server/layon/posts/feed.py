@@ -26,7 +26,7 @@ from sqlalchemy.sql.visitors import replacement_traverse
 
 from layon.accounts.models import User
 from layon.authorization.posts import AllowedKeys, PostGrant, get_post_grants
-from layon.core.database import AnyRow, AnySelect, db
+from layon.core.database import AnyRow, AnySelect, get_connection
 from layon.posts.models import Audience, Post
 from layon.posts.queries import select_posts
 
@@ -88,7 +88,7 @@ def get_feed_page(user: User, query: FeedQuery) -> FeedPage:
     }
     # Only group posts have a group_id, so scanning each friend's posts would find nothing.
     feed_filter = FeedFilter.GROUPS if query.group_id and query.filter is FeedFilter.ALL else query.filter
-    posts = db.session.execute(build_feed_statement(feed_filter, condition_names), parameters).all()
+    posts = get_connection().execute(build_feed_statement(feed_filter, condition_names), parameters).all()
 
     if len(posts) < row_count:
         return FeedPage(posts, next_cursor=None)

@@ -10,8 +10,9 @@ from layon.authorization.groups import select_active_group_ids
 from layon.authorization.moderation import is_posting_suspended
 from layon.authorization.posts import can_delete_post
 from layon.core.clock import cap_at_current_time, get_current_time
-from layon.core.database import AnyRow, db, insert_if_absent
+from layon.core.database import AnyRow, db
 from layon.core.errors import ConflictError, ForbiddenError, InvalidFieldError
+from layon.core.inserts import insert_if_absent
 from layon.core.replays import create_once
 from layon.deferred_jobs.models import JobKind
 from layon.deferred_jobs.tasks import defer_job, register_job

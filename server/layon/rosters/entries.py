@@ -3,12 +3,12 @@
 from typing import TypedDict
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 
 from layon.accounts.models import User
-from layon.core.database import db, is_any_of
+from layon.core.database import db, is_any_of, prepare_query
 from layon.core.errors import ConflictError, NotFoundError
-from layon.hunts.invitations import validate_participant_count
+from layon.hunts.invitations import count_participants, require_hunt_capacity
 from layon.hunts.models import HuntDay
 from layon.hunts.queries import lock_organised_hunt_day
 from layon.live.changes import record_hunt_change
@@ -23,15 +23,19 @@ class EntryFields(TypedDict):
     is_licence_checked: bool
 
 
+@prepare_query
+def query_stored_person_ids(hunt_day_id: UUID, person_ids: list[UUID]) -> Select[UUID]:
+    return select(RosterEntry.person_id).where(
+        RosterEntry.hunt_day_id == hunt_day_id, is_any_of(RosterEntry.person_id, person_ids)
+    )
+
+
 def create_missing_entries(hunt_day: HuntDay, person_ids: list[UUID]) -> set[UUID]:
     """Give an entry to the organiser and the invitees among person_ids. Returns the person_ids that then have one."""
-    statement = select(RosterEntry.person_id).where(
-        RosterEntry.hunt_day_id == hunt_day.id, is_any_of(RosterEntry.person_id, person_ids)
-    )
-    stored_ids = set(db.session.scalars(statement))
+    stored_ids = set(query_stored_person_ids(hunt_day.id, person_ids).scalars())
     new_ids = set(person_ids) - stored_ids
     if new_ids:
-        new_ids &= {hunt_day.organiser_id, *hunt_day.invitee_ids}
+        new_ids &= {hunt_day.organiser_id, *hunt_day.get_invitee_ids()}
         db.session.add_all(
             RosterEntry(hunt_day_id=hunt_day.id, person_id=user_id, user_id=user_id) for user_id in new_ids
         )
@@ -51,7 +55,7 @@ def add_guest(user: User, hunt_day: HuntDay, guest_id: UUID, fields: EntryFields
         raise ConflictError("id_conflict", f"guest_id={guest_id} conflicts with another row")
     if not record_write(user, guest_id):
         return
-    validate_participant_count(hunt_day, {guest_id}, "guestName")
+    require_hunt_capacity(count_participants(hunt_day) + 1, "guestName")
 
     db.session.add(RosterEntry(hunt_day_id=hunt_day.id, person_id=guest_id, **fields))
     record_hunt_change(hunt_day)

@@ -4,11 +4,11 @@ from functools import cache
 from operator import attrgetter
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, func, select
 
 from layon.accounts.models import User
 from layon.accounts.queries import USER_SUMMARY_COLUMNS
-from layon.core.database import AnyResult, AnyRow, AnySelect, Base, db
+from layon.core.database import AnyResult, AnyRow, AnySelect, Base, prepare_query
 from layon.core.text_queries import prepare_text_query
 from layon.hunts.queries import View
 from layon.live.participation import get_participant_hunt_day
@@ -23,9 +23,9 @@ from layon.rosters.models import (
 )
 
 
-def count_guests(hunt_day_id: UUID) -> int:
-    statement = select(func.count()).where(RosterEntry.hunt_day_id == hunt_day_id, RosterEntry.user_id.is_(None))
-    return db.session.scalars(statement).one()
+@prepare_query
+def query_guest_count(hunt_day_id: UUID) -> Select[int]:
+    return select(func.count()).where(RosterEntry.hunt_day_id == hunt_day_id, RosterEntry.user_id.is_(None))
 
 
 @cache

@@ -2,12 +2,13 @@ from datetime import datetime
 from typing import TypedDict
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import bindparam, delete, func, select
 
 from layon.accounts.models import User
 from layon.core.clock import cap_at_current_time, get_current_time
-from layon.core.database import build_bulk_insert, db, is_any_of
+from layon.core.database import db, get_connection, is_any_of
 from layon.core.errors import ConflictError, InvalidFieldError
+from layon.core.inserts import build_bulk_insert
 from layon.hunts.models import HuntDay, HuntState, InvitationStatus
 from layon.hunts.notifications import create_hunt_notifications
 from layon.hunts.queries import lock_organised_hunt_day, require_organiser
@@ -22,6 +23,11 @@ from layon.rosters.models import MAX_DRIVE_COUNT, DriveSession, StandAssignment,
 from layon.rosters.schemas import CheckInBroadcastSchema
 
 ASSIGNMENT_INSERT = build_bulk_insert(StandAssignment)
+ASSIGNMENT_DELETION = (
+    delete(StandAssignment)
+    .filter_by(hunt_day_id=bindparam("hunt_day_id"), drive_id=bindparam("drive_id"))
+    .returning(StandAssignment.person_id, StandAssignment.stand_id)
+)
 
 check_in_broadcast_schema = CheckInBroadcastSchema()
 
@@ -53,11 +59,10 @@ def validate_unique_assignments(assignments: list[AssignmentFields]) -> None:
         raise InvalidFieldError("invalid_input", "assignments", "assignments must not repeat a personId or a standId")
 
 
-def notify_reassigned_users(user: User, hunt_day: HuntDay, person_ids: set[UUID]) -> None:
+def notify_reassigned_users(user: User, hunt_day: HuntDay, recipient_ids: set[UUID]) -> None:
     """A new inbox entry replaces the previous one, so that each participant has at most one per hunt day."""
     if hunt_day.state in (HuntState.ENDED, HuntState.CANCELLED) or hunt_day.ends_at < get_current_time():
         return
-    recipient_ids = person_ids & hunt_day.get_user_ids(InvitationStatus.ACCEPTED)
     db.session.execute(
         delete(Notification).where(
             is_any_of(Notification.user_id, list(recipient_ids)),
@@ -71,11 +76,9 @@ def notify_reassigned_users(user: User, hunt_day: HuntDay, person_ids: set[UUID]
 def replace_assignments(plan: StandPlan, assignments: list[AssignmentFields]) -> set[UUID]:
     """Return the ids of the people who have a new stand."""
     plan_key = {"hunt_day_id": plan.hunt_day_id, "drive_id": plan.drive_id}
-    deletion = (
-        delete(StandAssignment).filter_by(**plan_key).returning(StandAssignment.person_id, StandAssignment.stand_id)
-    )
-    previous_stand_ids = {row.person_id: row.stand_id for row in db.session.execute(deletion)}
-    db.session.execute(ASSIGNMENT_INSERT, {"rows": [{**assignment, **plan_key} for assignment in assignments]})
+    connection = get_connection()
+    previous_stand_ids = {row.person_id: row.stand_id for row in connection.execute(ASSIGNMENT_DELETION, plan_key)}
+    connection.execute(ASSIGNMENT_INSERT, {"rows": [{**assignment, **plan_key} for assignment in assignments]})
     return {
         assignment["person_id"]
         for assignment in assignments
@@ -99,13 +102,13 @@ def save_stand_plan(user: User, hunt_day_id: UUID, drive_id: UUID, fields: PlanF
     plan.updated_at = cap_at_current_time(fields["updated_at"])
     db.session.add(plan)
     record_hunt_change(hunt_day)
-    db.session.flush()
 
     reassigned_ids = replace_assignments(
         plan, [assignment for assignment in fields["assignments"] if assignment["person_id"] in person_ids]
     )
-    notify_reassigned_users(user, hunt_day, reassigned_ids)
-    request_pull(hunt_day.get_user_ids(InvitationStatus.ACCEPTED) - reassigned_ids, PushTopic.HUNTS)
+    accepted_ids = hunt_day.get_user_ids(InvitationStatus.ACCEPTED)
+    notify_reassigned_users(user, hunt_day, accepted_ids & reassigned_ids)
+    request_pull(accepted_ids - reassigned_ids, PushTopic.HUNTS)
 
 
 def save_check_in(

@@ -9,7 +9,7 @@ from sqlalchemy import Select, func, select
 
 from layon.accounts.models import User
 from layon.authorization.territories import EDITING_ROLES, select_grants, select_territory_user_ids
-from layon.core.database import AnySelect, db, prepare_query
+from layon.core.database import AnySelect, prepare_query
 from layon.core.errors import ForbiddenError, NotFoundError
 from layon.core.text_queries import prepare_text_query
 from layon.notifications.operations import request_pull
@@ -95,15 +95,19 @@ def get_owned_territory(user: User, territory_id: UUID) -> Territory:
     return access.territory
 
 
-def lock_territory(territory: Territory) -> None:
-    """Reload territory and hold its row lock until the commit."""
-    statement = (
+@prepare_query
+def query_locked_territory(territory_id: UUID) -> Select[Territory]:
+    return (
         select(Territory)
-        .where(Territory.id == territory.id, Territory.deleted_at.is_(None))
+        .where(Territory.id == territory_id, Territory.deleted_at.is_(None))
         .with_for_update(key_share=True)
         .execution_options(populate_existing=True)
     )
-    if db.session.scalar(statement) is None:
+
+
+def lock_territory(territory: Territory) -> None:
+    """Reload territory and hold its row lock until the commit."""
+    if query_locked_territory(territory.id).scalar() is None:
         raise NotFoundError("territory_not_found", f"territory_id={territory.id} was deleted")
 
 

@@ -6,12 +6,13 @@ from dataclasses import dataclass, replace
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Executable, func, select, true
+from sqlalchemy import Executable, Select, func, select, true
 
 from layon.accounts.models import User
 from layon.core.clock import get_current_time
-from layon.core.database import AnyRow, AnySelect, build_bulk_insert, db, is_any_of, prepare_query
+from layon.core.database import AnyRow, AnySelect, db, get_connection, is_any_of, prepare_query
 from layon.core.errors import ConflictError
+from layon.core.inserts import build_bulk_insert
 from layon.core.text_queries import prepare_text_query
 from layon.territories.access import (
     announce_territory_change,
@@ -68,8 +69,9 @@ def build_feature_upsert() -> Executable:
 FEATURE_UPSERT = build_feature_upsert()
 
 
-def count_features(territory_id: UUID) -> int:
-    return db.session.scalars(select(func.count()).where(Feature.territory_id == territory_id, ~Feature.deleted)).one()
+@prepare_query
+def query_feature_count(territory_id: UUID) -> Select[int]:
+    return select(func.count()).where(Feature.territory_id == territory_id, ~Feature.deleted)
 
 
 def store_versions(territory: Territory, versions: Collection[FeatureVersion]) -> None:
@@ -84,9 +86,10 @@ def store_versions(territory: Territory, versions: Collection[FeatureVersion]) -
         for revision, version in enumerate(versions, start=territory.revision + 1)
     ]
     territory.revision += len(rows)
-    if len(db.session.execute(FEATURE_UPSERT, {"rows": rows}).all()) < len(rows):
+    if len(get_connection().execute(FEATURE_UPSERT, {"rows": rows}).all()) < len(rows):
         raise ConflictError("id_conflict", f"A feature id is not in territory_id={territory.id}")
-    if count_features(territory.id) > MAX_FEATURE_COUNT:
+    # Each feature has its own revision, so a territory with fewer revisions needs no count.
+    if territory.revision > MAX_FEATURE_COUNT and query_feature_count(territory.id).scalar_one() > MAX_FEATURE_COUNT:
         raise ConflictError("too_many_features", f"A territory has at most {MAX_FEATURE_COUNT} features")
 
 
