@@ -24,9 +24,9 @@ class Friendship(Base):
             text("GREATEST(requester_id, addressee_id)"),
             unique=True,
         ),
-        # These cover select_friend_ids, which would otherwise read one table page per friend.
-        Index(None, "requester_id", "status", "addressee_id"),
-        Index(None, "addressee_id", "status", "requester_id"),
+        # These cover select_friend_ids and the friend list, which would otherwise read one table page per friend.
+        Index(None, "requester_id", "status", "addressee_id", postgresql_include=["id", "created_at"]),
+        Index(None, "addressee_id", "status", "requester_id", postgresql_include=["id", "created_at"]),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)

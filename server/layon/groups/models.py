@@ -57,11 +57,14 @@ class Group(Base):
 
 class GroupMember(Base):
     __tablename__ = "group_members"
-    # Lists and counts a group's members without reading their rows, which are spread over the table.
-    __table_args__ = (Index(None, "group_id", "status", "role", postgresql_include=["user_id", "created_at"]),)
+    # These find a group's members, and a user's groups, without reading their rows, which are spread over the table.
+    __table_args__ = (
+        Index(None, "group_id", "status", "role", postgresql_include=["user_id", "created_at"]),
+        Index(None, "user_id", postgresql_include=["group_id", "status", "role"]),
+    )
 
     group_id: Mapped[UUID] = mapped_column(ForeignKey("groups.id", ondelete="CASCADE"), primary_key=True)
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)
     role: Mapped[GroupRole]
     status: Mapped[MembershipStatus]
     created_at: Mapped[datetime]

@@ -41,13 +41,16 @@ class HuntDay(Base):
     __tablename__ = "hunt_days"
     __table_args__ = (
         CheckConstraint("ends_at > starts_at", name="time_order"),
-        Index(None, "starts_at", postgresql_where=text("is_community_event")),
+        Index(None, "organiser_id", postgresql_include=["id"]),
+        # Finds the hunts that grant access to a territory without reading its past ones.
+        Index(None, "territory_id", "state"),
+        Index(None, "starts_at", "id", postgresql_where=text("is_community_event")),
         Index(None, "live_started_at", postgresql_where=text("state = 'live'")),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
-    organiser_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
-    territory_id: Mapped[UUID | None] = mapped_column(ForeignKey("territories.id", ondelete="SET NULL"), index=True)
+    organiser_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    territory_id: Mapped[UUID | None] = mapped_column(ForeignKey("territories.id", ondelete="SET NULL"))
     group_id: Mapped[UUID | None] = mapped_column(ForeignKey("groups.id", ondelete="SET NULL"), index=True)
     title: Mapped[str] = mapped_column(String(MAX_TITLE_LENGTH))
     notes: Mapped[str | None]
@@ -86,9 +89,11 @@ class HuntDay(Base):
 
 class Invitation(Base):
     __tablename__ = "invitations"
+    # Each access to a hunt reads the user's invitations, whose rows are each on another table page.
+    __table_args__ = (Index(None, "user_id", postgresql_include=["hunt_day_id", "status"]),)
 
     hunt_day_id: Mapped[UUID] = mapped_column(ForeignKey("hunt_days.id", ondelete="CASCADE"), primary_key=True)
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), primary_key=True)
     status: Mapped[InvitationStatus]
 
     hunt_day: Mapped[HuntDay] = relationship(back_populates="invitations")
