@@ -13,6 +13,7 @@ class JobKind(StrEnum):
     PURGE_POST = "purge_post"
     PURGE_TERRITORY = "purge_territory"
     ANNOUNCE_SHARE = "announce_share"
+    PURGE_GROUP = "purge_group"
 
 
 class DeferredJob(Base):

@@ -9,11 +9,13 @@ from sqlalchemy import ColumnElement, Select, delete, func, select, update
 from layon.accounts.models import User
 from layon.authorization.groups import select_admin_ids
 from layon.core.clock import get_current_time
-from layon.core.database import db, prepare_query
+from layon.core.database import db, get_connection, prepare_query
 from layon.core.errors import ConflictError, ForbiddenError
 from layon.core.replays import create_once
 from layon.core.search import normalize_search_text
 from layon.core.text_queries import prepare_text_query
+from layon.deferred_jobs.models import JobKind
+from layon.deferred_jobs.tasks import defer_job, register_job
 from layon.groups.models import MAX_GROUPS_PER_USER, Group, GroupMember, GroupRole, MembershipStatus
 from layon.groups.queries import GroupNotFoundError
 from layon.hunts.models import HuntDay
@@ -35,7 +37,7 @@ class GroupChanges(TypedDict, total=False):
 def query_locked_group(group_id: UUID) -> Select[Group]:
     return (
         select(Group)
-        .where(Group.id == group_id)
+        .where(Group.id == group_id, Group.deleted_at.is_(None))
         .with_for_update(key_share=True)
         .execution_options(populate_existing=True)
     )
@@ -141,15 +143,31 @@ def update_group(user: User, group_id: UUID, changes: GroupChanges) -> None:
         approve_requests(user, group)
 
 
-def delete_locked_group(group: Group) -> None:
-    """Delete group with its members, posts and territory shares. Its hunt days remain, as private ones."""
-    request_member_pulls(group)
-    db.session.execute(
+def detach_hunt_days(group_id: UUID) -> None:
+    get_connection().execute(
         update(HuntDay)
-        .where(HuntDay.group_id == group.id)
+        .where(HuntDay.group_id == group_id)
         .values(group_id=None, is_community_event=False, revision=HuntDay.revision + 1)
     )
-    db.session.execute(delete(Group).where(Group.id == group.id))
+
+
+def delete_locked_group(group: Group) -> None:
+    """Remove group's members and territory shares, which ends all access. Its hunt days remain, as private ones."""
+    request_member_pulls(group)
+    group.deleted_at = get_current_time()
+    for model in (GroupMember, TerritoryShare):
+        get_connection().execute(delete(model).where(model.group_id == group.id))
+    detach_hunt_days(group.id)
+    defer_job(JobKind.PURGE_GROUP, group.id)
+
+
+@register_job(JobKind.PURGE_GROUP)
+def purge_group(group_id: UUID) -> None:
+    """Delete the row of a deleted group, with its posts. Nobody can see them by then."""
+    if group := db.session.get(Group, group_id, with_for_update=True):
+        # A hunt day may have been created concurrently with the deletion.
+        detach_hunt_days(group_id)
+        db.session.delete(group)
 
 
 def delete_group(user: User, group_id: UUID) -> None:

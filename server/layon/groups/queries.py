@@ -52,6 +52,7 @@ def select_groups(user_id: UUID) -> AnySelect:
             case((is_active_member, territory_share_count.scalar_subquery()), else_=0).label("territory_share_count"),
         )
         .outerjoin(own_membership, and_(own_membership.group_id == Group.id, own_membership.user_id == user_id))
+        .where(Group.deleted_at.is_(None))
         .order_by(Group.last_joined_at.desc(), Group.id)
     )
 

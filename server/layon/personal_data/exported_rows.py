@@ -45,7 +45,7 @@ def get_export_conditions(user_id: UUID) -> dict[type[Base], ColumnElement[bool]
         AuthSession: AuthSession.user_id == user_id,
         Friendship: or_(Friendship.requester_id == user_id, Friendship.addressee_id == user_id),
         Block: Block.blocker_id == user_id,
-        Group: Group.owner_id == user_id,
+        Group: and_(Group.owner_id == user_id, Group.deleted_at.is_(None)),
         GroupMember: GroupMember.user_id == user_id,
         Post: and_(Post.author_id == user_id, Post.state != PostState.DELETED),
         Comment: and_(Comment.author_id == user_id, ~Comment.is_deleted),

@@ -2,13 +2,17 @@ from uuid import uuid4
 
 import pytest
 
+from layon.deferred_jobs.tasks import requeue_jobs
 from layon.groups.models import Group, GroupMember, MembershipStatus
+from layon.posts.models import Post
 from layon.territories.models import TerritoryShare
 from tests.factories.accounts import UserFactory
 from tests.factories.groups import GroupFactory, GroupMemberFactory
 from tests.factories.hunts import HuntDayFactory
+from tests.factories.posts import PostFactory
 from tests.factories.territories import TerritoryShareFactory
 from tests.support.authentication import create_auth_headers
+from tests.support.broker import disconnect_broker
 from tests.support.database import count_rows, reload_row
 
 
@@ -111,5 +115,49 @@ def test_deletion_makes_community_event_private(client):
     hunt_day = HuntDayFactory(group=group, organiser=group.owner, is_community_event=True)
 
     delete_group(client, group.owner, group.id)
+
+    assert (reload_row(hunt_day).group_id, hunt_day.is_community_event) == (None, False)
+
+
+def test_deletion_removes_group_posts(client):
+    group = GroupFactory()
+    PostFactory(author=group.owner, group=group)
+
+    delete_group(client, group.owner, group.id)
+
+    assert (count_rows(Group), count_rows(Post)) == (0, 0)
+
+
+@pytest.fixture
+def unpurged_group(client):
+    group = GroupFactory()
+    with disconnect_broker():
+        delete_group(client, group.owner, group.id)
+    return group
+
+
+@pytest.mark.parametrize(("method", "path_suffix"), [("GET", ""), ("PATCH", ""), ("POST", "/join")])
+def test_unpurged_group_returns_404(client, unpurged_group, method, path_suffix):
+    headers = create_auth_headers(unpurged_group.owner)
+
+    response = client.open(f"/groups/{unpurged_group.id}{path_suffix}", method=method, json={}, headers=headers)
+
+    assert response.status_code == 404
+
+
+def test_search_omits_unpurged_group(client, unpurged_group):
+    assert client.get("/groups", headers=create_auth_headers(unpurged_group.owner)).json == []
+
+
+def test_feed_omits_posts_of_unpurged_group(client, unpurged_group):
+    post = PostFactory(author=unpurged_group.owner, group=unpurged_group)
+
+    assert client.get("/posts", headers=create_auth_headers(post.author)).json["posts"] == []
+
+
+def test_purge_makes_concurrently_created_event_private(unpurged_group):
+    hunt_day = HuntDayFactory(group=unpurged_group, is_community_event=True)
+
+    requeue_jobs()
 
     assert (reload_row(hunt_day).group_id, hunt_day.is_community_event) == (None, False)
