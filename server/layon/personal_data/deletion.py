@@ -1,5 +1,6 @@
 """Account deletion. What other hunters depend on is handed over; the foreign keys' cascades delete the rest."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import delete, exists, select, union
@@ -35,7 +36,9 @@ from layon.territories.sharing import delete_share, revoke_link
 @register_job(JobKind.PURGE_USER)
 def purge_user(user_id: UUID) -> None:
     """Delete a deactivated user and their content."""
-    # The lock keeps the requests that are still running from adding rows that refer to user.
+    # A write locks its hunt day, then the users that it refers to. The opposite order would deadlock with it.
+    lock_hunt_days(user_id)
+    # This lock keeps the requests that are still running from adding rows that refer to user.
     user = db.session.get(User, user_id, with_for_update=True)
     if user is None:
         return
@@ -61,16 +64,21 @@ def delete_sent_notifications(user: User) -> None:
     )
 
 
-def release_hunt_days(user: User) -> None:
-    # The new revision makes the phones drop user's messages, also from a hunt that user was removed from.
-    message_hunt_day_ids = select(LiveMessage.hunt_day_id).where(LiveMessage.author_id == user.id)
-    hunt_days = db.session.scalars(
+def lock_hunt_days(user_id: UUID) -> Sequence[HuntDay]:
+    """Lock user_id's hunt days, and those with their messages, which a new revision makes the phones drop."""
+    message_hunt_day_ids = select(LiveMessage.hunt_day_id).where(LiveMessage.author_id == user_id)
+    return db.session.scalars(
         select(HuntDay)
-        .where(HuntDay.id.in_(union(select_own_hunt_day_ids(user.id), message_hunt_day_ids)))
+        .where(HuntDay.id.in_(union(select_own_hunt_day_ids(user_id), message_hunt_day_ids)))
         .options(selectinload(HuntDay.invitations))
         .order_by(HuntDay.id)
         .with_for_update(key_share=True)
     ).all()
+
+
+def release_hunt_days(user: User) -> None:
+    # Queried again, since user may have been invited before their row was locked.
+    hunt_days = lock_hunt_days(user.id)
     # Outside the loop, where each statement would also flush the previous hunt day.
     organised_ids = [hunt_day.id for hunt_day in hunt_days if hunt_day.organiser_id == user.id]
     db.session.execute(delete(Briefing).where(Briefing.hunt_day_id.in_(organised_ids)))

@@ -66,6 +66,13 @@ def test_replay_between_any_two_statements_succeeds_and_takes_effect_once(app, r
         assert_one_effect(route, statuses)
 
 
+@pytest.mark.parametrize("route", ["POST /hunt-days/{hunt_day_id}/start", "POST /reports"])
+def test_account_purge_does_not_deadlock_with_a_hunt_write(app, caplog, route):
+    list(send_in_each_order(app, route, "DELETE /me"))
+
+    assert "OperationalError" not in caplog.text
+
+
 def test_fix_concurrent_with_the_end_is_stored_only_if_acknowledged(app, sample_users):
     """tests/live/test_positions.py forces the order in which the end wins."""
     routes = ["POST /hunt-days/{hunt_day_id}/positions", "POST /hunt-days/{hunt_day_id}/end"]

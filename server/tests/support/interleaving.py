@@ -30,5 +30,6 @@ def run_interleaved(first_function, second_function, statement_index):
             is_last = not second_future.done()
 
     with intercept_statements(start_second_function), ThreadPoolExecutor(1) as executor:
-        results = [first_function(), second_future.result() if second_future else second_function()]
-    return Interleaving(results, is_last)
+        first_result = first_function()
+    second_result = second_future.result() if second_future else second_function()
+    return Interleaving([first_result, second_result], is_last)
