@@ -4,7 +4,6 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import delete, exists, select, union
-from sqlalchemy.orm import selectinload
 
 from layon.accounts.models import Locale, User
 from layon.authorization.hunts import select_own_hunt_day_ids
@@ -70,7 +69,6 @@ def lock_hunt_days(user_id: UUID) -> Sequence[HuntDay]:
     return db.session.scalars(
         select(HuntDay)
         .where(HuntDay.id.in_(union(select_own_hunt_day_ids(user_id), message_hunt_day_ids)))
-        .options(selectinload(HuntDay.invitations))
         .order_by(HuntDay.id)
         .with_for_update(key_share=True)
     ).all()
@@ -82,9 +80,12 @@ def release_hunt_days(user: User) -> None:
     # Outside the loop, where each statement would also flush the previous hunt day.
     organised_ids = [hunt_day.id for hunt_day in hunt_days if hunt_day.organiser_id == user.id]
     db.session.execute(delete(Briefing).where(Briefing.hunt_day_id.in_(organised_ids)))
+    shared_ids = set(
+        db.session.scalars(select(HuntDay.id).where(HuntDay.id.in_(organised_ids), HuntDay.invitations.any()))
+    )
     for hunt_day in hunt_days:
         if hunt_day.organiser_id == user.id:
-            release_organised_hunt_day(user, hunt_day)
+            release_organised_hunt_day(user, hunt_day, has_invitations=hunt_day.id in shared_ids)
         else:
             leave_hunt_day(user, hunt_day)
 
@@ -94,14 +95,14 @@ def is_unfinished(hunt_day: HuntDay) -> bool:
     return is_upcoming or hunt_day.state is HuntState.LIVE
 
 
-def release_organised_hunt_day(user: User, hunt_day: HuntDay) -> None:
+def release_organised_hunt_day(user: User, hunt_day: HuntDay, *, has_invitations: bool) -> None:
     """Cancel an upcoming hunt_day. If it has invitees, they keep it, with their reports, under an anonymous user."""
     if hunt_day.state is HuntState.LIVE:
         # A start that was concurrent with the deactivation.
         end_locked_hunt(hunt_day, get_current_time())
     if is_unfinished(hunt_day):
         cancel_hunt_day(user, hunt_day.id)
-    if hunt_day.invitations:
+    if has_invitations:
         hunt_day.organiser = build_anonymous_user(user.locale)
         hunt_day.notes = None
         record_hunt_change(hunt_day)
