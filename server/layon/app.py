@@ -11,6 +11,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from layon.accounts.authentication import authenticate_request
 from layon.core.clock import format_timestamp, get_current_time
 from layon.core.compression import compress_json_response
+from layon.core.connection_pool import reject_closed_connection
 from layon.core.database import commit_transaction, db
 from layon.core.error_handlers import register_error_handlers
 from layon.core.gateways import Gateways
@@ -39,7 +40,6 @@ POSTGRESQL_SETTINGS = {
     # Timestamps then load without a time zone conversion.
     "timezone": "UTC",
 }
-# No pool_pre_ping, which costs a round trip per fix: the first error on a closed connection discards the whole pool.
 DATABASE_ENGINE_OPTIONS = {
     # Keeps coordinates and user text out of logged exceptions.
     "hide_parameters": True,
@@ -52,6 +52,7 @@ DATABASE_ENGINE_OPTIONS = {
     "pool_timeout": 10,
     # Reuses the connections whose statements are already prepared.
     "pool_use_lifo": True,
+    "pool_events": [(reject_closed_connection, "checkout")],
     "connect_args": {
         "options": " ".join(f"-c {name}={value}" for name, value in POSTGRESQL_SETTINGS.items()),
         # Without these, a connection to a host that drops packets occupies the pool for up to two hours.

@@ -155,14 +155,24 @@ describe("a PostgreSQL outage", () => {
 
   test("a request gets 503 from a worker whose new connections are not answered", async () => {
     const { api } = await cluster.createUser();
-    const fetchProfile = () =>
-      api.get("/me", { validateStatus: null, timeout: RESPONSE_TIMEOUT_MS });
 
     cluster.postgresql.setMode("unresponsive");
-    // Fails on a pooled connection, which discards the pool.
-    await fetchProfile();
+    const response = await api.get("/me", {
+      validateStatus: null,
+      timeout: RESPONSE_TIMEOUT_MS,
+    });
 
-    expect((await fetchProfile()).status).toBe(503);
+    expect(response.status).toBe(503);
+  });
+
+  test("the first request after it succeeds", async () => {
+    const { api } = await cluster.createUser();
+    await api.get("/me");
+
+    cluster.postgresql.setMode("closing");
+    cluster.postgresql.setMode("forwarding");
+
+    expect((await api.get("/me")).status).toBe(200);
   });
 
   test("the log has no coordinate, message or token of a failed write", async () => {
