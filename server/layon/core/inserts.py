@@ -1,6 +1,7 @@
 """INSERT statements that are built once. Each takes the values of its other columns as parameters."""
 
 from functools import cache
+from typing import Any
 
 from sqlalchemy import JSON, ColumnElement, Executable, bindparam, column, func, select, true
 from sqlalchemy.dialects.postgresql import Insert, insert
@@ -18,7 +19,7 @@ def insert_if_absent(model: type[Base], **values: object) -> bool:
     return get_connection().scalar(build_insert_if_absent(model), values) is not None
 
 
-def build_insert_for_users(model: type[Base], **expressions: ColumnElement[object]) -> Insert:
+def build_insert_for_users(model: type[Base], **expressions: ColumnElement[Any]) -> Insert:
     """Build an INSERT of one row per id in its parameter "user_ids", which is far cheaper than a parameter each."""
     user_id = func.unnest(bind_id_array(bindparam("user_ids")))
     return insert(model).values(user_id=user_id, **expressions).inline()

@@ -1,7 +1,7 @@
 from collections.abc import Collection, Iterable
 from uuid import UUID
 
-from sqlalchemy import func
+from sqlalchemy import Uuid, literal_column
 
 from layon.accounts.models import User
 from layon.core.clock import get_current_time
@@ -16,7 +16,11 @@ from layon.notifications.schemas import PushPayloadSchema
 from layon.notifications.tasks import send_pending_mail
 from layon.notifications.topics import PushTopic, get_notification_topics
 
-NOTIFICATION_INSERT = build_insert_for_users(Notification, id=func.gen_random_uuid())
+# A random id whose first 8 digits are the Unix time, so that the rows of one insert share an index page.
+TIME_ORDERED_ID = literal_column(
+    "overlay(gen_random_uuid()::text PLACING to_hex(extract(epoch FROM now())::bigint) FROM 1)::uuid", Uuid
+)
+NOTIFICATION_INSERT = build_insert_for_users(Notification, id=TIME_ORDERED_ID)
 
 push_payload_schema = PushPayloadSchema()
 
