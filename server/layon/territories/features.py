@@ -10,7 +10,7 @@ from sqlalchemy import Executable, Select, func, select, true
 
 from layon.accounts.models import User
 from layon.core.clock import get_current_time
-from layon.core.database import AnyRow, AnySelect, db, get_connection, is_any_of, prepare_query
+from layon.core.database import AnyRow, AnySelect, get_connection, is_any_of, prepare_query
 from layon.core.errors import ConflictError
 from layon.core.inserts import build_bulk_insert
 from layon.core.text_queries import prepare_text_query
@@ -41,6 +41,12 @@ class FeatureVersion:
     stand_number: int | None = None
     notes: str | None = None
     deleted: bool = False
+
+
+@dataclass(frozen=True)
+class SaveResult:
+    previous_rows: dict[UUID, AnyRow]
+    saved_versions: dict[UUID, FeatureVersion]
 
 
 @dataclass(frozen=True)
@@ -98,8 +104,8 @@ def query_features(territory_id: UUID, feature_ids: list[UUID]) -> AnySelect:
     return select(Feature.__table__).where(Feature.territory_id == territory_id, is_any_of(Feature.id, feature_ids))
 
 
-def save_features(user: User, territory_id: UUID, versions: Sequence[FeatureVersion]) -> set[UUID]:
-    """Store each of versions that has precedence over its stored row. Returns the ids that had no row."""
+def save_features(user: User, territory_id: UUID, versions: Sequence[FeatureVersion]) -> SaveResult:
+    """Store each of versions that has precedence over its stored row."""
     territory = get_editable_territory(user, territory_id)
     for version in versions:
         # The deletion of a feature that was refused must succeed.
@@ -119,13 +125,15 @@ def save_features(user: User, territory_id: UUID, versions: Sequence[FeatureVers
     if winning_versions:
         store_versions(territory, winning_versions.values())
         announce_territory_change(user, territory_id)
-    return feature_ids - stored_rows.keys()
+    return SaveResult(stored_rows, winning_versions)
 
 
-def save_feature(user: User, territory_id: UUID, version: FeatureVersion) -> tuple[Feature, bool]:
-    """Return (winning row, is_created)."""
-    created_ids = save_features(user, territory_id, [version])
-    return db.session.get_one(Feature, version.id), version.id in created_ids
+def save_feature(user: User, territory_id: UUID, version: FeatureVersion) -> tuple[dict[str, object], bool]:
+    """Return (the winning version's fields, is_created)."""
+    result = save_features(user, territory_id, [version])
+    if saved_version := result.saved_versions.get(version.id):
+        return {**vars(saved_version), "territory_id": territory_id}, version.id not in result.previous_rows
+    return result.previous_rows[version.id]._asdict(), False
 
 
 @prepare_text_query

@@ -8,7 +8,7 @@ from layon.core.blueprint import Blueprint
 from layon.core.database import commit_transaction
 from layon.core.replays import get_creation_status
 from layon.territories import features, operations, schemas, sharing
-from layon.territories.models import Feature, Territory, TerritoryLink, TerritoryShare
+from layon.territories.models import Territory, TerritoryLink, TerritoryShare
 
 blueprint = Blueprint("territories", __name__)
 
@@ -111,7 +111,7 @@ def get_feature_page(territory_id: UUID, after_revision: int) -> features.Featur
 @blueprint.arguments(schemas.FeatureInputSchema, as_kwargs=True)
 @blueprint.response(HTTPStatus.CREATED, schemas.FeatureSchema)
 @blueprint.alt_response(HTTPStatus.OK, schema=schemas.FeatureSchema, success=True)
-def save_feature(territory_id: UUID, **version: Any) -> tuple[Feature, HTTPStatus]:
+def save_feature(territory_id: UUID, **version: Any) -> tuple[dict[str, object], HTTPStatus]:
     """Create, edit or delete a feature. The greatest updatedAt wins, and the response is the winning row."""
     feature, is_created = features.save_feature(get_current_user(), territory_id, features.FeatureVersion(**version))
     commit_transaction()
