@@ -66,9 +66,11 @@ class Post(Base):
 
 class Comment(Base):
     __tablename__ = "comments"
+    # A feed page counts its posts' comments from this index alone.
+    __table_args__ = (Index(None, "post_id", postgresql_include=["author_id", "is_deleted"]),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
-    post_id: Mapped[UUID] = mapped_column(ForeignKey("posts.id", ondelete="CASCADE"), index=True)
+    post_id: Mapped[UUID] = mapped_column(ForeignKey("posts.id", ondelete="CASCADE"))
     author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     text: Mapped[str] = mapped_column(String(MAX_COMMENT_LENGTH))
     is_deleted: Mapped[bool] = mapped_column(default=False)

@@ -1,4 +1,4 @@
-"""Cover the friend list and the access conditions with indexes"""
+"""Cover the friend list, the comment counts and the access conditions with indexes"""
 
 import sqlalchemy as sa
 from alembic import op
@@ -7,6 +7,7 @@ revision = "0008"
 down_revision = "0007"
 
 COVERING_INDEXES = [
+    ("comments", ["post_id"], ["author_id", "is_deleted"]),
     ("friendships", ["requester_id", "status", "addressee_id"], ["id", "created_at"]),
     ("friendships", ["addressee_id", "status", "requester_id"], ["id", "created_at"]),
     ("group_members", ["user_id"], ["group_id", "status", "role"]),
