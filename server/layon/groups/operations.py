@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from typing import TypedDict
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, delete, func, select, update
+from sqlalchemy import ColumnElement, Select, Text, cast, delete, func, select, update
 
 from layon.accounts.models import User
 from layon.authorization.groups import select_admin_ids
@@ -153,10 +153,11 @@ def detach_hunt_days(group_id: UUID) -> None:
 
 def delete_locked_group(group: Group) -> None:
     """Remove group's members and territory shares, which ends all access. Its hunt days remain, as private ones."""
-    request_member_pulls(group)
     group.deleted_at = get_current_time()
-    for model in (GroupMember, TerritoryShare):
-        get_connection().execute(delete(model).where(model.group_id == group.id))
+    connection = get_connection()
+    member_deletion = delete(GroupMember).filter_by(group_id=group.id).returning(cast(GroupMember.user_id, Text))
+    request_pull(connection.scalars(member_deletion).all())
+    connection.execute(delete(TerritoryShare).filter_by(group_id=group.id))
     detach_hunt_days(group.id)
     defer_job(JobKind.PURGE_GROUP, group.id)
 

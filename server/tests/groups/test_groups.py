@@ -119,6 +119,14 @@ def test_deletion_makes_community_event_private(client):
     assert (reload_row(hunt_day).group_id, hunt_day.is_community_event) == (None, False)
 
 
+def test_deletion_makes_every_member_pull(client, push_gateway):
+    member = GroupMemberFactory()
+
+    delete_group(client, member.group.owner, member.group_id)
+
+    assert [call.user_ids for call in push_gateway.calls] == [{member.user_id, member.group.owner_id}]
+
+
 def test_deletion_removes_group_posts(client):
     group = GroupFactory()
     PostFactory(author=group.owner, group=group)
