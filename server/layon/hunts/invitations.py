@@ -13,13 +13,13 @@ from layon.core.errors import ConflictError, ForbiddenError, InvalidFieldError
 from layon.core.inserts import build_insert_for_users
 from layon.core.replays import create_once
 from layon.hunts.models import (
-    INVITEE_STATUSES,
     MAX_PARTICIPANT_COUNT,
     HuntDay,
     HuntState,
     Invitation,
     InvitationStatus,
     InvitationWrite,
+    is_invitee,
 )
 from layon.hunts.notifications import create_hunt_notifications
 from layon.hunts.queries import HuntDayNotFoundError, lock_visible_hunt_day, require_organiser
@@ -83,7 +83,7 @@ def invite_visible_users(user: User, hunt_day: HuntDay, invitee_ids: set[UUID]) 
 def invite_user(user: User, hunt_day: HuntDay, invitee_id: UUID, queued_at: datetime | None) -> None:
     """Invite invitee_id, or accept their request to take part. An existing invitee keeps their answer."""
     invitation = hunt_day.find_invitation(invitee_id)
-    if invitation and invitation.status in INVITEE_STATUSES:
+    if is_invitee(invitation):
         return
     require_open_hunt_at(hunt_day, queued_at)
     require_hunt_capacity(count_participants(hunt_day) + 1, "userId")
@@ -163,8 +163,7 @@ def delete_invitation(user: User, hunt_day_id: UUID, invitee_id: UUID) -> None:
             return
         raise
     invitation = hunt_day.find_invitation(invitee_id)
-    is_invitee = hunt_day.has_invitee(invitee_id)
-    is_withdrawal = invitee_id == user.id and not is_invitee
+    is_withdrawal = invitee_id == user.id and not is_invitee(invitation)
     if not is_withdrawal:
         require_organiser(user, hunt_day)
     if invitation is None:
@@ -175,5 +174,9 @@ def delete_invitation(user: User, hunt_day_id: UUID, invitee_id: UUID) -> None:
     if is_withdrawal:
         request_pull([hunt_day.organiser_id])
     else:
-        kind = NotificationKind.HUNT_INVITATION_REMOVED if is_invitee else NotificationKind.HUNT_REQUEST_DECLINED
+        kind = (
+            NotificationKind.HUNT_INVITATION_REMOVED
+            if is_invitee(invitation)
+            else NotificationKind.HUNT_REQUEST_DECLINED
+        )
         create_hunt_notifications(user, [invitee_id], kind, hunt_day)

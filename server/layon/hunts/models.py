@@ -82,10 +82,6 @@ class HuntDay(Base):
     def find_invitation(self, user_id: UUID) -> "Invitation | None":
         return db.session.get(Invitation, (self.id, user_id))
 
-    def has_invitee(self, user_id: UUID) -> bool:
-        invitation = self.find_invitation(user_id)
-        return invitation is not None and invitation.status in INVITEE_STATUSES
-
 
 class Invitation(Base):
     __tablename__ = "invitations"
@@ -98,6 +94,10 @@ class Invitation(Base):
 
     hunt_day: Mapped[HuntDay] = relationship(back_populates="invitations")
     user: Mapped[User] = relationship()
+
+
+def is_invitee(invitation: Invitation | None) -> bool:
+    return invitation is not None and invitation.status in INVITEE_STATUSES
 
 
 @prepare_query

@@ -11,7 +11,7 @@ from layon.core.clock import cap_at_current_time
 from layon.core.database import db
 from layon.core.errors import ConflictError, ForbiddenError, InvalidFieldError, NotFoundError
 from layon.core.replays import create_once
-from layon.hunts.models import HuntDay
+from layon.hunts.models import HuntDay, is_invitee
 from layon.live.models import AnimalReport, AnimalSex, ReportKind, SearchOutcome
 from layon.live.operations import lock_open_hunt_day
 from layon.live.rooms import broadcast_after_commit
@@ -68,7 +68,9 @@ def validate_details(details: ReportDetails, hunt_day: HuntDay, stored_report: A
     hunter_id = details.get("hunter_id")
     # The stored hunter stays valid after leaving the hunt.
     is_unchanged = stored_report is not None and stored_report.hunter_id == hunter_id
-    if hunter_id and not is_unchanged and hunter_id != hunt_day.organiser_id and not hunt_day.has_invitee(hunter_id):
+    if hunter_id is None or is_unchanged or hunter_id == hunt_day.organiser_id:
+        return
+    if not is_invitee(hunt_day.find_invitation(hunter_id)):
         raise InvalidFieldError(
             "hunter_not_in_hunt", "hunterId", f"hunter_id={hunter_id} is not invited to hunt_day_id={hunt_day.id}"
         )

@@ -80,12 +80,12 @@ def release_hunt_days(user: User) -> None:
     # Outside the loop, where each statement would also flush the previous hunt day.
     organised_ids = [hunt_day.id for hunt_day in hunt_days if hunt_day.organiser_id == user.id]
     db.session.execute(delete(Briefing).where(Briefing.hunt_day_id.in_(organised_ids)))
-    shared_ids = set(
+    ids_with_invitations = set(
         db.session.scalars(select(HuntDay.id).where(HuntDay.id.in_(organised_ids), HuntDay.invitations.any()))
     )
     for hunt_day in hunt_days:
         if hunt_day.organiser_id == user.id:
-            release_organised_hunt_day(user, hunt_day, has_invitations=hunt_day.id in shared_ids)
+            release_organised_hunt_day(user, hunt_day, has_invitations=hunt_day.id in ids_with_invitations)
         else:
             leave_hunt_day(user, hunt_day)
 
