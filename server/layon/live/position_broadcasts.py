@@ -10,10 +10,12 @@ from uuid import UUID
 
 import gevent
 
+from layon.core.event_loop import wait_until_idle
 from layon.core.sockets import run_on_every_worker
 from layon.live.rooms import build_revision_payload, emit_to_room, get_room_members
 
 BROADCAST_DELAY_S = 2.2
+IDLE_TIMEOUT_S = 1
 # About 0.1 m.
 COORDINATE_DIGIT_COUNT = 6
 RECORDED_AT_INDEX = 3
@@ -56,12 +58,18 @@ def queue_position(encoded_hunt_day_id: str, revision: int, user_id: str, positi
     if hunt_day_id not in pending_broadcasts:
         pending_broadcasts[hunt_day_id] = PendingBroadcast()
         # One timer per room: with a shared one, every socket would be written at once, ahead of any acknowledgement.
-        gevent.spawn_later(BROADCAST_DELAY_S, send_position_broadcast, hunt_day_id)
+        gevent.spawn_later(BROADCAST_DELAY_S, send_broadcast_when_idle, hunt_day_id)
     broadcast = pending_broadcasts[hunt_day_id]
     broadcast.revision = max(broadcast.revision, revision)
     queued_position = broadcast.positions_by_user_id.get(user_id)
     if queued_position is None or queued_position[RECORDED_AT_INDEX] < position[RECORDED_AT_INDEX]:
         broadcast.positions_by_user_id[user_id] = position
+
+
+def send_broadcast_when_idle(hunt_day_id: UUID) -> None:
+    # Otherwise a burst of broadcasts delays fixes, which then start their rooms' timers together, and so it recurs.
+    wait_until_idle(IDLE_TIMEOUT_S)
+    send_position_broadcast(hunt_day_id)
 
 
 def send_position_broadcast(hunt_day_id: UUID) -> None:
