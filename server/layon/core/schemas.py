@@ -1,12 +1,16 @@
 """The base schema and the field types that every feature's schemas share."""
 
 import re
+from collections.abc import Mapping
+from contextlib import suppress
 from datetime import UTC, datetime
+from functools import cached_property
 from typing import Any
 
 from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate
 
 from layon.core.clock import format_timestamp
+from layon.core.deserialization import ObjectLoader
 from layon.core.serialization import dump_objects
 
 # PostgreSQL stores neither NUL nor unpaired surrogates.
@@ -31,6 +35,18 @@ class BaseSchema(Schema):
 
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         field_obj.data_key = field_obj.data_key or convert_to_camel_case(field_name)
+
+    @cached_property
+    def loader(self) -> ObjectLoader:
+        return ObjectLoader(self)
+
+    def load(self, data: Any, **options: Any) -> Any:
+        has_default_options = all(value in (None, EXCLUDE) for value in options.values())
+        if self.loader.is_schema_supported and has_default_options and isinstance(data, Mapping):
+            with suppress(ValidationError):
+                return self.loader.load_object(data)
+        # If data is invalid, marshmallow reports each of its errors with the field's path.
+        return super().load(data, **options)
 
     def dump(self, obj: Any, *, many: bool | None = None) -> Any:
         return dump_objects(self, list(obj)) if many or self.many else dump_objects(self, [obj])[0]
