@@ -23,7 +23,7 @@ control_socket_disable = True
 
 
 def post_worker_init(_worker: object) -> None:
-    # Each socket event starts a greenlet, and this debugging aid would record a stack trace for each.
+    # Each heartbeat starts a greenlet, and this debugging aid would record a stack trace for each.
     gevent.config.track_greenlet_tree = False
     # Excludes the imported modules from later collections.
     gc.collect()

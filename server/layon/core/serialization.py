@@ -1,5 +1,6 @@
 """Writes responses from their marshmallow schemas, several times faster than Schema.dump and the json module."""
 
+import json
 from collections.abc import Mapping, Sequence
 from itertools import chain, islice, repeat
 from operator import attrgetter
@@ -21,6 +22,17 @@ class OrjsonProvider(DefaultJSONProvider):
     def response(self, *args: Any, **kwargs: Any) -> Response:
         (body,) = args
         return Response(orjson.dumps(body), mimetype=self.mimetype)
+
+
+class SocketJson:
+    """Socket.IO's JSON module."""
+
+    # orjson would reject a whole packet for an unpaired surrogate, and its sender would get no error.
+    loads = staticmethod(json.loads)
+
+    @staticmethod
+    def dumps(value: object, **_options: object) -> str:
+        return orjson.dumps(value).decode()
 
 
 def dump_objects(schema: Schema, objects: Sequence[Any]) -> list[dict[str, Any]]:

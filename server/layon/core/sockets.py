@@ -10,6 +10,7 @@ from flask_socketio import SocketIO
 from layon.core.broadcast_queue import BroadcastQueue
 from layon.core.gateways import RecipientId
 from layon.core.room_manager import RoomManager
+from layon.core.serialization import SocketJson
 from layon.core.settings import Settings
 
 MAX_SOCKET_MESSAGE_BYTES = 256 * 1024
@@ -30,6 +31,9 @@ def configure_sockets(app: Flask, settings: Settings) -> None:
         async_mode="gevent",
         # Without long polling, several workers need no sticky routing.
         transports=["websocket"],
+        # Runs a socket's events in order, in the greenlet that reads them, instead of starting one for each.
+        async_handlers=False,
+        json=SocketJson,
         client_manager=manager,
         cors_allowed_origins=settings.socket_origins,
         max_http_buffer_size=MAX_SOCKET_MESSAGE_BYTES,
