@@ -1,17 +1,18 @@
 """Token issue and verification. Every route needs an access token unless it is marked with allow_anonymous."""
 
 from collections.abc import Callable
-from typing import Any, Literal
+from datetime import UTC, datetime
+from typing import Any, Literal, NamedTuple
 from uuid import UUID
 
 import jwt
 from flask import current_app, g, request
 from flask_jwt_extended import create_access_token, create_refresh_token
 from flask_smorest import Blueprint
-from sqlalchemy import Select, select
+from sqlalchemy import Select, exists, func, select
 
 from layon.accounts.models import AuthSession, User
-from layon.core.database import enable_autocommit, prepare_query
+from layon.core.database import bind_id_array, enable_autocommit, prepare_query
 from layon.core.errors import UnauthorizedError
 
 TokenType = Literal["access", "refresh"]
@@ -20,23 +21,30 @@ TokenType = Literal["access", "refresh"]
 POSITIONS_ENDPOINT = "live.record_positions"
 
 
-def issue_access_token(auth_session: AuthSession) -> str:
-    token: str = create_access_token(str(auth_session.user_id), additional_claims={"sid": str(auth_session.id)})
+class TokenClaims(NamedTuple):
+    user_id: UUID
+    auth_session_id: UUID
+    # On the system clock, which the gateway clock may differ from.
+    expires_at: datetime
+
+
+class RevokedTokenError(UnauthorizedError):
+    def __init__(self) -> None:
+        super().__init__("invalid_token", "The token's session is revoked")
+
+
+def issue_access_token(user_id: UUID, auth_session_id: UUID) -> str:
+    token: str = create_access_token(str(user_id), additional_claims={"sid": str(auth_session_id)})
     return token
 
 
-def issue_refresh_token(auth_session: AuthSession) -> str:
-    token: str = create_refresh_token(str(auth_session.user_id), additional_claims={"sid": str(auth_session.id)})
+def issue_refresh_token(user_id: UUID, auth_session_id: UUID) -> str:
+    token: str = create_refresh_token(str(user_id), additional_claims={"sid": str(auth_session_id)})
     return token
 
 
-@prepare_query
-def query_auth_session(auth_session_id: UUID) -> Select[AuthSession]:
-    return select(AuthSession).where(AuthSession.id == auth_session_id)
-
-
-def verify_token(token: str, expected_type: TokenType) -> AuthSession:
-    """Return token's session. Raises UnauthorizedError if token is malformed, expired, revoked or of another type."""
+def decode_token(token: str, expected_type: TokenType) -> TokenClaims:
+    """Raises UnauthorizedError if token is malformed, expired or of another type. It may still be revoked."""
     try:
         # Flask-JWT-Extended's decode_token makes the same call, after parsing token twice more.
         claims = jwt.decode(token, current_app.config["SECRET_KEY"], [current_app.config["JWT_ALGORITHM"]])
@@ -44,11 +52,22 @@ def verify_token(token: str, expected_type: TokenType) -> AuthSession:
         raise UnauthorizedError("invalid_token", f"Token verification failed: {type(error).__name__}") from error
     if claims["type"] != expected_type:
         raise UnauthorizedError("invalid_token", f"Token has type={claims['type']}, expected {expected_type}")
+    return TokenClaims(UUID(claims["sub"]), UUID(claims["sid"]), datetime.fromtimestamp(claims["exp"], UTC))
 
-    auth_session = query_auth_session(UUID(claims["sid"])).scalar()
-    if auth_session is None:
-        raise UnauthorizedError("invalid_token", "The token's session is revoked")
-    return auth_session
+
+@prepare_query
+def query_revoked_session_ids(auth_session_ids: list[UUID]) -> Select[UUID]:
+    # Decoding the thousands of active ids instead would block the worker's sockets.
+    ids = select(func.unnest(bind_id_array(auth_session_ids)).label("id")).subquery()
+    return select(ids.c.id).where(~exists().where(AuthSession.id == ids.c.id))
+
+
+def verify_token(token: str, expected_type: TokenType) -> TokenClaims:
+    """Like decode_token, and also refuses a revoked token. Unlike authenticate_request, it loads no User."""
+    claims = decode_token(token, expected_type)
+    if query_revoked_session_ids([claims.auth_session_id]).first():
+        raise RevokedTokenError
+    return claims
 
 
 def get_bearer_token() -> str:
@@ -65,17 +84,30 @@ def allow_anonymous(view: Callable[..., Any]) -> Callable[..., Any]:
     return documented_view
 
 
+@prepare_query
+def query_signed_in_user(auth_session_id: UUID) -> Select[User]:
+    return select(User).join(AuthSession).where(AuthSession.id == auth_session_id)
+
+
 def authenticate_request() -> None:
     if request.endpoint is None or request.method == "OPTIONS":
         return
     if getattr(current_app.view_functions[request.endpoint], "is_anonymous_allowed", False):
         return
-    token = get_bearer_token()
+    claims = decode_token(get_bearer_token(), "access")
     if request.method == "GET" or request.endpoint == POSITIONS_ENDPOINT:
         enable_autocommit()
-    g.auth_session = verify_token(token, "access")
+    user = query_signed_in_user(claims.auth_session_id).scalar()
+    if user is None:
+        raise RevokedTokenError
+    g.token_claims, g.user = claims, user
+
+
+def get_token_claims() -> TokenClaims:
+    claims: TokenClaims = g.token_claims
+    return claims
 
 
 def get_current_user() -> User:
-    user: User = g.auth_session.user
+    user: User = g.user
     return user

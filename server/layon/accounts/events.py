@@ -30,7 +30,7 @@ handshake_schema = SocketHandshakeSchema()
 @register_socket_handler("connect")
 def authenticate_socket(_environ: object, auth: Any = None) -> None:
     try:
-        g.auth_session = open_socket_session(handshake_schema.load(auth)["token"])
+        g.token_claims = open_socket_session(handshake_schema.load(auth)["token"])
     except (ValidationError, UnauthorizedError) as error:
         raise ConnectionRefusedError("invalid_token") from error
     except (OperationalError, PoolTimeoutError) as error:

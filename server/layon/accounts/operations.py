@@ -45,8 +45,8 @@ def create_auth_session(id_token: str) -> AuthSession:
     return auth_session
 
 
-def revoke_auth_session(auth_session: AuthSession) -> None:
-    db.session.execute(delete(AuthSession).where(AuthSession.id == auth_session.id))
+def revoke_auth_session(auth_session_id: UUID) -> None:
+    db.session.execute(delete(AuthSession).where(AuthSession.id == auth_session_id))
 
 
 def update_profile(user: User, changes: ProfileChanges) -> User:

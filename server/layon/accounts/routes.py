@@ -14,7 +14,7 @@ from layon.accounts.authentication import (
 )
 from layon.accounts.models import Country, User
 from layon.core.blueprint import Blueprint
-from layon.core.database import commit_transaction
+from layon.core.database import commit_transaction, enable_autocommit
 from layon.core.rate_limits import SIGN_IN_RATE_LIMIT, limiter
 
 blueprint = Blueprint("accounts", __name__)
@@ -30,8 +30,8 @@ def sign_in_with_google(id_token: str) -> dict[str, object]:
     auth_session = operations.create_auth_session(id_token)
     commit_transaction()
     return {
-        "access_token": issue_access_token(auth_session),
-        "refresh_token": issue_refresh_token(auth_session),
+        "access_token": issue_access_token(auth_session.user_id, auth_session.id),
+        "refresh_token": issue_refresh_token(auth_session.user_id, auth_session.id),
         "user": auth_session.user,
     }
 
@@ -41,7 +41,10 @@ def sign_in_with_google(id_token: str) -> dict[str, object]:
 @blueprint.response(HTTPStatus.OK, schemas.AccessTokenSchema)
 def refresh_access_token() -> dict[str, str]:
     """Issue an access token. The bearer token is the refresh token, which is not rotated."""
-    return {"access_token": issue_access_token(verify_token(get_bearer_token(), "refresh"))}
+    refresh_token = get_bearer_token()
+    enable_autocommit()
+    claims = verify_token(refresh_token, "refresh")
+    return {"access_token": issue_access_token(claims.user_id, claims.auth_session_id)}
 
 
 @blueprint.post("/auth/sign-out")
@@ -49,7 +52,7 @@ def refresh_access_token() -> dict[str, str]:
 @blueprint.response(HTTPStatus.NO_CONTENT)
 def revoke_auth_session() -> None:
     """Revoke both tokens of a sign-in. The bearer token is the refresh token."""
-    operations.revoke_auth_session(verify_token(get_bearer_token(), "refresh"))
+    operations.revoke_auth_session(verify_token(get_bearer_token(), "refresh").auth_session_id)
     commit_transaction()
 
 

@@ -5,13 +5,9 @@ from datetime import UTC, datetime, timedelta
 from http import HTTPStatus
 from uuid import UUID
 
-import jwt
-from sqlalchemy import Select, exists, func, select
-
-from layon.accounts.authentication import verify_token
-from layon.accounts.models import AuthSession
+from layon.accounts.authentication import TokenClaims, query_revoked_session_ids, verify_token
 from layon.core.clock import get_current_time
-from layon.core.database import bind_id_array, enable_autocommit, prepare_query
+from layon.core.database import enable_autocommit
 from layon.core.errors import ApiError, UnauthorizedError
 from layon.core.sockets import get_socket_id, socketio, start_worker_loop
 
@@ -36,30 +32,30 @@ class SocketSession:
 sessions_by_socket_id: dict[str, SocketSession] = {}
 
 
-def get_token_expiry(verified_token: str) -> datetime:
-    expires_at = datetime.fromtimestamp(jwt.decode(verified_token, options={"verify_signature": False})["exp"], UTC)
-    # Tokens use the system clock, which the gateway clock may differ from.
-    return get_current_time() + (expires_at - datetime.now(UTC))
+def get_token_expiry(claims: TokenClaims) -> datetime:
+    """Convert claims.expires_at to the gateway clock."""
+    return get_current_time() + (claims.expires_at - datetime.now(UTC))
 
 
-def open_socket_session(access_token: str) -> AuthSession:
+def open_socket_session(access_token: str) -> TokenClaims:
     enable_autocommit()
-    auth_session = verify_token(access_token, "access")
+    claims = verify_token(access_token, "access")
     sessions_by_socket_id[get_socket_id()] = SocketSession(
-        auth_session.user_id, auth_session.id, get_token_expiry(access_token)
+        claims.user_id, claims.auth_session_id, get_token_expiry(claims)
     )
     start_worker_loop(disconnect_invalid_sockets, SESSION_CHECK_INTERVAL_S)
     start_worker_loop(request_token_renewals, SESSION_CHECK_INTERVAL_S)
-    return auth_session
+    return claims
 
 
 def renew_socket_session(access_token: str) -> None:
     """Keep the socket open until access_token expires. access_token must belong to the handshake's sign-in."""
     socket_session = sessions_by_socket_id[get_socket_id()]
     enable_autocommit()
-    if verify_token(access_token, "access").id != socket_session.auth_session_id:
+    claims = verify_token(access_token, "access")
+    if claims.auth_session_id != socket_session.auth_session_id:
         raise UnauthorizedError("invalid_token", "The token belongs to another sign-in than the socket's")
-    socket_session.expires_at = get_token_expiry(access_token)
+    socket_session.expires_at = get_token_expiry(claims)
 
 
 def close_socket_session() -> None:
@@ -88,13 +84,6 @@ def request_token_renewals() -> None:
     for socket_id, socket_session in list(sessions_by_socket_id.items()):
         if socket_session.expires_at <= deadline:
             socketio.emit("token:expiring", to=socket_id, ignore_queue=True)
-
-
-@prepare_query
-def query_revoked_session_ids(auth_session_ids: list[UUID]) -> Select[UUID]:
-    # Decoding the thousands of active ids instead would block the worker's sockets.
-    ids = select(func.unnest(bind_id_array(auth_session_ids)).label("id")).subquery()
-    return select(ids.c.id).where(~exists().where(AuthSession.id == ids.c.id))
 
 
 def disconnect_invalid_sockets() -> None:

@@ -11,7 +11,7 @@ LIVE_BLUEPRINT_NAMES = {"live", "alerts"}
 
 def get_rate_limit_key() -> str:
     """Count per user, or per address before sign-in. Live traffic has its own counter, so a backlog cannot block it."""
-    caller = g.auth_session.user_id if "auth_session" in g else get_remote_address()
+    caller = g.token_claims.user_id if "token_claims" in g else get_remote_address()
     traffic_class = "live" if request.blueprint in LIVE_BLUEPRINT_NAMES else "default"
     return f"{caller}:{traffic_class}"
 

@@ -29,5 +29,18 @@ def get_participant_hunt_day(user_id: UUID, hunt_day_id: UUID, *, should_lock: b
 
 
 @prepare_query
+def query_participant_revision(user_id: UUID, hunt_day_id: UUID) -> Select[int]:
+    return select_participant_hunt_day(user_id, hunt_day_id).with_only_columns(HuntDay.revision)
+
+
+def get_participant_revision(user_id: UUID, hunt_day_id: UUID) -> int:
+    """Return hunt_day_id's revision without building a HuntDay. user_id must be a participant."""
+    revision = query_participant_revision(user_id, hunt_day_id).scalar()
+    if revision is None:
+        raise HuntDayNotFoundError(hunt_day_id)
+    return revision
+
+
+@prepare_query
 def query_participant_ids(hunt_day_id: UUID) -> AnySelect:
     return select(select_participant_ids(hunt_day_id).subquery())

@@ -10,7 +10,7 @@ from sqlalchemy import select
 from layon.core.database import AnySelect, enable_autocommit, is_any_of, prepare_query, run_after_commit
 from layon.core.sockets import run_on_every_worker, socketio, start_worker_loop
 from layon.hunts.models import HuntDay
-from layon.live.participation import get_participant_hunt_day, query_participant_ids
+from layon.live.participation import get_participant_revision, query_participant_ids
 
 ROOM_CHECK_INTERVAL_S = 1
 # Longer, because the cleanup visits every socket without yielding.
@@ -66,7 +66,7 @@ def build_revision_payload(hunt_day_id: UUID, revision: int) -> dict[str, object
 def join_hunt_room(user_id: UUID, hunt_day_id: UUID, socket_id: str) -> int:
     """Add socket_id to hunt_day_id's room and return the hunt's revision. user_id must be a participant."""
     enable_autocommit()
-    revision = get_participant_hunt_day(user_id, hunt_day_id).revision
+    revision = get_participant_revision(user_id, hunt_day_id)
     # The socket may have closed during the query.
     if is_socket_connected(socket_id):
         socketio.server.enter_room(socket_id, get_hunt_room(hunt_day_id))

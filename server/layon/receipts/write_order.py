@@ -22,7 +22,7 @@ def enforce_write_order() -> None:
     The row stays locked until that transaction ends, so two requests for one entity never interleave.
     """
     header = request.headers.get(SEQUENCE_HEADER)
-    if header is None or "auth_session" not in g:
+    if header is None or "token_claims" not in g:
         return
     match = SEQUENCE_PATTERN.fullmatch(header)
     if match is None:
@@ -31,7 +31,7 @@ def enforce_write_order() -> None:
     # Read before the lock is taken: a body that stalls would otherwise block its own retry.
     request.get_data()
     values = {
-        "auth_session_id": g.auth_session.id,
+        "auth_session_id": g.token_claims.auth_session_id,
         "entity_key": match["entity_key"],
         "sequence_number": int(match["sequence_number"]),
         "updated_at": get_current_time(),

@@ -11,7 +11,7 @@ from layon.accounts.queries import USER_SUMMARY_COLUMNS
 from layon.core.database import AnyResult, AnyRow, AnySelect, Base, prepare_query
 from layon.core.text_queries import prepare_text_query
 from layon.hunts.queries import View
-from layon.live.participation import get_participant_hunt_day
+from layon.live.participation import get_participant_revision
 from layon.rosters.models import (
     Briefing,
     BriefingAcknowledgement,
@@ -58,7 +58,7 @@ def get_stand_plans(hunt_day_id: UUID) -> list[View]:
 def get_roster(user: User, hunt_day_id: UUID) -> View:
     view: View = {
         # The revision is read first, so that a concurrent change makes the phone pull again.
-        "revision": get_participant_hunt_day(user.id, hunt_day_id).revision,
+        "revision": get_participant_revision(user.id, hunt_day_id),
         "entries": get_hunt_rows(RosterEntry, hunt_day_id),
         "users": query_roster_users(hunt_day_id).all(),
         "acknowledgements": get_hunt_rows(BriefingAcknowledgement, hunt_day_id),
