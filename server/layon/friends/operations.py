@@ -51,7 +51,6 @@ def query_friendships(user_id: UUID) -> AnySelect:
         select(friendships, *label_user_summary("requester", requester), *label_user_summary("addressee", addressee))
         .join_from(friendships, requester, requester.id == friendships.c.requester_id)
         .join(addressee, addressee.id == friendships.c.addressee_id)
-        .order_by(friendships.c.created_at, friendships.c.id)
     )
 
 

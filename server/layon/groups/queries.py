@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import RowMapping, and_, case, func, select
+from sqlalchemy import RowMapping, Select, and_, case, func, select
 from sqlalchemy.orm import aliased
 
 from layon.accounts.models import User
@@ -80,6 +80,20 @@ def get_group(user: User, group_id: UUID) -> RowMapping:
     return group
 
 
+@prepare_query
+def query_joined_group_id(user_id: UUID, group_id: UUID) -> Select[UUID]:
+    return (
+        select(Group.id)
+        .where(Group.id == group_id, Group.id.in_(select_active_group_ids(user_id)))
+        .with_for_update(read=True, key_share=True)
+    )
+
+
+def lock_joined_group(user: User, group_id: UUID) -> bool:
+    """Keep group_id from being purged before a foreign key to it is checked. False unless user is an active member."""
+    return query_joined_group_id(user.id, group_id).scalar() is not None
+
+
 @prepare_text_query
 def query_members(user_id: UUID, group_id: UUID) -> AnySelect:
     return (
@@ -88,7 +102,6 @@ def query_members(user_id: UUID, group_id: UUID) -> AnySelect:
         )
         .join(GroupMember.user)
         .where(GroupMember.group_id == group_id, can_view_group_member(user_id))
-        .order_by(GroupMember.created_at, GroupMember.user_id)
     )
 
 

@@ -5,15 +5,11 @@ from datetime import datetime
 from typing import TypedDict
 from uuid import UUID
 
-from sqlalchemy import select
-
 from layon.accounts.models import User
-from layon.authorization.groups import select_active_group_ids
 from layon.core.clock import format_timestamp, get_current_time
-from layon.core.database import db
 from layon.core.errors import InvalidFieldError
 from layon.core.replays import create_once
-from layon.groups.models import Group
+from layon.groups.queries import lock_joined_group
 from layon.hunts.invitations import invite_visible_users
 from layon.hunts.models import HuntDay, InvitationStatus
 from layon.hunts.notifications import create_hunt_notifications
@@ -50,13 +46,7 @@ def validate_group(user: User, group_id: UUID | None, is_community_event: bool) 
         raise InvalidFieldError("event_group_required", "groupId", "groupId is required if isCommunityEvent is true")
     if group_id is None:
         return
-    # The lock keeps the group from being deleted before the foreign key is checked.
-    statement = (
-        select(Group.id)
-        .where(Group.id == group_id, Group.id.in_(select_active_group_ids(user.id)))
-        .with_for_update(read=True, key_share=True)
-    )
-    if db.session.scalar(statement) is None:
+    if not lock_joined_group(user, group_id):
         message = f"user_id={user.id} is not an active member of groupId={group_id}"
         raise InvalidFieldError("organiser_not_in_group", "groupId", message)
 

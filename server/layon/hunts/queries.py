@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import Select, or_, select, true
 
 from layon.accounts.models import User
-from layon.accounts.queries import USER_SUMMARY_COLUMNS, label_user_summary
+from layon.accounts.queries import label_user_summary, query_user_summaries
 from layon.authorization.hunts import (
     can_view_hunt_day,
     can_view_hunt_details,
@@ -137,17 +137,17 @@ def query_community_events(
 @prepare_text_query
 def query_invitations(user_id: UUID, hunt_day_ids: list[UUID]) -> AnySelect:
     return (
-        select(Invitation.hunt_day_id, Invitation.user_id, Invitation.status, *USER_SUMMARY_COLUMNS)
+        select(Invitation.hunt_day_id, Invitation.user_id, Invitation.status)
         .join(Invitation.hunt_day)
-        .join(Invitation.user)
         .where(is_any_of(HuntDay.id, hunt_day_ids), can_view_invitation(user_id))
     )
 
 
 def list_invitations(user: User, hunt_day_ids: list[UUID]) -> View:
-    # Each row has the fields of both an invitation and its user.
-    rows = query_invitations(user.id, hunt_day_ids).all()
-    return {"invitations": rows, "users": {row.id: row for row in rows}.values()}
+    invitations = query_invitations(user.id, hunt_day_ids).all()
+    # A join would look up a club's hunters again for each of its hunt days.
+    users = query_user_summaries(list({invitation.user_id for invitation in invitations})).all()
+    return {"invitations": invitations, "users": users}
 
 
 @prepare_query
