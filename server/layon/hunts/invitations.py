@@ -1,5 +1,6 @@
 """Inviting, answering, asking to take part, and removal."""
 
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -12,16 +13,17 @@ from layon.core.database import db, get_connection, is_any_of, prepare_query
 from layon.core.errors import ConflictError, ForbiddenError, InvalidFieldError
 from layon.core.inserts import build_insert_for_users
 from layon.core.replays import create_once
+from layon.deferred_jobs.models import JobKind
+from layon.deferred_jobs.tasks import defer_announcement
 from layon.hunts.models import (
     MAX_PARTICIPANT_COUNT,
     HuntDay,
-    HuntState,
     Invitation,
     InvitationStatus,
     InvitationWrite,
     is_invitee,
 )
-from layon.hunts.notifications import create_hunt_notifications
+from layon.hunts.notifications import create_hunt_notifications, notify_new_invitees
 from layon.hunts.queries import HuntDayNotFoundError, lock_visible_hunt_day, require_organiser
 from layon.hunts.transitions import require_open_hunt
 from layon.live.changes import record_hunt_change
@@ -55,18 +57,9 @@ def require_open_hunt_at(hunt_day: HuntDay, queued_at: datetime | None) -> None:
         require_open_hunt(hunt_day)
 
 
-def notify_new_invitees(user: User, invitee_ids: set[UUID], kind: NotificationKind, hunt_day: HuntDay) -> None:
-    """If hunt_day has ended, the phones of invitee_ids pull it, with no inbox entry or mail."""
-    if hunt_day.state is HuntState.ENDED:
-        request_pull(invitee_ids)
-    else:
-        create_hunt_notifications(user, invitee_ids, kind, hunt_day)
-
-
-def add_invitees(user: User, hunt_day: HuntDay, invitee_ids: set[UUID]) -> None:
-    values = {"user_ids": list(invitee_ids), "hunt_day_id": hunt_day.id, "status": InvitationStatus.INVITED}
+def insert_invitations(hunt_day: HuntDay, invitee_ids: Sequence[UUID]) -> None:
+    values = {"user_ids": invitee_ids, "hunt_day_id": hunt_day.id, "status": InvitationStatus.INVITED}
     get_connection().execute(INVITATION_INSERT, values)
-    notify_new_invitees(user, invitee_ids, NotificationKind.HUNT_INVITATION, hunt_day)
 
 
 @prepare_query
@@ -77,7 +70,9 @@ def query_visible_user_ids(user_id: UUID, other_user_ids: list[UUID]) -> Select[
 def invite_visible_users(user: User, hunt_day: HuntDay, invitee_ids: set[UUID]) -> None:
     """Invite invitee_ids to the new hunt_day. Deleted and blocked users are skipped, so that the creation succeeds."""
     require_hunt_capacity(len({user.id, *invitee_ids}), "inviteeIds")
-    add_invitees(user, hunt_day, set(query_visible_user_ids(user.id, list(invitee_ids)).scalars()))
+    visible_ids = query_visible_user_ids(user.id, list(invitee_ids)).scalars().all()
+    insert_invitations(hunt_day, visible_ids)
+    defer_announcement(JobKind.ANNOUNCE_HUNT, hunt_day.id, visible_ids)
 
 
 def invite_user(user: User, hunt_day: HuntDay, invitee_id: UUID, queued_at: datetime | None) -> None:
@@ -90,9 +85,10 @@ def invite_user(user: User, hunt_day: HuntDay, invitee_id: UUID, queued_at: date
 
     if invitation:
         invitation.status = InvitationStatus.ACCEPTED
-        notify_new_invitees(user, {invitee_id}, NotificationKind.HUNT_REQUEST_ACCEPTED, hunt_day)
+        notify_new_invitees({invitee_id}, NotificationKind.HUNT_REQUEST_ACCEPTED, hunt_day)
     else:
-        add_invitees(user, hunt_day, {get_visible_user(user, invitee_id).id})
+        insert_invitations(hunt_day, [get_visible_user(user, invitee_id).id])
+        notify_new_invitees({invitee_id}, NotificationKind.HUNT_INVITATION, hunt_day)
     record_hunt_change(hunt_day)
 
 

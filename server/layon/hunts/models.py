@@ -72,6 +72,10 @@ class HuntDay(Base):
         back_populates="hunt_day", cascade="all, delete-orphan", passive_deletes=True
     )
 
+    @property
+    def is_open(self) -> bool:
+        return self.state in (HuntState.SCHEDULED, HuntState.LIVE)
+
     def get_user_ids(self, *statuses: InvitationStatus) -> set[UUID]:
         """Query the users whose invitation has one of statuses, which is far cheaper than loading invitations."""
         return set(query_invitation_user_ids(self.id, statuses).scalars())

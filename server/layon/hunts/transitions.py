@@ -15,7 +15,7 @@ from layon.notifications.operations import request_pull
 
 
 def require_open_hunt(hunt_day: HuntDay) -> None:
-    if hunt_day.state not in (HuntState.SCHEDULED, HuntState.LIVE):
+    if not hunt_day.is_open:
         raise ConflictError("hunt_closed", f"hunt_day_id={hunt_day.id} has state={hunt_day.state}")
 
 

@@ -30,7 +30,8 @@ TOPICS_BY_KIND = {
     NotificationKind.HUNT_REQUEST: [PushTopic.HUNTS],
     NotificationKind.HUNT_REQUEST_ACCEPTED: HUNT_ACCESS_TOPICS,
     NotificationKind.HUNT_REQUEST_DECLINED: [PushTopic.HUNTS],
-    NotificationKind.HUNT_STAND_ASSIGNED: [PushTopic.HUNTS],
+    # The stand plan has its own, earlier push.
+    NotificationKind.HUNT_STAND_ASSIGNED: [],
     NotificationKind.FRIEND_REQUEST: [PushTopic.FRIENDS],
     NotificationKind.TERRITORY_SHARED: [PushTopic.TERRITORIES],
     NotificationKind.POST_COMMENTED: [PushTopic.POSTS],

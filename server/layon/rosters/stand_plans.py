@@ -5,17 +5,17 @@ from uuid import UUID
 from sqlalchemy import bindparam, delete, func, select
 
 from layon.accounts.models import User
-from layon.core.clock import cap_at_current_time, get_current_time
-from layon.core.database import db, get_connection, is_any_of
+from layon.core.clock import cap_at_current_time
+from layon.core.database import db, get_connection
 from layon.core.errors import ConflictError, InvalidFieldError
 from layon.core.inserts import build_bulk_insert
-from layon.hunts.models import HuntDay, HuntState, InvitationStatus
-from layon.hunts.notifications import create_hunt_notifications
+from layon.deferred_jobs.models import JobKind
+from layon.deferred_jobs.tasks import defer_announcement
+from layon.hunts.models import HuntState, InvitationStatus
 from layon.hunts.queries import lock_organised_hunt_day, require_organiser
 from layon.live.changes import record_hunt_change
 from layon.live.participation import get_participant_hunt_day
 from layon.live.rooms import broadcast_after_commit
-from layon.notifications.models import Notification, NotificationKind
 from layon.notifications.operations import request_pull
 from layon.notifications.topics import PushTopic
 from layon.rosters.entries import create_missing_entries, get_or_create_entry
@@ -59,20 +59,6 @@ def validate_unique_assignments(assignments: list[AssignmentFields]) -> None:
         raise InvalidFieldError("invalid_input", "assignments", "assignments must not repeat a personId or a standId")
 
 
-def notify_reassigned_users(user: User, hunt_day: HuntDay, recipient_ids: set[UUID]) -> None:
-    """A new inbox entry replaces the previous one, so that each participant has at most one per hunt day."""
-    if hunt_day.state in (HuntState.ENDED, HuntState.CANCELLED) or hunt_day.ends_at < get_current_time():
-        return
-    db.session.execute(
-        delete(Notification).where(
-            is_any_of(Notification.user_id, list(recipient_ids)),
-            Notification.kind == NotificationKind.HUNT_STAND_ASSIGNED,
-            Notification.subject_id == hunt_day.id,
-        )
-    )
-    create_hunt_notifications(user, recipient_ids, NotificationKind.HUNT_STAND_ASSIGNED, hunt_day)
-
-
 def replace_assignments(plan: StandPlan, assignments: list[AssignmentFields]) -> set[UUID]:
     """Return the ids of the people who have a new stand."""
     plan_key = {"hunt_day_id": plan.hunt_day_id, "drive_id": plan.drive_id}
@@ -106,9 +92,9 @@ def save_stand_plan(user: User, hunt_day_id: UUID, drive_id: UUID, fields: PlanF
     reassigned_ids = replace_assignments(
         plan, [assignment for assignment in fields["assignments"] if assignment["person_id"] in person_ids]
     )
-    accepted_ids = hunt_day.get_user_ids(InvitationStatus.ACCEPTED)
-    notify_reassigned_users(user, hunt_day, accepted_ids & reassigned_ids)
-    request_pull(accepted_ids - reassigned_ids, PushTopic.HUNTS)
+    # Only the inbox entries wait for Celery: the phones pull their stands at once.
+    request_pull(hunt_day.get_user_ids(InvitationStatus.ACCEPTED), PushTopic.HUNTS)
+    defer_announcement(JobKind.ANNOUNCE_STANDS_OF_HUNT, hunt_day_id, reassigned_ids)
 
 
 def save_check_in(

@@ -7,6 +7,7 @@ from dev.databases import create_temporary_database
 from layon.accounts.models import AuthSession
 from layon.app import MIGRATIONS_DIRECTORY
 from layon.core.database import Base, db
+from layon.deferred_jobs.models import DeferredJob, JobKind
 from layon.posts.models import Post
 from tests.factories.posts import PostFactory
 from tests.support.database import count_rows
@@ -23,6 +24,7 @@ SCHEMA_QUERY = """
 """
 EXTENSIONS_REVISION = "0001"
 FIRST_RELEASE_REVISION = "0002"
+DEFERRED_JOBS_REVISION = "0004"
 FIRST_RELEASE_ROWS = """
     INSERT INTO users (id, google_subject, email, display_name, search_name, locale, role, is_mail_enabled, created_at)
     VALUES (gen_random_uuid(), 'claire', 'claire@example.org', 'Claire', 'claire', 'fr', 'member', true, now());
@@ -89,6 +91,17 @@ def test_upgrade_from_the_first_release_keeps_rows():
     upgrade()
 
     assert db.session.scalars(select(AuthSession)).one().user.display_name == "Claire"
+
+
+@pytest.mark.usefixtures("empty_database")
+def test_upgrade_keeps_pending_job():
+    upgrade(revision=DEFERRED_JOBS_REVISION)
+    with db.engine.begin() as connection:
+        connection.execute(text("INSERT INTO deferred_jobs VALUES ('purge_post', gen_random_uuid())"))
+
+    upgrade()
+
+    assert db.session.scalars(select(DeferredJob)).one().kind is JobKind.PURGE_POST
 
 
 def test_second_upgrade_keeps_rows(app):

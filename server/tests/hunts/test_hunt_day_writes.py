@@ -10,17 +10,7 @@ from tests.factories.hunts import HuntDayFactory, InvitationFactory
 from tests.factories.territories import TerritoryFactory, TerritoryShareFactory
 from tests.support.authentication import create_auth_headers
 from tests.support.database import count_rows, reload_row
-from tests.support.hunts import get_notification_kinds
-
-
-def post_hunt_day(client, user, **fields):
-    body = {
-        "id": uuid4(),
-        "title": "Battue",
-        "startsAt": "2027-10-24T08:00:00+02:00",
-        "endsAt": "2027-10-24T16:00:00+02:00",
-    }
-    return client.post("/hunt-days", json=body | fields, headers=create_auth_headers(user))
+from tests.support.hunts import get_notification_kinds, post_hunt_day
 
 
 def patch_hunt_day(client, hunt_day, **fields):
