@@ -2,12 +2,14 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, or_, select
 
+from layon.deferred_jobs.models import DeferredJob, JobKind
 from layon.groups.models import GroupMember, GroupRole, MembershipStatus
 
 
 def select_own_group_ids(user_id: UUID) -> Select[UUID]:
-    """Select the groups that user_id has joined or asked to join."""
-    return select(GroupMember.group_id).where(GroupMember.user_id == user_id)
+    """Select the groups that user_id has joined or asked to join, except the deleted ones not yet purged."""
+    deleted_ids = select(DeferredJob.subject_id).where(DeferredJob.kind == JobKind.PURGE_GROUP)
+    return select(GroupMember.group_id).where(GroupMember.user_id == user_id, GroupMember.group_id.not_in(deleted_ids))
 
 
 def select_active_group_ids(user_id: UUID) -> Select[UUID]:

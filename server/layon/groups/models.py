@@ -46,7 +46,7 @@ class Group(Base):
     member_revision: Mapped[int] = mapped_column(default=0)
     last_joined_at: Mapped[datetime] = mapped_column(default=get_current_time, index=True)
     created_at: Mapped[datetime]
-    # A deleted group has no members. Its row stays until purge_group runs.
+    # A deleted group keeps its row, and its memberships, until purge_group runs.
     deleted_at: Mapped[datetime | None]
 
     owner: Mapped[User] = relationship()

@@ -4,10 +4,10 @@ from collections.abc import Iterable
 from typing import TypedDict
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, Text, cast, delete, func, select, update
+from sqlalchemy import ColumnElement, Select, delete, func, select, update
 
 from layon.accounts.models import User
-from layon.authorization.groups import select_admin_ids
+from layon.authorization.groups import select_admin_ids, select_own_group_ids
 from layon.core.clock import get_current_time
 from layon.core.database import db, get_connection, prepare_query
 from layon.core.errors import ConflictError, ForbiddenError
@@ -61,7 +61,7 @@ def require_group_admin(user: User, group: Group) -> None:
 
 @prepare_query
 def query_group_count(user_id: UUID) -> Select[int]:
-    return select(func.count()).where(GroupMember.user_id == user_id)
+    return select(func.count()).select_from(select_own_group_ids(user_id).subquery())
 
 
 def require_membership_capacity(user: User) -> None:
@@ -152,20 +152,18 @@ def detach_hunt_days(group_id: UUID) -> None:
 
 
 def delete_locked_group(group: Group) -> None:
-    """Remove group's members and territory shares, which ends all access. Its hunt days remain, as private ones."""
+    """End all access to group and through it: its job voids the memberships. Its hunt days become private ones."""
     group.deleted_at = get_current_time()
-    connection = get_connection()
-    member_deletion = delete(GroupMember).filter_by(group_id=group.id).returning(cast(GroupMember.user_id, Text))
-    request_pull(connection.scalars(member_deletion).all())
-    connection.execute(delete(TerritoryShare).filter_by(group_id=group.id))
+    get_connection().execute(delete(TerritoryShare).filter_by(group_id=group.id))
     detach_hunt_days(group.id)
     defer_job(JobKind.PURGE_GROUP, group.id)
 
 
 @register_job(JobKind.PURGE_GROUP)
 def purge_group(group_id: UUID) -> None:
-    """Delete the row of a deleted group, with its posts. Nobody can see them by then."""
+    """Delete the row of a deleted group, with its memberships and posts. Nobody can see them by then."""
     if group := db.session.get(Group, group_id, with_for_update=True):
+        request_member_pulls(group)
         # A hunt day may have been created concurrently with the deletion.
         detach_hunt_days(group_id)
         db.session.delete(group)

@@ -96,7 +96,7 @@ def share_with_group(user: User, territory_id: UUID, group_id: UUID, role: Share
     territory = get_owned_territory(user, territory_id)
     group = db.session.scalar(
         select(Group)
-        .where(Group.id == group_id, Group.id.in_(select_active_group_ids(user.id)))
+        .where(Group.id == group_id, Group.deleted_at.is_(None), Group.id.in_(select_active_group_ids(user.id)))
         .with_for_update(read=True)
     )
     if group is None:

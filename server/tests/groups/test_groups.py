@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from layon.deferred_jobs.tasks import requeue_jobs
+from layon.groups import operations
 from layon.groups.models import Group, GroupMember, MembershipStatus
 from layon.posts.models import Post
 from layon.territories.models import TerritoryShare
@@ -14,6 +15,7 @@ from tests.factories.territories import TerritoryShareFactory
 from tests.support.authentication import create_auth_headers
 from tests.support.broker import disconnect_broker
 from tests.support.database import count_rows, reload_row
+from tests.support.hunts import post_hunt_day
 
 
 def create_group(client, user, **fields):
@@ -169,3 +171,15 @@ def test_purge_makes_concurrently_created_event_private(unpurged_group):
     requeue_jobs()
 
     assert (reload_row(hunt_day).group_id, hunt_day.is_community_event) == (None, False)
+
+
+def test_unpurged_group_does_not_count_towards_group_limit(client, unpurged_group, monkeypatch):
+    monkeypatch.setattr(operations, "MAX_GROUPS_PER_USER", 1)
+
+    assert create_group(client, unpurged_group.owner).status_code == 201
+
+
+def test_unpurged_group_accepts_no_hunt_day(client, unpurged_group):
+    response = post_hunt_day(client, unpurged_group.owner, groupId=unpurged_group.id)
+
+    assert response.json["code"] == "organiser_not_in_group"
