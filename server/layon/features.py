@@ -13,6 +13,7 @@ from layon.deferred_jobs import tasks as deferred_jobs_tasks
 from layon.friends import routes as friends_routes
 from layon.groups import routes as groups_routes
 from layon.health import routes as health_routes
+from layon.hunts import notifications as hunts_notifications
 from layon.hunts import routes as hunts_routes
 from layon.live import events as live_events
 from layon.live import routes as live_routes
@@ -31,6 +32,7 @@ from layon.posts import routes as posts_routes
 from layon.receipts import tasks as receipts_tasks
 from layon.rosters import routes as rosters_routes
 from layon.territories import routes as territories_routes
+from layon.territories import tasks as territories_tasks
 
 ROUTE_MODULES: list[ModuleType] = [
     accounts_routes,
@@ -61,11 +63,13 @@ EVENT_MODULES: list[ModuleType] = [
 TASK_MODULES: list[ModuleType] = [
     alerts_tasks,
     deferred_jobs_tasks,
+    hunts_notifications,
     live_tasks,
     media_tasks,
     notifications_tasks,
     personal_data_deletion,
     receipts_tasks,
+    territories_tasks,
 ]
 
 

@@ -31,7 +31,7 @@ def configure_celery(app: Flask, redis_url: str | None) -> None:
 
 
 def enqueue_task(task: Task, *args: object) -> None:
-    """Queue task after the commit. The message is lost while Redis is down, so a periodic task must cover it."""
+    """Queue task after the commit. It is lost while Redis is down, so a periodic task or a pull must cover it."""
     run_after_commit(lambda: task.delay(*args))
 
 

@@ -125,7 +125,7 @@ def release_territories(user: User) -> None:
         .with_for_update(key_share=True)
     ).all()
     for territory in territories:
-        announce_territory_change(user, territory.id)
+        announce_territory_change(user.id, territory.id)
         if successor_id := find_territory_successor_id(territory):
             revoke_link(user, territory.id)
             delete_share(user, territory.id, successor_id)

@@ -117,8 +117,8 @@ def query_other_user_ids(user_id: UUID, territory_id: UUID) -> Select[UUID]:
     return user_ids.where(user_ids.selected_columns.user_id != user_id)
 
 
-def announce_territory_change(actor: User, territory_id: UUID) -> None:
+def announce_territory_change(actor_id: UUID, territory_id: UUID) -> None:
     """Make the other users who have access to territory_id at the time of this call pull after the commit."""
-    user_ids = query_other_user_ids(actor.id, territory_id).scalars().all()
+    user_ids = query_other_user_ids(actor_id, territory_id).scalars().all()
     # A hunt day includes its territory's name.
     request_pull(user_ids, PushTopic.TERRITORIES, PushTopic.HUNTS)

@@ -13,15 +13,12 @@ from layon.core.clock import get_current_time
 from layon.core.database import AnyRow, AnySelect, get_connection, is_any_of, prepare_query
 from layon.core.errors import ConflictError
 from layon.core.inserts import build_bulk_insert
+from layon.core.jobs import enqueue_task
 from layon.core.text_queries import prepare_text_query
-from layon.territories.access import (
-    announce_territory_change,
-    get_editable_territory,
-    get_territory_access,
-    lock_territory,
-)
+from layon.territories.access import get_editable_territory, get_territory_access, lock_territory
 from layon.territories.geometry import Geometry, count_vertices, require_valid_geometry
 from layon.territories.models import Feature, FeatureCategory, FeatureType, Territory
+from layon.territories.tasks import announce_feature_changes
 
 MAX_FEATURE_COUNT = 5000
 MAX_PAGE_FEATURE_COUNT = 1000
@@ -120,11 +117,12 @@ def save_features(user: User, territory_id: UUID, versions: Sequence[FeatureVers
     for version in versions:
         current_version = winning_versions.get(version.id) or stored_rows.get(version.id)
         if current_version is None or get_precedence(version) > get_precedence(current_version):
-            winning_versions[version.id] = replace(version, updated_at=min(version.updated_at, current_time))
+            is_future = version.updated_at > current_time
+            winning_versions[version.id] = replace(version, updated_at=current_time) if is_future else version
 
     if winning_versions:
         store_versions(territory, winning_versions.values())
-        announce_territory_change(user, territory_id)
+        enqueue_task(announce_feature_changes, user.id, territory_id)
     return SaveResult(stored_rows, winning_versions)
 
 

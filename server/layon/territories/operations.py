@@ -105,7 +105,7 @@ def rename_territory(user: User, territory_id: UUID, name: str) -> Territory:
     if territory.name != name:
         territory.name = name
         territory.updated_at = get_current_time()
-        announce_territory_change(user, territory_id)
+        announce_territory_change(user.id, territory_id)
     return territory
 
 
@@ -115,7 +115,7 @@ def delete_territory(user: User, territory_id: UUID) -> None:
     if access is None:
         return
     require_owner(access)
-    announce_territory_change(user, territory_id)
+    announce_territory_change(user.id, territory_id)
 
     access.territory.deleted_at = get_current_time()
     for model in (TerritoryShare, TerritoryLink):
