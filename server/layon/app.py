@@ -55,6 +55,8 @@ DATABASE_ENGINE_OPTIONS = {
     "pool_events": [(reject_closed_connection, "checkout")],
     "connect_args": {
         "options": " ".join(f"-c {name}={value}" for name, value in POSTGRESQL_SETTINGS.items()),
+        # PostgreSQL reuses a statement's plan only five executions after it is prepared. psycopg would add five more.
+        "prepare_threshold": 1,
         # Without these, a connection to a host that drops packets occupies the pool for up to two hours.
         "connect_timeout": 5,
         "keepalives_idle": 10,

@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, Select, and_, or_
+from sqlalchemy import ColumnElement, CompoundSelect, Select, and_, or_, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from layon.authorization.groups import select_active_group_ids, select_administered_group_ids
@@ -42,7 +42,9 @@ class PostGrants:
 
 def get_post_grants(user_id: UUID) -> PostGrants:
     group_ids = select_active_group_ids(user_id)
-    is_shared = and_(Post.state == PostState.PUBLISHED, Post.author_id.not_in(select_hidden_user_ids(user_id)))
+    # A CTE, so that the grants plan and run it once.
+    hidden_user_ids = select(select_hidden_user_ids(user_id).cte())
+    is_shared = and_(Post.state == PostState.PUBLISHED, Post.author_id.not_in(hidden_user_ids))
     is_own = and_(
         Post.author_id == user_id,
         Post.state != PostState.DELETED,

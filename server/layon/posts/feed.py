@@ -27,6 +27,7 @@ from sqlalchemy.sql.visitors import replacement_traverse
 from layon.accounts.models import User
 from layon.authorization.posts import AllowedKeys, PostGrant, get_post_grants
 from layon.core.database import AnyRow, AnySelect, get_connection
+from layon.core.schemas import MAX_TIMESTAMP
 from layon.posts.models import Audience, Post
 from layon.posts.queries import select_posts
 
@@ -43,9 +44,10 @@ ROW_COUNT = bindparam("row_count", type_=Integer, literal_execute=True)
 OPTIONAL_CONDITIONS = {
     "group_id": Post.group_id == bindparam("group_id"),
     "author_id": Post.author_id == bindparam("author_id"),
-    "cursor": tuple_(Post.received_at, Post.id)
-    < tuple_(bindparam("received_at", type_=DateTime(timezone=True)), bindparam("post_id", type_=Uuid)),
 }
+IS_AFTER_CURSOR = tuple_(Post.received_at, Post.id) < tuple_(
+    bindparam("received_at", type_=DateTime(timezone=True)), bindparam("post_id", type_=Uuid)
+)
 
 
 class FeedFilter(StrEnum):
@@ -59,13 +61,17 @@ class FeedCursor(NamedTuple):
     post_id: UUID
 
 
+# Lets every page share one statement, which PostgreSQL takes longer to plan than to run.
+FIRST_PAGE_CURSOR = FeedCursor(MAX_TIMESTAMP, UUID(int=0))
+
+
 @dataclass(frozen=True)
 class FeedQuery:
     filter: FeedFilter
     limit: int
     group_id: UUID | None = None
     author_id: UUID | None = None
-    cursor: FeedCursor | None = None
+    cursor: FeedCursor = FIRST_PAGE_CURSOR
 
 
 @dataclass(frozen=True)
@@ -84,7 +90,7 @@ def get_feed_page(user: User, query: FeedQuery) -> FeedPage:
         "row_count": row_count,
         "group_id": query.group_id,
         "author_id": query.author_id,
-        **(query.cursor._asdict() if query.cursor else {}),
+        **query.cursor._asdict(),
     }
     # Only group posts have a group_id, so scanning each friend's posts would find nothing.
     feed_filter = FeedFilter.GROUPS if query.group_id and query.filter is FeedFilter.ALL else query.filter
@@ -104,7 +110,7 @@ def build_feed_statement(feed_filter: FeedFilter, condition_names: tuple[str, ..
     Each grant is a branch of a UNION that reads its own partial index in order. With can_view_post's OR, PostgreSQL
     would instead scan the posts of every user until it has filled the page.
     """
-    conditions = [OPTIONAL_CONDITIONS[name] for name in condition_names]
+    conditions = [IS_AFTER_CURSOR, *(OPTIONAL_CONDITIONS[name] for name in condition_names)]
     branches = union(*(select_newest(grant, conditions) for grant in get_filter_grants(feed_filter)))
     page = branches.order_by(*(column.desc() for column in branches.selected_columns)).limit(ROW_COUNT).subquery()
     statement = select_posts(VIEWER_ID).join(page, page.c.id == Post.id).order_by(*NEWEST_FIRST)

@@ -40,7 +40,7 @@ class Post(Base):
     __table_args__ = (
         CheckConstraint("(audience = 'group') = (group_id IS NOT NULL)", name="group_matches_audience"),
         CheckConstraint(f"cardinality(media_keys) <= {MAX_PHOTO_COUNT}", name="photo_count"),
-        Index(None, "author_id", "received_at", "id"),
+        Index(None, "author_id", "received_at", "id", postgresql_include=["state", "audience", "group_id"]),
         Index(None, "media_keys", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
         create_feed_index("ix_posts_public_feed", "audience = 'public'"),
         create_feed_index("ix_posts_friends_feed", "audience <> 'group'", "author_id"),
