@@ -35,6 +35,7 @@ def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(prog="python -m dev")
     parser.add_argument("--temporary", action="store_true", help="use a new database, and drop it on exit")
     parser.add_argument("--no-demo", action="store_true", help="create no demo data and no demo hunt")
+    parser.add_argument("--no-periodic-tasks", action="store_true", help="leave the periodic tasks to Celery beat")
     parser.add_argument("--preview-port", type=int, default=DEFAULT_PREVIEW_PORT)
     return parser.parse_args()
 
@@ -73,7 +74,8 @@ def serve_app(settings: Settings, arguments: argparse.Namespace) -> None:
     app = create_dev_app(settings, arguments.preview_port)
     with app.app_context():
         upgrade()
-        start_periodic_tasks()
+        if not arguments.no_periodic_tasks:
+            start_periodic_tasks()
 
     host = os.environ.get("API_HOST", "127.0.0.1")
     server = WSGIServer((host, int(os.environ.get("API_PORT", "8000"))), app, log=None)

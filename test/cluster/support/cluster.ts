@@ -42,7 +42,11 @@ async function startSignInServer(deployment: Deployment) {
     API_HOST: LOOPBACK_HOST,
     API_PORT: "0",
   });
-  const server = deployment.startModule(["dev", "--no-demo"]);
+  const server = deployment.startModule([
+    "dev",
+    "--no-demo",
+    "--no-periodic-tasks",
+  ]);
   return (await waitForOutput(server, /ready on/)).split(" ").at(-1);
 }
 
@@ -74,7 +78,7 @@ async function startRedisProxy({ environment }: Deployment) {
   return proxy;
 }
 
-/** Closes each connection. A request queues a Celery task only if a mail server is configured. */
+/** Closes each connection. A request queues a mail only if a mail server is configured. */
 async function startMailServer({ environment }: Deployment) {
   const server = createServer((socket) => socket.destroy());
   await once(server.listen(0, LOOPBACK_HOST), "listening");
