@@ -3,10 +3,10 @@
 from typing import TypedDict
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, Uuid, func, select
 
 from layon.accounts.models import User
-from layon.core.database import db, is_any_of, prepare_query
+from layon.core.database import bind_id_array, db, prepare_query
 from layon.core.errors import ConflictError, NotFoundError
 from layon.hunts.invitations import count_participants, require_hunt_capacity
 from layon.hunts.models import HuntDay
@@ -24,16 +24,15 @@ class EntryFields(TypedDict):
 
 
 @prepare_query
-def query_stored_person_ids(hunt_day_id: UUID, person_ids: list[UUID]) -> Select[UUID]:
-    return select(RosterEntry.person_id).where(
-        RosterEntry.hunt_day_id == hunt_day_id, is_any_of(RosterEntry.person_id, person_ids)
-    )
+def query_ids_without_entry(hunt_day_id: UUID, person_ids: list[UUID]) -> Select[UUID]:
+    stored_ids = select(RosterEntry.person_id).where(RosterEntry.hunt_day_id == hunt_day_id)
+    return select(select(func.unnest(bind_id_array(person_ids), type_=Uuid)).except_(stored_ids).subquery())
 
 
 def create_missing_entries(hunt_day: HuntDay, person_ids: list[UUID]) -> set[UUID]:
     """Give an entry to the organiser and the invitees among person_ids. Returns the person_ids that then have one."""
-    stored_ids = set(query_stored_person_ids(hunt_day.id, person_ids).scalars())
-    new_ids = set(person_ids) - stored_ids
+    new_ids = set(query_ids_without_entry(hunt_day.id, person_ids).scalars())
+    stored_ids = set(person_ids) - new_ids
     if new_ids:
         new_ids &= {hunt_day.organiser_id, *hunt_day.get_invitee_ids()}
         db.session.add_all(
