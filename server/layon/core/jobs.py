@@ -1,8 +1,9 @@
 from datetime import timedelta
 from typing import Any
 
+import gevent
 from celery import Celery, Task
-from flask import Flask
+from flask import Flask, has_request_context
 
 from layon.core.database import run_after_commit
 from layon.core.settings import REDIS_TIMEOUT_OPTIONS
@@ -32,7 +33,15 @@ def configure_celery(app: Flask, redis_url: str | None) -> None:
 
 def enqueue_task(task: Task, *args: object) -> None:
     """Queue task after the commit. It is lost while Redis is down, so a periodic task or a pull must cover it."""
-    run_after_commit(lambda: task.delay(*args))
+    run_after_commit(lambda: publish_task(task, *args))
+
+
+def publish_task(task: Task, *args: object) -> None:
+    if has_request_context() and not celery_app.conf.task_always_eager:
+        # The response does not wait for Redis.
+        gevent.spawn(task.delay, *args)
+    else:
+        task.delay(*args)
 
 
 def schedule_task(task: Task, interval: timedelta) -> None:

@@ -25,7 +25,7 @@ MAX_PAGE_FEATURE_COUNT = 1000
 MAX_PAGE_VERTEX_COUNT = 20_000
 
 
-@dataclass(frozen=True)
+@dataclass
 class FeatureVersion:
     """One device's state of a feature."""
 

@@ -1,7 +1,10 @@
 from unittest.mock import Mock
 
+import gevent
+
+from layon.core.jobs import celery_app
 from layon.deferred_jobs.models import DeferredJob, JobKind
-from layon.deferred_jobs.tasks import handlers_by_kind, requeue_jobs
+from layon.deferred_jobs.tasks import handlers_by_kind, requeue_jobs, run_job
 from layon.notifications.models import Notification
 from layon.posts.models import Like
 from tests.factories.groups import GroupMemberFactory
@@ -27,6 +30,17 @@ def test_completed_job_is_deleted(client):
 def test_write_succeeds_while_broker_is_down(client):
     with disconnect_broker():
         assert delete_liked_post(client).status_code == 204
+
+
+def test_response_does_not_wait_for_broker(client, monkeypatch):
+    monkeypatch.setitem(celery_app.conf, "task_always_eager", False)
+    monkeypatch.setattr(run_job, "delay", Mock())
+
+    delete_liked_post(client)
+    call_count_at_response = run_job.delay.call_count
+    gevent.idle()
+
+    assert (call_count_at_response, run_job.delay.call_count) == (0, 1)
 
 
 def test_requeue_runs_job_whose_message_was_lost(client):
