@@ -80,13 +80,14 @@ def get_group(user: User, group_id: UUID) -> RowMapping:
     return group
 
 
+def select_joined_group(user_id: UUID, group_id: UUID) -> Select[Group]:
+    """Select group_id if user_id is an active member."""
+    return select(Group).where(Group.id == group_id, Group.id.in_(select_active_group_ids(user_id)))
+
+
 @prepare_query
 def query_joined_group_id(user_id: UUID, group_id: UUID) -> Select[UUID]:
-    return (
-        select(Group.id)
-        .where(Group.id == group_id, Group.id.in_(select_active_group_ids(user_id)))
-        .with_for_update(read=True, key_share=True)
-    )
+    return select_joined_group(user_id, group_id).with_only_columns(Group.id).with_for_update(read=True, key_share=True)
 
 
 def lock_joined_group(user: User, group_id: UUID) -> bool:

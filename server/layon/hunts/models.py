@@ -34,6 +34,7 @@ class InvitationStatus(StrEnum):
     REQUESTED = "requested"
 
 
+OPEN_HUNT_STATES = (HuntState.SCHEDULED, HuntState.LIVE)
 INVITEE_STATUSES = (InvitationStatus.INVITED, InvitationStatus.ACCEPTED, InvitationStatus.DECLINED)
 
 
@@ -74,7 +75,7 @@ class HuntDay(Base):
 
     @property
     def is_open(self) -> bool:
-        return self.state in (HuntState.SCHEDULED, HuntState.LIVE)
+        return self.state in OPEN_HUNT_STATES
 
     def get_user_ids(self, *statuses: InvitationStatus) -> set[UUID]:
         """Query the users whose invitation has one of statuses, which is far cheaper than loading invitations."""

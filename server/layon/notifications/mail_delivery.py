@@ -9,7 +9,7 @@ from sqlalchemy import select
 from layon.authorization.notifications import can_view_notification
 from layon.core.clock import get_current_time
 from layon.core.database import db
-from layon.hunts.models import HuntDay, HuntState
+from layon.hunts.models import OPEN_HUNT_STATES, HuntDay
 from layon.notifications.mail_content import build_hunt_message
 from layon.notifications.models import Notification, NotificationKind
 
@@ -58,7 +58,7 @@ def find_announced_hunt_day(notification: Notification) -> HuntDay | None:
     statement = select(HuntDay).where(HuntDay.id == notification.subject_id, HuntDay.ends_at > get_current_time())
     if notification.kind is NotificationKind.HUNT_INVITATION:
         statement = statement.where(
-            HuntDay.state.in_([HuntState.SCHEDULED, HuntState.LIVE]),
+            HuntDay.state.in_(OPEN_HUNT_STATES),
             HuntDay.invitations.any(user_id=notification.user_id),
         )
     return db.session.scalar(statement)

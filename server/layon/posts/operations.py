@@ -6,7 +6,6 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, delete, exists, select, update
 
 from layon.accounts.models import User
-from layon.authorization.groups import select_active_group_ids
 from layon.authorization.moderation import is_posting_suspended
 from layon.authorization.posts import can_delete_post
 from layon.core.clock import cap_at_current_time, get_current_time
@@ -17,6 +16,7 @@ from layon.core.replays import create_once
 from layon.deferred_jobs.models import JobKind
 from layon.deferred_jobs.tasks import defer_job, register_job
 from layon.groups.models import Group
+from layon.groups.queries import select_joined_group
 from layon.media.operations import require_own_media
 from layon.notifications.operations import request_pull
 from layon.posts.models import Audience, Comment, Like, Post, PostState
@@ -134,7 +134,7 @@ def validate_content(user: User, content: PostContent) -> None:
         require_own_media(user, content.media_keys, "mediaKeys")
     if content.group_id is not None:
         # The lock keeps the group from being deleted before the post is stored.
-        own_group = select(Group.id).where(Group.id == content.group_id, Group.id.in_(select_active_group_ids(user.id)))
+        own_group = select_joined_group(user.id, content.group_id).with_only_columns(Group.id)
         if db.session.scalar(own_group.with_for_update(read=True)) is None:
             raise ForbiddenError("not_group_member", f"user_id={user.id} is not active in group_id={content.group_id}")
 

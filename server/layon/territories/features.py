@@ -27,7 +27,7 @@ MAX_PAGE_VERTEX_COUNT = 20_000
 
 @dataclass
 class FeatureVersion:
-    """One device's state of a feature."""
+    """One device's state of a feature. Not frozen, since a batch builds hundreds and frozen ones are slower."""
 
     id: UUID
     type: FeatureType

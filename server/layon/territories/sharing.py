@@ -5,7 +5,7 @@ from sqlalchemy import ColumnElement, func, or_, select, update
 
 from layon.accounts.models import User
 from layon.accounts.operations import get_visible_user
-from layon.authorization.groups import select_active_group_ids, select_active_member_ids
+from layon.authorization.groups import select_active_member_ids
 from layon.authorization.users import select_hidden_user_ids
 from layon.core.clock import cap_at_current_time, get_current_time
 from layon.core.database import db
@@ -14,6 +14,7 @@ from layon.core.replays import create_once
 from layon.deferred_jobs.models import JobKind
 from layon.deferred_jobs.tasks import defer_job, register_job
 from layon.groups.models import Group
+from layon.groups.queries import select_joined_group
 from layon.notifications.models import NotificationKind
 from layon.notifications.operations import create_notifications, request_pull
 from layon.territories.access import find_territory_access, get_owned_territory, lock_territory, require_owner
@@ -94,10 +95,9 @@ def share_with_user(user: User, territory_id: UUID, recipient_id: UUID, role: Sh
 
 def share_with_group(user: User, territory_id: UUID, group_id: UUID, role: ShareRole) -> tuple[TerritoryShare, bool]:
     territory = get_owned_territory(user, territory_id)
+    # After waiting for a concurrent deletion, PostgreSQL reads again only the locked row, which has deleted_at.
     group = db.session.scalar(
-        select(Group)
-        .where(Group.id == group_id, Group.deleted_at.is_(None), Group.id.in_(select_active_group_ids(user.id)))
-        .with_for_update(read=True)
+        select_joined_group(user.id, group_id).where(Group.deleted_at.is_(None)).with_for_update(read=True)
     )
     if group is None:
         raise InvalidFieldError("share_group_not_joined", "groupId", f"user is not active in group_id={group_id}")
