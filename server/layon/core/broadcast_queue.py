@@ -1,5 +1,7 @@
+import time
 from collections.abc import Callable, Iterator, Mapping, Sequence
-from threading import Lock, Timer
+from concurrent.futures import ThreadPoolExecutor
+from threading import Lock
 
 import orjson
 from socketio import RedisManager
@@ -13,7 +15,7 @@ BATCH_WINDOW_S = 0.05
 class BroadcastQueue(RedisManager, RoomManager):  # type: ignore[misc]  # python-socketio has no annotations.
     """Relays this process's emits and calls to the others in batches, since each one pays for every Redis message.
 
-    A timer publishes each batch, so an unresponsive Redis delays no emit. A batch that fails is logged and dropped.
+    A thread publishes each batch, so an unresponsive Redis delays no emit. A batch that fails is logged and dropped.
     _publish and _listen are the two methods that python-socketio asks a backend to implement.
     """
 
@@ -21,8 +23,10 @@ class BroadcastQueue(RedisManager, RoomManager):  # type: ignore[misc]  # python
         RedisManager.__init__(self, redis_url, redis_options=REDIS_TIMEOUT_OPTIONS)
         self.functions_by_name = functions_by_name
         self.batch: list[object] = []
-        # The timer is a greenlet under gunicorn, but a thread under Celery.
+        # The thread is a greenlet under gunicorn, but a native thread under Celery.
         self.batch_lock = Lock()
+        # Reused, because a socket's greenlet that starts a thread retains a Thread object until the socket closes.
+        self.publisher = ThreadPoolExecutor(max_workers=1)
 
     def publish_call(self, function_name: str, arguments: Sequence[object]) -> None:
         """Make each other process call its functions_by_name[function_name]."""
@@ -33,9 +37,10 @@ class BroadcastQueue(RedisManager, RoomManager):  # type: ignore[misc]  # python
             self.batch.append(data)
             is_new_batch = len(self.batch) == 1
         if is_new_batch:
-            Timer(BATCH_WINDOW_S, self.publish_batch).start()
+            self.publisher.submit(self.publish_batch)
 
     def publish_batch(self) -> None:
+        time.sleep(BATCH_WINDOW_S)
         with self.batch_lock:
             batch, self.batch = self.batch, []
         super()._publish(batch)

@@ -1,6 +1,6 @@
 import json
 from queue import Queue
-from threading import Event
+from threading import Event, current_thread
 
 import pytest
 from socketio import RedisManager, Server
@@ -64,3 +64,15 @@ def test_emit_returns_while_redis_is_unresponsive(monkeypatch):
     emit_return.set()
 
     assert wait_results.get(timeout=TIMEOUT_S) is True
+
+
+def test_consecutive_batches_are_published_by_the_same_thread(monkeypatch):
+    threads = Queue()
+    monkeypatch.setattr(RedisManager, "_publish", lambda _self, _data: threads.put(current_thread()))
+    server = create_server()
+    server.emit("message", to="hunt")
+    first_thread = threads.get(timeout=TIMEOUT_S)
+
+    server.emit("report", to="hunt")
+
+    assert threads.get(timeout=TIMEOUT_S) is first_thread
