@@ -13,6 +13,7 @@ from layon.core.room_manager import RoomManager
 from layon.core.serialization import SocketJson
 from layon.core.settings import Settings
 
+SOCKET_PATH = "/socket.io/"
 MAX_SOCKET_MESSAGE_BYTES = 256 * 1024
 
 EventHandler = Callable[..., object]
@@ -26,8 +27,10 @@ relayed_functions_by_name: dict[str, Callable[..., None]] = {}
 
 def configure_sockets(app: Flask, settings: Settings) -> None:
     manager = BroadcastQueue(settings.redis_url, relayed_functions_by_name) if settings.redis_url else RoomManager()
+    http_app = app.wsgi_app
     socketio.init_app(
         app,
+        path=SOCKET_PATH,
         async_mode="gevent",
         # Without long polling, several workers need no sticky routing.
         transports=["websocket"],
@@ -40,7 +43,7 @@ def configure_sockets(app: Flask, settings: Settings) -> None:
     )
     for event_name, handler in handlers_by_event_name.items():
         socketio.server.on(event_name, partial(run_socket_handler, app, handler))
-    app.wsgi_app = disable_socket_compression(app.wsgi_app)  # type: ignore[method-assign, assignment]  # Flask's documented way to add middleware.
+    app.wsgi_app = dispatch_by_path(http_app, disable_socket_compression(app.wsgi_app))  # type: ignore[method-assign, assignment]  # Flask's documented way to add middleware.
 
 
 def register_socket_handler(event_name: str) -> Callable[[EventHandler], EventHandler]:
@@ -62,6 +65,16 @@ def run_socket_handler(app: Flask, handler: EventHandler, socket_id: str, *argum
 def get_socket_id() -> str:
     socket_id: str = g.socket_id
     return socket_id
+
+
+def dispatch_by_path(http_app: WSGIApplication, socket_app: WSGIApplication) -> WSGIApplication:
+    """Pass only SOCKET_PATH to socket_app. It defines a class per request, which remains until a garbage collection."""
+
+    def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        wsgi_app = socket_app if environ["PATH_INFO"].startswith(SOCKET_PATH) else http_app
+        return wsgi_app(environ, start_response)
+
+    return handle_request
 
 
 def disable_socket_compression(wsgi_app: WSGIApplication) -> WSGIApplication:
