@@ -17,7 +17,13 @@ from layon.groups.models import Group
 from layon.groups.queries import select_joined_group
 from layon.notifications.models import NotificationKind
 from layon.notifications.operations import create_notifications, request_pull
-from layon.territories.access import find_territory_access, get_owned_territory, lock_territory, require_owner
+from layon.territories.access import (
+    find_territory_access,
+    get_owned_territory,
+    lock_territory,
+    query_locked_territory,
+    require_owner,
+)
 from layon.territories.models import ShareRole, Territory, TerritoryLink, TerritoryShare
 
 MAX_SHARE_COUNT = 200
@@ -114,9 +120,10 @@ def delete_share(user: User, territory_id: UUID, recipient_id: UUID) -> None:
     if recipient_id != user.id:
         require_owner(access)
 
-    lock_territory(access.territory)
-    if share := find_share(territory_id, recipient_id):
-        request_pull({*get_recipient_user_ids(share), share.territory.owner_id} - {user.id})
+    # None after a concurrent deletion of the territory, which has also deleted its shares.
+    territory = query_locked_territory(territory_id).scalar()
+    if territory and (share := find_share(territory_id, recipient_id)):
+        request_pull({*get_recipient_user_ids(share), territory.owner_id} - {user.id})
         db.session.delete(share)
 
 

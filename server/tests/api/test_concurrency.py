@@ -73,6 +73,13 @@ def test_account_purge_does_not_deadlock_with_a_hunt_write(app, caplog, route):
     assert "OperationalError" not in caplog.text
 
 
+def test_share_deletion_concurrent_with_its_territory_deletion_succeeds(app):
+    routes = ["DELETE /territories/{territory_id}/shares/{recipient_id}", "DELETE /territories/{territory_id}"]
+
+    for statuses in send_in_each_order(app, *routes):
+        assert set(statuses) == {204}
+
+
 def test_fix_concurrent_with_the_end_is_stored_only_if_acknowledged(app, sample_users):
     """tests/live/test_positions.py forces the order in which the end wins."""
     routes = ["POST /hunt-days/{hunt_day_id}/positions", "POST /hunt-days/{hunt_day_id}/end"]
