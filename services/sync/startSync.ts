@@ -1,4 +1,5 @@
 import { SECOND_MS } from "@/lib/time";
+import { pruneUnreferencedUsers } from "@/services/database/queries/unreferencedUsers";
 import { prunePhotoCache } from "@/services/photos/photoFiles";
 import type { Session } from "@/services/session";
 
@@ -84,6 +85,7 @@ export function startSync(session: Session): () => void {
   if (connectivity.getState().isConnected) {
     resumeSync();
   }
+  pruneUnreferencedUsers(session.database);
   prunePhotoCache(session).catch(session.adapters.crashReporter.reportError);
 
   return () => stopFunctions.forEach((stopFunction) => stopFunction());

@@ -1,5 +1,3 @@
-import { readdirSync } from "node:fs";
-
 import {
   generateSQLiteDrizzleJson,
   generateSQLiteMigration,
@@ -15,6 +13,7 @@ import type { SqliteConnection } from "@/services/device/interfaces/sqliteDriver
 import { createFakeSqliteDriver } from "@/test/fakeAdapters/sqliteDriver";
 import { createPhoneWithUnsentEdit } from "@/test/support/outbox";
 import { createPhone, createServerUser } from "@/test/support/phone";
+import { loadSchemaExports } from "@/test/support/schema";
 
 // Sorted by name, because a migration appends a column wherever the schema declares it.
 const SCHEMA_QUERIES = [
@@ -39,14 +38,10 @@ function getSchemaDefinitions(connection: SqliteConnection) {
 }
 
 async function generateSchemaStatements() {
-  const directory = drizzleConfig.schema as string;
-  const schemaModules = readdirSync(directory).map((fileName) =>
-    jest.requireActual(`@/${directory}/${fileName}`),
-  );
   return generateSQLiteMigration(
     await generateSQLiteDrizzleJson({}),
     await generateSQLiteDrizzleJson(
-      Object.assign({}, ...schemaModules),
+      loadSchemaExports(),
       undefined,
       drizzleConfig.casing,
     ),
