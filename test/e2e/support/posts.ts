@@ -2,6 +2,8 @@ import type { Locator, Page } from "@playwright/test";
 
 import { pickGalleryPhotos, pressButton } from "./phone";
 
+const SWIPE_RELEASE_DELAY_MS = 100;
+
 export function selectOption(page: Page, name: string) {
   return page.getByRole("radio", { name }).click();
 }
@@ -26,5 +28,7 @@ export async function swipeLeft(page: Page, photo: Locator) {
   await page.mouse.move(x + width * 0.9, y + height / 2);
   await page.mouse.down();
   await page.mouse.move(x + width * 0.25, y + height / 2, { steps: 12 });
+  // The pointer stops first, so that the result does not depend on the velocity estimated from uneven events.
+  await page.waitForTimeout(SWIPE_RELEASE_DELAY_MS);
   await page.mouse.up();
 }
