@@ -15,9 +15,9 @@ textarea {
 }
 
 /*
- * A script can scroll "overflow: hidden", which a phone's view never does. Playwright would scroll to a button
+ * A script can scroll to overflowing content, which a phone's view never does. Playwright would scroll to a button
  * of a sheet that is not measured yet, and the button would move between its mouse down and its mouse up.
  */
-[role="dialog"] [data-testid="AnimatedView"] {
+[role="dialog"] [data-testid="KeyboardAvoidingView"] {
   overflow: clip;
 }

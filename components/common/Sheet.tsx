@@ -151,7 +151,9 @@ export function Sheet({
       >
         {footer}
       </View>
-      {isVisible && <SheetToast />}
+      {isVisible && (
+        <SheetToast sheetHeight={height} maxSheetHeight={maxHeight} />
+      )}
     </RBSheet>
   );
 }
@@ -160,6 +162,8 @@ const styles = StyleSheet.create({
   scrim: { backgroundColor: colors.scrim },
   sheet: {
     flexShrink: 1,
+    // The toast is a child, drawn above the sheet's top edge.
+    overflow: "visible",
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,

@@ -15,6 +15,8 @@ import { AppText } from "./AppText";
 const TOAST_DURATION_MS = 4000;
 // Clears the tallest bottom controls: the tab bar with the compose button or the map's toolbar.
 const BOTTOM_OFFSET = 148;
+// Four lines of large text.
+const MAX_TOAST_HEIGHT = 140;
 
 interface ToastMessageProps {
   position: { top: number } | { bottom: number };
@@ -53,10 +55,26 @@ export function Toast(): ReactNode {
   return openSheetCount === 0 && <ToastMessage position={{ bottom }} />;
 }
 
-/** Displays the toast over the title of an open sheet. */
-export function SheetToast(): ReactNode {
+interface SheetToastProps {
+  sheetHeight: number;
+  maxSheetHeight: number;
+}
+
+/** Displays the toast above an open sheet, or over its title if the sheet leaves no space. */
+export function SheetToast({
+  sheetHeight,
+  maxSheetHeight,
+}: SheetToastProps): ReactNode {
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const freeHeight = maxSheetHeight - sheetHeight - keyboardHeight;
+  const position =
+    freeHeight >= MAX_TOAST_HEIGHT
+      ? { bottom: sheetHeight + spacing.gap }
+      : { top: spacing.sheetMargin };
+
   useEffect(() => registerOpenSheet(), []);
-  return <ToastMessage position={{ top: spacing.sheetMargin }} />;
+
+  return <ToastMessage position={position} />;
 }
 
 const styles = StyleSheet.create({
