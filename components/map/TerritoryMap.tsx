@@ -2,7 +2,7 @@ import { type ReactNode, useCallback, useEffect, useMemo, useRef } from "react";
 
 import { useFirstPosition } from "@/hooks/map/useFirstPosition";
 import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
-import { getBounds } from "@/lib/geometry/bounds";
+import { mergeBounds } from "@/lib/geometry/bounds";
 import type { Coordinate } from "@/lib/geometry/types";
 import { getPointBounds } from "@/lib/maps/boundsRelations";
 import { getMapFeatures } from "@/services/database/queries/features";
@@ -39,10 +39,7 @@ export function TerritoryMap({
     () => features.filter((feature) => feature.id !== hiddenFeatureId),
     [features, hiddenFeatureId],
   );
-  const featureBounds = useMemo(
-    () => getBounds(features.map((feature) => feature.geometry)),
-    [features],
-  );
+  const featureBounds = useMemo(() => mergeBounds(features), [features]);
   const framedBounds = center
     ? getPointBounds(center)
     : (bounds ?? featureBounds);

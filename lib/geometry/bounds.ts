@@ -11,15 +11,20 @@ export function getGeometryBounds(geometry: FeatureGeometry): Bounds {
   return { west, south, east, north };
 }
 
-/** Returns null when `geometries` is empty. */
-export function getBounds(geometries: FeatureGeometry[]): Bounds | null {
-  if (geometries.length === 0) return null;
-  return geometries.map(getGeometryBounds).reduce((first, second) => ({
+/** Returns null when `parts` is empty. */
+export function mergeBounds(parts: Bounds[]): Bounds | null {
+  if (parts.length === 0) return null;
+  return parts.reduce((first, second) => ({
     west: Math.min(first.west, second.west),
     south: Math.min(first.south, second.south),
     east: Math.max(first.east, second.east),
     north: Math.max(first.north, second.north),
   }));
+}
+
+/** Returns null when `geometries` is empty. */
+export function getBounds(geometries: FeatureGeometry[]): Bounds | null {
+  return mergeBounds(geometries.map(getGeometryBounds));
 }
 
 export function padBounds(bounds: Bounds, paddingM: number): Bounds {

@@ -1,11 +1,25 @@
-import { and, count, desc, eq, inArray, max, type SQL, sum } from "drizzle-orm";
+import {
+  and,
+  count,
+  desc,
+  eq,
+  inArray,
+  max,
+  type Placeholder,
+  type SQL,
+  sql,
+  sum,
+} from "drizzle-orm";
 
 import { getAreaHectares } from "@/lib/geometry/area";
 import { getGeometryBounds } from "@/lib/geometry/bounds";
 import { getPolygons } from "@/lib/geometry/positions";
+import type { Bounds } from "@/lib/geometry/types";
 import { MAX_STAND_NUMBER } from "@/lib/territories";
 import type { ApiSchemas } from "@/services/api/types";
+import { aggregateColumn } from "@/services/database/aggregateColumn";
 import type { Database } from "@/services/database/database";
+import { prepareQuery } from "@/services/database/prepareQuery";
 import { type Feature, features } from "@/services/database/schema/territories";
 import { type SelectedRow, selectRows } from "@/services/database/selectRows";
 import { upsertRows } from "@/services/database/upsertRows";
@@ -24,25 +38,11 @@ const SUMMARY_COLUMNS = {
   notes: features.notes,
   isOnServer: features.isOnServer,
 };
-const MAP_COLUMNS = {
-  ...LABEL_COLUMNS,
-  west: features.west,
-  south: features.south,
-  east: features.east,
-  north: features.north,
-  geometry: features.geometry,
-};
-const POINT_COLUMNS = {
-  id: features.id,
-  name: features.name,
-  category: features.category,
-  standNumber: features.standNumber,
-  lon: features.west,
-  lat: features.south,
-};
 
 export type FeatureSummary = SelectedRow<typeof SUMMARY_COLUMNS>;
-export type MapFeature = SelectedRow<typeof MAP_COLUMNS>;
+export type MapFeature = SelectedRow<typeof LABEL_COLUMNS> &
+  Bounds &
+  Pick<Feature, "geometry">;
 
 export interface FeatureTotals {
   /** The area of the union of the boundaries. */
@@ -51,7 +51,9 @@ export interface FeatureTotals {
   pointCount: number;
 }
 
-export function isInTerritory(territoryId: string): SQL | undefined {
+export function isInTerritory(
+  territoryId: string | Placeholder,
+): SQL | undefined {
   return and(
     eq(features.territoryId, territoryId),
     eq(features.deleted, false),
@@ -90,44 +92,50 @@ export function getFeatureSummaries(
   );
 }
 
-/** A point's bounds are its coordinates, which cost less to read than its geometry does to parse. */
-function getMapPoints(database: Database, territoryId: string): MapFeature[] {
-  return selectRows(
-    database,
-    features,
-    POINT_COLUMNS,
-    and(isInTerritory(territoryId), eq(features.type, "poi")),
-  ).map(({ id, name, category, standNumber, lon, lat }) => ({
-    id,
-    type: "poi",
-    name,
-    category,
-    standNumber,
-    areaHectares: 0,
-    west: lon,
-    south: lat,
-    east: lon,
-    north: lat,
-    geometry: { type: "Point", coordinates: [lon, lat] },
-  }));
+const getMapColumnsQuery = prepareQuery((database) =>
+  database
+    .select({
+      ids: aggregateColumn(features.id),
+      types: aggregateColumn(features.type),
+      names: aggregateColumn(features.name),
+      categories: aggregateColumn(features.category),
+      standNumbers: aggregateColumn(features.standNumber),
+      areasHectares: aggregateColumn(features.areaHectares),
+      geometries: aggregateColumn(features.geometry),
+    })
+    .from(features)
+    .where(isInTerritory(sql.placeholder("territoryId"))),
+);
+
+function compareByTypeAndId(first: MapFeature, second: MapFeature): number {
+  const key = first.type === second.type ? "id" : "type";
+  return first[key] < second[key] ? -1 : 1;
 }
 
-/** The areas by type and id, so that every phone draws them alike, then the points. */
+/** Boundaries, drives, then points, each by id, so that every phone draws them alike. */
 export function getMapFeatures(
   database: Database,
   territoryId: string,
 ): MapFeature[] {
-  const areas = selectRows(
-    database,
-    features,
-    MAP_COLUMNS,
-    and(
-      isInTerritory(territoryId),
-      inArray(features.type, ["boundary", "drive"]),
-    ),
-    [features.type, features.id],
-  );
-  return [...areas, ...getMapPoints(database, territoryId)];
+  const [columns] = getMapColumnsQuery(database).all({ territoryId });
+  return columns.geometries
+    .map((geometry, index) => {
+      const { west, south, east, north } = getGeometryBounds(geometry);
+      return {
+        id: columns.ids[index],
+        type: columns.types[index],
+        name: columns.names[index],
+        category: columns.categories[index],
+        standNumber: columns.standNumbers[index],
+        areaHectares: columns.areasHectares[index],
+        west,
+        south,
+        east,
+        north,
+        geometry,
+      };
+    })
+    .sort(compareByTypeAndId);
 }
 
 /** Omits the ids of `featureIds` that are not in `territoryId`. */
