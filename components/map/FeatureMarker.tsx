@@ -6,7 +6,7 @@ import { useLocale } from "@/hooks/useLocale";
 import { getFeatureKindLabel, getFeatureTitle } from "@/lib/featureLabels";
 import { formatHectares, joinDetails } from "@/lib/formatting";
 import { getLabelCoordinate } from "@/lib/geometry/bounds";
-import type { MapFeature } from "@/services/database/queries/features";
+import type { MapFeature } from "@/services/database/queries/mapFeatures";
 import { sizes } from "@/theme";
 
 import { FeatureIcon } from "./FeatureIcon";

@@ -4,7 +4,7 @@ import { useMapTone } from "@/hooks/map/useBaseLayer";
 import { useMapViewport } from "@/hooks/map/useMapViewport";
 import { intersectBounds } from "@/lib/maps/boundsRelations";
 import type { MapViewport } from "@/lib/maps/camera";
-import type { MapFeature } from "@/services/database/queries/features";
+import type { MapFeature } from "@/services/database/queries/mapFeatures";
 
 import { FeatureMarker } from "./FeatureMarker";
 import { MapShapes } from "./MapShapes";

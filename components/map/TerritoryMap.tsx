@@ -5,7 +5,7 @@ import { useDatabaseQuery } from "@/hooks/useDatabaseQuery";
 import { mergeBounds } from "@/lib/geometry/bounds";
 import type { Coordinate } from "@/lib/geometry/types";
 import { getPointBounds } from "@/lib/maps/boundsRelations";
-import { getMapFeatures } from "@/services/database/queries/features";
+import { getMapFeatures } from "@/services/database/queries/mapFeatures";
 
 import { BaseMap, type BaseMapProps } from "./BaseMap";
 import { TerritoryFeatures } from "./TerritoryFeatures";

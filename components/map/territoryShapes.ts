@@ -1,6 +1,6 @@
 import type { FeatureCollection } from "geojson";
 
-import type { MapFeature } from "@/services/database/queries/features";
+import type { MapFeature } from "@/services/database/queries/mapFeatures";
 import type { FeatureType } from "@/services/database/schema/territories";
 import type { ShapeLayer } from "@/services/device/interfaces/mapEngine";
 import { colors } from "@/theme";

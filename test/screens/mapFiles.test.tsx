@@ -1,6 +1,6 @@
 import { screen } from "expo-router/testing-library";
 
-import { getFeatureSummaries } from "@/services/database/queries/features";
+import { getFeatureSummaries } from "@/services/database/queries/featureSummaries";
 import { getTerritories } from "@/services/database/queries/territories";
 import { saveFeatures } from "@/services/operations/features";
 import { createTerritory } from "@/services/operations/territories";

@@ -17,7 +17,7 @@ import { matchesSearch } from "@/lib/text";
 import {
   type FeatureSummary,
   getFeatureSummaries,
-} from "@/services/database/queries/features";
+} from "@/services/database/queries/featureSummaries";
 import { spacing } from "@/theme";
 
 import { FeatureSheet } from "./FeatureSheet";

@@ -7,7 +7,7 @@ import { useLocale } from "@/hooks/useLocale";
 import { useSyncStatus } from "@/hooks/useSyncStatus";
 import { getFeatureKindLabel, getFeatureTitle } from "@/lib/featureLabels";
 import { formatHectares, joinDetails } from "@/lib/formatting";
-import type { FeatureSummary } from "@/services/database/queries/features";
+import type { FeatureSummary } from "@/services/database/queries/featureSummaries";
 import { getFeatureKey } from "@/services/sync/features/territories/keys";
 
 interface Props extends Pick<ListRowProps, "onPress" | "action"> {

@@ -10,6 +10,7 @@ import {
 } from "drizzle-orm";
 
 import type { ApiSchemas } from "@/services/api/types";
+import { aggregateColumn } from "@/services/database/aggregateColumn";
 import type { Database } from "@/services/database/database";
 import { type User, users } from "@/services/database/schema/accounts";
 import { huntDays } from "@/services/database/schema/hunts";
@@ -19,7 +20,6 @@ import {
   type LiveMessage,
   liveMessages,
 } from "@/services/database/schema/live";
-import { selectRows } from "@/services/database/selectRows";
 import { upsertRows } from "@/services/database/upsertRows";
 
 import { getReportKey, getReports, type ReportView } from "./animalReports";
@@ -31,11 +31,11 @@ export type ChatEntry = MessageEntry | ReportEntry;
 
 const HISTORY_TABLES = [liveMessages, animalReports, historyCursors];
 const MESSAGE_COLUMNS = {
-  id: liveMessages.id,
-  authorId: liveMessages.authorId,
-  text: liveMessages.text,
-  revision: liveMessages.revision,
-  createdAt: liveMessages.createdAt,
+  ids: aggregateColumn(liveMessages.id),
+  authorIds: aggregateColumn(liveMessages.authorId),
+  texts: aggregateColumn(liveMessages.text),
+  revisions: aggregateColumn(liveMessages.revision),
+  creationTimes: aggregateColumn(liveMessages.createdAt),
 };
 
 export function getMessageKey(messageId: string): string {
@@ -59,24 +59,23 @@ function getMessages(database: Database, huntDayId: string): MessageEntry[] {
     .where(inArray(users.id, authorIds))
     .all();
   const authorsById = new Map(authors.map((author) => [author.id, author]));
-  const messages = selectRows(
-    database,
-    liveMessages,
-    MESSAGE_COLUMNS,
-    isInHunt,
-  );
-  return messages.flatMap(({ id, authorId, text, revision, createdAt }) => {
+  const [columns] = database
+    .select(MESSAGE_COLUMNS)
+    .from(liveMessages)
+    .where(isInHunt)
+    .all();
+  return columns.authorIds.flatMap((authorId, index) => {
     const author = authorsById.get(authorId);
     return author
       ? {
           type: "message" as const,
-          id,
+          id: columns.ids[index],
           huntDayId,
           authorId,
           author,
-          text,
-          revision,
-          createdAt,
+          text: columns.texts[index],
+          revision: columns.revisions[index],
+          createdAt: columns.creationTimes[index],
         }
       : [];
   });

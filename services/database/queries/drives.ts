@@ -8,8 +8,7 @@ import { isBeater } from "@/lib/huntRoles";
 import { compareNames } from "@/lib/sorting";
 import type { Stand } from "@/lib/standAssignments";
 import type { Database } from "@/services/database/database";
-import { features } from "@/services/database/schema/territories";
-import { type SelectedRow, selectRows } from "@/services/database/selectRows";
+import { type Feature, features } from "@/services/database/schema/territories";
 
 import { isInTerritory } from "./features";
 import { findHuntDay } from "./huntDays";
@@ -20,7 +19,6 @@ import { getStandPlans } from "./standPlans";
 const MAX_STAND_DISTANCE_M = 100;
 const FEATURE_COLUMNS = {
   id: features.id,
-  type: features.type,
   name: features.name,
   standNumber: features.standNumber,
   geometry: features.geometry,
@@ -33,8 +31,6 @@ const IS_NUMBERED_STAND = and(
 export interface Drive {
   id: string;
   name: string;
-  /** Null for the whole territory, and for a planned drive that is no longer on the map. */
-  geometry: FeatureGeometry | null;
 }
 
 export interface MappedStand extends Stand {
@@ -53,14 +49,13 @@ function selectFeatures(
   database: Database,
   huntDayId: string,
   condition: SQL | undefined,
-): SelectedRow<typeof FEATURE_COLUMNS>[] {
-  return selectRows(
-    database,
-    features,
-    FEATURE_COLUMNS,
-    and(isInHuntTerritory(database, huntDayId), condition),
-    [features.standNumber],
-  );
+): Pick<Feature, keyof typeof FEATURE_COLUMNS>[] {
+  return database
+    .select(FEATURE_COLUMNS)
+    .from(features)
+    .where(and(isInHuntTerritory(database, huntDayId), condition))
+    .orderBy(features.standNumber)
+    .all();
 }
 
 function hasFeature(
@@ -79,15 +74,16 @@ function hasFeature(
 
 /** Returns at least one drive: a territory without any counts as one, whose id is `huntDayId`. */
 export function getDrives(database: Database, huntDayId: string): Drive[] {
-  const drives: Drive[] = selectFeatures(
-    database,
-    huntDayId,
-    eq(features.type, "drive"),
-  )
-    .map((feature) => ({
-      id: feature.id,
-      name: getFeatureTitle(feature),
-      geometry: feature.geometry,
+  const drives: Drive[] = database
+    .select({ id: features.id, name: features.name })
+    .from(features)
+    .where(
+      and(isInHuntTerritory(database, huntDayId), eq(features.type, "drive")),
+    )
+    .all()
+    .map(({ id, name }) => ({
+      id,
+      name: getFeatureTitle({ type: "drive", name }),
     }))
     .sort((first, second) => compareNames(first.name, second.name));
   for (const { driveId, driveName, assignments } of getStandPlans(
@@ -95,7 +91,7 @@ export function getDrives(database: Database, huntDayId: string): Drive[] {
     huntDayId,
   )) {
     if (assignments.length > 0 && !drives.some(({ id }) => id === driveId)) {
-      drives.push({ id: driveId, name: driveName, geometry: null });
+      drives.push({ id: driveId, name: driveName });
     }
   }
   if (drives.length > 0) {
@@ -106,7 +102,6 @@ export function getDrives(database: Database, huntDayId: string): Drive[] {
     {
       id: huntDayId,
       name: huntDay?.territoryName ?? huntDay?.title ?? "",
-      geometry: null,
     },
   ];
 }

@@ -7,42 +7,22 @@ import {
   max,
   type Placeholder,
   type SQL,
-  sql,
   sum,
 } from "drizzle-orm";
 
 import { getAreaHectares } from "@/lib/geometry/area";
 import { getGeometryBounds } from "@/lib/geometry/bounds";
 import { getPolygons } from "@/lib/geometry/positions";
-import type { Bounds } from "@/lib/geometry/types";
 import { MAX_STAND_NUMBER } from "@/lib/territories";
 import type { ApiSchemas } from "@/services/api/types";
-import { aggregateColumn } from "@/services/database/aggregateColumn";
 import type { Database } from "@/services/database/database";
-import { prepareQuery } from "@/services/database/prepareQuery";
 import { type Feature, features } from "@/services/database/schema/territories";
-import { type SelectedRow, selectRows } from "@/services/database/selectRows";
 import { upsertRows } from "@/services/database/upsertRows";
 
-// A territory has up to 5,000 features, so each screen reads only the columns that it shows.
-const LABEL_COLUMNS = {
-  id: features.id,
-  type: features.type,
-  name: features.name,
-  category: features.category,
-  standNumber: features.standNumber,
-  areaHectares: features.areaHectares,
-};
-const SUMMARY_COLUMNS = {
-  ...LABEL_COLUMNS,
-  notes: features.notes,
-  isOnServer: features.isOnServer,
-};
-
-export type FeatureSummary = SelectedRow<typeof SUMMARY_COLUMNS>;
-export type MapFeature = SelectedRow<typeof LABEL_COLUMNS> &
-  Bounds &
-  Pick<Feature, "geometry">;
+export type FeatureLabel = Pick<
+  Feature,
+  "id" | "type" | "name" | "category" | "standNumber" | "areaHectares"
+>;
 
 export interface FeatureTotals {
   /** The area of the union of the boundaries. */
@@ -73,83 +53,18 @@ export function getFeatures(
     .all();
 }
 
-/** Boundaries, drives, stands by number, then the other points. */
-export function getFeatureSummaries(
-  database: Database,
-  territoryId: string,
-): FeatureSummary[] {
-  return selectRows(
-    database,
-    features,
-    SUMMARY_COLUMNS,
-    isInTerritory(territoryId),
-    [
-      features.type,
-      desc(features.category),
-      features.standNumber,
-      features.name,
-    ],
-  );
-}
-
-const getMapColumnsQuery = prepareQuery((database) =>
-  database
-    .select({
-      ids: aggregateColumn(features.id),
-      types: aggregateColumn(features.type),
-      names: aggregateColumn(features.name),
-      categories: aggregateColumn(features.category),
-      standNumbers: aggregateColumn(features.standNumber),
-      areasHectares: aggregateColumn(features.areaHectares),
-      geometries: aggregateColumn(features.geometry),
-    })
-    .from(features)
-    .where(isInTerritory(sql.placeholder("territoryId"))),
-);
-
-function compareByTypeAndId(first: MapFeature, second: MapFeature): number {
-  const key = first.type === second.type ? "id" : "type";
-  return first[key] < second[key] ? -1 : 1;
-}
-
-/** Boundaries, drives, then points, each by id, so that every phone draws them alike. */
-export function getMapFeatures(
-  database: Database,
-  territoryId: string,
-): MapFeature[] {
-  const [columns] = getMapColumnsQuery(database).all({ territoryId });
-  return columns.geometries
-    .map((geometry, index) => {
-      const { west, south, east, north } = getGeometryBounds(geometry);
-      return {
-        id: columns.ids[index],
-        type: columns.types[index],
-        name: columns.names[index],
-        category: columns.categories[index],
-        standNumber: columns.standNumbers[index],
-        areaHectares: columns.areasHectares[index],
-        west,
-        south,
-        east,
-        north,
-        geometry,
-      };
-    })
-    .sort(compareByTypeAndId);
-}
-
 /** Omits the ids of `featureIds` that are not in `territoryId`. */
 export function getFeatureLabels(
   database: Database,
   territoryId: string,
   featureIds: string[],
-): SelectedRow<typeof LABEL_COLUMNS>[] {
-  return selectRows(
-    database,
-    features,
-    LABEL_COLUMNS,
-    and(isInTerritory(territoryId), inArray(features.id, featureIds)),
-  );
+): FeatureLabel[] {
+  const { id, type, name, category, standNumber, areaHectares } = features;
+  return database
+    .select({ id, type, name, category, standNumber, areaHectares })
+    .from(features)
+    .where(and(isInTerritory(territoryId), inArray(id, featureIds)))
+    .all();
 }
 
 export function getLargestFeatures(
@@ -170,12 +85,11 @@ function getBoundaryUnionHectares(
   database: Database,
   territoryId: string,
 ): number {
-  const boundaries = selectRows(
-    database,
-    features,
-    { geometry: features.geometry },
-    and(isInTerritory(territoryId), eq(features.type, "boundary")),
-  );
+  const boundaries = database
+    .select({ geometry: features.geometry })
+    .from(features)
+    .where(and(isInTerritory(territoryId), eq(features.type, "boundary")))
+    .all();
   return getAreaHectares({
     type: "MultiPolygon",
     coordinates: boundaries.flatMap(({ geometry }) => getPolygons(geometry)),

@@ -1,7 +1,5 @@
-import {
-  findFeature,
-  getMapFeatures,
-} from "@/services/database/queries/features";
+import { findFeature } from "@/services/database/queries/features";
+import { getMapFeatures } from "@/services/database/queries/mapFeatures";
 import { createFeature } from "@/services/operations/features";
 import { createTerritory } from "@/services/operations/territories";
 import { SQUARE } from "@/test/support/api/territories";
