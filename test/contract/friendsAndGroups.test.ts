@@ -65,9 +65,11 @@ describe.each(BACKENDS)("$name", ({ createUser }) => {
     const { id: groupId } = await createGroup(admin);
     await addGroupMember(admin, groupId, user);
 
-    expect(
-      (await user.api.get(`/groups/${groupId}`)).data.members,
-    ).toMatchObject([
+    const { members } = (await user.api.get(`/groups/${groupId}`)).data;
+
+    // The server's order is undefined.
+    members.sort((first, second) => first.role.localeCompare(second.role));
+    expect(members).toMatchObject([
       { groupId, userId: admin.id, user: { id: admin.id }, role: "admin" },
       { groupId, userId: user.id, status: "active", role: "member" },
     ]);
