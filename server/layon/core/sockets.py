@@ -43,7 +43,7 @@ def configure_sockets(app: Flask, settings: Settings) -> None:
     )
     for event_name, handler in handlers_by_event_name.items():
         socketio.server.on(event_name, partial(run_socket_handler, app, handler))
-    app.wsgi_app = dispatch_by_path(http_app, disable_socket_compression(app.wsgi_app))  # type: ignore[method-assign, assignment]  # Flask's documented way to add middleware.
+    app.wsgi_app = dispatch_requests(http_app, disable_socket_compression(app.wsgi_app))  # type: ignore[method-assign, assignment]  # Flask's documented way to add middleware.
 
 
 def register_socket_handler(event_name: str) -> Callable[[EventHandler], EventHandler]:
@@ -67,7 +67,7 @@ def get_socket_id() -> str:
     return socket_id
 
 
-def dispatch_by_path(http_app: WSGIApplication, socket_app: WSGIApplication) -> WSGIApplication:
+def dispatch_requests(http_app: WSGIApplication, socket_app: WSGIApplication) -> WSGIApplication:
     """Pass only SOCKET_PATH to socket_app. It defines a class per request, which remains until a garbage collection."""
 
     def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
